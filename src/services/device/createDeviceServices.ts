@@ -1,0 +1,18 @@
+import type { Services } from '../services';
+import { credentialStorage } from './credentialStorage';
+import { dialogs } from './dialogs';
+import { createNetworkMonitor } from './networkMonitor';
+import { sqlDriver } from './sqlDriver';
+import { systemSettings } from './systemSettings';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    sendRequest: fetch,
+    credentialStorage,
+    dialogs,
+    networkMonitor: createNetworkMonitor(),
+    sqlDriver,
+    systemSettings,
+  };
+}

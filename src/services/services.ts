@@ -1,0 +1,16 @@
+import type { SqlDriver } from './database/database';
+import type { CredentialStorage } from './device/credentialStorage';
+import type { Dialogs } from './device/dialogs';
+import type { NetworkMonitor } from './device/networkMonitor';
+import type { SystemSettings } from './device/systemSettings';
+
+/** Everything that the app needs from its environment. The entry point supplies it. */
+export interface Services {
+  apiUrl: string;
+  sendRequest: typeof fetch;
+  credentialStorage: CredentialStorage;
+  dialogs: Dialogs;
+  networkMonitor: NetworkMonitor;
+  sqlDriver: SqlDriver;
+  systemSettings: SystemSettings;
+}
