@@ -1,0 +1,115 @@
+"""Every rule of visibility, tier, quota and plan rights."""
+
+from uuid import UUID
+
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, exists, func, select
+
+from tellspoon import limits
+from tellspoon.clock import get_current_time
+from tellspoon.database import session
+from tellspoon.errors import ApiError, Reason
+from tellspoon.friends.models import Friendship, FriendshipStatus
+from tellspoon.households.models import HouseholdMember
+from tellspoon.recipes.models import Recipe, RecipeSource
+from tellspoon.scopes import Caller, Scope
+from tellspoon.users.models import Tier, User
+
+
+def get_tier(user: User) -> Tier:
+    """Return the tier in effect now."""
+    if user.tier_expires_at is None or user.tier_expires_at <= get_current_time():
+        return Tier.FREE
+    return user.tier
+
+
+def is_paid(user: User) -> bool:
+    return get_tier(user) != Tier.FREE
+
+
+def require_paid(user: User) -> None:
+    if not is_paid(user):
+        raise ApiError(403, Reason.NOT_PAID, "The operation requires tier trial or pro.")
+
+
+def is_recipe_readable(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    """Build the SQL condition that `user_id` may read a `Recipe` row, and so its photo."""
+    is_shared = Recipe.household_id.is_(None) & _is_cookbook_shared(Recipe.owner_id, user_id)
+    return Recipe.deleted_at.is_(None) & (is_transcript_readable(user_id) | is_shared)
+
+
+def is_transcript_readable(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    """Build the SQL condition that `user_id` owns a `Recipe` row or is in its household."""
+    is_member = exists().where(
+        HouseholdMember.user_id == user_id, HouseholdMember.household_id == Recipe.household_id
+    )
+    return (Recipe.owner_id == user_id) | is_member.correlate(Recipe)
+
+
+def _is_cookbook_shared(
+    owner_id: UUID | SQLColumnExpression[UUID], reader_id: UUID | BindParameter[UUID]
+) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(
+            User.id == owner_id,
+            User.share_cookbook,
+            Friendship.status == FriendshipStatus.ACCEPTED,
+            ((Friendship.requester_id == User.id) & (Friendship.addressee_id == reader_id))
+            | ((Friendship.requester_id == reader_id) & (Friendship.addressee_id == User.id)),
+        )
+        .correlate(Recipe)
+    )
+
+
+def require_shared_cookbook(*, owner_id: UUID, reader_id: UUID) -> None:
+    if not session.scalar(select(_is_cookbook_shared(owner_id, reader_id))):
+        raise ApiError(403, Reason.NOT_SHARED, f"The cookbook of user {owner_id} is not shared.")
+
+
+def can_access_scope(caller: Caller, scope_id: UUID) -> bool:
+    """Return whether `caller` may sync a scope and change its recipes and shopping items."""
+    return scope_id in caller.scope_ids
+
+
+def require_scope_access(caller: Caller, scope_id: UUID) -> None:
+    if not can_access_scope(caller, scope_id):
+        raise ApiError(
+            403, Reason.NOT_SHARED, "The scope is neither the caller's nor their household's."
+        )
+
+
+def require_plan_rights(caller: Caller, scope: Scope) -> None:
+    """Allow a paid user, or a member of a household that they do not own, to edit a plan."""
+    require_scope_access(caller, scope.id)
+    if caller.household is None or caller.household.owner_id == caller.user.id:
+        require_paid(caller.user)
+
+
+def is_recipe_plannable(caller: Caller, plan_scope: Scope) -> ColumnElement[bool]:
+    """Build the SQL condition that a `Recipe` row syncs to everyone who reads `plan_scope`."""
+    return Recipe.scope_id.in_([plan_scope.id] if plan_scope.is_household else caller.scope_ids)
+
+
+def require_creation_quota(user: User, scope: Scope, source: RecipeSource) -> None:
+    """Check the free tier's limits for a new recipe. Requires the lock of `user`."""
+    has_dictations_left = user.dictation_count < limits.FREE_DICTATION_COUNT or is_paid(user)
+    if source == RecipeSource.DICTATED and not has_dictations_left:
+        raise ApiError(
+            403, Reason.QUOTA, f"The free tier allows {limits.FREE_DICTATION_COUNT} dictations."
+        )
+    is_copy_to_household = scope.is_household and source == RecipeSource.COPIED
+    if not is_copy_to_household:
+        require_recipe_quota(user)
+
+
+def require_recipe_quota(user: User) -> None:
+    """Check that `user` may add one more recipe. Requires the lock of `user`."""
+    if is_paid(user):
+        return
+    recipe_count = session.execute(
+        select(func.count()).where(Recipe.scope_id == user.id, Recipe.deleted_at.is_(None))
+    ).scalar_one()
+    if recipe_count >= limits.FREE_RECIPE_COUNT:
+        raise ApiError(
+            403, Reason.QUOTA, f"The free tier allows {limits.FREE_RECIPE_COUNT} recipes."
+        )

@@ -1,0 +1,105 @@
+"""The declarative base, the session of the current app context, and transaction boundaries."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import cast
+
+from flask import Flask, Response, current_app, g
+from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy.orm import DeclarativeBase, Session, registry
+from werkzeug.local import LocalProxy
+
+from tellspoon.config import Settings
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            float: Double,
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(
+                StrEnum,
+                native_enum=False,
+                length=20,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+def get_engine() -> Engine:
+    engine: Engine = current_app.extensions["database"]
+    return engine
+
+
+def _get_session() -> Session:
+    if "database_session" not in g:
+        g.database_session = Session(get_engine(), expire_on_commit=False)
+    return cast(Session, g.database_session)
+
+
+session = cast(Session, LocalProxy(_get_session))
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction commits. A rollback discards it."""
+    session.info.setdefault("after_commit", []).append(callback)
+
+
+def commit() -> None:
+    session.commit()
+    for callback in session.info.pop("after_commit", []):
+        callback()
+
+
+def rollback() -> None:
+    session.info.pop("after_commit", None)
+    session.rollback()
+
+
+@contextmanager
+def transaction() -> Iterator[None]:
+    """Run a block as one transaction outside a request. Requires an app context."""
+    try:
+        yield
+        commit()
+    except BaseException:
+        rollback()
+        raise
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    """Make each request one transaction, which commits unless the response is an error."""
+    app.extensions["database"] = create_engine(
+        settings.database_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Statement parameters hold transcripts and addresses, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+    )
+    app.after_request(_commit_request)
+    app.teardown_appcontext(_close_session)
+
+
+def _commit_request(response: Response) -> Response:
+    if "database_session" in g and response.status_code < 400:
+        commit()
+    return response
+
+
+def _close_session(_error: BaseException | None) -> None:
+    if "database_session" in g:
+        session.close()

@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Index, PrimaryKeyConstraint
+from sqlalchemy.orm import Mapped
+
+from tellspoon.sync.models import RecordType, SyncedRecord
+
+
+class ShoppingItem(SyncedRecord):
+    """One ingredient of one dish, or one typed item. The app merges equal foods for display."""
+
+    __tablename__ = "shopping_items"
+    __table_args__ = (PrimaryKeyConstraint("scope_id", "id"), Index(None, "scope_id", "revision"))
+
+    record_type = RecordType.SHOPPING_ITEM
+
+    name: Mapped[str]
+    quantity: Mapped[float | None]
+    unit: Mapped[str | None]
+    language: Mapped[str]
+    # No foreign key: an item stays on the list when its recipe is deleted.
+    recipe_id: Mapped[UUID | None]
+    recipe_title: Mapped[str | None]
+    is_checked: Mapped[bool]
+    created_at: Mapped[datetime]
