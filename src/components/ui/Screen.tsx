@@ -1,0 +1,109 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import {
+  createContext,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, spacing } from '../../theme';
+
+/** An element that every `Screen` lays out between its content and its footer or the tab bar. */
+export const ScreenAccessoryContext = createContext<ReactNode>(null);
+
+interface ScreenProps {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false when `children` contains its own list; the content then has no padding. */
+  isScrollable?: boolean;
+  isAccessoryHidden?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  isAccessoryHidden = false,
+  contentStyle,
+  scrollRef,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const accessory = useContext(ScreenAccessoryContext);
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  // Inside the tab navigator, the tab bar already covers the bottom inset.
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isScrollable}
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        {header}
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={bottomBarHeight + FOCUSED_INPUT_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[styles.scrollContent, contentStyle]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        <KeyboardStickyView
+          enabled={isScrollable}
+          offset={{ opened: tabBarHeight ?? insets.bottom }}
+          onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
+        >
+          {!isAccessoryHidden && accessory}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </KeyboardStickyView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Space below the caret for the input's padding and its error message. */
+const FOCUSED_INPUT_MARGIN = 48;
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    fill: { flex: 1 },
+    scrollContent: {
+      flexGrow: 1,
+      gap: spacing.md,
+      paddingHorizontal: spacing.md,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.xl,
+    },
+    footer: {
+      gap: spacing.sm,
+      padding: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+      backgroundColor: colors.background,
+    },
+  })
+);

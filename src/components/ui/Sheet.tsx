@@ -1,0 +1,107 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Mounted in the root portal host while open, so the screen's contexts are unavailable. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that fits its content and scrolls when the content exceeds the screen. */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  if (!isOpen) return null;
+  return (
+    <Portal>
+      <SheetOverlay {...props} />
+    </Portal>
+  );
+}
+
+function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <>
+      <Animated.View
+        aria-hidden
+        entering={FadeIn}
+        exiting={FadeOut}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable onPress={() => onClose()} style={styles.backdrop} />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        exiting={SlideOutDown}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          // The default, true, merges the whole content into one element for VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          onClose={onClose}
+          topInset={insets.top + spacing.lg}
+          bottomInset={keyboardHeight}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" align="center" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: colors.backdrop },
+    background: {
+      borderWidth: 1,
+      borderRadius: radius.xl,
+      borderColor: colors.outline,
+      backgroundColor: colors.background,
+    },
+    handle: { width: 40, backgroundColor: colors.secondary },
+    header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
+    title: { flex: 1, marginLeft: MIN_TOUCH_SIZE },
+    content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
+  })
+);

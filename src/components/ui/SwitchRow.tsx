@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { useColors } from '../../theme';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'label' | 'description' | 'icon' | 'isDisabled'
+> {
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function SwitchRow({
+  isChecked,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.label}
+          value={isChecked}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          thumbColor={colors.surface}
+          trackColor={{ false: colors.secondary, true: colors.success }}
+          ios_backgroundColor={colors.secondary}
+        />
+      }
+    />
+  );
+}
