@@ -10,19 +10,6 @@ from tellspoon.database import Base
 
 # The app imports every feature's models, which registers their tables in `Base.metadata`.
 import_module("tellspoon.app")
-for f in [
-    "auth",
-    "users",
-    "billing",
-    "recipes",
-    "photos",
-    "friends",
-    "households",
-    "plans",
-    "shopping",
-    "sync",
-]:
-    import_module(f"tellspoon.{f}.models")
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 

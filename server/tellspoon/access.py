@@ -99,11 +99,16 @@ def require_creation_quota(user: User, scope: Scope, source: RecipeSource) -> No
         )
     is_copy_to_household = scope.is_household and source == RecipeSource.COPIED
     if not is_copy_to_household:
-        require_recipe_quota(user)
+        _require_recipe_quota(user)
 
 
-def require_recipe_quota(user: User) -> None:
-    """Check that `user` may add one more recipe. Requires the lock of `user`."""
+def require_restoration_quota(user: User, scope: Scope) -> None:
+    """Check the free tier's limit for restoring a deleted recipe. Requires the lock of `user`."""
+    if not scope.is_household:
+        _require_recipe_quota(user)
+
+
+def _require_recipe_quota(user: User) -> None:
     if is_paid(user):
         return
     recipe_count = session.execute(

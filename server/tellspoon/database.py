@@ -63,11 +63,6 @@ def commit() -> None:
         callback()
 
 
-def rollback() -> None:
-    session.info.pop("after_commit", None)
-    session.rollback()
-
-
 @contextmanager
 def transaction() -> Iterator[None]:
     """Run a block as one transaction outside a request. Requires an app context."""
@@ -75,7 +70,8 @@ def transaction() -> Iterator[None]:
         yield
         commit()
     except BaseException:
-        rollback()
+        session.info.pop("after_commit", None)
+        session.rollback()
         raise
 
 

@@ -67,8 +67,7 @@ class ApiError(Exception):
     def __init__(self, status_code: int, reason: Reason, message: str) -> None:
         super().__init__(message)
         self.status_code = status_code
-        self.reason = reason
-        self.message = message
+        self.body = ErrorResponse(reason=reason, message=message)
 
 
 _REASON_BY_STATUS_CODE = {
@@ -94,8 +93,7 @@ def init_error_handlers(app: APIFlask) -> None:
 
 
 def _handle_api_error(error: ApiError) -> Response:
-    body = ErrorResponse(reason=error.reason, message=error.message)
-    return build_error_response(error.status_code, body)
+    return build_error_response(error.status_code, error.body)
 
 
 def _handle_http_error(error: HTTPError) -> Response:

@@ -1,9 +1,11 @@
 """The base class and field types of request and response schemas."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Annotated
+from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -17,6 +19,18 @@ class Schema(BaseModel):
         from_attributes=True,
     )
 
+
+class IdentifiedSchema(Schema):
+    id: UUID
+
+
+def _require_unique_ids(elements: Sequence[IdentifiedSchema]) -> Sequence[IdentifiedSchema]:
+    if len({element.id for element in elements}) < len(elements):
+        raise ValueError("each element must have a unique id")
+    return elements
+
+
+UniqueIds = AfterValidator(_require_unique_ids)
 
 # PostgreSQL stores neither NUL nor lone surrogates. Pydantic rejects the latter in any
 # constrained string.

@@ -5,14 +5,16 @@ id. Its row lock serializes writes, so revisions commit in order and limit check
 To exclude deadlocks, a transaction locks once: households before users, each in id order.
 """
 
+import itertools
+from collections import defaultdict
 from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from functools import partial
-from typing import Self
+from typing import Self, TypeVar
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import Select, select, union, update
+from sqlalchemy import Result, Select, SelectBase, select, union, update
 
 from tellspoon.auth.models import AuthSession
 from tellspoon.clock import get_current_time
@@ -22,6 +24,9 @@ from tellspoon.households.models import Household, HouseholdMember
 from tellspoon.users.models import User
 
 CHANGE_EVENT = "changed"
+
+Ids = Collection[UUID] | SelectBase
+T = TypeVar("T")
 
 
 @dataclass(frozen=True)
@@ -73,9 +78,7 @@ def lock_caller(user_id: UUID) -> Caller:
     return caller
 
 
-def lock_scopes(
-    *, user_ids: Collection[UUID] = (), household_ids: Collection[UUID] | Select[UUID] = ()
-) -> Collection[UUID]:
+def lock_scopes(*, user_ids: Ids = (), household_ids: Ids = ()) -> Collection[UUID]:
     """Lock the households, then their members and `user_ids`. Return the locked households' ids.
 
     Read whatever the lock protects after this call, not before.
@@ -98,25 +101,42 @@ def lock_scopes(
     return locked_household_ids
 
 
-def allocate_revisions(scope: Scope, count: int) -> Iterator[int]:
-    """Reserve the next `count` revisions of `scope`, and notify its users after commit."""
+def group_ids_by_scope(rows: Result[UUID, UUID, UUID | None]) -> dict[Scope, list[UUID]]:
+    """Group the record ids of `(id, owner_id, household_id)` rows by their scope."""
+    ids_by_scope = defaultdict(list)
+    for record_id, owner_id, household_id in rows:
+        ids_by_scope[Scope.from_ids(owner_id, household_id)].append(record_id)
+    return ids_by_scope
+
+
+def advance_revision(scope: Scope, count: int = 1) -> int:
+    """Add `count` to the revision of `scope`, and return it. Notifies the scope's users."""
+    if scope.is_household:
+        notify_household(scope.id)
+    else:
+        notify_users([scope.id])
     model = Household if scope.is_household else User
-    last_revision = session.execute(
+    return session.execute(
         update(model)
         .where(model.id == scope.id)
         .values(revision=model.revision + count)
         .returning(model.revision)
         .execution_options(synchronize_session=False)
     ).scalar_one()
-    if scope.is_household:
-        notify_household(scope.id)
+
+
+def assign_revisions(scope: Scope, records: Collection[T]) -> Iterator[tuple[T, int]]:
+    """Pair each of `records` with its own next revision of `scope`."""
+    first_revision = advance_revision(scope, len(records)) - len(records) + 1
+    return zip(records, itertools.count(first_revision))
+
+
+def notify_caller(caller: Caller) -> None:
+    """After commit, send the change event to `caller` and the rest of their household."""
+    if caller.household:
+        notify_household(caller.household.id)
     else:
-        notify_users([scope.id])
-    return iter(range(last_revision - count + 1, last_revision + 1))
-
-
-def allocate_revision(scope: Scope) -> int:
-    return next(allocate_revisions(scope, 1))
+        notify_users([caller.user.id])
 
 
 def notify_household(household_id: UUID) -> None:
@@ -124,7 +144,7 @@ def notify_household(household_id: UUID) -> None:
     notify_users(_select_member_ids([household_id]))
 
 
-def notify_users(user_ids: Collection[UUID] | Select[UUID]) -> None:
+def notify_users(user_ids: Ids) -> None:
     """After commit, send the change event to the devices of `user_ids`.
 
     Each socket is in the room of its session id, so a revoked or expired session receives nothing.

@@ -10,7 +10,7 @@ from tellspoon.friends.models import Friendship, FriendshipStatus
 from tellspoon.households.models import Household, HouseholdMember
 from tellspoon.plans.models import PlanEntry
 from tellspoon.recipes.models import Recipe, RecipeSource
-from tellspoon.scopes import Scope, allocate_revision
+from tellspoon.scopes import Scope, advance_revision
 from tellspoon.shopping.models import ShoppingItem
 from tellspoon.users.models import Tier, User
 
@@ -88,6 +88,6 @@ class Factory:
         record.owner_id = owner.id
         record.household_id = household.id if household else None
         with self._open_session() as session:
-            record.revision = allocate_revision(Scope.from_ids(owner.id, record.household_id))
+            record.revision = advance_revision(Scope.from_ids(owner.id, record.household_id))
             session.add(record)
         return record

@@ -143,6 +143,12 @@ def upgrade() -> None:
         "subscriptions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "trial", "pro", name="tier", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
         ),

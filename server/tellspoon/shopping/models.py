@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Index, PrimaryKeyConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from tellspoon.sync.models import RecordType, SyncedRecord
 
@@ -22,5 +22,5 @@ class ShoppingItem(SyncedRecord):
     # No foreign key: an item stays on the list when its recipe is deleted.
     recipe_id: Mapped[UUID | None]
     recipe_title: Mapped[str | None]
-    is_checked: Mapped[bool]
+    is_checked: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

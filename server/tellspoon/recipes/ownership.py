@@ -1,0 +1,83 @@
+"""Moves or removes synced records when their household or their owner is deleted."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Update, literal, select, union, update
+
+from tellspoon.database import session
+from tellspoon.households.models import HouseholdMember
+from tellspoon.photos.models import Photo
+from tellspoon.plans.models import PlanEntry
+from tellspoon.recipes.models import Recipe
+from tellspoon.records import delete_records
+from tellspoon.scopes import Caller, assign_revisions, group_ids_by_scope, lock_caller, lock_scopes
+from tellspoon.shopping.models import ShoppingItem
+
+_SYNCED_MODELS = (PlanEntry, ShoppingItem, Recipe)
+
+
+def lock_user_records(user_id: UUID) -> Caller:
+    """Lock every scope that the deletion of a user, or of their household, can affect.
+
+    Besides the scopes of `lock_caller`, these are the user's former households, and the former
+    members who left recipes in the current one.
+    """
+    current_household_id = select(HouseholdMember.household_id).filter_by(user_id=user_id)
+    lock_scopes(
+        household_ids=union(
+            current_household_id,
+            select(Recipe.household_id).where(_has_photo_of(user_id)),
+            *(select(model.household_id).filter_by(owner_id=user_id) for model in _SYNCED_MODELS),
+        ),
+        user_ids=union(
+            select(literal(user_id)),
+            select(Recipe.owner_id).where(Recipe.household_id.in_(current_household_id)),
+        ),
+    )
+    return lock_caller(user_id)
+
+
+def return_household_recipes(household_id: UUID) -> None:
+    """Move a household's recipes to their owners' cookbooks, regardless of the quota."""
+    delete_records(
+        PlanEntry,
+        PlanEntry.household_id.is_(None),
+        PlanEntry.recipe_id == Recipe.id,
+        PlanEntry.owner_id != Recipe.owner_id,
+        Recipe.household_id == household_id,
+    )
+    _update_recipes(update(Recipe).filter_by(household_id=household_id).values(household_id=None))
+
+
+def purge_user_records(user_id: UUID) -> None:
+    """Remove a user's records and photos from other scopes. Their own scope goes by cascade."""
+    delete_records(
+        PlanEntry,
+        PlanEntry.scope_id != user_id,
+        PlanEntry.recipe_id == Recipe.id,
+        Recipe.owner_id == user_id,
+    )
+    for model in _SYNCED_MODELS:
+        delete_records(model, model.owner_id == user_id, model.scope_id != user_id)
+    _update_recipes(
+        update(Recipe)
+        .where(_has_photo_of(user_id), Recipe.owner_id != user_id)
+        .values(photo_key=None)
+    )
+
+
+def _has_photo_of(user_id: UUID) -> ColumnElement[bool]:
+    return Recipe.photo_key.in_(select(Photo.key).filter_by(owner_id=user_id))
+
+
+def _update_recipes(statement: Update) -> None:
+    """Execute `statement`, and give each updated recipe a new revision in its resulting scope."""
+    rows = session.execute(statement.returning(Recipe.id, Recipe.owner_id, Recipe.household_id))
+    for scope, ids in group_ids_by_scope(rows).items():
+        session.execute(
+            update(Recipe),
+            [
+                {"id": recipe_id, "revision": revision}
+                for recipe_id, revision in assign_revisions(scope, ids)
+            ],
+        )
