@@ -108,13 +108,14 @@ def require_restoration_quota(user: User, scope: Scope) -> None:
         _require_recipe_quota(user)
 
 
-def _require_recipe_quota(user: User) -> None:
-    if is_paid(user):
-        return
-    recipe_count = session.execute(
-        select(func.count()).where(Recipe.scope_id == user.id, Recipe.deleted_at.is_(None))
+def count_personal_recipes(user_id: UUID) -> int:
+    return session.execute(
+        select(func.count()).where(Recipe.scope_id == user_id, Recipe.deleted_at.is_(None))
     ).scalar_one()
-    if recipe_count >= limits.FREE_RECIPE_COUNT:
+
+
+def _require_recipe_quota(user: User) -> None:
+    if not is_paid(user) and count_personal_recipes(user.id) >= limits.FREE_RECIPE_COUNT:
         raise ApiError(
             403, Reason.QUOTA, f"The free tier allows {limits.FREE_RECIPE_COUNT} recipes."
         )

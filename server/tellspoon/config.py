@@ -25,6 +25,7 @@ class Settings(DatabaseSettings):
     trusted_proxy_count: int = 0
     socket_async_mode: Literal["gevent", "threading"] = "gevent"
     sign_in_client_rate_limit: str = "60/hour"
+    join_client_rate_limit: str = "60/hour"
 
     smtp_host: str
     smtp_port: int = 587

@@ -2,17 +2,24 @@
 
 import os
 from contextlib import contextmanager
+from threading import Thread
 from uuid import uuid4
 
 import pytest
+from aiosmtpd.controller import Controller
 from redis import Redis
 from sqlalchemy import make_url
+from werkzeug.serving import make_server
 
 from dev.databases import create_database, drop_database, upgrade_database
 from tellspoon.app import create_app
+from tellspoon.auth.apple import AppleClient
 from tellspoon.config import Settings
 from tellspoon.database import Base, session, transaction
+from tests.apple_server import CREDENTIALS, AppleServer
 from tests.factories import Factory
+from tests.ports import find_free_port
+from tests.smtp_inbox import SmtpInbox
 
 
 @pytest.fixture(scope="session")
@@ -93,3 +100,36 @@ def sign_in(app, factory):
         return client
 
     return sign_in
+
+
+@pytest.fixture
+def eager_tasks(app, monkeypatch):
+    """Run Celery tasks, with their retries, in the thread that queues them."""
+    celery = app.extensions["celery"]
+    celery.set_current()
+    celery.set_default()
+    monkeypatch.setitem(celery.conf, "task_always_eager", True)
+
+
+@pytest.fixture
+def inbox(settings, eager_tasks, monkeypatch):
+    """The messages of a local SMTP server, through which the app sends its mail."""
+    inbox = SmtpInbox()
+    controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port())
+    monkeypatch.setattr(settings, "smtp_port", controller.port)
+    monkeypatch.setattr(settings, "smtp_use_tls", False)
+    controller.start()
+    yield inbox
+    controller.stop()
+
+
+@pytest.fixture
+def apple_server(app, eager_tasks, monkeypatch):
+    """A local server that the app's Apple client calls in place of Apple."""
+    apple_server = AppleServer()
+    http_server = make_server("127.0.0.1", 0, apple_server.app)
+    apple_client = AppleClient(CREDENTIALS, f"http://127.0.0.1:{http_server.port}")
+    monkeypatch.setitem(app.extensions, "apple_client", apple_client)
+    Thread(target=http_server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+    yield apple_server
+    http_server.shutdown()

@@ -1,0 +1,42 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from tellspoon.schemas import Schema
+from tellspoon.users.schemas import Handle, Profile
+
+
+class Relation(StrEnum):
+    """Another user's relation to the caller, as shown to the caller."""
+
+    NONE = auto()
+    SELF = auto()
+    FRIEND = auto()
+    INCOMING = auto()
+    OUTGOING = auto()
+
+
+class Friend(Profile):
+    share_cookbook: bool
+
+
+class FriendList(Schema):
+    friends: list[Friend]
+    incoming: list[Profile]
+    outgoing: list[Profile]
+
+
+class HandleQuery(Schema):
+    handle: Handle
+
+
+class HandleSearchResult(Schema):
+    user: Profile | None
+    relation: Relation
+
+
+class FriendRequest(Schema):
+    handle: Handle
+
+
+class FriendCookbookQuery(Schema):
+    cursor: UUID | None = None

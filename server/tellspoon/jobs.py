@@ -1,0 +1,49 @@
+"""The Celery app: background tasks run in a Flask app context, with Redis as the broker."""
+
+from typing import Any
+
+from celery import Celery, Task
+from celery.result import AsyncResult
+from celery.schedules import crontab
+from flask import Flask
+
+from tellspoon.config import Settings
+from tellspoon.redis_client import REDIS_TIMEOUT_SECONDS
+
+TASK_MODULES = ["tellspoon.auth.tasks", "tellspoon.photos.tasks", "tellspoon.recipes.tasks"]
+
+SCHEDULE = {
+    "tellspoon.auth.tasks.delete_expired_credentials": crontab(minute="*/10"),
+    "tellspoon.recipes.tasks.purge_deleted_recipes": crontab(hour=3, minute=0),
+    "tellspoon.photos.tasks.purge_unattached_photos": crontab(hour=3, minute=30),
+}
+
+
+def init_celery(app: Flask, settings: Settings) -> None:
+    class AppTask(Task):  # type: ignore[type-arg]  # Task is generic only in its type stubs.
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+        def apply_async(self, *args: Any, **options: Any) -> "AsyncResult[object]":
+            # Celery puts these representations in its logs and events. Arguments include tokens.
+            options.update(argsrepr="<redacted>", kwargsrepr="<redacted>")
+            return super().apply_async(*args, **options)
+
+    celery = Celery(app.name, task_cls=AppTask, broker=settings.redis_url, include=TASK_MODULES)
+    celery.conf.update(
+        beat_schedule={name: {"task": name, "schedule": when} for name, when in SCHEDULE.items()},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            # A request that publishes a task fails at once while Redis is down.
+            "max_retries": 0,
+        },
+        task_publish_retry=False,
+        # A worker reconnects for as long as it takes.
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery
