@@ -34,7 +34,7 @@ module.exports = defineConfig([
     'dev/public',
     'playwright-report',
     'server',
-    'src/services/api/schema.ts',
+    'src/types/apiSchema.ts',
     'test-results',
   ]),
   expoConfig,

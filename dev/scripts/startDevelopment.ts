@@ -5,6 +5,7 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 
 const SERVER_DIRECTORY = 'server';
+const apiPort = process.env.API_PORT ?? '8000';
 const previewPort = process.env.PREVIEW_PORT ?? '8081';
 
 function prepareServer(): void {
@@ -39,7 +40,7 @@ function startProcesses(): void {
     command: ['expo start dev --dev-client --port', previewPort, ...process.argv.slice(2)].join(
       ' '
     ),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: apiPort },
     // Expo needs the terminal for its QR code and key commands.
     raw: true,
   };

@@ -1,3 +1,7 @@
+import { appleSignIn } from './appleSignIn';
+import { unavailableBilling } from './billing';
+import { createChangeSocket } from '../sync/changeSocket';
+import { fileStorage } from './fileStorage';
 import type { Services } from '../services';
 import { credentialStorage } from './credentialStorage';
 import { dialogs } from './dialogs';
@@ -9,6 +13,10 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     sendRequest: fetch,
+    appleSignIn,
+    billing: unavailableBilling,
+    changeSocket: createChangeSocket(apiUrl),
+    fileStorage,
     credentialStorage,
     dialogs,
     networkMonitor: createNetworkMonitor(),

@@ -1,0 +1,20 @@
+import { createFakeChangeSocket } from './changeSocket';
+import { createMemoryFileStorage } from '../../dev/standIns/fileStorage';
+import { createStandIns } from '../../dev/standIns/createStandIns';
+import { createMemoryCredentialStorage } from '../../dev/standIns/credentialStorage';
+import { createNodeSqlDriver } from '../../dev/standIns/nodeSqlDriver';
+
+/** Every confirmation is accepted, unless a test overrides `dialogs.requestConfirmation`. */
+export function createTestServices(sendRequest: typeof fetch) {
+  return {
+    ...createStandIns(sendRequest),
+    apiUrl: 'http://localhost',
+    appleSignIn: { isAvailable: jest.fn(async () => false), requestCredential: jest.fn() },
+    changeSocket: createFakeChangeSocket(),
+    fileStorage: createMemoryFileStorage(),
+    credentialStorage: createMemoryCredentialStorage(),
+    dialogs: { requestConfirmation: jest.fn(async () => true) },
+    sqlDriver: createNodeSqlDriver(),
+    systemSettings: { openAppSettings: jest.fn(async () => undefined) },
+  };
+}

@@ -1,0 +1,57 @@
+import { PortalProvider } from '@gorhom/portal';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ToastHost } from '../src/components/ui';
+import { useStackScreenOptions } from '../src/hooks/useStackScreenOptions';
+import { useSessionStore } from '../src/stores/sessionStore';
+import { useFontsReady } from '../src/theme';
+
+export default function RootLayout(): ReactElement | null {
+  const areFontsReady = useFontsReady();
+
+  useEffect(() => {
+    if (areFontsReady) {
+      SplashScreen.hide();
+    }
+  }, [areFontsReady]);
+
+  if (!areFontsReady) {
+    return null;
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PortalProvider>
+          <RootStack />
+        </PortalProvider>
+        <ToastHost />
+        <StatusBar style="auto" />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RootStack(): ReactElement {
+  const screenOptions = useStackScreenOptions();
+  const isSignedIn = useSessionStore((state) => state.status === 'signedIn');
+  const hasProfile = useSessionStore((state) => Boolean(state.account?.user.handle));
+
+  return (
+    <Stack screenOptions={screenOptions}>
+      <Stack.Protected guard={isSignedIn && hasProfile}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn && !hasProfile}>
+        <Stack.Screen name="profile-setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
