@@ -1,0 +1,23 @@
+import { type ReactElement, useState } from 'react';
+import { CodeStep } from '../src/components/auth/CodeStep';
+import { EmailStep } from '../src/components/auth/EmailStep';
+import { useSessionStore } from '../src/stores/sessionStore';
+
+export default function SignInScreen(): ReactElement {
+  const expiredSessionEmail = useSessionStore((state) =>
+    state.status === 'expired' ? state.account?.user.email : null
+  );
+  const [email, setEmail] = useState(expiredSessionEmail ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeStep(recipientEmail: string): void {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
+  return isCodeSent ? (
+    <CodeStep email={email} onBack={() => setIsCodeSent(false)} />
+  ) : (
+    <EmailStep defaultEmail={email} onCodeSent={showCodeStep} />
+  );
+}

@@ -1,0 +1,78 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useRequestSignInCode, useSignInWithCode } from '../../hooks/useSignIn';
+import { isRejection } from '../../services/api/apiError';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { LIMITS } from '../../utils/limits';
+import { showToast } from '../../utils/toast';
+import { Button, FieldError, Text } from '../ui';
+import { CodeField } from './CodeField';
+import { OnboardingScreen } from './OnboardingScreen';
+
+const RESEND_DELAY_SECONDS = 30;
+
+interface CodeStepProps {
+  email: string;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
+  const [code, setCode] = useState('');
+  const signIn = useSignInWithCode();
+  const codeRequest = useRequestSignInCode();
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const error = signIn.error ?? codeRequest.error;
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  function handleCodeChange(newCode: string): void {
+    setCode(newCode);
+    if (newCode.length === LIMITS.signInCodeLength && !signIn.isPending) {
+      signIn.mutate({ email, code: newCode });
+    }
+  }
+
+  function resendCode(): void {
+    signIn.reset();
+    codeRequest.mutate(email, {
+      onSuccess() {
+        restartCountdown();
+        showToast('A new code is on its way');
+      },
+    });
+  }
+
+  return (
+    <OnboardingScreen title="Check your inbox">
+      <Text color="secondary">
+        We sent a {LIMITS.signInCodeLength}-digit code to <Text>{email}</Text>. It works for 10
+        minutes.
+      </Text>
+      <CodeField isRejected={isRejection(signIn.error)} onChange={handleCodeChange} />
+      <FieldError message={error && getErrorMessage(error)} />
+      <Button
+        label="Sign in"
+        isDisabled={code.length !== LIMITS.signInCodeLength}
+        isLoading={signIn.isPending}
+        onPress={() => signIn.mutate({ email, code })}
+      />
+      <Button
+        label={
+          remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'
+        }
+        variant="secondary"
+        isDisabled={remainingSeconds > 0}
+        isLoading={codeRequest.isPending}
+        onPress={resendCode}
+      />
+      <Button label="Use another address" variant="plain" size="small" onPress={onBack} />
+    </OnboardingScreen>
+  );
+}

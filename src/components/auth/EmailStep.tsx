@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRequestSignInCode } from '../../hooks/useSignIn';
+import { emailSchema } from '../../schemas/account';
+import { useSessionStore } from '../../stores/sessionStore';
+import { spacing } from '../../theme';
+import { SingleFieldForm } from '../account/SingleFieldForm';
+import { LegalLinks } from '../legal/LegalLinks';
+import { Banner, Screen, Text, Wordmark } from '../ui';
+import { AppleButton } from './AppleButton';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+/** In a shorter window the illustration would push the sign-in buttons off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
+
+interface EmailStepProps {
+  defaultEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const { height: windowHeight } = useWindowDimensions();
+  const hasSessionExpired = useSessionStore((state) => state.status === 'expired');
+  const { mutateAsync: requestCode } = useRequestSignInCode();
+
+  async function sendCode(email: string): Promise<void> {
+    await requestCode(email);
+    onCodeSent(email);
+  }
+
+  return (
+    <Screen contentStyle={styles.content}>
+      <View style={styles.introduction}>
+        <Wordmark height={64} />
+        {!hasSessionExpired && windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+          <WelcomeIllustration />
+        )}
+        <View style={styles.tagline}>
+          <Text variant="title" align="center">
+            Tell it a recipe.{'\n'}It writes the card.
+          </Text>
+          <Text color="secondary" align="center">
+            Your voice never leaves your phone.
+          </Text>
+        </View>
+      </View>
+      {hasSessionExpired && (
+        <Banner
+          tone="warning"
+          title="Please sign in again"
+          message="Your session has ended. Everything on this phone is kept, and syncs once you are back in the same account."
+        />
+      )}
+      <SingleFieldForm
+        label="E-mail address"
+        placeholder="you@example.com"
+        hint="New here? This also creates your account."
+        defaultValue={defaultEmail}
+        schema={emailSchema}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        submitLabel="E-mail me a code"
+        onSubmit={sendCode}
+      />
+      <AppleButton />
+      <LegalLinks />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  tagline: { gap: spacing.sm },
+});

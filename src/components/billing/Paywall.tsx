@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getBillingErrorMessage, useOffer } from '../../hooks/useBilling';
+import { useTier } from '../../hooks/useEntitlements';
+import { useTierStatus } from '../../hooks/useTierStatus';
+import { BillingError } from '../../services/device/billing';
+import { spacing } from '../../theme';
+import { LIMITS } from '../../utils/limits';
+import type { PaywallReason } from '../../utils/paywall';
+import { ApiQueryContent } from '../account/ApiQueryContent';
+import { LegalLinks } from '../legal/LegalLinks';
+import { Badge, Banner, Header, Screen, Text } from '../ui';
+import { BenefitList } from './BenefitList';
+import { PurchaseOptions } from './PurchaseOptions';
+
+const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
+  dictationLimit: `You’ve used your ${LIMITS.freeDictationCount} free dictations. Keep talking with Pro.`,
+  recipeLimit: `Your free cookbook is full at ${LIMITS.freeRecipeCount} recipes. Pro has room for them all.`,
+  planner: 'Planning your week is part of Pro.',
+  household: 'Hosting a household is part of Pro. Joining one is free.',
+};
+
+export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
+  const tier = useTier();
+  const { name, detail } = useTierStatus();
+  const offerQuery = useOffer();
+  const { error } = offerQuery;
+
+  return (
+    <Screen header={<Header backVariant="close" />} contentStyle={styles.content}>
+      <View style={styles.introduction}>
+        <Text role="heading" variant="display" align="center">
+          Tellspoon Pro
+        </Text>
+        <Text align="center">
+          {reason && tier === 'free'
+            ? MESSAGES_BY_REASON[reason]
+            : 'Room for every dish you know, and everyone you cook with.'}
+        </Text>
+        {detail && <Badge label={`${name} · ${detail}`} tone="warning" />}
+      </View>
+      <BenefitList />
+      {error instanceof BillingError && error.reason === 'unavailable' ? (
+        <Banner
+          title={getBillingErrorMessage(error)}
+          message="Everything in the free plan keeps working."
+        />
+      ) : (
+        <ApiQueryContent query={offerQuery} formatError={getBillingErrorMessage}>
+          {(offer) =>
+            tier === 'pro' ? (
+              <Banner
+                icon="checkmark-circle-outline"
+                title="You have all of this"
+                message="To change or cancel your subscription, open the subscription settings of your store account."
+              />
+            ) : (
+              <PurchaseOptions offer={offer} />
+            )
+          }
+        </ApiQueryContent>
+      )}
+      <LegalLinks />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, paddingBottom: spacing.sm },
+  introduction: { alignItems: 'center', gap: spacing.sm },
+});

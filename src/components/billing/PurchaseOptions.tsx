@@ -1,0 +1,90 @@
+import { monthsInYear } from 'date-fns/constants';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  type Offer,
+  usePurchase,
+  useRestorePurchases,
+  useStartTrial,
+} from '../../hooks/useBilling';
+import { useIsPaid } from '../../hooks/useEntitlements';
+import type { Product } from '../../services/device/billing';
+import { spacing } from '../../theme';
+import { TRIAL_DAY_COUNT } from '../../utils/entitlements';
+import { Button, Text } from '../ui';
+import { formatPrice, ProductOption } from './ProductOption';
+
+export function PurchaseOptions({ offer }: { offer: Offer }): ReactElement {
+  const { products } = offer;
+  const canStartTrial = !useIsPaid() && offer.isTrialAvailable;
+  const [selectedId, setSelectedId] = useState<string>();
+  const selectedProduct = products.find(({ id }) => id === selectedId) ?? products[0];
+  const trial = useStartTrial();
+  const purchase = usePurchase();
+  const restoration = useRestorePurchases();
+  const isBusy = trial.isPending || purchase.isPending || restoration.isPending;
+
+  return (
+    <>
+      <View role="radiogroup" aria-label="Billing period" style={styles.group}>
+        {products.map((product) => (
+          <ProductOption
+            key={product.id}
+            product={product}
+            savingPercentage={getSavingPercentage(product, products)}
+            isSelected={product === selectedProduct}
+            onSelect={() => setSelectedId(product.id)}
+          />
+        ))}
+      </View>
+      <View style={styles.group}>
+        {canStartTrial && (
+          <Button
+            label={`Start ${TRIAL_DAY_COUNT}-day free trial`}
+            isDisabled={isBusy}
+            isLoading={trial.isPending}
+            onPress={trial.mutate}
+          />
+        )}
+        {selectedProduct && (
+          <>
+            <Button
+              label={`Subscribe for ${formatPrice(selectedProduct)}`}
+              variant={canStartTrial ? 'secondary' : 'primary'}
+              isDisabled={isBusy}
+              isLoading={purchase.isPending}
+              onPress={() => purchase.mutate(selectedProduct.id)}
+            />
+            <Text variant="caption" color="secondary" align="center">
+              {canStartTrial && 'The trial ends by itself, with no charge. '}A subscription is
+              charged to your store account and renews at {formatPrice(selectedProduct)} unless you
+              cancel it there at least 24 hours before.
+            </Text>
+          </>
+        )}
+        <Button
+          label="Restore purchases"
+          variant="plain"
+          size="small"
+          isDisabled={isBusy}
+          isLoading={restoration.isPending}
+          onPress={restoration.mutate}
+        />
+      </View>
+    </>
+  );
+}
+
+function getYearlyCost({ price, period }: Product): number {
+  return period === 'year' ? price : price * monthsInYear;
+}
+
+/** Compares `product` with the most expensive of `products`, rounding down. */
+function getSavingPercentage(product: Product, products: Product[]): number {
+  const highestCost = Math.max(...products.map(getYearlyCost));
+  return Math.floor((1 - getYearlyCost(product) / highestCost) * 100);
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+});

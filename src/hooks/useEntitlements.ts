@@ -1,0 +1,27 @@
+import {
+  getReachedLimit,
+  getTier,
+  type QuotaAction,
+  type QuotaLimit,
+  type Tier,
+} from '../utils/entitlements';
+import { useClockValue } from './useClockValue';
+import { useQuotaUsage } from './useRecipes';
+import { useCurrentUser } from './useSession';
+
+/** The current tier. It lapses by the device's clock, with no connection. */
+export function useTier(): Tier {
+  const user = useCurrentUser();
+  return useClockValue((now) => getTier(user, now));
+}
+
+export function useIsPaid(): boolean {
+  return useTier() !== 'free';
+}
+
+/** Returns the limit that blocks `action`, null if none does, and undefined while usage loads. */
+export function useReachedLimit(action: QuotaAction): QuotaLimit | null | undefined {
+  const tier = useTier();
+  const { data: usage } = useQuotaUsage();
+  return usage && getReachedLimit(action, tier, usage);
+}

@@ -1,0 +1,33 @@
+import { format } from 'date-fns';
+import { getRemainingDayCount } from '../utils/entitlements';
+import { formatCount } from '../utils/formatCount';
+import { useClockValue } from './useClockValue';
+import { useTier } from './useEntitlements';
+import { useCurrentUser } from './useSession';
+
+interface TierStatus {
+  name: string;
+  detail?: string;
+}
+
+/** Describes the current tier and its expiry in the user's words. */
+export function useTierStatus(): TierStatus {
+  const tier = useTier();
+  const { tierExpiresAt } = useCurrentUser();
+  const remainingDayCount = useClockValue((now) =>
+    tierExpiresAt === null ? 0 : getRemainingDayCount(tierExpiresAt, now)
+  );
+
+  if (tierExpiresAt === null) {
+    return { name: 'Free plan' };
+  }
+  const expiryDate = format(tierExpiresAt, 'd MMMM yyyy');
+  switch (tier) {
+    case 'free':
+      return { name: 'Free plan', detail: `Pro ended on ${expiryDate}` };
+    case 'trial':
+      return { name: 'Pro trial', detail: `${formatCount(remainingDayCount, 'day')} left` };
+    case 'pro':
+      return { name: 'Pro plan', detail: `Active until ${expiryDate}` };
+  }
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { LIMITS } from '../utils/limits';
+
+function createNameSchema(requiredMessage: string, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, requiredMessage)
+    .refine((name) => [...name].length <= maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+const HANDLE_LENGTH_MESSAGE = `A handle has ${LIMITS.handleMinLength} to ${LIMITS.handleMaxLength} characters.`;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1, 'Enter your e-mail address.')
+  .pipe(z.email('That doesn’t look like an e-mail address.'));
+
+export const handleSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .overwrite((handle) => handle.replace(/^@/, ''))
+  .regex(/^[a-z0-9_]*$/, 'A handle has only the letters a–z, numbers and underscores.')
+  .min(LIMITS.handleMinLength, HANDLE_LENGTH_MESSAGE)
+  .max(LIMITS.handleMaxLength, HANDLE_LENGTH_MESSAGE);
+
+export const displayNameSchema = createNameSchema('Enter your name.', LIMITS.displayNameLength);
+
+export const profileSchema = z.object({ displayName: displayNameSchema, handle: handleSchema });
+
+export const householdNameSchema = createNameSchema(
+  'Give your household a name.',
+  LIMITS.householdNameLength
+);
+
+export const inviteCodeSchema = z
+  .string()
+  .toUpperCase()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(
+    new RegExp(`^[A-Z0-9]{${LIMITS.inviteCodeLength}}$`),
+    `An invite code has ${LIMITS.inviteCodeLength} letters and numbers.`
+  );
+
+/** Derives a handle from `displayName`. The result can be too short, or empty. */
+export function suggestHandle(displayName: string): string {
+  const unaccentedName = displayName.normalize('NFD').replace(/\p{M}/gu, '');
+  const words = unaccentedName.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  return words.join('_').slice(0, LIMITS.handleMaxLength);
+}

@@ -1,0 +1,41 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { User } from '../types/account';
+import { LIMITS } from './limits';
+
+export const TRIAL_DAY_COUNT = 14;
+
+export type Tier = User['tier'];
+
+/** `add` covers every way to get a recipe except dictation: typing, pasting, copying, importing. */
+export type QuotaAction = 'dictate' | 'add';
+export type QuotaLimit = 'dictationLimit' | 'recipeLimit';
+
+export interface QuotaUsage {
+  recipeCount: number;
+  dictationCount: number;
+}
+
+/** Returns the tier in effect at `now`, which can be later than the last pull of `user`. */
+export function getTier(user: Pick<User, 'tier' | 'tierExpiresAt'>, now: Date): Tier {
+  return user.tierExpiresAt !== null && new Date(user.tierExpiresAt) > now ? user.tier : 'free';
+}
+
+/** Counts a started day as a whole one, so the result is 1 until the moment of expiry. */
+export function getRemainingDayCount(expiresAt: string, now: Date): number {
+  return Math.ceil((Date.parse(expiresAt) - now.getTime()) / millisecondsInDay);
+}
+
+/** Returns the limit that blocks `action`, or null if it is allowed. The server has the same rule. */
+export function getReachedLimit(
+  action: QuotaAction,
+  tier: Tier,
+  usage: QuotaUsage
+): QuotaLimit | null {
+  if (tier !== 'free') {
+    return null;
+  }
+  if (action === 'dictate' && usage.dictationCount >= LIMITS.freeDictationCount) {
+    return 'dictationLimit';
+  }
+  return usage.recipeCount >= LIMITS.freeRecipeCount ? 'recipeLimit' : null;
+}

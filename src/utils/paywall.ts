@@ -1,0 +1,9 @@
+import { router } from 'expo-router';
+
+export const PAYWALL_REASONS = ['dictationLimit', 'recipeLimit', 'planner', 'household'] as const;
+
+export type PaywallReason = (typeof PAYWALL_REASONS)[number];
+
+export function openPaywall(reason?: PaywallReason): void {
+  router.push({ pathname: '/paywall', params: { reason } });
+}
