@@ -8,3 +8,15 @@ export function navigateBack(fallbackHref: Href = '/'): void {
     router.replace(fallbackHref);
   }
 }
+
+export function openRecipe({ id }: { id: string }): void {
+  router.navigate(`/recipe/${id}`);
+}
+
+/** Opens a screen that creates a recipe in `householdId`, or in the personal cookbook if null. */
+export function openRecipeCreation(
+  pathname: '/dictate' | '/paste' | '/recipe/new',
+  householdId: string | null
+): void {
+  router.navigate({ pathname, params: householdId ? { householdId } : {} });
+}

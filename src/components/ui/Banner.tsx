@@ -9,6 +9,7 @@ import { TONE_BACKGROUNDS, type Tone } from './tones';
 export interface BannerAction {
   label: string;
   onPress: () => void;
+  isLoading?: boolean;
 }
 
 interface BannerProps {

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { openRecipeCreation } from '../../utils/navigation';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { ActionSheet, IconButton, Wordmark } from '../ui';
+import { RecipeQuotaCounter } from './RecipeQuotaCounter';
+
+export function CookbookHeader({ householdId }: { householdId: string | null }): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <View style={styles.header}>
+      <Wordmark height={40} />
+      <View style={styles.actions}>
+        <SyncIndicator />
+        <RecipeQuotaCounter />
+        <IconButton
+          icon="add"
+          label="Add a recipe"
+          variant="secondary"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </View>
+      <ActionSheet
+        title={householdId ? 'Add a household recipe' : 'Add a recipe'}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        actions={[
+          {
+            label: 'Dictate',
+            description: 'Say it the way you’d tell a friend',
+            icon: 'mic-outline',
+            onPress: () => openRecipeCreation('/dictate', householdId),
+          },
+          {
+            label: 'Type a recipe',
+            description: 'Start from a blank card',
+            icon: 'create-outline',
+            onPress: () => openRecipeCreation('/recipe/new', householdId),
+          },
+          {
+            label: 'Paste text',
+            description: 'From a message, note or website',
+            icon: 'clipboard-outline',
+            onPress: () => openRecipeCreation('/paste', householdId),
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

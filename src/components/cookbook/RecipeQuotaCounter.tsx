@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsPaid, useReachedLimit } from '../../hooks/useEntitlements';
+import { useQuotaUsage } from '../../hooks/useRecipes';
+import { MIN_TOUCH_SIZE } from '../../theme';
+import { LIMITS } from '../../utils/limits';
+import { openPaywall } from '../../utils/paywall';
+import { Badge, Touchable } from '../ui';
+
+export function RecipeQuotaCounter(): ReactElement | null {
+  const isPaid = useIsPaid();
+  const reachedLimit = useReachedLimit('add');
+  const { data: usage } = useQuotaUsage();
+  if (isPaid || !usage) return null;
+  return (
+    <Touchable
+      aria-label={`${usage.recipeCount} of ${LIMITS.freeRecipeCount} free recipes`}
+      onPress={() => openPaywall(reachedLimit ?? undefined)}
+      style={styles.touchTarget}
+    >
+      <Badge
+        label={`${usage.recipeCount}/${LIMITS.freeRecipeCount}`}
+        tone={reachedLimit ? 'warning' : 'neutral'}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+});

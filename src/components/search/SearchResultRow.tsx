@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoSource } from '../../hooks/usePhotoSource';
+import { createThemedStyles, radius, spacing } from '../../theme';
+import type { SearchField, SearchResult } from '../../types/search';
+import { openRecipe } from '../../utils/navigation';
+import { describeRecipe } from '../cookbook/recipeLabels';
+import { RecipePicture } from '../cookbook/RecipePicture';
+import { HighlightedText, Icon, Text, Touchable } from '../ui';
+
+interface SearchResultRowProps {
+  field: SearchField;
+  result: SearchResult;
+}
+
+export function SearchResultRow({
+  field,
+  result: { recipe, snippet },
+}: SearchResultRowProps): ReactElement {
+  const styles = useStyles();
+  const photoSource = usePhotoSource(recipe, 'thumbnail');
+  const description = describeRecipe(recipe);
+  return (
+    <Touchable onPress={() => openRecipe(recipe)} style={styles.row}>
+      <RecipePicture recipeId={recipe.id} source={photoSource} style={styles.picture} />
+      <View style={styles.text}>
+        {field === 'title' ? (
+          <>
+            <HighlightedText variant="label" segments={snippet} />
+            {description !== '' && (
+              <Text variant="bodySmall" color="secondary" numberOfLines={1}>
+                {description}
+              </Text>
+            )}
+          </>
+        ) : (
+          <>
+            <Text variant="label" numberOfLines={2}>
+              {recipe.title}
+            </Text>
+            <HighlightedText variant="bodySmall" color="secondary" segments={snippet} />
+          </>
+        )}
+        {recipe.householdId !== null && (
+          <View style={styles.scope}>
+            <Icon name="home-outline" size={12} color="secondary" />
+            <Text variant="caption" color="secondary">
+              Household
+            </Text>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      minHeight: 76,
+      marginBottom: spacing.sm,
+      overflow: 'hidden',
+      borderWidth: 1,
+      borderRadius: radius.lg,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+    picture: { width: 80 },
+    text: {
+      flex: 1,
+      justifyContent: 'center',
+      gap: 2,
+      paddingHorizontal: 12,
+      paddingVertical: 10,
+      borderLeftWidth: 1,
+      borderLeftColor: colors.outline,
+    },
+    scope: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  })
+);

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useRecipeSearch } from '../../hooks/useRecipeSearch';
+import { EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../ui';
+import { SearchResultList } from './SearchResultList';
+
+const PAGE_SIZE = 10;
+
+export function SearchResults({ query }: { query: string }): ReactElement {
+  // "Show more" raises the limit for one query only.
+  const [pagination, setPagination] = useState({ query, limit: PAGE_SIZE });
+  const limit = pagination.query === query ? pagination.limit : PAGE_SIZE;
+  const search = useRecipeSearch(query, limit);
+
+  function renderEmptyState(): ReactElement {
+    if (query === '') {
+      return (
+        <EmptyState
+          drawing="search"
+          title="What are you hungry for?"
+          message="Search by title, by ingredient, or by anything you said while dictating."
+        />
+      );
+    }
+    if (search.isError) return <ErrorState onRetry={search.refetch} />;
+    if (search.isPending || search.isPlaceholderData) {
+      return (
+        <SkeletonGroup>
+          <Skeleton height={26} width="40%" />
+          <Skeleton height={76} />
+          <Skeleton height={76} />
+        </SkeletonGroup>
+      );
+    }
+    return (
+      <EmptyState
+        drawing="search"
+        title="No recipes found"
+        message={`Nothing matches “${query}”. Check the spelling, or try a shorter word.`}
+      />
+    );
+  }
+
+  return (
+    <SearchResultList
+      groups={query === '' ? [] : (search.data ?? [])}
+      emptyState={renderEmptyState()}
+      onShowMore={() => setPagination({ query, limit: limit + PAGE_SIZE })}
+    />
+  );
+}

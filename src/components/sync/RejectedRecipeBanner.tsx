@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { useDiscardRejectedRecipe, useKeepRejectedRecipe } from '../../hooks/useSync';
+import { getReasonMessage } from '../../services/api/errorMessages';
+import type { LocalRecipe, Recipe } from '../../types/recipe';
+import { openPaywall } from '../../utils/paywall';
+import { Banner, type BannerAction } from '../ui';
+import { showOutcomeToast } from './showOutcomeToast';
+import { useRetryAction } from './useRetryAction';
+
+interface RejectedRecipeBannerProps {
+  recipe: LocalRecipe;
+  title: string;
+  /** Receives the personal copy that replaces the rejected changes. */
+  onCopySaved?: (copy: Recipe) => void;
+}
+
+export function RejectedRecipeBanner({
+  recipe,
+  title,
+  onCopySaved,
+}: RejectedRecipeBannerProps): ReactElement | null {
+  const { dialogs } = useServices();
+  const discardRecipe = useDiscardRejectedRecipe();
+  const keepRecipe = useKeepRejectedRecipe();
+  const retryAction = useRetryAction();
+  if (recipe.rejectionReason === null) return null;
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Discard what didn’t sync?',
+      message: `Your latest changes to “${recipe.title}” will be lost. If it’s a new recipe, it will be deleted.`,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) showOutcomeToast(discardRecipe.mutateAsync(recipe.id), 'Changes discarded');
+  }
+
+  function getRecoveryAction(): BannerAction {
+    switch (recipe.rejectionReason) {
+      case 'quota':
+        return { label: 'See plans', onPress: () => openPaywall() };
+      case 'not_shared':
+      case 'not_found':
+        return {
+          label: 'Save to my cookbook',
+          isLoading: keepRecipe.isPending,
+          onPress: () =>
+            showOutcomeToast(
+              keepRecipe.mutateAsync(recipe).then(onCopySaved),
+              'Saved to your cookbook'
+            ),
+        };
+      default:
+        return retryAction;
+    }
+  }
+
+  return (
+    <Banner
+      tone="danger"
+      title={title}
+      message={`${getReasonMessage(recipe.rejectionReason)} Your version is safe on this phone.`}
+      actions={[{ label: 'Discard', onPress: confirmDiscard }, getRecoveryAction()]}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { ColorName } from '../../theme';
+import type { SyncStatus } from '../../types/sync';
+import type { IconName } from '../ui';
+
+interface SyncSummary {
+  isSynced: boolean;
+  icon: IconName;
+  color: ColorName;
+  title: string;
+  description: string;
+}
+
+function formatChangeCount(count: number): string {
+  return count === 1 ? '1 change' : `${count} changes`;
+}
+
+/** Describes the most severe condition in the status. */
+export function summarizeSyncStatus({
+  isOffline,
+  pendingCount,
+  rejectedCount,
+  failedPhotoCount,
+}: SyncStatus): SyncSummary {
+  const failedCount = rejectedCount + failedPhotoCount;
+  if (failedCount > 0) {
+    return {
+      isSynced: false,
+      icon: 'alert-circle-outline',
+      color: 'danger',
+      title: `${formatChangeCount(failedCount)} didn’t sync`,
+      description: 'Nothing is lost. Everything is still saved on this phone.',
+    };
+  }
+  if (pendingCount > 0) {
+    return {
+      isSynced: false,
+      icon: isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline',
+      color: 'secondary',
+      title: `${formatChangeCount(pendingCount)} waiting to sync`,
+      description: 'Saved on this phone. Syncing happens by itself whenever you’re online.',
+    };
+  }
+  if (isOffline) {
+    return {
+      isSynced: false,
+      icon: 'cloud-offline-outline',
+      color: 'secondary',
+      title: 'You’re offline',
+      description: 'Your cookbook still works. Changes from elsewhere arrive once you’re online.',
+    };
+  }
+  return {
+    isSynced: true,
+    icon: 'cloud-done-outline',
+    color: 'success',
+    title: 'Everything is synced',
+    description: 'Your recipes are saved on this phone and in your account.',
+  };
+}
