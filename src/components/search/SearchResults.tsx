@@ -3,12 +3,14 @@ import { useRecipeSearch } from '../../hooks/useRecipeSearch';
 import { EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../ui';
 import { SearchResultList } from './SearchResultList';
 
-const PAGE_SIZE = 10;
+/** Few enough results per group that the later groups stay close to the top. */
+const INITIAL_LIMIT = 5;
+const LIMIT_INCREMENT = 20;
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   // "Show more" raises the limit for one query only.
-  const [pagination, setPagination] = useState({ query, limit: PAGE_SIZE });
-  const limit = pagination.query === query ? pagination.limit : PAGE_SIZE;
+  const [pagination, setPagination] = useState({ query, limit: INITIAL_LIMIT });
+  const limit = pagination.query === query ? pagination.limit : INITIAL_LIMIT;
   const search = useRecipeSearch(query, limit);
 
   function renderEmptyState(): ReactElement {
@@ -44,7 +46,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
     <SearchResultList
       groups={query === '' ? [] : (search.data ?? [])}
       emptyState={renderEmptyState()}
-      onShowMore={() => setPagination({ query, limit: limit + PAGE_SIZE })}
+      onShowMore={() => setPagination({ query, limit: limit + LIMIT_INCREMENT })}
     />
   );
 }
