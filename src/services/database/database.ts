@@ -34,14 +34,24 @@ export async function openDatabase(driver: SqlDriver, name: string): Promise<Dat
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA busy_timeout = 5000'
   );
   const mutex = new Mutex();
+  let isClosed = false;
+
+  function runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
+    return isClosed
+      ? Promise.reject(new Error(`Database ${name} is closed.`))
+      : mutex.runExclusive(task);
+  }
 
   return {
-    executeScript: (sql) => mutex.runExclusive(() => connection.executeScript(sql)),
+    executeScript: (sql) => runExclusive(() => connection.executeScript(sql)),
     executeStatement: (sql, parameters) =>
-      mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
-    queryRows: (sql, parameters) => mutex.runExclusive(() => connection.queryRows(sql, parameters)),
-    runTransaction: (task) => mutex.runExclusive(() => runInTransaction(connection, task)),
-    close: () => mutex.runExclusive(() => connection.close()),
+      runExclusive(() => connection.executeStatement(sql, parameters)),
+    queryRows: (sql, parameters) => runExclusive(() => connection.queryRows(sql, parameters)),
+    runTransaction: (task) => runExclusive(() => runInTransaction(connection, task)),
+    close() {
+      isClosed = true;
+      return mutex.runExclusive(() => connection.close());
+    },
   };
 }
 

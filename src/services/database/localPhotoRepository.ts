@@ -1,0 +1,116 @@
+import type { ErrorReason } from '../../types/api';
+import type { SqlExecutor } from './database';
+import { countRows } from './recordRepository';
+
+// A row of local_photos waits for upload while its photo_key is null. It stays after the upload,
+// so that the photo shows offline for as long as the recipe has that key.
+
+export interface PhotoUpload {
+  recipeId: string;
+  fileName: string;
+  failureReason: ErrorReason | null;
+}
+
+const SELECT_PENDING_UPLOADS = `
+  SELECT recipe_id AS recipeId, file_name AS fileName, failure_reason AS failureReason
+  FROM local_photos
+  WHERE photo_key IS NULL AND EXISTS (SELECT 1 FROM recipes WHERE id = recipe_id)`;
+
+export function saveLocalPhoto(
+  executor: SqlExecutor,
+  recipeId: string,
+  fileName: string
+): Promise<void> {
+  return executor.executeStatement(
+    'INSERT OR REPLACE INTO local_photos (recipe_id, file_name) VALUES (?, ?)',
+    [recipeId, fileName]
+  );
+}
+
+/** Gives the recipe `copyId` the local photo of `originalId`, if any. They share the file. */
+export function copyLocalPhoto(
+  executor: SqlExecutor,
+  originalId: string,
+  copyId: string
+): Promise<void> {
+  return executor.executeStatement(
+    `INSERT INTO local_photos (recipe_id, file_name, photo_key)
+     SELECT ?, file_name, photo_key FROM local_photos WHERE recipe_id = ?`,
+    [copyId, originalId]
+  );
+}
+
+export function deleteLocalPhoto(executor: SqlExecutor, recipeId: string): Promise<void> {
+  return executor.executeStatement('DELETE FROM local_photos WHERE recipe_id = ?', [recipeId]);
+}
+
+/** Lists the pending uploads whose recipe is fully synced, and so exists on the server. */
+export function listReadyUploads(executor: SqlExecutor): Promise<PhotoUpload[]> {
+  return executor.queryRows(
+    `${SELECT_PENDING_UPLOADS} AND recipe_id NOT IN (SELECT record_id FROM outbox_records)`
+  );
+}
+
+export function countPendingUploads(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, SELECT_PENDING_UPLOADS);
+}
+
+export function countFailedUploads(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, `${SELECT_PENDING_UPLOADS} AND failure_reason IS NOT NULL`);
+}
+
+/** Returns false if the photo was replaced or removed during the upload. */
+export async function markUploadCompleted(
+  executor: SqlExecutor,
+  { recipeId, fileName }: PhotoUpload,
+  photoKey: string
+): Promise<boolean> {
+  const updatedRows = await executor.queryRows(
+    `UPDATE local_photos SET photo_key = ?, failure_reason = NULL
+     WHERE recipe_id = ? AND file_name = ? RETURNING recipe_id`,
+    [photoKey, recipeId, fileName]
+  );
+  return updatedRows.length > 0;
+}
+
+export function markUploadFailed(
+  executor: SqlExecutor,
+  { recipeId, fileName }: PhotoUpload,
+  reason: ErrorReason
+): Promise<void> {
+  return executor.executeStatement(
+    'UPDATE local_photos SET failure_reason = ? WHERE recipe_id = ? AND file_name = ?',
+    [reason, recipeId, fileName]
+  );
+}
+
+/** Returns the photo to the upload queue, after the server refused to attach `photoKey`. */
+export function markAttachmentFailed(
+  executor: SqlExecutor,
+  photoKey: string,
+  reason: ErrorReason
+): Promise<void> {
+  return executor.executeStatement(
+    'UPDATE local_photos SET photo_key = NULL, failure_reason = ? WHERE photo_key = ?',
+    [reason, photoKey]
+  );
+}
+
+/** Deletes the rows whose recipe was deleted or has another photo, once that change has synced. */
+export function deleteObsoleteLocalPhotos(executor: SqlExecutor): Promise<void> {
+  return executor.executeStatement(
+    `DELETE FROM local_photos AS photo
+     WHERE recipe_id NOT IN (SELECT record_id FROM outbox_records)
+       AND NOT EXISTS (
+         SELECT 1 FROM recipes
+         WHERE id = recipe_id AND (photo.photo_key IS NULL OR photo.photo_key = recipes.photo_key)
+       )`
+  );
+}
+
+export async function listLocalPhotoFileNames(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.queryRows<{ fileName: string }>(
+    'SELECT file_name AS fileName FROM local_photos'
+  );
+  return rows.map((row) => row.fileName);
+}

@@ -1,0 +1,25 @@
+import type { Notice, NoticeContent } from '../../types/sync';
+import type { SqlExecutor } from './database';
+import { countRows, queryJsonRows } from './recordRepository';
+
+export function insertNotice(executor: SqlExecutor, notice: NoticeContent): Promise<void> {
+  return executor.executeStatement('INSERT INTO notices (data) VALUES (?)', [
+    JSON.stringify(notice),
+  ]);
+}
+
+/** Lists all notices, newest first. */
+export function listNotices(executor: SqlExecutor): Promise<Notice[]> {
+  return queryJsonRows(
+    executor,
+    "SELECT json_set(data, '$.id', id) AS data FROM notices ORDER BY id DESC"
+  );
+}
+
+export function countNotices(executor: SqlExecutor): Promise<number> {
+  return countRows(executor, 'SELECT 1 FROM notices');
+}
+
+export function deleteNotice(executor: SqlExecutor, id: number): Promise<void> {
+  return executor.executeStatement('DELETE FROM notices WHERE id = ?', [id]);
+}

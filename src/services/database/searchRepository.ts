@@ -1,0 +1,32 @@
+import type { LocalRecipe } from '../../types/recipe';
+import type { SearchField } from '../../types/search';
+import type { SqlExecutor } from './database';
+import { LOCAL_RECIPE_JSON } from './recipeRepository';
+import { queryJsonRows } from './recordRepository';
+
+export function saveSearchRow(
+  executor: SqlExecutor,
+  recipeId: string,
+  texts: Record<SearchField, string>
+): Promise<void> {
+  return executor.executeStatement(
+    `INSERT OR REPLACE INTO recipe_search (rowid, title, ingredient, transcript)
+     VALUES ((SELECT row_id FROM recipes WHERE id = ?), ?, ?, ?)`,
+    [recipeId, texts.title, texts.ingredient, texts.transcript]
+  );
+}
+
+/** Lists up to `limit` recipes that match the FTS5 `expression`, most recently stored first. */
+export function listMatchingRecipes(
+  executor: SqlExecutor,
+  expression: string,
+  limit: number
+): Promise<LocalRecipe[]> {
+  return queryJsonRows(
+    executor,
+    `SELECT ${LOCAL_RECIPE_JSON} AS data
+     FROM recipe_search(?) JOIN recipes ON row_id = recipe_search.rowid
+     ORDER BY recipe_search.rowid DESC LIMIT ?`,
+    [expression, limit]
+  );
+}

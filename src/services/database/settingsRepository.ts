@@ -1,0 +1,33 @@
+import type { Account } from '../../types/account';
+import type { SqlExecutor } from './database';
+
+interface Settings {
+  /** The user and household as the server last reported them. */
+  account: Account;
+  /** Whether this device has completed a pull of every scope. */
+  hasSynced: boolean;
+  /** The BCP 47 tag of the language that was last selected for dictation. */
+  dictationLanguage: string;
+}
+
+export async function loadSetting<Key extends keyof Settings>(
+  executor: SqlExecutor,
+  key: Key
+): Promise<Settings[Key] | null> {
+  const [row] = await executor.queryRows<{ value: string }>(
+    'SELECT value FROM settings WHERE key = ?',
+    [key]
+  );
+  return row ? JSON.parse(row.value) : null;
+}
+
+export function saveSetting<Key extends keyof Settings>(
+  executor: SqlExecutor,
+  key: Key,
+  value: Settings[Key]
+): Promise<void> {
+  return executor.executeStatement('INSERT OR REPLACE INTO settings (key, value) VALUES (?, ?)', [
+    key,
+    JSON.stringify(value),
+  ]);
+}

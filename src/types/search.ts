@@ -1,0 +1,19 @@
+import type { RecipeSummary } from './recipe';
+
+export type SearchField = 'title' | 'ingredient' | 'transcript';
+
+export interface SnippetSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+export interface SearchResult {
+  recipe: RecipeSummary;
+  snippet: SnippetSegment[];
+}
+
+export interface SearchGroup {
+  field: SearchField;
+  results: SearchResult[];
+  hasMore: boolean;
+}

@@ -1,0 +1,44 @@
+import type { ApiSchemas, ErrorReason } from './api';
+import type { Recipe } from './recipe';
+
+export type ChangePage = ApiSchemas['ChangePage'];
+
+export type RecordTypeName = ChangePage['tombstones'][number]['recordType'];
+
+export interface SyncedRecord {
+  /** Unique across all scopes and record types. */
+  id: string;
+  householdId: string | null;
+}
+
+export interface SyncMutation {
+  mutationId: string;
+}
+
+export type NoticeContent =
+  /** `recipe` is the version that lost the conflict. */
+  | { kind: 'changedElsewhere'; recipe: Recipe }
+  /** A later edit on another device overrode this device's deletion. */
+  | { kind: 'deletionOverridden'; title: string }
+  /** A later change on this device overrode another device's deletion. */
+  | { kind: 'deletedElsewhere'; title: string }
+  /** The server rejected a mutation. `description` is text for the user. */
+  | { kind: 'rolledBack'; description: string; reason: ErrorReason };
+
+export type Notice = NoticeContent & { id: number };
+
+export type RestorableNotice = Extract<Notice, { kind: 'changedElsewhere' }>;
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** Whether the last attempt to sync failed. */
+  isOffline: boolean;
+  /** False until this device has pulled every scope once. */
+  hasSynced: boolean;
+  /** The number of records and photos that wait to be sent. */
+  pendingCount: number;
+  /** The number of recipes that the server rejected. */
+  rejectedCount: number;
+  failedPhotoCount: number;
+  noticeCount: number;
+}
