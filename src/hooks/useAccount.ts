@@ -3,7 +3,6 @@ import { readData } from '../services/api/client';
 import type { ConfirmationOptions } from '../services/device/dialogs';
 import type { ApiSchemas } from '../types/api';
 import { formatCount } from '../utils/formatCount';
-import { showToast } from '../utils/toast';
 import { showErrorToast } from './showErrorToast';
 import { useServices } from './useServices';
 import { useSession, useSessionManager } from './useSession';
@@ -60,7 +59,5 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
       await api.DELETE('/me');
       await sessionManager.signOut();
     },
-    onSuccess: () => showToast('Your account has been deleted'),
-    onError: showErrorToast,
   });
 }

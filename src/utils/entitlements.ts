@@ -25,6 +25,11 @@ export function getRemainingDayCount(expiresAt: string, now: Date): number {
   return Math.ceil((Date.parse(expiresAt) - now.getTime()) / millisecondsInDay);
 }
 
+/** Returns how many more personal recipes fit, which is Infinity on a paid tier. */
+export function getRemainingRecipeCount(tier: Tier, recipeCount: number): number {
+  return tier === 'free' ? Math.max(0, LIMITS.freeRecipeCount - recipeCount) : Infinity;
+}
+
 /** Returns the limit that blocks `action`, or null if it is allowed. The server has the same rule. */
 export function getReachedLimit(
   action: QuotaAction,
@@ -37,5 +42,5 @@ export function getReachedLimit(
   if (action === 'dictate' && usage.dictationCount >= LIMITS.freeDictationCount) {
     return 'dictationLimit';
   }
-  return usage.recipeCount >= LIMITS.freeRecipeCount ? 'recipeLimit' : null;
+  return getRemainingRecipeCount(tier, usage.recipeCount) === 0 ? 'recipeLimit' : null;
 }

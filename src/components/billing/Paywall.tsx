@@ -7,7 +7,7 @@ import { BillingError } from '../../services/device/billing';
 import { spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import type { PaywallReason } from '../../utils/paywall';
-import { ApiQueryContent } from '../account/ApiQueryContent';
+import { QueryContent } from '../account/QueryContent';
 import { LegalLinks } from '../legal/LegalLinks';
 import { Badge, Banner, Header, Screen, Text } from '../ui';
 import { BenefitList } from './BenefitList';
@@ -46,7 +46,7 @@ export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
           message="Everything in the free plan keeps working."
         />
       ) : (
-        <ApiQueryContent query={offerQuery} formatError={getBillingErrorMessage}>
+        <QueryContent query={offerQuery} formatError={getBillingErrorMessage}>
           {(offer) =>
             tier === 'pro' ? (
               <Banner
@@ -58,7 +58,7 @@ export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
               <PurchaseOptions offer={offer} />
             )
           }
-        </ApiQueryContent>
+        </QueryContent>
       )}
       <LegalLinks />
     </Screen>

@@ -4,18 +4,18 @@ import { hasErrorReason } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { ErrorState, Skeleton, SkeletonGroup } from '../ui';
 
-interface ApiQueryContentProps<Data> {
+interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
   formatError?: (error: Error) => string;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the data of `query`, or its loading or error state. An error hides cached data. */
-export function ApiQueryContent<Data>({
+export function QueryContent<Data>({
   query,
   formatError = getErrorMessage,
   children,
-}: ApiQueryContentProps<Data>): ReactNode {
+}: QueryContentProps<Data>): ReactNode {
   if (query.isError) {
     const isOffline = hasErrorReason(query.error, 'offline');
     return (

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SignOutRow } from '../../../src/components/account/SignOutRow';
+import { FriendsRow } from '../../../src/components/menu/FriendsRow';
+import { UsageCard } from '../../../src/components/menu/UsageCard';
+import { ListGroup, ListRow, Screen, TabHeader } from '../../../src/components/ui';
+import { useCurrentUser, useHouseholdSummary } from '../../../src/hooks/useSession';
+
+export default function MenuScreen(): ReactElement {
+  const user = useCurrentUser();
+  const household = useHouseholdSummary();
+
+  return (
+    <Screen header={<TabHeader title="Menu" />}>
+      <UsageCard />
+      <ListGroup>
+        <ListRow
+          label="Shopping list"
+          icon="basket-outline"
+          onPress={() => router.push('/shopping')}
+        />
+        <ListRow label="Timers" icon="timer-outline" onPress={() => router.push('/timers')} />
+      </ListGroup>
+      <ListGroup>
+        <FriendsRow />
+        <ListRow
+          label="Household"
+          icon="home-outline"
+          value={household?.name}
+          onPress={() => router.push('/household')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          label="Account"
+          icon="person-circle-outline"
+          value={`@${user.handle}`}
+          onPress={() => router.push('/account')}
+        />
+        <ListRow
+          label="Privacy"
+          icon="shield-checkmark-outline"
+          onPress={() => router.push('/privacy')}
+        />
+        <ListRow
+          label="Terms of use"
+          icon="document-text-outline"
+          onPress={() => router.push('/terms')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <SignOutRow />
+      </ListGroup>
+    </Screen>
+  );
+}

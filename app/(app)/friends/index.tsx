@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { QueryContent } from '../../../src/components/account/QueryContent';
+import { FriendGroups } from '../../../src/components/friends/FriendGroups';
+import { HandleSearch } from '../../../src/components/friends/HandleSearch';
+import { SharingSwitch } from '../../../src/components/friends/SharingSwitch';
+import { Header, Screen } from '../../../src/components/ui';
+import { useFriendList } from '../../../src/hooks/useFriends';
+
+export default function FriendsScreen(): ReactElement {
+  const friendListQuery = useFriendList();
+  return (
+    <Screen header={<Header title="Friends" />}>
+      <QueryContent query={friendListQuery}>
+        {(friendList) => (
+          <>
+            <HandleSearch />
+            <SharingSwitch />
+            <FriendGroups {...friendList} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

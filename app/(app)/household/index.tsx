@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { QueryContent } from '../../../src/components/account/QueryContent';
+import { HouseholdDetails } from '../../../src/components/household/HouseholdDetails';
+import { HouseholdSetup } from '../../../src/components/household/HouseholdSetup';
+import { Header, Screen } from '../../../src/components/ui';
+import { useHousehold } from '../../../src/hooks/useHousehold';
+
+export default function HouseholdScreen(): ReactElement {
+  const householdQuery = useHousehold();
+  return (
+    <Screen header={<Header title="Household" />}>
+      <QueryContent query={householdQuery}>
+        {(household) =>
+          household ? <HouseholdDetails household={household} /> : <HouseholdSetup />
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { QueryContent } from '../../../src/components/account/QueryContent';
+import { LeaveForm } from '../../../src/components/household/LeaveForm';
+import { Header, Screen } from '../../../src/components/ui';
+import { useLeaveOptions } from '../../../src/hooks/useHousehold';
+
+export default function LeaveHouseholdScreen(): ReactElement {
+  const optionsQuery = useLeaveOptions();
+  return (
+    <Screen header={<Header title="Leave household" />}>
+      <QueryContent query={optionsQuery}>
+        {(options) => <LeaveForm initialOptions={options} />}
+      </QueryContent>
+    </Screen>
+  );
+}

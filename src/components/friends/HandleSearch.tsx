@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSearchHandle } from '../../hooks/useFriends';
+import { useCurrentUser } from '../../hooks/useSession';
+import { handleSchema } from '../../schemas/account';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { spacing } from '../../theme';
+import { Button, FieldError, SearchField, Text } from '../ui';
+import { HandleMatch } from './HandleMatch';
+
+export function HandleSearch(): ReactElement {
+  const { handle: ownHandle } = useCurrentUser();
+  const [text, setText] = useState('');
+  const [validationMessage, setValidationMessage] = useState<string>();
+  const search = useSearchHandle();
+
+  function handleTextChange(newText: string): void {
+    setText(newText);
+    setValidationMessage(undefined);
+    search.reset();
+  }
+
+  function submitSearch(): void {
+    const { data: handle, error } = handleSchema.safeParse(text);
+    setValidationMessage(error?.issues[0]?.message);
+    if (handle) {
+      search.mutate(handle);
+    }
+  }
+
+  return (
+    <View style={styles.search}>
+      <View style={styles.form}>
+        <View style={styles.field}>
+          <SearchField
+            label="Friend’s handle"
+            value={text}
+            onChangeText={handleTextChange}
+            onSubmitEditing={submitSearch}
+          />
+        </View>
+        <Button label="Find" size="small" isDisabled={search.isPending} onPress={submitSearch} />
+      </View>
+      <FieldError message={validationMessage ?? (search.error && getErrorMessage(search.error))} />
+      {search.data?.user ? (
+        <HandleMatch
+          profile={search.data.user}
+          relation={search.data.relation}
+          onRequestSent={() => handleTextChange('')}
+        />
+      ) : (
+        <Text aria-live="polite" variant="bodySmall" color={search.isSuccess ? 'ink' : 'secondary'}>
+          {search.isSuccess
+            ? `Nobody has the handle @${search.variables}. Check the spelling with your friend.`
+            : `Handles must match exactly. Yours is @${ownHandle}.`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: spacing.sm },
+  form: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+});

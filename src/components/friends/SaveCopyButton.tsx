@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { showErrorToast } from '../../hooks/showErrorToast';
+import { useReachedLimit } from '../../hooks/useEntitlements';
+import { usePersonalCopyId } from '../../hooks/useFriendRecipes';
+import { useCopyRecipe } from '../../hooks/useRecipeMutations';
+import type { Recipe } from '../../types/recipe';
+import { openPaywall } from '../../utils/paywall';
+import { showToast } from '../../utils/toast';
+import { Button } from '../ui';
+
+export function SaveCopyButton({ recipe }: { recipe: Recipe }): ReactElement {
+  const reachedLimit = useReachedLimit('add');
+  const { data: copyId } = usePersonalCopyId(recipe.id);
+  const { mutate: copyRecipe, isPending } = useCopyRecipe();
+
+  function saveCopy(): void {
+    copyRecipe(
+      { recipe, householdId: null },
+      { onSuccess: () => showToast('Saved to your cookbook'), onError: showErrorToast }
+    );
+  }
+
+  if (copyId) {
+    return (
+      <Button
+        label="Open my copy"
+        icon="checkmark"
+        variant="secondary"
+        onPress={() => router.push(`/recipe/${copyId}`)}
+      />
+    );
+  }
+  return (
+    <Button
+      label="Save a copy"
+      icon="bookmark-outline"
+      isDisabled={reachedLimit === undefined}
+      isLoading={isPending}
+      onPress={reachedLimit ? () => openPaywall(reachedLimit) : saveCopy}
+    />
+  );
+}

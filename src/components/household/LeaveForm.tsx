@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { showErrorToast } from '../../hooks/showErrorToast';
+import { useTier } from '../../hooks/useEntitlements';
+import { type LeaveOptions, useLeaveHousehold } from '../../hooks/useHousehold';
+import { spacing } from '../../theme';
+import { getRemainingRecipeCount } from '../../utils/entitlements';
+import { formatCount } from '../../utils/formatCount';
+import { openPaywall } from '../../utils/paywall';
+import { showToast } from '../../utils/toast';
+import { Banner, Button, Checkbox, ListGroup, Text } from '../ui';
+
+export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }): ReactElement {
+  // The copies change the live options before the request to leave has succeeded.
+  const [{ recipes, personalRecipeCount }] = useState(initialOptions);
+  const remainingCount = getRemainingRecipeCount(useTier(), personalRecipeCount);
+  const [editedSelection, setEditedSelection] = useState<string[]>();
+  const selectedIds = editedSelection ?? recipes.slice(0, remainingCount).map(({ id }) => id);
+  const { mutate, isPending } = useLeaveHousehold();
+
+  function setRecipeSelected(recipeId: string, isSelected: boolean): void {
+    if (!isSelected) {
+      setEditedSelection(selectedIds.filter((id) => id !== recipeId));
+    } else if (selectedIds.length < remainingCount) {
+      setEditedSelection([...selectedIds, recipeId]);
+    } else {
+      showToast('Your free cookbook has no room for more', { tone: 'info' });
+    }
+  }
+
+  function leaveHousehold(): void {
+    mutate(selectedIds, {
+      onSuccess() {
+        showToast('You have left the household');
+        router.dismissTo('/menu');
+      },
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <>
+      <Text>
+        The household’s cookbook, plan and shopping list will leave your phone. Recipes that you
+        added stay there for the others. To come back, you’ll need an invite code.
+      </Text>
+      {recipes.length > remainingCount && (
+        <Banner
+          tone="warning"
+          message={`Your free cookbook has room for ${remainingCount} of your ${formatCount(recipes.length, 'household recipe')}.`}
+          actions={[{ label: 'Get Pro', onPress: openPaywall }]}
+        />
+      )}
+      {recipes.length > 0 && (
+        <ListGroup title="Keep copies of your recipes">
+          {recipes.map(({ id, title }) => (
+            <Checkbox
+              key={id}
+              label={title}
+              isChecked={selectedIds.includes(id)}
+              style={styles.recipe}
+              onChange={(isChecked) => setRecipeSelected(id, isChecked)}
+            >
+              <Text style={styles.title}>{title}</Text>
+            </Checkbox>
+          ))}
+        </ListGroup>
+      )}
+      <Button
+        label={
+          selectedIds.length > 0
+            ? `Keep ${formatCount(selectedIds.length, 'recipe')} and leave`
+            : 'Leave now'
+        }
+        variant="destructive"
+        isLoading={isPending}
+        onPress={leaveHousehold}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recipe: { paddingHorizontal: spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFriendList } from '../../hooks/useFriends';
+import { formatCount } from '../../utils/formatCount';
+import { Badge, ListRow } from '../ui';
+
+export function FriendsRow(): ReactElement {
+  const requestCount = useFriendList().data?.incoming.length ?? 0;
+  return (
+    <ListRow
+      label="Friends"
+      icon="people-outline"
+      trailing={
+        requestCount > 0 ? (
+          <Badge label={formatCount(requestCount, 'request')} tone="warning" />
+        ) : undefined
+      }
+      onPress={() => router.push('/friends')}
+    />
+  );
+}

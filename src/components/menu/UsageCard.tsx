@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTier } from '../../hooks/useEntitlements';
+import { useQuotaUsage } from '../../hooks/useRecipes';
+import { useTierStatus } from '../../hooks/useTierStatus';
+import { spacing } from '../../theme';
+import type { QuotaUsage } from '../../utils/entitlements';
+import { formatCount } from '../../utils/formatCount';
+import { LIMITS } from '../../utils/limits';
+import { openPaywall } from '../../utils/paywall';
+import { Badge, Button, Card, ProgressBar, Text } from '../ui';
+
+export function UsageCard(): ReactElement {
+  const tier = useTier();
+  const { name, detail } = useTierStatus();
+  const { data: usage } = useQuotaUsage();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text role="heading" variant="heading">
+          {name}
+        </Text>
+        {detail && <Badge label={detail} tone={tier === 'free' ? 'neutral' : 'warning'} />}
+      </View>
+      {usage && tier === 'free' && <QuotaMeters {...usage} />}
+      {usage && tier !== 'free' && (
+        <Text color="secondary">
+          {formatCount(usage.recipeCount, 'recipe')} in your cookbook, and no limits.
+        </Text>
+      )}
+      {tier !== 'pro' && (
+        <Button
+          label={tier === 'trial' ? 'Keep Pro' : 'Get Pro'}
+          size="small"
+          onPress={openPaywall}
+        />
+      )}
+    </Card>
+  );
+}
+
+function QuotaMeters({ recipeCount, dictationCount }: QuotaUsage): ReactElement {
+  const { freeRecipeCount, freeDictationCount } = LIMITS;
+  const remainingDictationCount = Math.max(0, freeDictationCount - dictationCount);
+  return (
+    <>
+      <Meter
+        label="Recipes"
+        valueText={`${recipeCount} of ${freeRecipeCount}`}
+        value={recipeCount}
+        max={freeRecipeCount}
+      />
+      <Meter
+        label="Dictations"
+        valueText={`${remainingDictationCount} left`}
+        value={dictationCount}
+        max={freeDictationCount}
+      />
+    </>
+  );
+}
+
+interface MeterProps {
+  label: string;
+  valueText: string;
+  value: number;
+  max: number;
+}
+
+function Meter({ label, valueText, value, max }: MeterProps): ReactElement {
+  const color = value >= max ? 'danger' : 'ink';
+  return (
+    <View style={styles.meter}>
+      <View style={styles.row}>
+        <Text>{label}</Text>
+        <Text color={color}>{valueText}</Text>
+      </View>
+      <ProgressBar label={`${label} used`} value={value} max={max} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  meter: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,70 @@
+import { useConfirmedAction } from './useConfirmedAction';
+import {
+  type Household,
+  type HouseholdMember,
+  useDeleteHousehold,
+  useRegenerateInviteCode,
+  useRemoveHouseholdMember,
+  useTransferHousehold,
+} from './useHousehold';
+
+interface HouseholdOwnerActions {
+  regenerateInviteCode: () => Promise<void>;
+  transferOwnership: (member: HouseholdMember) => Promise<void>;
+  removeMember: (member: HouseholdMember) => Promise<void>;
+  deleteHousehold: () => Promise<void>;
+  isPending: boolean;
+}
+
+/** Each action first explains its consequences and asks for confirmation. */
+export function useHouseholdOwnerActions(household: Household): HouseholdOwnerActions {
+  const confirmAction = useConfirmedAction();
+  const regeneration = useRegenerateInviteCode();
+  const transfer = useTransferHousehold();
+  const removal = useRemoveHouseholdMember();
+  const deletion = useDeleteHousehold();
+
+  return {
+    isPending: [regeneration, transfer, removal, deletion].some(({ isPending }) => isPending),
+
+    regenerateInviteCode: () =>
+      confirmAction({
+        title: 'Make a new invite code?',
+        message: 'The current code stops working. Everyone who has joined stays.',
+        confirmLabel: 'New code',
+        onConfirm: () => regeneration.mutateAsync(),
+        successMessage: 'Your new code is ready',
+      }),
+
+    transferOwnership: ({ id, displayName }) =>
+      confirmAction({
+        title: `Make ${displayName} the owner?`,
+        message: 'You stay on as a member. New people can join only while the owner has Pro.',
+        confirmLabel: 'Make owner',
+        onConfirm: () => transfer.mutateAsync(id),
+        successMessage: `${displayName} is now the owner`,
+      }),
+
+    removeMember: ({ id, displayName }) =>
+      confirmAction({
+        title: `Remove ${displayName}?`,
+        message:
+          'The recipes they added stay in the household. The invite code changes, so they can’t join again with it.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+        onConfirm: () => removal.mutateAsync(id),
+        successMessage: `${displayName} has been removed`,
+      }),
+
+    deleteHousehold: () =>
+      confirmAction({
+        title: `Delete ${household.name}?`,
+        message:
+          'Each recipe goes back to the person who added it. The shared plan and shopping list are deleted for everyone.',
+        confirmLabel: 'Delete household',
+        isDestructive: true,
+        onConfirm: () => deletion.mutateAsync(),
+        successMessage: 'Household deleted',
+      }),
+  };
+}

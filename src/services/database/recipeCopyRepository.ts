@@ -1,0 +1,36 @@
+import type { Recipe } from '../../types/recipe';
+import { hasEqualContent } from '../recipes/recipeContent';
+import type { SqlExecutor } from './database';
+import { queryJsonRows } from './recordRepository';
+
+/** Returns the id of a copy of `recipeId` in the personal cookbook, or null. */
+export async function findPersonalCopyId(
+  executor: SqlExecutor,
+  recipeId: string
+): Promise<string | null> {
+  const [row] = await executor.queryRows<{ id: string }>(
+    "SELECT id FROM recipes WHERE household_id IS NULL AND data ->> 'copiedFromId' = ?",
+    [recipeId]
+  );
+  return row?.id ?? null;
+}
+
+/** Lists the household recipes of `ownerId` whose content no personal recipe has, newest first. */
+export async function listHouseholdOnlyRecipes(
+  executor: SqlExecutor,
+  ownerId: string
+): Promise<Recipe[]> {
+  const ownRecipes = await queryJsonRows<Recipe>(
+    executor,
+    "SELECT data FROM recipes WHERE data ->> 'ownerId' = ? ORDER BY created_at DESC",
+    [ownerId]
+  );
+  const personalRecipes = ownRecipes.filter((recipe) => recipe.householdId === null);
+  return ownRecipes.filter(
+    (recipe) =>
+      recipe.householdId !== null &&
+      !personalRecipes.some(
+        (other) => other.title === recipe.title && hasEqualContent(other, recipe)
+      )
+  );
+}
