@@ -10,6 +10,8 @@ import { useStackScreenOptions } from '../src/hooks/useStackScreenOptions';
 import { useSessionStore } from '../src/stores/sessionStore';
 import { useFontsReady } from '../src/theme';
 
+export { RootErrorBoundary as ErrorBoundary } from '../src/components/navigation/RootErrorBoundary';
+
 export default function RootLayout(): ReactElement | null {
   const areFontsReady = useFontsReady();
 

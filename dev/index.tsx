@@ -3,8 +3,12 @@ import { registerApp } from '../src/bootstrap/registerApp';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import { getDevApiUrl } from './apiUrl';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { BillingSection } from './panel/BillingSection';
+import { CameraSection } from './panel/CameraSection';
 import { DevPanel } from './panel/DevPanel';
 import { NetworkSection } from './panel/NetworkSection';
+import { SpeechSection } from './panel/SpeechSection';
+import { createFakeBilling } from './standIns/billing';
 
 function registerBrowserApp(): void {
   const services = createBrowserServices(getDevApiUrl());
@@ -12,14 +16,22 @@ function registerBrowserApp(): void {
   registerApp(
     services,
     <DevPanel>
+      <SpeechSection speechRecognizer={services.speechRecognizer} />
       <NetworkSection network={services.networkMonitor} />
+      <BillingSection billing={services.billing} />
+      <CameraSection photoPicker={services.photoPicker} />
     </DevPanel>
   );
 }
 
 function registerPhoneApp(): void {
-  const services = createDeviceServices(getDevApiUrl());
-  registerApp(services, <DevPanel />);
+  const services = { ...createDeviceServices(getDevApiUrl()), billing: createFakeBilling() };
+  registerApp(
+    services,
+    <DevPanel>
+      <BillingSection billing={services.billing} />
+    </DevPanel>
+  );
 }
 
 if (Platform.OS === 'web') {

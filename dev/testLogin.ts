@@ -1,6 +1,4 @@
-import type { components } from '../src/types/apiSchema';
-
-type User = components['schemas']['User'];
+import type { User } from '../src/types/account';
 
 export interface TestLoginOptions {
   /** An account with this handle is created if none exists. */

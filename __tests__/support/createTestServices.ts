@@ -1,8 +1,8 @@
-import { createFakeChangeSocket } from './changeSocket';
-import { createMemoryFileStorage } from '../../dev/standIns/fileStorage';
 import { createStandIns } from '../../dev/standIns/createStandIns';
 import { createMemoryCredentialStorage } from '../../dev/standIns/credentialStorage';
+import { createMemoryFileStorage } from '../../dev/standIns/fileStorage';
 import { createNodeSqlDriver } from '../../dev/standIns/nodeSqlDriver';
+import { createFakeChangeSocket } from './changeSocket';
 
 /** Every confirmation is accepted, unless a test overrides `dialogs.requestConfirmation`. */
 export function createTestServices(sendRequest: typeof fetch) {

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useReceiptSync } from '../../src/hooks/useBilling';
 import { useStackScreenOptions } from '../../src/hooks/useStackScreenOptions';
 
 /** Keeps the tabs beneath a screen that a link or a notification opens. */
@@ -7,6 +8,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement {
   const screenOptions = useStackScreenOptions();
+  useReceiptSync();
 
-  return <Stack screenOptions={screenOptions} />;
+  return (
+    <Stack screenOptions={screenOptions}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="dictate" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
 }

@@ -1,21 +1,24 @@
 import { appleSignIn } from '../../src/services/device/appleSignIn';
-import { createChangeSocket } from '../../src/services/sync/changeSocket';
-import { createBrowserFileStorage } from './fileStorage';
 import type { Services } from '../../src/services/services';
+import { createChangeSocket } from '../../src/services/sync/changeSocket';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
 import { browserCredentialStorage } from './credentialStorage';
 import { browserDialogs, browserSystemSettings } from './dialogs';
+import { createBrowserFileStorage } from './fileStorage';
 import { persistStore } from './persistStore';
+import { createBrowserPhotoPicker } from './photoPicker';
 import { browserSqlDriver } from './sqlDriver';
 
 export function createBrowserServices(apiUrl: string): Services & StandIns {
   const standIns = createStandIns(window.fetch.bind(window));
   persistStore('network', standIns.networkMonitor.store);
+  persistStore('speech', standIns.speechRecognizer.store);
   persistStore('billing', standIns.billing.store);
 
   return {
     ...standIns,
     apiUrl,
+    photoPicker: createBrowserPhotoPicker(standIns.photoPicker),
     appleSignIn,
     changeSocket: createChangeSocket(apiUrl),
     fileStorage: createBrowserFileStorage(),

@@ -1,8 +1,12 @@
 import { createFakeBilling, type FakeBilling } from './billing';
 import { createFakeNetwork, type FakeNetwork } from './network';
+import { createFakePhotoPicker, type FakePhotoPicker } from './photoPicker';
+import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './speechRecognizer';
 
 /** The stand-ins that the dev panel and the tests control, under their names in `Services`. */
 export interface StandIns {
+  photoPicker: FakePhotoPicker;
+  speechRecognizer: FakeSpeechRecognizer;
   billing: FakeBilling;
   networkMonitor: FakeNetwork;
   sendRequest: typeof fetch;
@@ -11,6 +15,8 @@ export interface StandIns {
 export function createStandIns(sendRequest: typeof fetch): StandIns {
   const networkMonitor = createFakeNetwork(sendRequest);
   return {
+    photoPicker: createFakePhotoPicker(),
+    speechRecognizer: createFakeSpeechRecognizer(),
     billing: createFakeBilling(),
     networkMonitor,
     sendRequest: networkMonitor.sendRequest,

@@ -1,17 +1,21 @@
+import type { SqlDriver } from './database/database';
 import type { AppleSignIn } from './device/appleSignIn';
 import type { Billing } from './device/billing';
-import type { ChangeSocket } from './sync/changeSocket';
-import type { FileStorage } from './device/fileStorage';
-import type { SqlDriver } from './database/database';
 import type { CredentialStorage } from './device/credentialStorage';
 import type { Dialogs } from './device/dialogs';
+import type { FileStorage } from './device/fileStorage';
 import type { NetworkMonitor } from './device/networkMonitor';
+import type { PhotoPicker } from './device/photoPicker';
+import type { SpeechRecognizer } from './device/speechRecognizer';
 import type { SystemSettings } from './device/systemSettings';
+import type { ChangeSocket } from './sync/changeSocket';
 
 /** Everything that the app needs from its environment. The entry point supplies it. */
 export interface Services {
   apiUrl: string;
   sendRequest: typeof fetch;
+  photoPicker: PhotoPicker;
+  speechRecognizer: SpeechRecognizer;
   appleSignIn: AppleSignIn;
   billing: Billing;
   changeSocket: ChangeSocket;

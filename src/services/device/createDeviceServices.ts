@@ -1,11 +1,13 @@
+import type { Services } from '../services';
+import { createChangeSocket } from '../sync/changeSocket';
 import { appleSignIn } from './appleSignIn';
 import { unavailableBilling } from './billing';
-import { createChangeSocket } from '../sync/changeSocket';
-import { fileStorage } from './fileStorage';
-import type { Services } from '../services';
 import { credentialStorage } from './credentialStorage';
 import { dialogs } from './dialogs';
+import { fileStorage } from './fileStorage';
 import { createNetworkMonitor } from './networkMonitor';
+import { photoPicker } from './photoPicker';
+import { speechRecognizer } from './speechRecognizer';
 import { sqlDriver } from './sqlDriver';
 import { systemSettings } from './systemSettings';
 
@@ -13,6 +15,8 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     sendRequest: fetch,
+    photoPicker,
+    speechRecognizer,
     appleSignIn,
     billing: unavailableBilling,
     changeSocket: createChangeSocket(apiUrl),
