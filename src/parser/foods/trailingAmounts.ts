@@ -1,0 +1,66 @@
+import type { Tags } from '../lexicon/tags';
+import { isPause } from '../terms/predicates';
+import { getTags, getTerm, skipBackward, skipForward, type Term } from '../terms/term';
+import { joinNotes } from '../text';
+import type { Mention } from './mentions';
+
+function isAmountLink(tags: Tags): boolean {
+  return !tags.amount && (isPause(tags) || tags.approximation || tags.discourse);
+}
+
+/** Returns the index of an amount directly after `mention`, or null. */
+function findAmountAfter(terms: Term[], mention: Mention): number | null {
+  const index = skipForward(terms, mention.to, isAmountLink);
+  return getTags(terms, index).amount ? index : null;
+}
+
+/** Whether the amount at `index`, which starts no mention, is complete without a noun. */
+function isFreeAmount(terms: Term[], index: number): boolean {
+  const { unit, value } = getTerm(terms, index);
+  const next = getTags(terms, index + 1);
+  if (value === null || next.intervalCue) return false;
+  return unit !== null || next.punctuation || next.and || next.amount || next.methodCue;
+}
+
+/**
+ * Returns, for each mention, whether it starts a chain "food amount food amount" that ends with a
+ * free amount. Every amount in such a chain belongs to the food before it.
+ */
+function findAmountChains(terms: Term[], mentions: Mention[]): boolean[] {
+  const startsChain = mentions.map(() => false);
+  for (const [index, mention] of [...mentions.entries()].reverse()) {
+    const amountIndex = findAmountAfter(terms, mention);
+    if (amountIndex === null) continue;
+    startsChain[index] =
+      mentions[index + 1]?.from === amountIndex
+        ? !getTags(terms, amountIndex + 1).of && startsChain[index + 1] === true
+        : isFreeAmount(terms, amountIndex);
+  }
+  return startsChain;
+}
+
+/** Gives each food without a quantity the amount that follows it: "flour, 250 grams". */
+export function attachTrailingAmounts(terms: Term[], mentions: Mention[]): Mention[] {
+  const startsChain = findAmountChains(terms, mentions);
+  let claimedIndex = -1;
+  return mentions.map((original, index) => {
+    const lostAmount = original.from === claimedIndex;
+    const mention = lostAmount
+      ? { ...original, from: original.from + 1, quantity: null, unit: null }
+      : original;
+    const amountIndex = findAmountAfter(terms, mention);
+    if (amountIndex === null) return mention;
+    const { value, unit, note } = getTerm(terms, amountIndex);
+    const opensList = getTags(terms, skipBackward(terms, mention.from, isPause) - 1).listCue;
+    const continuesPattern =
+      (lostAmount || (opensList && unit !== null)) && !getTags(terms, amountIndex + 1).of;
+    // "150 of ham, 150 grams" repeats the number to add its unit.
+    const lacksAmount = mention.unit === null && (mention.quantity ?? value) === value;
+    if (!lacksAmount || !(startsChain[index] || (continuesPattern && mention.quantity === null))) {
+      return mention;
+    }
+    claimedIndex = amountIndex;
+    const to = amountIndex + 1;
+    return { ...mention, to, quantity: value, unit, note: joinNotes(note, mention.note) };
+  });
+}

@@ -1,0 +1,72 @@
+import type { LexiconSource } from '../../lexicon/types';
+import { labels, measures } from '../en/measures';
+
+const { units, timeUnits } = measures;
+
+/** Units, time words and headings for every language without a lexicon. Output is in English. */
+export const generic: LexiconSource = {
+  syntax: {
+    headPosition: 'last',
+    hasCompoundNouns: false,
+    hasCompoundNumbers: false,
+    hasFinalInfinitives: false,
+  },
+  grammar: {
+    of: `の, 的, من`,
+    and: `en, och, og, ja, i, и, і, és, și, ve, και, dan, và, و, और, と, 和`,
+    preposition: `を, に, で, は, が`,
+    rangeLink: `tot, till, til, do, до, إلى, から, 到, 至`,
+    listCue: `ingredients, ingrediënten, ingredienser, ainekset, składniki, suroviny, ингредиенты,
+      інгредієнти, hozzávalók, ingrediente, malzemeler, υλικά, bahan, nguyên liệu, المكونات,
+      المقادير, מצרכים, सामग्री, ส่วนผสม, 材料, 食材, 用料, 재료`,
+    methodCue: `steps, bereiding, bereidingswijze, instruktioner, fremgangsmåde, fremgangsmåte,
+      ohje, przygotowanie, postup, приготовление, приготування, elkészítés, hazırlanışı, yapılışı,
+      εκτέλεση, cara membuat, cách làm, الطريقة, طريقة التحضير, विधि, วิธีทำ, 作り方, 手順, 做法,
+      步骤, 步驟, 만드는 법`,
+    servingsCue: `servings`,
+    servingsNoun: `personen, porties, portioner, personer, annosta, porcje, porcji, osoby, osób,
+      порции, порций, kişilik, porsi, أشخاص, 人分, 人前, 人份, 인분`,
+    prepTimeCue: `prep time`,
+    cookTimeCue: `cook time`,
+    settingNoun: `cm, mm, graden, grader, astetta, stopni, stopniach, градусов, градусах, derece,
+      derajat, độ, درجة, डिग्री, องศา, 度, 도`,
+  },
+  nouns: {},
+  nounInflection: { '': ['s'], ch: ['ches'], sh: ['shes'], ss: ['sses'] },
+  adjectives: {},
+  adjectiveInflection: {},
+  foodGroups: {},
+  verbs: { infinitives: ``, conjugation: {}, irregularForms: ``, prefixes: ``, suffixes: `` },
+  measures: {
+    cardinals: ``,
+    fractions: ``,
+    multipliers: ``,
+    gramMultiples: ``,
+    timeUnits: {
+      second: `${timeUnits.second}, seconden, sekunder, sekuntia, sekund, секунд, секунды, saniye,
+        detik, giây, ثانية, ثوان, सेकंड, วินาที, 秒, 秒間, 秒钟, 초`,
+      minute: `${timeUnits.minute}, minuut, minuten, minut, minuter, minutter, minuuttia, minuty,
+        minuta, минут, минуты, минуту, мин, хвилин, хвилини, perc, percig, dakika, λεπτά, menit,
+        minit, phút, دقيقة, دقائق, דקות, मिनट, นาที, 分, 分間, 分钟, 分鐘, 분`,
+      hour: `${timeUnits.hour}, uur, timme, timmar, timer, tunti, tuntia, godzina, godzinę, godziny,
+        godzin, hodinu, hodiny, час, часа, часов, годину, години, óra, órát, oră, ore, saat, ώρα,
+        ώρες, giờ, ساعة, ساعات, שעות, घंटा, घंटे, ชั่วโมง, 時間, 小时, 小時, 个小时, 시간`,
+      day: timeUnits.day,
+    },
+    units: {
+      ...units,
+      mg: `mg, мг, 毫克`,
+      g: `${units.g}, grammaa, gramów, gramy, gramů, grame, г, гр, грамм, грамма, граммов, грамів,
+        γρ, γραμμάρια, gam, غرام, جرام, غ, غم, جم, גרם, ग्राम, กรัม, グラム, 克, 公克, 그램`,
+      kg: `${units.kg}, кг, килограмм, килограмма, κιλό, κιλά, كيلو, كيلوغرام, كغ, كجم, קילו, किलो,
+        กิโลกรัม, キロ, キログラム, 公斤, 千克, 킬로, 킬로그램`,
+      ml: `${units.ml}, mililitrów, mililitre, мл, миллилитров, مل, مليلتر, ملليلتر, मिलीलीटर,
+        มิลลิลิตร, ミリリットル, 毫升, 밀리리터`,
+      l: `${units.l}, litraa, litr, litry, litra, litru, л, литр, литра, литров, літр, λίτρο, lít,
+        لتر, ליטר, लीटर, ลิตร, リットル, 升, 公升, 리터`,
+      piece: `${units.piece}, stuks, st, stk, kpl, szt, шт, adet, 個, 个, 개`,
+    },
+  },
+  labels,
+  recognitionHints: ``,
+};

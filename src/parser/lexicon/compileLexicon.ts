@@ -1,0 +1,158 @@
+import { removeAccents } from '../text';
+import { addTag, NO_TAGS, type Tag } from './tags';
+import type {
+  InflectionRules,
+  Lexicon,
+  LexiconEntry,
+  LexiconSource,
+  PhraseNode,
+  VerbIndex,
+  Verbs,
+  WordList,
+} from './types';
+import { expandWordList, inflectPhrase, inflectWord, splitPhrase } from './wordLists';
+
+const SECONDS_PER_TIME_UNIT = { second: 1, minute: 60, hour: 3600, day: 86_400 };
+const PREPOSITION_TAGS: Tag[] = ['of', 'for', 'with', 'into'];
+const MAX_NOUN_ENDING_LENGTH = 3;
+
+function listEntries<Key extends string>(lists: Partial<Record<Key, WordList>>): [Key, WordList][] {
+  return Object.entries(lists) as [Key, WordList][];
+}
+
+function appendValue(map: Map<string, string[]>, key: string, value: string): void {
+  const values = map.get(key) ?? [];
+  if (!values.includes(value)) map.set(key, [...values, value]);
+}
+
+function sortLongestFirst(words: string[]): string[] {
+  return [...new Set(words)].sort((first, second) => second.length - first.length);
+}
+
+class PhraseIndex {
+  readonly root: PhraseNode = { entry: null, children: null };
+  readonly words = new Set<string>();
+
+  /** Adds every form of every phrase of `list`, and returns their entries. */
+  addList(list: WordList, tag: Tag, rules: InflectionRules = {}): LexiconEntry[] {
+    return expandWordList(list).flatMap((phrase) => {
+      const words = splitPhrase(phrase);
+      const key = removeAccents(words.join(' '));
+      const inflected = inflectPhrase(words, rules).map((form) => this.addPhrase(form, key, tag));
+      for (const entry of inflected) entry.tags = addTag(entry.tags, 'plural');
+      return [this.addPhrase(words, key, tag), ...inflected];
+    });
+  }
+
+  private addPhrase(words: string[], key: string, tag: Tag): LexiconEntry {
+    let node = this.root;
+    for (const word of words) {
+      this.words.add(word);
+      node.children ??= new Map();
+      const child = node.children.get(word) ?? { entry: null, children: null };
+      node.children.set(word, child);
+      node = child;
+    }
+    node.entry ??= { key, tags: NO_TAGS, value: null, unit: null };
+    // A word listed in both numbers ("oat", "oats") has one key.
+    if (node.entry.tags[tag] && key.length < node.entry.key.length) node.entry.key = key;
+    node.entry.tags = addTag(node.entry.tags, tag);
+    return node.entry;
+  }
+}
+
+/** Adds the number words and units of `source`, and returns those that compound numbers use. */
+function addMeasures(index: PhraseIndex, source: LexiconSource): string[] {
+  const { cardinals, fractions, multipliers, gramMultiples, timeUnits, units } = source.measures;
+  const morphemes = expandWordList([source.grammar.and, timeUnits.hour, units.l, units.lb].join());
+  const numberLists = {
+    cardinal: cardinals,
+    fraction: fractions,
+    multiplier: multipliers,
+    unit: gramMultiples,
+  };
+  for (const [tag, list] of listEntries(numberLists)) {
+    for (const item of expandWordList(list)) {
+      const phrase = item.slice(0, item.lastIndexOf(' '));
+      const value = Number(item.slice(phrase.length));
+      morphemes.push(phrase);
+      for (const entry of index.addList(phrase, tag)) {
+        entry.value = tag === 'fraction' ? 1 / value : value;
+        if (tag === 'unit') entry.unit = 'g';
+      }
+    }
+  }
+  for (const [name, list] of listEntries(timeUnits)) {
+    for (const entry of index.addList(list, 'timeUnit')) entry.value = SECONDS_PER_TIME_UNIT[name];
+  }
+  for (const [unit, list] of listEntries(units)) {
+    for (const entry of index.addList(list, 'unit', source.nounInflection)) entry.unit = unit;
+  }
+  return morphemes;
+}
+
+function indexVerbs(verbs: Verbs): VerbIndex {
+  const infinitives = expandWordList(verbs.infinitives);
+  const conjugatedForms = infinitives.flatMap((verb) => inflectWord(verb, verbs.conjugation));
+  const forms = new Map<string, boolean>();
+  for (const form of conjugatedForms) forms.set(removeAccents(form), false);
+  for (const form of expandWordList(verbs.irregularForms)) forms.set(removeAccents(form), false);
+  for (const form of infinitives) forms.set(removeAccents(form), true);
+  return {
+    forms,
+    prefixes: expandWordList(verbs.prefixes).map(removeAccents),
+    suffixes: expandWordList(verbs.suffixes),
+  };
+}
+
+function indexSpellings(words: Set<string>, verbs: VerbIndex): Map<string, string> {
+  const spellings = new Map<string, string>();
+  for (const word of words) {
+    const unaccented = removeAccents(word);
+    if (!words.has(unaccented) && !verbs.forms.has(unaccented)) spellings.set(unaccented, word);
+  }
+  return spellings;
+}
+
+/** Builds the look-up tables for `source`. */
+export function compileLexicon(source: LexiconSource): Lexicon {
+  const { nounInflection, adjectiveInflection } = source;
+  const index = new PhraseIndex();
+  const groupsByFood = new Map<string, string[]>();
+  const groupsByHypernym = new Map<string, string[]>();
+  for (const [name, { members, hypernyms }] of Object.entries(source.foodGroups)) {
+    for (const { key } of index.addList(members, 'food', nounInflection)) {
+      appendValue(groupsByFood, key, name);
+    }
+    for (const { key } of index.addList(hypernyms, 'hypernym', nounInflection)) {
+      appendValue(groupsByHypernym, key, name);
+    }
+  }
+  for (const [tag, list] of listEntries(source.nouns)) index.addList(list, tag, nounInflection);
+  for (const [tag, list] of listEntries(source.adjectives)) {
+    index.addList(list, tag, adjectiveInflection);
+  }
+  for (const [tag, list] of listEntries(source.grammar)) {
+    index.addList(list, tag);
+    if (PREPOSITION_TAGS.includes(tag)) index.addList(list, 'preposition');
+  }
+  const numberMorphemes = new Map<string, string[]>();
+  for (const morpheme of sortLongestFirst(addMeasures(index, source))) {
+    appendValue(numberMorphemes, morpheme.charAt(0), morpheme);
+  }
+  const verbs = indexVerbs(source.verbs);
+  const nounEndings = Object.entries(nounInflection)
+    .flat(2)
+    .filter((ending) => ending !== '' && ending.length <= MAX_NOUN_ENDING_LENGTH);
+  return {
+    syntax: source.syntax,
+    labels: source.labels,
+    phrases: index.root,
+    spellings: indexSpellings(index.words, verbs),
+    verbs,
+    numberMorphemes,
+    nounEndings: sortLongestFirst(nounEndings.map(removeAccents)),
+    groupsByFood,
+    groupsByHypernym,
+  };
+}

@@ -1,0 +1,90 @@
+import type { Tags } from '../lexicon/tags';
+import type { Syntax } from '../lexicon/types';
+import { isDeterminer, isPause } from '../terms/predicates';
+import { getTags, getTerm, hasTerm, skipBackward, skipForward, type Term } from '../terms/term';
+import { isTimer } from './timers';
+
+function isClauseLink(tags: Tags): boolean {
+  return tags.and || tags.sequence || (tags.discourse && !tags.manner);
+}
+
+function isVerbLead(tags: Tags): boolean {
+  return !tags.verb && (tags.subject || tags.preverb || isClauseLink(tags));
+}
+
+/** Returns the start of the words that lead up to the term at `index`: "and then you just". */
+function findLeadStart(terms: Term[], index: number): number {
+  let from = skipBackward(terms, index, isVerbLead);
+  // A pronoun before "and", or joined to the previous verb ("égouttez-les"), ends that clause.
+  while (from < index && getTerm(terms, from).separator === '-') from += 1;
+  const linkIndex = skipForward(terms, from, (tags) => !tags.and && isVerbLead(tags));
+  return linkIndex < index && !getTags(terms, from).discourse ? linkIndex : from;
+}
+
+/** Returns where the clause of the verb at `index` starts, or null if it continues a clause. */
+function findVerbClauseStart(terms: Term[], index: number): number | null {
+  const from = findLeadStart(terms, index);
+  if (hasTerm(terms, { from, to: index }, (tags) => tags.and || tags.sequence)) return from;
+  const previous = getTags(terms, from - 1);
+  const hasSubject = hasTerm(terms, { from, to: index }, (tags) => tags.subject);
+  if (previous.subordinator || previous.condition || previous.or) return null;
+  if (hasSubject) return from;
+  const governor = getTags(
+    terms,
+    skipBackward(
+      terms,
+      from,
+      (tags) => !tags.verb && !tags.punctuation && !tags.duration && !tags.preposition
+    ) - 1
+  );
+  const isComplement =
+    previous.verb || governor.causative || (previous.preposition && !previous.object);
+  return isComplement ? null : from;
+}
+
+/** Returns where a clause starts because of the term at `index`, or null. */
+function findClauseStart(terms: Term[], index: number, syntax: Syntax): number | null {
+  const tags = getTags(terms, index);
+  const next = getTags(terms, index + 1);
+  if (tags.sentenceEnd) return index + 1;
+  if (tags.listCue || tags.methodCue || tags.reminder || tags.condition) {
+    return findLeadStart(terms, index);
+  }
+  if (tags.aside) return findLeadStart(terms, skipBackward(terms, index, isDeterminer));
+  if (tags.sequence) {
+    const previous = getTags(terms, index - 1);
+    const isMidClause = syntax.hasFinalInfinitives && (previous.subject || previous.object);
+    return isMidClause ? null : skipBackward(terms, index, isClauseLink);
+  }
+  if (!tags.verb) return null;
+  const isFinal = tags.finalVerb && !next.subject && !getTags(terms, index - 1).subject;
+  if (isFinal) return next.finalVerb || next.sentenceEnd ? null : index + 1;
+  return findVerbClauseStart(terms, index);
+}
+
+/** Returns where to divide two timers that share a clause: at a link, or after the first. */
+function findTimerSplit(terms: Term[], firstIndex: number, secondIndex: number): number {
+  for (let index = secondIndex - 1; index > firstIndex; index -= 1) {
+    const tags = getTags(terms, index);
+    if (tags.and || isPause(tags)) return index;
+  }
+  return firstIndex + 1;
+}
+
+/** Returns the index at which each clause starts, ascending. A clause has at most one timer. */
+export function findClauseStarts(terms: Term[], syntax: Syntax): number[] {
+  const starts = [0];
+  let lastStart = 0;
+  let timerIndex = -1;
+  for (let index = 0; index < terms.length; index += 1) {
+    let start = findClauseStart(terms, index, syntax);
+    if (isTimer(terms, index)) {
+      if (timerIndex >= lastStart) start = findTimerSplit(terms, timerIndex, index);
+      timerIndex = index;
+    }
+    if (start === null || start <= lastStart || start >= terms.length) continue;
+    starts.push(start);
+    lastStart = start;
+  }
+  return starts;
+}

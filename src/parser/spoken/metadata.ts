@@ -1,0 +1,100 @@
+import { createTags, type Tags } from '../lexicon/tags';
+import { isAdjective, isNoun, isPause } from '../terms/predicates';
+import {
+  getTags,
+  getTerm,
+  skipBackward,
+  skipForward,
+  updateTerm,
+  type Term,
+  type TermRange,
+} from '../terms/term';
+import type { RecipeMetadata } from '../types';
+
+interface MetadataMatch extends TermRange {
+  field: keyof RecipeMetadata;
+  value: number;
+}
+
+const SENTENCE_END = createTags('punctuation', 'sentenceEnd');
+
+/** A word that can lead up to a serving count or a time: "and it's enough for". */
+function isLeadIn(tags: Tags): boolean {
+  const isCue = tags.servingsCue || tags.servingsNoun || tags.for || tags.approximation;
+  return isCue || tags.subject || tags.common || tags.and || isPause(tags);
+}
+
+function isCueLink(tags: Tags): boolean {
+  return isPause(tags) || tags.approximation || tags.of || (tags.common && !tags.servingsCue);
+}
+
+/** Matches "serves 4", "for four people" or, before any ingredient, "for four". */
+function matchServings(terms: Term[], index: number, isOpening: boolean): MetadataMatch | null {
+  const { tags, unit, value } = getTerm(terms, index);
+  if (!tags.amount || unit !== null || value === null || value < 1) return null;
+  const cue = getTags(terms, skipBackward(terms, index, isCueLink) - 1);
+  const nounIndex = skipForward(terms, index + 1, isAdjective);
+  const noun = getTags(terms, nounIndex);
+  const isBareCount = !tags.indefinite && !isNoun(noun) && !noun.of;
+  const isServingCount = noun.servingsNoun
+    ? !cue.into
+    : isBareCount && (cue.servingsCue || (cue.for && isOpening));
+  if (!isServingCount) return null;
+  const to = noun.servingsNoun ? nounIndex + 1 : index + 1;
+  return {
+    field: 'servings',
+    value: Math.floor(value),
+    from: skipBackward(terms, index, isLeadIn),
+    to,
+  };
+}
+
+/** Matches "prep time is 10 minutes" or "20 minutes of cooking time". */
+function matchTime(terms: Term[], index: number, previousTo: number): MetadataMatch | null {
+  const { tags, value } = getTerm(terms, index);
+  if (!tags.duration || value === null) return null;
+  const indexBefore = skipBackward(terms, index, isCueLink) - 1;
+  const indexAfter = skipForward(terms, index + 1, (other) => other.preposition);
+  for (const cueIndex of [indexBefore, indexAfter]) {
+    const { prepTimeCue, cookTimeCue } = getTags(terms, cueIndex);
+    if (cueIndex < previousTo || (!prepTimeCue && !cookTimeCue)) continue;
+    return {
+      field: prepTimeCue ? 'prepMin' : 'cookMin',
+      value: Math.round(value / 60),
+      from: skipBackward(
+        terms,
+        Math.min(index, cueIndex),
+        (other) => isLeadIn(other) || other.definite
+      ),
+      to: Math.max(index, cueIndex) + 1,
+    };
+  }
+  return null;
+}
+
+/** Reads the servings and the prep and cook times, and replaces each phrase with a sentence end. */
+export function extractMetadata(terms: Term[]): { metadata: RecipeMetadata; terms: Term[] } {
+  const metadata: RecipeMetadata = { servings: null, prepMin: null, cookMin: null };
+  const remaining: Term[] = [];
+  let isOpening = true;
+  let previousTo = 0;
+  for (let index = 0; index < terms.length; index += 1) {
+    const term = getTerm(terms, index);
+    const match = matchServings(terms, index, isOpening) ?? matchTime(terms, index, previousTo);
+    if (!match || metadata[match.field] !== null) {
+      isOpening &&= term.unit === null || !term.tags.amount;
+      remaining.push(term);
+      continue;
+    }
+    metadata[match.field] = match.value;
+    const from = Math.max(match.from, previousTo);
+    const { end } = getTerm(terms, match.to - 1);
+    remaining.length -= index - from;
+    remaining.push(
+      updateTerm(getTerm(terms, from), { tags: SENTENCE_END, text: '.', separator: '', end })
+    );
+    previousTo = match.to;
+    index = match.to - 1;
+  }
+  return { metadata, terms: remaining };
+}

@@ -1,0 +1,109 @@
+import type { Tags } from '../lexicon/tags';
+import { isConnective, isPause } from '../terms/predicates';
+import { getTags, hasTerm, joinTerms, skipBackward, skipForward, type Term } from '../terms/term';
+import { capitalizeText } from '../text';
+import type { ParsedStep } from '../types';
+import type { Clause } from './clauses';
+
+interface StepGroup {
+  clauses: Clause[];
+  timerSeconds: number | null;
+  termCount: number;
+  /** A step is complete once it has a main clause with a verb or a food. */
+  isComplete: boolean;
+}
+
+/** The length in terms from which a step ends at each kind of clause boundary. */
+const STEP_LENGTHS = { sentence: 0, sequence: 0, verb: 6, conjunction: 18 };
+
+function isPadding(tags: Tags): boolean {
+  return (
+    isConnective(tags) ||
+    tags.methodCue ||
+    (tags.correction && !tags.verb && !tags.negation && !tags.preverb)
+  );
+}
+
+function getBoundaryKind(terms: Term[], { from }: Clause): keyof typeof STEP_LENGTHS {
+  const lead = {
+    from,
+    to: skipForward(terms, from, (tags) => isPadding(tags) && !tags.sequence) + 1,
+  };
+  if (getTags(terms, from - 1).sentenceEnd) return 'sentence';
+  if (hasTerm(terms, lead, (tags) => tags.sequence || tags.condition)) return 'sequence';
+  const isJoined =
+    isPause(getTags(terms, from - 1)) || hasTerm(terms, lead, (tags) => tags.and || isPause(tags));
+  return isJoined ? 'conjunction' : 'verb';
+}
+
+function isDependent(terms: Term[], clause: Clause): boolean {
+  return (
+    hasTerm(terms, clause, (tags) => tags.condition) && !getTags(terms, clause.to - 1).sentenceEnd
+  );
+}
+
+function startsStep(
+  terms: Term[],
+  clause: Clause,
+  next: Clause | undefined,
+  group: StepGroup
+): boolean {
+  if (clause.timerSeconds !== null && group.timerSeconds !== null) return true;
+  if (!group.isComplete) return false;
+  const boundaryKind = getBoundaryKind(terms, clause);
+  if (clause.kind === 'fragment') {
+    const leadsAction = next?.kind === 'action' && !getTags(terms, clause.to - 1).sentenceEnd;
+    return STEP_LENGTHS[boundaryKind] === 0 && leadsAction;
+  }
+  const followsTimer = group.timerSeconds !== null && boundaryKind === 'verb';
+  return followsTimer || group.termCount >= STEP_LENGTHS[boundaryKind];
+}
+
+function groupClauses(terms: Term[], clauses: Clause[]): StepGroup[] {
+  const groups: StepGroup[] = [];
+  clauses.forEach((clause, index) => {
+    let group = groups.at(-1);
+    if (!group || startsStep(terms, clause, clauses[index + 1], group)) {
+      group = { clauses: [], timerSeconds: null, termCount: 0, isComplete: false };
+      groups.push(group);
+    }
+    group.clauses.push(clause);
+    group.timerSeconds ??= clause.timerSeconds;
+    group.termCount += clause.to - clause.from;
+    group.isComplete ||= clause.kind === 'action' && !isDependent(terms, clause);
+  });
+  return groups;
+}
+
+/** Writes `clauses` as sentences, with the capitals and punctuation that dictation omits. */
+function formatStepText(terms: Term[], clauses: Clause[]): string {
+  let text = '';
+  let previous: Clause | undefined;
+  for (const clause of clauses) {
+    const contentFrom = skipForward(
+      terms,
+      clause.from,
+      (tags) => isPadding(tags) && !tags.sequence
+    );
+    const to = skipBackward(terms, clause.to, (tags) => isConnective(tags) && !tags.manner);
+    if (contentFrom >= to) continue;
+    const content = joinTerms(terms, { from: contentFrom, to });
+    const link = terms.slice(clause.from, contentFrom).find(({ tags }) => tags.and);
+    if (!previous) text = capitalizeText(content);
+    else if (getTags(terms, clause.from - 1).sentenceEnd) text += `. ${capitalizeText(content)}`;
+    else text += link ? ` ${link.text} ${content}` : `, ${content}`;
+    previous = clause;
+  }
+  return text && `${text}.`;
+}
+
+/** Groups the clauses of the method into steps, each with at most one timer. */
+export function buildSteps(terms: Term[], clauses: Clause[]): ParsedStep[] {
+  const method = clauses.filter(({ kind }) => kind === 'action' || kind === 'fragment');
+  return groupClauses(terms, method)
+    .map((group) => ({
+      text: formatStepText(terms, group.clauses),
+      timerSeconds: group.timerSeconds,
+    }))
+    .filter(({ text }) => text !== '');
+}

@@ -1,0 +1,41 @@
+import { LIMITS } from '../../utils/limits';
+import type { Tags } from '../lexicon/tags';
+import { getTags, getTerm, skipBackward, skipForward, type Term } from '../terms/term';
+
+/** The most terms between a duration and an untimed cue after it: "15 minutes in total". */
+const MAX_TRAILING_CUE_DISTANCE = 1;
+
+function isDurationLead(tags: Tags): boolean {
+  return !tags.intervalCue && (tags.approximation || tags.preposition || tags.definite);
+}
+
+/** A term that does not separate a duration from the cue that governs it. */
+function isWithinClause(tags: Tags): boolean {
+  return !tags.untimedCue && !tags.verb && !tags.sentenceEnd && !tags.sequence;
+}
+
+/** Whether the term at `index` is a duration that a cook would time. */
+export function isTimer(terms: Term[], index: number): boolean {
+  const { tags, value } = getTerm(terms, index);
+  if (!tags.duration || value === null || !(value >= 1 && value <= LIMITS.timerSeconds))
+    return false;
+  const lead = getTags(terms, skipBackward(terms, index, isDurationLead) - 1);
+  if (lead.intervalCue || lead.or) return false;
+  if (getTags(terms, skipBackward(terms, index, isWithinClause) - 1).untimedCue) return false;
+  const cueIndex = skipForward(terms, index + 1, isWithinClause);
+  const hasTrailingCue =
+    getTags(terms, cueIndex).untimedCue && cueIndex - index - 1 <= MAX_TRAILING_CUE_DISTANCE;
+  // In "boil 10 minutes keeps for a week", the cue governs the next duration.
+  const nextIndex = skipForward(
+    terms,
+    cueIndex + 1,
+    (other) => isWithinClause(other) && !other.duration && !other.setting && !other.settingNoun
+  );
+  const next = getTags(terms, nextIndex);
+  return !hasTrailingCue || next.duration || next.setting || next.settingNoun;
+}
+
+/** Returns the first timer in `terms` in seconds, or null. */
+export function findTimerSeconds(terms: Term[]): number | null {
+  return terms.find((_term, index) => isTimer(terms, index))?.value ?? null;
+}

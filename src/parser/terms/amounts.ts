@@ -1,0 +1,110 @@
+import { addTag, createTags } from '../lexicon/tags';
+import { joinNotes } from '../text';
+import { isContainerUnit, isExactUnit, isPortionUnit } from '../units';
+import { matchTrailingFraction } from './numbers';
+import { isPause } from './predicates';
+import {
+  getTags,
+  getTerm,
+  joinTerms,
+  mergeTerms,
+  replaceMatches,
+  skipForward,
+  type Term,
+  type TermMatch,
+} from './term';
+
+const AMOUNT = createTags('amount');
+const SETTING = createTags('setting');
+
+/** Matches "180 degrees", "gas mark 4", "9 by 13" or "3 times". */
+function matchSetting(terms: Term[], from: number): TermMatch | null {
+  const { number, indefinite } = getTags(terms, from);
+  if (!number) return null;
+  if (getTags(terms, from + 1).settingNoun) {
+    return mergeTerms(terms, { from, to: from + 2 }, { tags: SETTING });
+  }
+  if (getTags(terms, from + 1).dimensionLink && getTags(terms, from + 2).number) {
+    const next = getTerm(terms, from + 3);
+    // "2 x 400 g tins" is an amount.
+    if (isExactUnit(next.unit)) return null;
+    const to = next.tags.settingNoun ? from + 4 : from + 3;
+    return mergeTerms(terms, { from, to }, { tags: SETTING });
+  }
+  const isCued = getTags(terms, from - 1).settingCue && !indefinite;
+  return isCued ? mergeTerms(terms, { from, to: from + 1 }, { tags: SETTING }) : null;
+}
+
+/** Matches a unit that has no number before it: "pinch of", "litro y medio". */
+function matchBareUnit(terms: Term[], from: number): TermMatch | null {
+  const fraction = matchTrailingFraction(terms, from + 1);
+  const previous = getTags(terms, from - 1);
+  if (previous.definite || previous.food) return null;
+  if (fraction && !getTags(terms, fraction.to).food) {
+    return mergeTerms(
+      terms,
+      { from, to: fraction.to },
+      { tags: AMOUNT, value: 1 + fraction.value }
+    );
+  }
+  const isAmount = getTags(terms, from + 1).of || previous.quantifier;
+  if (!isAmount || previous.into) return null;
+  const match = mergeTerms(terms, { from, to: from + 1 }, { tags: AMOUNT });
+  match.term.value = null;
+  return match;
+}
+
+/** Matches "3", "2 heaped tablespoons", "3/4 of a cup" or "a cup and a half". */
+function matchAmount(terms: Term[], from: number): TermMatch | null {
+  const number = getTerm(terms, from);
+  if (!number.tags.number) return number.tags.unit ? matchBareUnit(terms, from) : null;
+  const sizeIndex = skipForward(terms, from + 1, (tags) => tags.of || tags.additional);
+  const unitIndex = skipForward(terms, sizeIndex, (tags) => tags.size && !tags.unit);
+  const { tags, unit, value: unitFactor } = getTerm(terms, unitIndex);
+  const next = getTags(terms, unitIndex + 1);
+  // In "2 cloves and a bay leaf", the unit is the food.
+  const isFood = tags.food && !next.of && !next.food && !next.preparation && !next.variety;
+  if (!tags.unit || isFood) {
+    return mergeTerms(terms, { from, to: from + 1 }, { tags: addTag(number.tags, 'amount') });
+  }
+  const count = number.value ?? 0;
+  const fraction = count < 10 ? matchTrailingFraction(terms, unitIndex + 1) : null;
+  const range = { from, to: fraction?.to ?? unitIndex + 1 };
+  const rangeNote = number.note && `${number.note} ${getTerm(terms, unitIndex).text}`;
+  return mergeTerms(terms, range, {
+    tags: AMOUNT,
+    value: (count + (fraction?.value ?? 0)) * (unitFactor ?? 1),
+    unit,
+    note: joinNotes(rangeNote, joinTerms(terms, { from: sizeIndex, to: unitIndex })),
+  });
+}
+
+/** Matches a container with its size: "2 (14 oz) cans", "a 400g tin", "une boîte de 400 g". */
+function matchSizedContainer(terms: Term[], from: number): TermMatch | null {
+  const count = getTerm(terms, from);
+  if (!count.tags.amount) return null;
+  const hasCount = !isExactUnit(count.unit);
+  const sizeIndex = hasCount
+    ? skipForward(terms, from + 1, (tags) => tags.of || tags.dimensionLink || isPause(tags))
+    : from;
+  const size = getTerm(terms, sizeIndex);
+  if (!size.tags.setting && !(size.tags.amount && isExactUnit(size.unit))) return null;
+  const fields = { tags: AMOUNT, value: hasCount ? count.value : 1, note: size.text };
+  if (isContainerUnit(count.unit) && size.tags.amount) {
+    return mergeTerms(terms, { from, to: sizeIndex + 1 }, fields);
+  }
+  const unitIndex = getTerm(terms, sizeIndex + 1).text === ')' ? sizeIndex + 2 : sizeIndex + 1;
+  const { tags, unit } = getTerm(terms, unitIndex);
+  const isSized = isPortionUnit(unit) ? hasCount : isContainerUnit(unit) && size.tags.amount;
+  if (!tags.unit || !isSized || (hasCount && count.unit)) return null;
+  return mergeTerms(terms, { from, to: unitIndex + 1 }, { ...fields, unit });
+}
+
+/** Classifies each remaining number as a setting or as an amount, and merges it with its unit. */
+export function mergeAmounts(terms: Term[]): Term[] {
+  const merged = replaceMatches(
+    terms,
+    (source, index) => matchSetting(source, index) ?? matchAmount(source, index)
+  );
+  return replaceMatches(merged, matchSizedContainer);
+}

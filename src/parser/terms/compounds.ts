@@ -1,0 +1,81 @@
+import { createTags, type Tag } from '../lexicon/tags';
+import type { Lexicon, LexiconEntry } from '../lexicon/types';
+import { removeAccents } from '../text';
+import type { Token } from './tokenize';
+
+const MAX_COMPOUND_LENGTH = 48;
+const MIN_COMPONENT_LENGTH = 3;
+const MAX_UNSPACED_UNIT_LENGTH = 7;
+const UNSPACED_SCRIPT = /^[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
+const INHERITED_TAGS: Tag[] = ['food', 'product', 'dish', 'equipment', 'shape', 'water'];
+
+function findWordEntry(word: string, lexicon: Lexicon): LexiconEntry | null {
+  return lexicon.phrases.children?.get(word)?.entry ?? null;
+}
+
+/** Returns the number words that `word` consists of: "zweihundert" is "zwei" and "hundert". */
+function splitNumberWord(word: string, lexicon: Lexicon): string[] | null {
+  if (word === '') return [];
+  for (const morpheme of lexicon.numberMorphemes.get(word.charAt(0)) ?? []) {
+    const rest = word.startsWith(morpheme) && splitNumberWord(word.slice(morpheme.length), lexicon);
+    if (rest) return [morpheme, ...rest];
+  }
+  return null;
+}
+
+/** Separates the unit from the text after it in a script without spaces: "克面粉". */
+function splitLeadingUnit(word: string, lexicon: Lexicon): string[] | null {
+  for (let length = Math.min(word.length - 1, MAX_UNSPACED_UNIT_LENGTH); length > 0; length -= 1) {
+    const prefix = word.slice(0, length);
+    if (findWordEntry(prefix, lexicon)) return [prefix, word.slice(length)];
+  }
+  return null;
+}
+
+function findComponents(token: Token, followsDigits: boolean, lexicon: Lexicon): string[] | null {
+  const word = token.normalized;
+  const isUnspaced = followsDigits && UNSPACED_SCRIPT.test(word);
+  const canBeNumber = lexicon.syntax.hasCompoundNumbers && word.length <= MAX_COMPOUND_LENGTH;
+  if (!(isUnspaced || canBeNumber) || findWordEntry(word, lexicon)) return null;
+  return isUnspaced ? splitLeadingUnit(word, lexicon) : splitNumberWord(word, lexicon);
+}
+
+/** Splits each word that joins numbers or units into one token for each component. */
+export function splitCompounds(tokens: Token[], lexicon: Lexicon): Token[] {
+  const result: Token[] = [];
+  let followsDigits = false;
+  for (const token of tokens) {
+    const components = token.kind === 'word' && findComponents(token, followsDigits, lexicon);
+    followsDigits = token.kind === 'digits';
+    if (!components) {
+      result.push(token);
+      continue;
+    }
+    let { start, separator } = token;
+    components.forEach((normalized, index) => {
+      const end = index === components.length - 1 ? token.end : start + normalized.length;
+      const text = token.text.slice(start - token.start, end - token.start);
+      result.push({ kind: 'word', text, normalized, separator, start, end });
+      start = end;
+      separator = '';
+    });
+  }
+  return result;
+}
+
+/** Classifies an unlisted compound noun by its last component: "Tellerlinsen" is a food. */
+export function findCompoundNounEntry(word: string, lexicon: Lexicon): LexiconEntry | null {
+  if (word.length > MAX_COMPOUND_LENGTH) return null;
+  for (let offset = MIN_COMPONENT_LENGTH; offset < word.length - 1; offset += 1) {
+    const component = word.slice(offset);
+    const head = findWordEntry(component, lexicon);
+    // A two-letter ending is too common to be evidence, unless it has an accent ("öl").
+    if (!head || (component.length < MIN_COMPONENT_LENGTH && component === head.key)) continue;
+    const tags = INHERITED_TAGS.filter((tag) => head.tags[tag]);
+    if (head.tags.foodPart || head.tags.extract) tags.push('food');
+    if (tags.length === 0) continue;
+    const key = removeAccents(word.slice(0, offset)) + head.key;
+    return { key, tags: createTags(...tags), value: null, unit: null };
+  }
+  return null;
+}

@@ -1,0 +1,95 @@
+import { createTags } from '../lexicon/tags';
+import { matchTrailingFraction } from './numbers';
+import { isAdjective, isEdible } from './predicates';
+import {
+  getTags,
+  getTerm,
+  mergeTerms,
+  replaceMatches,
+  skipForward,
+  type Term,
+  type TermMatch,
+} from './term';
+
+interface DurationMatch {
+  seconds: number;
+  /** The length in seconds of the last unit that was read. */
+  unitSeconds: number;
+  to: number;
+}
+
+const DURATION = createTags('duration');
+const SECONDS_PER_HOUR = 3600;
+const SUBUNITS_PER_UNIT = 60;
+
+/** Matches "20 minutes", "10 more minutes", "a quarter of an hour" or "hora y media". */
+function matchComponent(terms: Term[], from: number): DurationMatch | null {
+  const first = getTerm(terms, from);
+  if (!first.tags.number && !first.tags.timeUnit) return null;
+  const unitIndex = first.tags.number
+    ? skipForward(terms, from + 1, (tags) => tags.of || tags.additional || tags.size)
+    : from;
+  const { tags, value: unitSeconds } = getTerm(terms, unitIndex);
+  if (!tags.timeUnit || unitSeconds === null) return null;
+  const count = first.tags.number ? (first.value ?? 0) : 1;
+  const fraction = matchTrailingFraction(terms, unitIndex + 1);
+  if (fraction && !getTags(terms, fraction.to).food) {
+    return { seconds: (count + fraction.value) * unitSeconds, unitSeconds, to: fraction.to };
+  }
+  // A bare unit is a duration only in "another minute".
+  if (!first.tags.number && !getTags(terms, from - 1).additional) return null;
+  if (!first.tags.number && getTags(terms, from - 2).quantifier) return null;
+  return { seconds: count * unitSeconds, unitSeconds, to: unitIndex + 1 };
+}
+
+/** Whether the number at `index` is the minutes of "1h30" or "an hour fifteen". */
+function isBareMinuteCount(terms: Term[], index: number): boolean {
+  const { tags, value, separator } = getTerm(terms, index);
+  if (!tags.number || value === null || value >= SUBUNITS_PER_UNIT) return false;
+  if (separator === '') return true;
+  const next = getTags(terms, index + 1);
+  const hasOwnNoun = isEdible(next) || isAdjective(next) || next.unit || next.settingNoun;
+  return value >= 5 && value % 5 === 0 && !next.servingsNoun && (!hasOwnNoun || next.verb);
+}
+
+/** Matches a component and the smaller one after it: "an hour and 15 minutes". */
+function matchSum(terms: Term[], from: number): DurationMatch | null {
+  const first = matchComponent(terms, from);
+  if (!first || first.seconds % first.unitSeconds !== 0) return first;
+  const index = getTags(terms, first.to).and ? first.to + 1 : first.to;
+  const second = matchComponent(terms, index);
+  if (second) {
+    const isSubunit = second.unitSeconds < first.unitSeconds && second.seconds < first.unitSeconds;
+    return isSubunit ? { ...second, seconds: first.seconds + second.seconds } : first;
+  }
+  if (first.unitSeconds !== SECONDS_PER_HOUR || !isBareMinuteCount(terms, index)) return first;
+  const seconds = first.seconds + (getTerm(terms, index).value ?? 0) * SUBUNITS_PER_UNIT;
+  return { ...first, seconds, to: index + 1 };
+}
+
+/** Matches "for 1:30" or "1:30 hours". Without a unit, the fields are hours and minutes. */
+function matchClockDuration(terms: Term[], from: number): DurationMatch | null {
+  const { tags, key } = getTerm(terms, from);
+  if (!tags.clockTime) return null;
+  const unit = getTerm(terms, from + 1);
+  if (!unit.tags.timeUnit && !getTags(terms, from - 1).for) return null;
+  const unitSeconds = (unit.tags.timeUnit && unit.value) || SECONDS_PER_HOUR;
+  const [count = 0, subunitCount = 0] = key.split(':').map(Number);
+  const seconds = (count + subunitCount / SUBUNITS_PER_UNIT) * unitSeconds;
+  return { seconds, unitSeconds, to: from + (unit.tags.timeUnit ? 2 : 1) };
+}
+
+function matchDuration(terms: Term[], from: number): TermMatch | null {
+  const lower = matchSum(terms, from) ?? matchClockDuration(terms, from);
+  if (!lower) return null;
+  const link = getTerm(terms, lower.to);
+  const hasLink = link.tags.rangeLink || link.tags.or;
+  const upper = hasLink ? matchSum(terms, lower.to + 1) : null;
+  const to = upper && upper.seconds > lower.seconds ? upper.to : lower.to;
+  return mergeTerms(terms, { from, to }, { tags: DURATION, value: Math.round(lower.seconds) });
+}
+
+/** Merges each duration into one term whose value is its lower bound in seconds. */
+export function mergeDurations(terms: Term[]): Term[] {
+  return replaceMatches(terms, matchDuration);
+}

@@ -1,0 +1,151 @@
+import { addTag, createTags } from '../lexicon/tags';
+import {
+  getTags,
+  getTerm,
+  joinTerms,
+  mergeTerms,
+  replaceMatches,
+  type Term,
+  type TermMatch,
+} from './term';
+
+interface NumberMatch {
+  value: number;
+  to: number;
+}
+
+const NUMBER = createTags('number');
+const MAX_NUMBER_WORD_COUNT = 12;
+/** Without a linking word, "10 15 minutes" is a range and "4 45 minutes" is not. */
+const MAX_IMPLICIT_RANGE_RATIO = 2;
+
+function getValue(terms: Term[], index: number): number {
+  return getTerm(terms, index).value ?? 0;
+}
+
+/** Whether `addend` fills the empty digits of `sum`: 3 after 20, or 40 after 200. */
+function fillsLowerDigits(sum: number, addend: number): boolean {
+  if (sum % 100 === 0) return addend < (sum % 1000 === 0 ? 1000 : 100);
+  // French counts on from sixty and eighty with ten to nineteen.
+  return sum % 10 === 0 && addend < (sum % 20 === 0 && sum % 100 >= 60 ? 20 : 10);
+}
+
+/** Matches "42", "forty two", "two hundred and five" or "zwei|und|vierzig". */
+function matchInteger(terms: Term[], from: number): NumberMatch | null {
+  if (!getTags(terms, from).cardinal) return null;
+  let value = getValue(terms, from);
+  let to = from + 1;
+  while (value > 0 && to - from < MAX_NUMBER_WORD_COUNT) {
+    const isLinked = getTags(terms, to).and;
+    const index = isLinked ? to + 1 : to;
+    const { tags, separator } = getTerm(terms, index);
+    if (!tags.cardinal || (isLinked && getTags(terms, index + 1).fraction)) break;
+    const next = getValue(terms, index);
+    const factor = value % 1000;
+    const isSpelled = !getTags(terms, to - 1).digits && (!tags.digits || value >= 100);
+    const isArticle = tags.indefinite && !isLinked && separator === ' ';
+    const isInverted = isLinked && separator === '';
+    if (!isLinked && !tags.digits && (next === 100 || next === 1000) && factor && factor < next) {
+      value += factor * (next - 1);
+    } else if (isSpelled && !isArticle && (isInverted || fillsLowerDigits(value, next))) {
+      value += next;
+    } else {
+      break;
+    }
+    to = index + 1;
+  }
+  return { value, to };
+}
+
+/** Matches "point five" or "point zero three". */
+function matchDecimalPart(terms: Term[], from: number): NumberMatch | null {
+  if (!getTags(terms, from).decimalLink) return null;
+  const hasLeadingZero = getTerm(terms, from + 1).value === 0;
+  const digits = matchInteger(terms, from + (hasLeadingZero ? 2 : 1));
+  if (!digits || !Number.isSafeInteger(digits.value)) return null;
+  return { value: Number(`0.${hasLeadingZero ? '0' : ''}${digits.value}`), to: digits.to };
+}
+
+/** Matches "3/4", "half" or "three quarters". */
+function matchFraction(terms: Term[], from: number): NumberMatch | null {
+  const tags = getTags(terms, from);
+  if (tags.fraction) return { value: getValue(terms, from), to: from + 1 };
+  const next = getTags(terms, from + 1);
+  if (!tags.cardinal || !next.fraction || next.digits) return null;
+  const value = getValue(terms, from) * getValue(terms, from + 1);
+  return value < 1 ? { value, to: from + 2 } : null;
+}
+
+/** Matches an integer with its decimal part or fraction: "2 1/4", "one and a half". */
+function matchMixedNumber(terms: Term[], from: number): NumberMatch | null {
+  const integer = matchInteger(terms, from);
+  if (!integer || getTags(terms, from - 1).servingsCue) return integer;
+  const link = getTags(terms, integer.to);
+  const denominator = link.fractionLink && matchInteger(terms, integer.to + 1);
+  if (denominator && denominator.value > integer.value) {
+    return { value: integer.value / denominator.value, to: denominator.to };
+  }
+  const fractionIndex = link.and ? integer.to + 1 : integer.to;
+  const { tags, separator } = getTerm(terms, fractionIndex);
+  // In "at 350 three quarters of an hour", the fraction is a separate number.
+  const takesFraction = link.and || separator === '' || (tags.digits && integer.value < 100);
+  const part =
+    matchDecimalPart(terms, integer.to) ?? (takesFraction && matchFraction(terms, fractionIndex));
+  return part ? { value: integer.value + part.value, to: part.to } : integer;
+}
+
+/** Matches one bound of a range, with its article and multiplier: "half a dozen". */
+function matchBound(terms: Term[], from: number): NumberMatch | null {
+  if (getTags(terms, from).multiplier) return { value: getValue(terms, from), to: from + 1 };
+  const match = matchFraction(terms, from) ?? matchMixedNumber(terms, from);
+  if (!match) return null;
+  const articleIndex = getTags(terms, match.to).of ? match.to + 1 : match.to;
+  const to =
+    match.value < 1 && getTags(terms, articleIndex).indefinite ? articleIndex + 1 : match.to;
+  const multiplierIndex = getTags(terms, to).size ? to + 1 : to;
+  return getTags(terms, multiplierIndex).multiplier
+    ? { value: match.value * getValue(terms, multiplierIndex), to: multiplierIndex + 1 }
+    : { value: match.value, to };
+}
+
+function matchUpperBound(terms: Term[], from: number, lower: NumberMatch): NumberMatch | null {
+  const previous = getTags(terms, from - 1);
+  if (previous.settingCue) return null;
+  const link = getTags(terms, lower.to);
+  const isExplicit = link.rangeLink || link.or;
+  const hasLink = isExplicit || link.and || getTerm(terms, lower.to).text === ',';
+  const upper = matchBound(terms, hasLink ? lower.to + 1 : lower.to);
+  if (!upper || upper.value <= lower.value) return null;
+  if (isExplicit) return upper;
+  const isClose = upper.value <= lower.value * MAX_IMPLICIT_RANGE_RATIO;
+  // In "serves four 6 eggs", the second number starts the list of ingredients.
+  const isServingCount =
+    (previous.servingsCue || previous.for) && !getTags(terms, upper.to).timeUnit;
+  return isClose && !isServingCount && !getTags(terms, from).indefinite ? upper : null;
+}
+
+function matchNumber(terms: Term[], from: number): TermMatch | null {
+  const first = getTags(terms, from);
+  if (!first.cardinal && !first.fraction && !first.multiplier) return null;
+  const lower = matchBound(terms, from);
+  if (!lower) return null;
+  const upper = matchUpperBound(terms, from, lower);
+  const range = { from, to: (upper ?? lower).to };
+  // A single word keeps its other meanings: "a" is an article, and "quarter" is a verb.
+  const tags = range.to === from + 1 ? addTag(first, 'number') : NUMBER;
+  const note = upper ? joinTerms(terms, range) : null;
+  return mergeTerms(terms, range, { tags, value: lower.value, note });
+}
+
+/** Merges each number expression into one term. A range keeps its text in `note`. */
+export function mergeNumbers(terms: Term[]): Term[] {
+  return replaceMatches(terms, matchNumber);
+}
+
+/** Matches "and a half" after a unit, unless it starts another amount: "and half a lemon". */
+export function matchTrailingFraction(terms: Term[], from: number): NumberMatch | null {
+  const { tags, value } = getTerm(terms, from + 1);
+  if (!getTags(terms, from).and || !tags.number || value === null || value >= 1) return null;
+  const next = getTags(terms, getTags(terms, from + 2).of ? from + 3 : from + 2);
+  return (next.unit && !next.verb) || next.timeUnit ? null : { value, to: from + 2 };
+}

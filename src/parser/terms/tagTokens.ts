@@ -1,0 +1,111 @@
+import { addTag, createTags, NO_TAGS, type Tags } from '../lexicon/tags';
+import type { Lexicon, LexiconEntry, PhraseNode, VerbIndex } from '../lexicon/types';
+import { removeAccents } from '../text';
+import { findCompoundNounEntry } from './compounds';
+import type { Term } from './term';
+import type { Token } from './tokenize';
+
+const UNKNOWN = createTags('unknown');
+const INTEGER_OR_DECIMAL = createTags('digits', 'cardinal');
+const FRACTION = createTags('digits', 'fraction');
+const CLOCK_TIME = createTags('clockTime');
+const PAUSE = createTags('punctuation');
+const SYMBOL_TAGS: [string, Tags][] = [
+  ['.!?;\n…。！？؟।', createTags('punctuation', 'sentenceEnd')],
+  ['-–—~〜', createTags('punctuation', 'rangeLink')],
+  ['°º%℃℉″', createTags('settingNoun')],
+  ['&+', createTags('and')],
+];
+const GROUPED_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function createEntry(key: string, tags: Tags, value: number | null = null): LexiconEntry {
+  return { key, tags, value, unit: null };
+}
+
+function readDigits(digits: string, decimalSeparator: string): LexiconEntry {
+  if (digits.includes(':')) return createEntry(digits, CLOCK_TIME);
+  if (digits.includes('/')) {
+    const [numerator = 0, denominator = 0] = digits.split('/').map(Number);
+    // "10/15 minutes" is a range; a cook's fraction is proper and has a one-digit numerator.
+    const isFraction = numerator < 10 && denominator > 0;
+    return isFraction
+      ? createEntry(digits, FRACTION, numerator / denominator)
+      : createEntry(digits, INTEGER_OR_DECIMAL, numerator);
+  }
+  const isGrouped = !digits.includes(decimalSeparator) && GROUPED_THOUSANDS.test(digits);
+  const value = Number(digits.replace(/[.,]/, isGrouped ? '' : '.'));
+  return createEntry(digits, INTEGER_OR_DECIMAL, value);
+}
+
+/** Returns whether `word` is an infinitive, or undefined if it is no verb with an affix. */
+function findAffixedVerb(word: string, verbs: VerbIndex): boolean | undefined {
+  const { forms, prefixes, suffixes } = verbs;
+  const prefix = prefixes.find(
+    (item) => word.startsWith(item) && forms.has(word.slice(item.length))
+  );
+  if (prefix) return forms.get(word.slice(prefix.length));
+  const hasSuffix = suffixes.some(
+    (item) => word.endsWith(item) && forms.has(word.slice(0, -item.length))
+  );
+  return hasSuffix ? false : undefined;
+}
+
+function addVerbTags(tags: Tags, isInfinitive: boolean, lexicon: Lexicon): Tags {
+  const verbTags = addTag(tags, 'verb');
+  const isFinal = isInfinitive && lexicon.syntax.hasFinalInfinitives;
+  return isFinal ? addTag(verbTags, 'finalVerb') : verbTags;
+}
+
+function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
+  const { kind, normalized, text } = token;
+  if (kind === 'digits') return readDigits(normalized, lexicon.labels.decimalSeparator);
+  if (kind === 'symbol') {
+    return createEntry(text, SYMBOL_TAGS.find(([symbols]) => symbols.includes(text))?.[1] ?? PAUSE);
+  }
+  const key = removeAccents(normalized);
+  const isInfinitive = lexicon.verbs.forms.get(key) ?? findAffixedVerb(key, lexicon.verbs);
+  if (isInfinitive !== undefined) {
+    return createEntry(key, addVerbTags(NO_TAGS, isInfinitive, lexicon));
+  }
+  const compound = lexicon.syntax.hasCompoundNouns && findCompoundNounEntry(normalized, lexicon);
+  return compound || createEntry(key, UNKNOWN);
+}
+
+function createTerm(token: Token, { key, tags, value, unit }: LexiconEntry): Term {
+  const { start, end, text, separator } = token;
+  return { start, end, text, separator, key, tags, value, unit, note: null };
+}
+
+function findChild(node: PhraseNode, word: string, lexicon: Lexicon): PhraseNode | undefined {
+  return node.children?.get(word) ?? node.children?.get(lexicon.spellings.get(word) ?? '');
+}
+
+/** Groups `tokens` into the longest phrases that `lexicon` lists, and tags each. */
+export function tagTokens(tokens: Token[], lexicon: Lexicon): Term[] {
+  const terms: Term[] = [];
+  let nextIndex = 0;
+  tokens.forEach((first, from) => {
+    if (from < nextIndex) return;
+    nextIndex = from + 1;
+    let term: Term | undefined;
+    let node: PhraseNode | undefined = lexicon.phrases;
+    let text = '';
+    for (let index = from, token = tokens[index]; token; index += 1, token = tokens[index]) {
+      node = findChild(node, token.normalized, lexicon);
+      if (!node) break;
+      text += index === from ? token.text : token.separator + token.text;
+      if (!node.entry) continue;
+      term = createTerm(first, node.entry);
+      term.text = text;
+      term.end = token.end;
+      nextIndex = index + 1;
+    }
+    // A listed word is also a verb only in its exact spelling: "hache" is one, "haché" is not.
+    const isInfinitive = lexicon.verbs.forms.get(first.normalized);
+    if (term?.end === first.end && isInfinitive !== undefined) {
+      term.tags = addVerbTags(term.tags, isInfinitive, lexicon);
+    }
+    terms.push(term ?? createTerm(first, classifyUnlistedToken(first, lexicon)));
+  });
+  return terms;
+}

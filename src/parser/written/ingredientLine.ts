@@ -1,0 +1,157 @@
+import { LIMITS } from '../../utils/limits';
+import { matchMention } from '../foods/mentions';
+import { findTrailingNotesEnd, separateNoteWords } from '../foods/notes';
+import type { Tags } from '../lexicon/tags';
+import type { Lexicon } from '../lexicon/types';
+import { mergeAmounts } from '../terms/amounts';
+import { mergeNumbers } from '../terms/numbers';
+import { isAdjective, isEdible, isNoteWord } from '../terms/predicates';
+import { readWords } from '../terms/readTerms';
+import { getTags, getTerm, joinTerms, skipForward, type Term } from '../terms/term';
+import { joinNotes } from '../text';
+import type { ParsedIngredient } from '../types';
+import { isPortionUnit } from '../units';
+
+type Amount = Omit<ParsedIngredient, 'name'>;
+
+/** `2 ladles “stock” (hot)`: the name is verbatim, and the text before it is the amount. */
+const QUOTED_NAME_LINE = /^([^“(]*)“(.+?)”(?: \((.*)\))?$/;
+const NO_AMOUNT: Amount = { quantity: null, unit: null, note: null };
+
+function readLineTerms(text: string, lexicon: Lexicon): Term[] {
+  return mergeAmounts(mergeNumbers(readWords(text, lexicon)));
+}
+
+/** Separates the text in parentheses from the rest of `line`. */
+function extractParentheses(line: string): { text: string; notes: string[] } {
+  const notes: string[] = [];
+  let text = '';
+  let depth = 0;
+  let start = 0;
+  for (let index = 0; index < line.length; index += 1) {
+    if (line[index] === '(' && (depth += 1) === 1) {
+      text += line.slice(start, index).trimEnd();
+      start = index;
+    } else if (line[index] === ')' && depth > 0 && (depth -= 1) === 0) {
+      notes.push(line.slice(start + 1, index).trim());
+      start = index + 1;
+    }
+  }
+  return { text: text + line.slice(start), notes };
+}
+
+/** Reads the amount at the start of `terms`, and returns it with the index after it. */
+function readLeadingAmount(terms: Term[]): Amount & { to: number } {
+  const index = skipForward(
+    terms,
+    0,
+    (tags) =>
+      !tags.amount && (tags.approximation || tags.quantifier || tags.size || tags.punctuation)
+  );
+  const { tags, value, unit, note } = getTerm(terms, index);
+  const isBareUnit = tags.unit && !tags.food && index + 1 < terms.length;
+  if (!tags.amount && !isBareUnit)
+    return { ...NO_AMOUNT, to: skipForward(terms, 0, (other) => other.quantifier) };
+  const to = skipForward(
+    terms,
+    index + 1,
+    (other) => other.of || other.punctuation || other.dimensionLink
+  );
+  const size = joinTerms(terms.slice(0, index).filter((term) => term.tags.size));
+  return { quantity: tags.amount ? value : null, unit, note: joinNotes(size, note), to };
+}
+
+function endsName(tags: Tags): boolean {
+  return tags.amount || tags.remark || tags.for || tags.approximation || tags.subordinator;
+}
+
+/** Returns the end of the name that starts at `from`: the first comma or note after a noun. */
+function findWrittenNameEnd(terms: Term[], from: number, lexicon: Lexicon): number {
+  let hasNoun = false;
+  for (let index = from; index < terms.length; index += 1) {
+    const { tags, text } = getTerm(terms, index);
+    const isAlternative = tags.or && isEdible(getTags(terms, index - 1));
+    const isNote = findTrailingNotesEnd(terms, index, lexicon.syntax) > index;
+    if (hasNoun && (',;:–—-'.includes(text) || endsName(tags) || isAlternative || isNote))
+      return index;
+    hasNoun ||=
+      isEdible(tags) || !(isAdjective(tags) || tags.manner || tags.punctuation || tags.and);
+  }
+  return terms.length;
+}
+
+function parseTerms(terms: Term[], lexicon: Lexicon): ParsedIngredient {
+  const extractIndex = skipForward(terms, 0, (tags) => tags.definite || isNoteWord(tags));
+  const extract =
+    getTags(terms, extractIndex).extract && matchMention(terms, extractIndex, lexicon.syntax);
+  if (extract && extract.quantity !== null) {
+    const { quantity, unit, name, note, to } = extract;
+    const rest = { from: skipForward(terms, to, (tags) => tags.punctuation), to: terms.length };
+    return { quantity, unit, name, note: joinNotes(note, joinTerms(terms, rest)) };
+  }
+  let amount = readLeadingAmount(terms);
+  const prefix = {
+    from: amount.to,
+    to: skipForward(
+      terms,
+      amount.to,
+      (tags) =>
+        !isEdible(tags) &&
+        (isNoteWord(tags) ||
+          tags.and ||
+          tags.or ||
+          tags.punctuation ||
+          tags.amount ||
+          tags.setting ||
+          tags.of)
+    ),
+  };
+  if (getTerm(terms, prefix.to).separator === '-') prefix.to = Math.max(prefix.from, prefix.to - 1);
+  const nameTo = findWrittenNameEnd(terms, prefix.to, lexicon);
+  const { nameTerms, noteTerms } = separateNoteWords(terms, { from: prefix.to, to: nameTo });
+  let rest = terms.slice(skipForward(terms, nameTo, (tags) => tags.punctuation));
+  if (amount.quantity === null && amount.unit === null && rest.some(({ tags }) => tags.amount)) {
+    amount = readLeadingAmount(rest);
+    rest = rest.slice(amount.to);
+  }
+  const last = getTerm(nameTerms, nameTerms.length - 1);
+  const hasTrailingUnit =
+    amount.quantity !== null &&
+    amount.unit === null &&
+    nameTerms.length > 1 &&
+    isPortionUnit(last.unit);
+  return {
+    quantity: amount.quantity,
+    unit: hasTrailingUnit ? last.unit : amount.unit,
+    name: joinTerms(hasTrailingUnit ? nameTerms.slice(0, -1) : nameTerms),
+    note: joinNotes(amount.note, joinTerms(terms, prefix), joinTerms(noteTerms), joinTerms(rest)),
+  };
+}
+
+/** Reads a unit field: a `UnitId` for a known unit word, otherwise the text itself. */
+export function readUnit(text: string, lexicon: Lexicon): string | null {
+  const words = readWords(text, lexicon).filter(({ tags }) => !tags.sentenceEnd);
+  const { unit, value } = getTerm(words, 0);
+  return words.length === 1 && unit && value === null ? unit : text.trim() || null;
+}
+
+/** Reads "2 ladles": a number in digits, then a unit that the lexicon may lack. */
+function readVerbatimAmount(text: string, lexicon: Lexicon): Amount {
+  const [, digits = '', unitText = ''] = /^([\d\s.,/¼-¾⅐-⅞]*)(.*)$/.exec(text) ?? [];
+  const { value } = getTerm(mergeNumbers(readWords(digits, lexicon)), 0);
+  return { quantity: value, unit: readUnit(unitText, lexicon), note: null };
+}
+
+/** Parses one written ingredient. The name is the whole line if nothing else is recognized. */
+export function readIngredientLine(line: string, lexicon: Lexicon): ParsedIngredient {
+  const [, amountText, quotedName, quotedNote] = QUOTED_NAME_LINE.exec(line) ?? [];
+  if (amountText !== undefined && quotedName) {
+    const amount = readVerbatimAmount(amountText, lexicon);
+    const isUnit = Array.from(amount.unit ?? '').length <= LIMITS.unitLength;
+    if (isUnit) return { ...amount, name: quotedName, note: quotedNote ?? null };
+  }
+  const { text, notes } = extractParentheses(line);
+  const ingredient = parseTerms(readLineTerms(text, lexicon), lexicon);
+  if (ingredient.name === '') return { ...NO_AMOUNT, name: line };
+  return { ...ingredient, note: joinNotes(ingredient.note, ...notes) };
+}

@@ -1,0 +1,59 @@
+import { LIMITS } from '../../utils/limits';
+import type { Lexicon } from '../lexicon/types';
+import { parseSpokenRecipe } from '../spoken/parseSpokenRecipe';
+import { findTimerSeconds, isTimer } from '../spoken/timers';
+import { readTerms } from '../terms/readTerms';
+import type { ParsedStep, RecipeDraft } from '../types';
+import { readIngredientLine } from './ingredientLine';
+import { splitLines, type Line } from './lines';
+import { findSections } from './sections';
+import { splitAtTimers, splitSentences } from './sentences';
+import { readMarkedStep } from './timerMarks';
+
+const MIN_UNMARKED_INGREDIENT_COUNT = 2;
+
+/** Joins each line that continues a step (indented, or wrapped mid-sentence) to that step. */
+function joinContinuationLines(lines: Line[]): Line[] {
+  const items: Line[] = [];
+  for (const line of lines) {
+    const previous = items.at(-1);
+    const isNested = line.isIndented && previous?.marker === 'number';
+    const isWrapped =
+      /^[\p{Ll}\d]/u.test(line.text) &&
+      /^\p{Lu}/u.test(previous?.text ?? '') &&
+      !'.!?'.includes(previous?.text.at(-1) ?? '');
+    if (previous && line.marker === null && (isNested || isWrapped)) {
+      previous.text += (isNested ? '\n' : ' ') + line.text;
+    } else {
+      items.push({ ...line });
+    }
+  }
+  return items;
+}
+
+/** Reads a list item as one step, and a paragraph or an item with two timers as several. */
+export function readSteps(text: string, isListItem: boolean, lexicon: Lexicon): ParsedStep[] {
+  const markedStep = readMarkedStep(text);
+  if (markedStep) return [markedStep];
+  const terms = readTerms(text, lexicon);
+  const timerCount = terms.filter((_term, index) => isTimer(terms, index)).length;
+  if (isListItem && timerCount <= 1) return [{ text, timerSeconds: findTimerSeconds(terms) }];
+  return splitSentences(terms).flatMap((sentence) => splitAtTimers(text, sentence));
+}
+
+/** Parses a recipe that is laid out in lines, or returns null if `text` is running text. */
+export function parseWrittenRecipe(text: string, lexicon: Lexicon): RecipeDraft | null {
+  if (!/[\r\n]/.test(text)) return null;
+  const { title, metadata, tags, hasLayout, ...lines } = findSections(splitLines(text), lexicon);
+  if (!hasLayout && lines.ingredients.length < MIN_UNMARKED_INGREDIENT_COUNT) return null;
+  const steps = joinContinuationLines(lines.steps).flatMap((line) =>
+    readSteps(line.text, line.marker !== null, lexicon)
+  );
+  const overflow = lines.ingredients.splice(LIMITS.ingredientCount);
+  const ingredients =
+    lines.ingredients.length > 0 || lines.hasIngredientsHeading
+      ? lines.ingredients.map((line) => readIngredientLine(line.text, lexicon))
+      : parseSpokenRecipe(steps.map((step) => step.text).join('\n'), lexicon).ingredients;
+  const unusedSpans = [...lines.unused, ...overflow].map(({ start, end }) => ({ start, end }));
+  return { title, ...metadata, tags, ingredients, steps, unusedSpans };
+}

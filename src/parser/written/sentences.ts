@@ -1,0 +1,45 @@
+import { isTimer } from '../spoken/timers';
+import { isPause } from '../terms/predicates';
+import { getTags, getTerm, type Term } from '../terms/term';
+import type { ParsedStep } from '../types';
+
+/** Whether a sentence ends at `index`. A full stop before a small letter ends an abbreviation. */
+function endsSentence(terms: Term[], index: number): boolean {
+  const { tags, text } = getTerm(terms, index);
+  const next = getTerm(terms, index + 1);
+  if (!tags.sentenceEnd || text === ';' || next.tags.punctuation) return false;
+  const initial = next.text.charAt(0);
+  return text !== '.' || initial === initial.toUpperCase();
+}
+
+export function splitSentences(terms: Term[]): Term[][] {
+  const sentences: Term[][] = [];
+  let from = 0;
+  for (let index = 0; index < terms.length; index += 1) {
+    if (index < terms.length - 1 && !endsSentence(terms, index)) continue;
+    sentences.push(terms.slice(from, index + 1));
+    from = index + 1;
+  }
+  return sentences.filter((sentence) => sentence.some(({ tags }) => !tags.punctuation));
+}
+
+/** Turns a sentence of `source` into one step for each of its timers, with the text unchanged. */
+export function splitAtTimers(source: string, sentence: Term[]): ParsedStep[] {
+  const steps: ParsedStep[] = [];
+  let { start } = getTerm(sentence, 0);
+  let splitOffset = start;
+  let timerSeconds: number | null = null;
+  sentence.forEach((term, index) => {
+    if (isPause(term.tags) || getTags(sentence, index + 1).and) splitOffset = term.end;
+    if (!isTimer(sentence, index)) return;
+    if (timerSeconds !== null) {
+      const end = Math.min(splitOffset, term.start);
+      steps.push({ text: source.slice(start, end).trim(), timerSeconds });
+      start = end;
+    }
+    timerSeconds = term.value;
+    splitOffset = term.end;
+  });
+  const { end } = getTerm(sentence, sentence.length - 1);
+  return [...steps, { text: source.slice(start, end).trim(), timerSeconds }];
+}
