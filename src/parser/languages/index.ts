@@ -1,14 +1,26 @@
 import { compileLexicon } from '../lexicon/compileLexicon';
 import type { Labels, Lexicon, LexiconSource } from '../lexicon/types';
 import { expandWordList } from '../lexicon/wordLists';
+import { german } from './de';
 import { english } from './en';
+import { spanish } from './es';
+import { french } from './fr';
 import { generic } from './generic';
+import { italian } from './it';
+import { portuguese } from './pt';
 
 /** The BCP 47 tag of text whose language is not known. */
 export const UNDETERMINED_LANGUAGE = 'und';
 
 /** The fully parsed languages, by primary language subtag. */
-export const LEXICON_SOURCES = new Map<string, LexiconSource>([['en', english]]);
+export const LEXICON_SOURCES = new Map<string, LexiconSource>([
+  ['en', english],
+  ['es', spanish],
+  ['fr', french],
+  ['de', german],
+  ['it', italian],
+  ['pt', portuguese],
+]);
 
 const compiledLexicons = new Map<LexiconSource, Lexicon>();
 

@@ -92,15 +92,15 @@ function addMeasures(index: PhraseIndex, source: LexiconSource): string[] {
 }
 
 function indexVerbs(verbs: Verbs): VerbIndex {
-  const infinitives = expandWordList(verbs.infinitives);
-  const conjugatedForms = infinitives.flatMap((verb) => inflectWord(verb, verbs.conjugation));
+  const infinitives = new Set(expandWordList(verbs.infinitives));
+  const regularForms = [...infinitives].flatMap((verb) => inflectWord(verb, verbs.conjugation));
   const forms = new Map<string, boolean>();
-  for (const form of conjugatedForms) forms.set(removeAccents(form), false);
-  for (const form of expandWordList(verbs.irregularForms)) forms.set(removeAccents(form), false);
-  for (const form of infinitives) forms.set(removeAccents(form), true);
+  for (const form of [...regularForms, ...expandWordList(verbs.irregularForms), ...infinitives]) {
+    forms.set(form, infinitives.has(form)).set(removeAccents(form), infinitives.has(form));
+  }
   return {
     forms,
-    prefixes: expandWordList(verbs.prefixes).map(removeAccents),
+    prefixes: expandWordList(verbs.prefixes),
     suffixes: expandWordList(verbs.suffixes),
   };
 }

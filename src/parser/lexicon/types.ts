@@ -100,7 +100,7 @@ export interface PhraseNode {
 }
 
 export interface VerbIndex {
-  /** Maps each form, without accents, to whether it is an infinitive. */
+  /** Maps each form, with and without accents, to whether it is an infinitive. */
   forms: Map<string, boolean>;
   prefixes: string[];
   suffixes: string[];

@@ -45,7 +45,7 @@ function findAffixedVerb(word: string, verbs: VerbIndex): boolean | undefined {
   );
   if (prefix) return forms.get(word.slice(prefix.length));
   const hasSuffix = suffixes.some(
-    (item) => word.endsWith(item) && forms.has(word.slice(0, -item.length))
+    (item) => word.endsWith(item) && forms.has(removeAccents(word.slice(0, -item.length)))
   );
   return hasSuffix ? false : undefined;
 }
@@ -63,7 +63,8 @@ function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
     return createEntry(text, SYMBOL_TAGS.find(([symbols]) => symbols.includes(text))?.[1] ?? PAUSE);
   }
   const key = removeAccents(normalized);
-  const isInfinitive = lexicon.verbs.forms.get(key) ?? findAffixedVerb(key, lexicon.verbs);
+  const isInfinitive =
+    lexicon.verbs.forms.get(normalized) ?? findAffixedVerb(normalized, lexicon.verbs);
   if (isInfinitive !== undefined) {
     return createEntry(key, addVerbTags(NO_TAGS, isInfinitive, lexicon));
   }

@@ -1,0 +1,136 @@
+import type { LexiconSource } from '../../lexicon/types';
+
+export const foodGroups: LexiconSource['foodGroups'] = {
+  vegetables: {
+    hypernyms: `legume, verdura, vegetais, hortaliça`,
+    members: `abacate, abóbora, abobrinha, acelga, agrião, aipim, aipo, alcachofra, alface, aspargo,
+      batata, batatinha, berinjela, beringela, beterraba, brócolis, brócolo, cenoura, chuchu,
+      courgette, curgete, couve, couve flor, ervilha, escarola, espargo, espinafre, grelo, inhame,
+      jiló, macaxeira, mandioca, mandioquinha, maxixe, milho, moranga, nabiça, nabo, palmito,
+      pepino, pimentão, pimento, quiabo, rabanete, repolho, rúcula, salsão, tomate, tomatinho,
+      vagem, feijão verde`,
+  },
+  alliums: {
+    hypernyms: `legume`,
+    members: `alho, alho francês/poró/porro, cebola, chalota, gengibre`,
+  },
+  mushrooms: {
+    hypernyms: `cogumelo`,
+    members: `cogumelo, champignon, shimeji, shiitake`,
+  },
+  fruit: {
+    hypernyms: `fruta`,
+    members: `abacaxi, açaí, acerola, alperce, ameixa, amora, ananás, banana, caju, cereja, coco,
+      coco ralado, damasco, figo, framboesa, fruta, frutos vermelhos, goiaba, kiwi, laranja, lima,
+      limão, maçã, mamão, manga, maracujá, marmelo, melancia, melão, mirtilo, morango, passas,
+      uva passa, pera, pêra, pêssego, sultana, tâmara, tangerina, uva`,
+  },
+  herbs: {
+    hypernyms: `erva`,
+    members: `alecrim, cebolinha, cebolinho, cheiro verde, coentro, endro, ervas finas/aromáticas,
+      estragão, hortelã, louro, manjericão, manjerona, orégano, orégão, poejo, salsa, salsinha,
+      sálvia, tomilho`,
+  },
+  spices: {
+    hypernyms: `especiaria, tempero`,
+    members: `sal, flor de sal, pimenta, pimenta do reino, açafrão, anis, baunilha, canela,
+      cardamomo, caril, colorau, cominho, cravinho, cravo, cravo da índia, cúrcuma, curry,
+      erva doce, noz moscada, páprica, pimentão doce`,
+  },
+  chillies: {
+    hypernyms: ``,
+    members: `malagueta, piripíri, piri piri, pimenta dedo de moça,
+      pimenta malagueta/biquinho/calabresa, pimenta de cheiro`,
+  },
+  meat: {
+    hypernyms: `carne, enchido`,
+    members: `carne, carne picada, acém, alcatra, alheira, bacon, bife, bisteca, borrego, cabrito,
+      calabresa, charque, chouriça, chouriço, coelho, contrafilé, cordeiro, costela, costeleta,
+      costelinha, coxão mole/duro, entrecosto, entremeada, farinheira, febra, fiambre, filé mignon,
+      fraldinha, frango, galinha, linguiça, lombo, maminha, morcela, mortadela, músculo, novilho,
+      paio, patinho, pato, pernil, peru, picanha, porco, presunto, rabada, salame, salsicha,
+      torresmo, toucinho, vaca, vitela`,
+  },
+  seafood: {
+    hypernyms: `peixe, marisco`,
+    members: `peixe, marisco, amêijoa, anchova, atum, bacalhau, badejo, berbigão, cação, camarão,
+      caranguejo, carapau, cavala, choco, corvina, gamba, lagosta, linguado, lula, merluza,
+      mexilhão, pescada, polvo, raia, robalo, salmão, sardinha, siri, tamboril, tilápia, truta`,
+  },
+  eggs: {
+    hypernyms: `gema, clara`,
+    members: `ovo, gema, clara`,
+  },
+  dairy: {
+    hypernyms: ``,
+    members: `leite, leite condensado, leite de coco, leite em pó, iogurte, chantilly, chantili,
+      sorvete`,
+  },
+  creams: {
+    hypernyms: ``,
+    members: `creme de leite, nata`,
+  },
+  cheese: {
+    hypernyms: `queijo`,
+    members: `queijo, catupiry, cheddar, cream cheese, gorgonzola, mascarpone, mozarela, mozzarella,
+      muçarela, mussarela, parmesão, provolone, requeijão, ricota, queijo creme/prato`,
+  },
+  fats: {
+    hypernyms: `gordura`,
+    members: `azeite, azeite de dendê, dendê, banha, manteiga, margarina, óleo`,
+  },
+  pulses: {
+    hypernyms: ``,
+    members: `fava, feijão, grão, grão de bico, lentilha, soja, tofu, tremoço`,
+  },
+  grains: {
+    hypernyms: ``,
+    members: `arroz, aveia, canjica, cuscuz, flocão, granola, quinoa, sagu, sêmola, tapioca, goma,
+      trigo, farofa`,
+  },
+  pasta: {
+    hypernyms: `massa, macarrão`,
+    members: `macarrão, massa, aletria, cotovelinhos, espaguete, esparguete, fusilli, penne,
+      talharim`,
+  },
+  bread: {
+    hypernyms: `pão`,
+    members: `pão, pãozinho, baguete, biscoito, bolacha, broa, carcaça, torrada, tosta,
+      massa folhada/quebrada`,
+  },
+  crumbs: {
+    hypernyms: ``,
+    members: `pão ralado, farinha de rosca, panko`,
+  },
+  baking: {
+    hypernyms: ``,
+    members: `farinha, amido, bicarbonato, corante, fécula, fermento, fubá, gelatina, maisena,
+      maizena, polvilho`,
+  },
+  sweeteners: {
+    hypernyms: ``,
+    members: `açúcar, açúcar em pó, açúcar de confeiteiro, adoçante, caramelo, doce de leite,
+      geleia, goiabada, marmelada, mel, melado, rapadura, achocolatado, cacau, chocolate, granulado,
+      chocolate granulado`,
+  },
+  nuts: {
+    hypernyms: `frutos secos`,
+    members: `amêndoa, amendoim, avelã, castanha, castanha do pará, chia, gergelim, linhaça, noz,
+      pinhão, pistache, pistácio, sésamo`,
+  },
+  condiments: {
+    hypernyms: `molho`,
+    members: `alcaparra, azeitona, bechamel, catchup, ketchup, maionese, massa de pimentão,
+      molho inglês/branco, molho de tomate/soja/pimenta, extrato/polpa de tomate, mostarda, picles,
+      pickles, shoyu, vinagre`,
+  },
+  stock: {
+    hypernyms: ``,
+    members: `caldo`,
+  },
+  drinks: {
+    hypernyms: `vinho`,
+    members: `vinho, vinho do porto, aguardente, brandy, cachaça, café, cerveja, chá, conhaque,
+      espumante, gelo, guaraná, licor, moscatel, pinga, rum, vodca, whisky`,
+  },
+};
