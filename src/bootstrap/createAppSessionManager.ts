@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { getSyncedQueryKey } from '../hooks/useSyncedData';
 import type { Services } from '../services/services';
 import { createSessionManager, type SessionManager } from '../services/session/sessionManager';
+import { syncTimerNotifications } from '../services/timers/timerNotifications';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSyncStore } from '../stores/syncStore';
 import { restartQueries } from './queryClient';
@@ -15,7 +16,11 @@ export function createAppSessionManager(
   /** Clears what an account leaves outside its database and photo directory. */
   async function clearDeviceState(): Promise<void> {
     queryClient.removeQueries();
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await Promise.all([
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+      syncTimerNotifications(services.notificationScheduler, []),
+    ]);
   }
 
   return createSessionManager(services, {
@@ -27,6 +32,8 @@ export function createAppSessionManager(
 
     async onChange({ account, syncStatus }) {
       useSessionStore.setState((state) => ({ account: replaceEqualDeep(state.account, account) }));
+      useSyncStore.setState(syncStatus);
+
       const queryKey = getSyncedQueryKey();
       // Otherwise a screen that opens later would first render the outdated data.
       queryClient.removeQueries({
@@ -35,7 +42,6 @@ export function createAppSessionManager(
         fetchStatus: 'idle',
       });
       await restartQueries(queryClient, queryKey);
-      useSyncStore.setState(syncStatus);
     },
 
     onActivityChange: (activity) => useSyncStore.setState(activity),

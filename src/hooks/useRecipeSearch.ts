@@ -5,7 +5,7 @@ import { useSession } from './useSession';
 import { getSyncedQueryKey } from './useSyncedData';
 
 /** Returns up to `limit` results per group. The previous results stay while the next ones load. */
-export function useRecipeSearch(query: string, limit = 20): UseQueryResult<SearchGroup[]> {
+export function useRecipeSearch(query: string, limit: number): UseQueryResult<SearchGroup[]> {
   const { database } = useSession();
   return useQuery({
     queryKey: getSyncedQueryKey('recipeSearch', query, limit),

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -25,6 +26,7 @@ export function useRecipeSummaries(filter: RecipeFilter): UseInfiniteQueryResult
     initialPageParam: null as RecipePageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    placeholderData: keepPreviousData,
   });
 }
 

@@ -34,6 +34,22 @@ const INITIAL_SCHEMA = `
     failure_reason TEXT
   );
 
+  CREATE TABLE plan_entries (
+    id TEXT PRIMARY KEY,
+    household_id TEXT,
+    date TEXT AS (data ->> 'date') STORED,
+    recipe_id TEXT AS (data ->> 'recipeId') STORED,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX plan_entries_by_scope ON plan_entries (household_id, date);
+
+  CREATE TABLE shopping_items (
+    id TEXT PRIMARY KEY,
+    household_id TEXT,
+    data TEXT NOT NULL
+  );
+  CREATE INDEX shopping_items_by_scope ON shopping_items (household_id);
+
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     record_type TEXT NOT NULL,
@@ -61,7 +77,7 @@ const INITIAL_SCHEMA = `
 
   CREATE TABLE notices (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
-    data TEXT NOT NULL
+    data TEXT NOT NULL UNIQUE
   );
 
   CREATE TABLE settings (
@@ -72,16 +88,6 @@ const INITIAL_SCHEMA = `
   CREATE TABLE drafts (
     id TEXT PRIMARY KEY,
     data TEXT NOT NULL
-  );
-
-  CREATE TABLE timers (
-    id TEXT PRIMARY KEY,
-    recipe_id TEXT NOT NULL,
-    step_id TEXT NOT NULL,
-    label TEXT NOT NULL,
-    ends_at INTEGER NOT NULL,
-    paused_remaining INTEGER,
-    notification_id TEXT
   );
 `;
 

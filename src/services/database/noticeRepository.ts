@@ -2,8 +2,9 @@ import type { Notice, NoticeContent } from '../../types/sync';
 import type { SqlExecutor } from './database';
 import { countRows, queryJsonRows } from './recordRepository';
 
+/** Inserts `notice`, unless an identical one exists. */
 export function insertNotice(executor: SqlExecutor, notice: NoticeContent): Promise<void> {
-  return executor.executeStatement('INSERT INTO notices (data) VALUES (?)', [
+  return executor.executeStatement('INSERT OR IGNORE INTO notices (data) VALUES (?)', [
     JSON.stringify(notice),
   ]);
 }

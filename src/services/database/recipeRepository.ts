@@ -71,6 +71,19 @@ export async function loadRecipePage(
   return { recipes, nextCursor: recipes[PAGE_SIZE - 1] ?? null };
 }
 
+/** Returns the id of a copy of the recipe `recipeId` in the given cookbook, if there is one. */
+export async function findCopyId(
+  executor: SqlExecutor,
+  recipeId: string,
+  householdId: string | null
+): Promise<string | null> {
+  const [row] = await executor.queryRows<{ id: string }>(
+    "SELECT id FROM recipes WHERE household_id IS ? AND data ->> 'copiedFromId' = ? LIMIT 1",
+    [householdId, recipeId]
+  );
+  return row?.id ?? null;
+}
+
 export function listRejectedRecipes(executor: SqlExecutor): Promise<LocalRecipe[]> {
   return queryJsonRows(
     executor,

@@ -1,13 +1,18 @@
 import type { Account } from '../../types/account';
+import type { CookingProgress, Timer } from '../../types/cooking';
 import type { SqlExecutor } from './database';
 
-interface Settings {
+export interface Settings {
   /** The user and household as the server last reported them. */
   account: Account;
   /** Whether this device has completed a pull of every scope. */
   hasSynced: boolean;
   /** The BCP 47 tag of the language that was last selected for dictation. */
   dictationLanguage: string;
+  timers: { timers: Timer[] };
+  /** Keyed by recipe id. */
+  cookingProgress: Record<string, CookingProgress>;
+  hasRequestedExactAlarms: boolean;
 }
 
 export async function loadSetting<Key extends keyof Settings>(

@@ -124,17 +124,11 @@ function buildConflictNotice(
   { kind, recipe }: ContentMutation,
   result: RecipeResponse
 ): NoticeContent {
-  const hasLostUndo = kind === 'undoDelete' && result.recipe === null;
-  if (result.superseded !== null || hasLostUndo) {
-    // Restore uses `lastMutationId` as its base if the recipe is deleted by then.
-    const lastMutationId = result.lastMutationId ?? recipe.lastMutationId;
-    return {
-      kind: 'changedElsewhere',
-      recipe: { ...recipe, ...result.superseded, lastMutationId },
-    };
+  if (result.superseded === null) {
+    const { title } = recipe;
+    return { kind: kind === 'save' ? 'deletedElsewhere' : 'deletionOverridden', title };
   }
-  return {
-    kind: kind === 'delete' ? 'deletionOverridden' : 'deletedElsewhere',
-    title: recipe.title,
-  };
+  // Restore uses `lastMutationId` as its base if the recipe is deleted.
+  const lastMutationId = result.lastMutationId ?? recipe.lastMutationId;
+  return { kind: 'changedElsewhere', recipe: { ...recipe, ...result.superseded, lastMutationId } };
 }
