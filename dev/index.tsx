@@ -7,6 +7,7 @@ import { BillingSection } from './panel/BillingSection';
 import { CameraSection } from './panel/CameraSection';
 import { DevPanel } from './panel/DevPanel';
 import { NetworkSection } from './panel/NetworkSection';
+import { NotificationSection } from './panel/NotificationSection';
 import { SpeechSection } from './panel/SpeechSection';
 import { createFakeBilling } from './standIns/billing';
 
@@ -18,6 +19,7 @@ function registerBrowserApp(): void {
     <DevPanel>
       <SpeechSection speechRecognizer={services.speechRecognizer} />
       <NetworkSection network={services.networkMonitor} />
+      <NotificationSection scheduler={services.notificationScheduler} alarm={services.alarm} />
       <BillingSection billing={services.billing} />
       <CameraSection photoPicker={services.photoPicker} />
     </DevPanel>

@@ -9,6 +9,7 @@ export function createTestServices(sendRequest: typeof fetch) {
   return {
     ...createStandIns(sendRequest),
     apiUrl: 'http://localhost',
+    shareSheet: { shareText: jest.fn(async () => undefined) },
     appleSignIn: { isAvailable: jest.fn(async () => false), requestCredential: jest.fn() },
     changeSocket: createFakeChangeSocket(),
     fileStorage: createMemoryFileStorage(),

@@ -1,5 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { CookingHost } from '../../src/components/timers/CookingHost';
+import { TimerBar } from '../../src/components/timers/TimerBar';
+import { ScreenAccessoryContext } from '../../src/components/ui';
 import { useReceiptSync } from '../../src/hooks/useBilling';
 import { useStackScreenOptions } from '../../src/hooks/useStackScreenOptions';
 
@@ -11,9 +14,12 @@ export default function SignedInLayout(): ReactElement {
   useReceiptSync();
 
   return (
-    <Stack screenOptions={screenOptions}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="dictate" options={{ animation: 'slide_from_bottom' }} />
-    </Stack>
+    <ScreenAccessoryContext value={<TimerBar />}>
+      <CookingHost />
+      <Stack screenOptions={screenOptions}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="dictate" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+    </ScreenAccessoryContext>
   );
 }

@@ -7,17 +7,20 @@ import { browserDialogs, browserSystemSettings } from './dialogs';
 import { createBrowserFileStorage } from './fileStorage';
 import { persistStore } from './persistStore';
 import { createBrowserPhotoPicker } from './photoPicker';
+import { browserShareSheet } from './shareSheet';
 import { browserSqlDriver } from './sqlDriver';
 
 export function createBrowserServices(apiUrl: string): Services & StandIns {
   const standIns = createStandIns(window.fetch.bind(window));
   persistStore('network', standIns.networkMonitor.store);
+  persistStore('notifications', standIns.notificationScheduler.store);
   persistStore('speech', standIns.speechRecognizer.store);
   persistStore('billing', standIns.billing.store);
 
   return {
     ...standIns,
     apiUrl,
+    shareSheet: browserShareSheet,
     photoPicker: createBrowserPhotoPicker(standIns.photoPicker),
     appleSignIn,
     changeSocket: createChangeSocket(apiUrl),

@@ -1,10 +1,14 @@
+import { createFakeAlarm, type FakeAlarm } from './alarm';
 import { createFakeBilling, type FakeBilling } from './billing';
 import { createFakeNetwork, type FakeNetwork } from './network';
+import { createFakeNotificationScheduler, type FakeNotificationScheduler } from './notifications';
 import { createFakePhotoPicker, type FakePhotoPicker } from './photoPicker';
 import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './speechRecognizer';
 
 /** The stand-ins that the dev panel and the tests control, under their names in `Services`. */
 export interface StandIns {
+  alarm: FakeAlarm;
+  notificationScheduler: FakeNotificationScheduler;
   photoPicker: FakePhotoPicker;
   speechRecognizer: FakeSpeechRecognizer;
   billing: FakeBilling;
@@ -15,6 +19,8 @@ export interface StandIns {
 export function createStandIns(sendRequest: typeof fetch): StandIns {
   const networkMonitor = createFakeNetwork(sendRequest);
   return {
+    alarm: createFakeAlarm(),
+    notificationScheduler: createFakeNotificationScheduler(),
     photoPicker: createFakePhotoPicker(),
     speechRecognizer: createFakeSpeechRecognizer(),
     billing: createFakeBilling(),

@@ -1,11 +1,14 @@
 import type { SqlDriver } from './database/database';
+import type { Alarm } from './device/alarm';
 import type { AppleSignIn } from './device/appleSignIn';
 import type { Billing } from './device/billing';
 import type { CredentialStorage } from './device/credentialStorage';
 import type { Dialogs } from './device/dialogs';
 import type { FileStorage } from './device/fileStorage';
 import type { NetworkMonitor } from './device/networkMonitor';
+import type { NotificationScheduler } from './device/notifications';
 import type { PhotoPicker } from './device/photoPicker';
+import type { ShareSheet } from './device/shareSheet';
 import type { SpeechRecognizer } from './device/speechRecognizer';
 import type { SystemSettings } from './device/systemSettings';
 import type { ChangeSocket } from './sync/changeSocket';
@@ -14,6 +17,9 @@ import type { ChangeSocket } from './sync/changeSocket';
 export interface Services {
   apiUrl: string;
   sendRequest: typeof fetch;
+  shareSheet: ShareSheet;
+  alarm: Alarm;
+  notificationScheduler: NotificationScheduler;
   photoPicker: PhotoPicker;
   speechRecognizer: SpeechRecognizer;
   appleSignIn: AppleSignIn;

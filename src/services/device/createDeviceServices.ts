@@ -1,12 +1,15 @@
 import type { Services } from '../services';
 import { createChangeSocket } from '../sync/changeSocket';
+import { alarm } from './alarm';
 import { appleSignIn } from './appleSignIn';
 import { unavailableBilling } from './billing';
 import { credentialStorage } from './credentialStorage';
 import { dialogs } from './dialogs';
 import { fileStorage } from './fileStorage';
 import { createNetworkMonitor } from './networkMonitor';
+import { createNotificationScheduler } from './notifications';
 import { photoPicker } from './photoPicker';
+import { shareSheet } from './shareSheet';
 import { speechRecognizer } from './speechRecognizer';
 import { sqlDriver } from './sqlDriver';
 import { systemSettings } from './systemSettings';
@@ -15,6 +18,9 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     sendRequest: fetch,
+    shareSheet,
+    alarm,
+    notificationScheduler: createNotificationScheduler(),
     photoPicker,
     speechRecognizer,
     appleSignIn,
