@@ -1,0 +1,107 @@
+import * as Haptics from 'expo-haptics';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
+import { useTimers } from '../../hooks/useTimers';
+import { getTimerId, getTimerStatus } from '../../services/timers/timer';
+import {
+  resetCookingProgress,
+  updateCookingProgress,
+  useCookingProgress,
+} from '../../stores/cookingProgressStore';
+import { useTimerClockStore } from '../../stores/timerStore';
+import { spacing } from '../../theme';
+import type { Recipe } from '../../types/recipe';
+import { navigateBack } from '../../utils/navigation';
+import { showToast } from '../../utils/toast';
+import { ExpandedTimerBar } from '../timers/TimerBar';
+import { Button, EmptyState, Header, Screen } from '../ui';
+import { CookModeHeader } from './CookModeHeader';
+import { CookModeStep } from './CookModeStep';
+import { SwipeView } from './SwipeView';
+
+export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
+  const { stepIndex } = useCookingProgress(recipe);
+  const step = recipe.steps[stepIndex];
+  const isLastStep = stepIndex === recipe.steps.length - 1;
+  useScreenWakeLock();
+
+  function changeStep(indexOffset: number): void {
+    const nextStep = recipe.steps[stepIndex + indexOffset];
+    if (nextStep) {
+      updateCookingProgress(recipe, { stepIndex: stepIndex + indexOffset });
+      AccessibilityInfo.announceForAccessibility(nextStep.text);
+      void Haptics.selectionAsync();
+    }
+  }
+
+  function finishCooking(): void {
+    navigateBack(`/recipe/${recipe.id}`);
+    resetCookingProgress(recipe);
+    showToast('All done. Enjoy!');
+  }
+
+  if (!step) {
+    return (
+      <Screen header={<Header title={recipe.title} backVariant="close" />}>
+        <EmptyState
+          drawing="cookbook"
+          title="No steps yet"
+          message="Add the steps to cook them one at a time."
+        >
+          <Button label="Add steps" onPress={() => router.navigate(`/recipe/${recipe.id}/edit`)} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <Button
+        label="Previous"
+        variant="secondary"
+        isDisabled={stepIndex === 0}
+        onPress={() => changeStep(-1)}
+        style={styles.button}
+      />
+      {isLastStep ? (
+        <Button label="Finish" icon="checkmark" onPress={finishCooking} style={styles.button} />
+      ) : (
+        <Button label="Next" onPress={() => changeStep(1)} style={styles.button} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<CookModeHeader recipe={recipe} />}
+      footer={footer}
+      isScrollable={false}
+      isAccessoryHidden
+    >
+      {/* The key resets the scroll offset for each step. */}
+      <ScrollView key={step.id} contentContainerStyle={styles.scrollContent}>
+        <SwipeView onSwipe={changeStep}>
+          <CookModeStep recipe={recipe} step={step} />
+        </SwipeView>
+      </ScrollView>
+      <CookModeTimerBar stepTimerId={getTimerId(recipe.id, step.id)} />
+    </Screen>
+  );
+}
+
+/** The step shows its own timer, so the bar includes that one only once it has finished. */
+function CookModeTimerBar({ stepTimerId }: { stepTimerId: string }): ReactElement {
+  const { now } = useTimerClockStore();
+  const timers = useTimers().filter(
+    (timer) => timer.id !== stepTimerId || getTimerStatus(timer, now) === 'finished'
+  );
+  return <ExpandedTimerBar timers={timers} />;
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1, minHeight: 64 },
+});

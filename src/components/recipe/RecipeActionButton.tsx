@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { createThemedStyles, MAX_FONT_SCALE, radius, spacing } from '../../theme';
+import { Icon, Text, Touchable, type IconName } from '../ui';
+
+interface RecipeActionButtonProps {
+  icon: IconName;
+  /** One short word, displayed below the icon. */
+  label: string;
+  'aria-label': string;
+  onPress: () => void;
+}
+
+/** A secondary action of the recipe's action bar. */
+export function RecipeActionButton({
+  icon,
+  label,
+  'aria-label': accessibleName,
+  onPress,
+}: RecipeActionButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={accessibleName} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} size={20} />
+      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    button: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minWidth: 56,
+      padding: spacing.xs,
+      borderWidth: 1,
+      borderRadius: radius.lg,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+  })
+);

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { showErrorToast } from '../../hooks/showErrorToast';
+import { useHouseholdSummary } from '../../hooks/useSession';
+import type { Recipe } from '../../types/recipe';
+import { ActionSheet, IconButton, type SheetAction } from '../ui';
+import { useRecipeActions } from './useRecipeActions';
+
+export function RecipeHeaderActions({ recipe }: { recipe: Recipe }): ReactElement {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const household = useHouseholdSummary();
+  const { shareRecipe, copyToHousehold, deleteRecipe } = useRecipeActions(recipe);
+
+  const menuActions: SheetAction[] = [];
+  if (household && recipe.householdId === null) {
+    menuActions.push({
+      label: 'Copy to household',
+      description: `Everyone in ${household.name} can cook and edit the copy`,
+      icon: 'home-outline',
+      onPress: () => copyToHousehold(household).catch(showErrorToast),
+    });
+  }
+  menuActions.push({
+    label: 'Delete recipe',
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () => deleteRecipe().catch(showErrorToast),
+  });
+
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label="Share as text"
+        onPress={() => shareRecipe().catch(showErrorToast)}
+      />
+      <IconButton
+        icon="pencil-outline"
+        label="Edit"
+        onPress={() => router.navigate(`/recipe/${recipe.id}/edit`)}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More actions"
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        title="This recipe"
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={menuActions}
+      />
+    </>
+  );
+}

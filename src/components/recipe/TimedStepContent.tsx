@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRemainingSeconds, useStepTimer, useTimerStatus } from '../../hooks/useTimers';
+import type { TimedStep } from '../../services/timers/timer';
+import type { Timer } from '../../types/cooking';
+import type { Recipe } from '../../types/recipe';
+import { formatDuration } from '../../utils/durations';
+import { formatTimerState } from '../timers/formatTimerState';
+import { Chip, Text, Touchable } from '../ui';
+
+interface TimedStepContentProps {
+  recipe: Recipe;
+  step: TimedStep;
+}
+
+/** Extends one line of text to the minimum touch size. */
+const TEXT_HIT_SLOP = { top: 20 };
+
+/** The text starts the step's timer. The chip starts it and also opens the Timers screen. */
+export function TimedStepContent({ recipe, step }: TimedStepContentProps): ReactElement {
+  const { timer, startTimer } = useStepTimer(recipe, step);
+  const duration = formatDuration(step.timerSeconds);
+
+  function handleChipPress(): void {
+    startTimer();
+    router.navigate('/timers');
+  }
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint="Starts the timer"
+        hitSlop={TEXT_HIT_SLOP}
+        onPress={startTimer}
+        style={styles.text}
+      >
+        <Text>{step.text}</Text>
+      </Touchable>
+      {timer ? (
+        <ActiveTimerChip timer={timer} onPress={handleChipPress} />
+      ) : (
+        <Chip
+          icon="timer-outline"
+          label={duration}
+          aria-label={`Start ${duration} timer`}
+          onPress={handleChipPress}
+        />
+      )}
+    </>
+  );
+}
+
+function ActiveTimerChip({ timer, onPress }: { timer: Timer; onPress: () => void }): ReactElement {
+  const status = useTimerStatus(timer);
+  const label = formatTimerState(status, useRemainingSeconds(timer));
+  const isPaused = status === 'paused';
+  return (
+    <Chip
+      icon={isPaused ? 'pause' : 'timer-outline'}
+      label={label}
+      variant={isPaused ? 'secondary' : 'accent'}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,53 @@
+import { showErrorToast } from '../../hooks/showErrorToast';
+import { useCopyRecipe, useDeleteRecipe } from '../../hooks/useRecipeMutations';
+import { useServices } from '../../hooks/useServices';
+import { formatRecipeText } from '../../parser';
+import type { HouseholdSummary } from '../../types/account';
+import type { Recipe } from '../../types/recipe';
+import { navigateBack, openRecipe } from '../../utils/navigation';
+import { showToast } from '../../utils/toast';
+
+interface RecipeActions {
+  shareRecipe: () => Promise<void>;
+  copyToHousehold: (household: HouseholdSummary) => Promise<void>;
+  deleteRecipe: () => Promise<void>;
+}
+
+export function useRecipeActions(recipe: Recipe): RecipeActions {
+  const { dialogs, shareSheet } = useServices();
+  const copyMutation = useCopyRecipe();
+  const deleteMutation = useDeleteRecipe();
+
+  function confirmHouseholdDeletion(): Promise<boolean> {
+    return dialogs.requestConfirmation({
+      title: 'Delete for everyone?',
+      message: `“${recipe.title}” will be removed from your household’s cookbook and plan.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+  }
+
+  return {
+    shareRecipe: () =>
+      shareSheet.shareText({ title: recipe.title, text: formatRecipeText(recipe) }),
+
+    async copyToHousehold(household) {
+      const copy = await copyMutation.mutateAsync({ recipe, householdId: household.id });
+      showToast(`Copied to ${household.name}`, {
+        action: { label: 'View', onPress: () => openRecipe(copy) },
+      });
+    },
+
+    async deleteRecipe() {
+      if (recipe.householdId !== null && !(await confirmHouseholdDeletion())) {
+        return;
+      }
+      // Navigating first keeps the not-found state from appearing during the transition.
+      navigateBack();
+      const { undoDeletion } = await deleteMutation.mutateAsync(recipe);
+      showToast('Recipe deleted', {
+        action: { label: 'Undo', onPress: () => undoDeletion().catch(showErrorToast) },
+      });
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useOpenNotificationSettings } from '../../hooks/useNotificationPermission';
+import { Banner } from '../ui';
+import { usePermissionWarning } from './usePermissionWarning';
+
+export function TimerPermissionBanner(): ReactElement | null {
+  const warning = usePermissionWarning();
+  const { mutate: openSettings } = useOpenNotificationSettings();
+  if (!warning) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="notifications-off-outline"
+      title={warning.title}
+      message={warning.message}
+      actions={[{ label: 'Open Settings', onPress: openSettings }]}
+    />
+  );
+}
