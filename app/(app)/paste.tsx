@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import * as Clipboard from 'expo-clipboard';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { QuotaGuard } from '../../src/components/billing/QuotaGuard';
+import { Button, FormTextField, Header, Screen } from '../../src/components/ui';
+import { useDiscardConfirmation } from '../../src/hooks/useDiscardConfirmation';
+import { useDraftActions } from '../../src/hooks/useDrafts';
+import { usePreferredLanguage } from '../../src/hooks/usePreferredLanguage';
+import { detectLanguage } from '../../src/parser';
+import { pasteFormSchema } from '../../src/schemas/recipeForm';
+import { createId } from '../../src/utils/ids';
+
+const PLACEHOLDER =
+  'Tomato soup\n\n800 g tomatoes\n1 onion, chopped\n\nSimmer for 20 minutes, then blend.';
+
+export default function PasteRoute(): ReactElement {
+  const { preferredLanguage } = usePreferredLanguage();
+  return (
+    <QuotaGuard action="add">
+      {preferredLanguage && <PasteScreen fallbackLanguage={preferredLanguage} />}
+    </QuotaGuard>
+  );
+}
+
+function PasteScreen({ fallbackLanguage }: { fallbackLanguage: string }): ReactElement {
+  const { householdId = null } = useLocalSearchParams<{ householdId?: string }>();
+  const { saveDraft } = useDraftActions();
+  const [id] = useState(createId);
+  const [isDraftSaved, setIsDraftSaved] = useState(false);
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
+    defaultValues: { text: '' },
+    resolver: zodResolver(pasteFormSchema),
+  });
+
+  useDiscardConfirmation(formState.isDirty && !isDraftSaved);
+  useEffect(() => {
+    if (isDraftSaved) router.replace(`/review/${id}`);
+  }, [id, isDraftSaved]);
+
+  async function pasteFromClipboard(): Promise<void> {
+    const text = await Clipboard.getStringAsync().catch(() => '');
+    if (text.trim() === '')
+      setError('text', { message: 'There’s nothing to paste. Copy a recipe first.' });
+    else setValue('text', text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  const submitText = handleSubmit(async ({ text }) => {
+    const language = detectLanguage(text) ?? fallbackLanguage;
+    setIsDraftSaved(
+      await saveDraft({
+        id,
+        source: 'manual',
+        transcript: text,
+        language,
+        householdId,
+        formValues: null,
+      })
+    );
+  });
+
+  return (
+    <Screen
+      header={<Header title="Paste text" backVariant="close" />}
+      footer={
+        <Button label="Make the card" isLoading={formState.isSubmitting} onPress={submitText} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label="Recipe text"
+        hint="From a message, a note or a web page. You can fix the card before you save it."
+        placeholder={PLACEHOLDER}
+        multiline
+        style={styles.input}
+      />
+      {!formState.isDirty && (
+        <Button
+          label="Paste from clipboard"
+          icon="clipboard-outline"
+          variant="secondary"
+          onPress={pasteFromClipboard}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 240, maxHeight: 320 },
+});

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FormFallback } from '../../../src/components/recipeForm/FormFallback';
+import { DraftReview } from '../../../src/components/review/DraftReview';
+import { useDraftSnapshot } from '../../../src/hooks/useDrafts';
+
+export default function ReviewScreen(): ReactElement {
+  const { draftId } = useLocalSearchParams<{ draftId: string }>();
+  const query = useDraftSnapshot(draftId);
+
+  if (!query.data) {
+    return (
+      <FormFallback
+        title="Review"
+        query={query}
+        missingMessage="This draft was already saved or discarded."
+      />
+    );
+  }
+  return <DraftReview initialDraft={query.data} />;
+}

@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { RecipeRows } from '../../hooks/useRecipeRows';
+import type { RecipeFormValues } from '../../schemas/recipeForm';
+import {
+  formatIngredientRow,
+  formatRowAmount,
+  getRowTimerSeconds,
+} from '../../schemas/recipeFormRows';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import type { RowPosition } from '../../utils/recipeRows';
+import { Icon, Touchable } from '../ui';
+import { FieldErrors } from './FieldErrors';
+import { IngredientSummary, StepSummary } from './RowSummaries';
+import { getRowFieldPaths, SECTIONS } from './sections';
+
+interface CollapsedRowProps {
+  position: RowPosition;
+  language: string;
+  rows: RecipeRows;
+  onDragStart: () => void;
+}
+
+interface RowAction {
+  name: string;
+  label: string;
+  announcement: string;
+  perform: () => void;
+}
+
+/** Reads its values without subscribing, because they change only while the editor replaces it. */
+export function CollapsedRow({
+  position,
+  language,
+  rows,
+  onDragStart,
+}: CollapsedRowProps): ReactElement {
+  const { section, index } = position;
+  const row = useFormContext<RecipeFormValues>().getValues(`${section}.${index}`);
+  const isStep = 'text' in row;
+  const actions = getRowActions(rows, position);
+
+  function performAction(actionName: string): void {
+    const action = actions.find(({ name }) => name === actionName);
+    if (!action) return;
+    action.perform();
+    AccessibilityInfo.announceForAccessibility(action.announcement);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={
+          isStep
+            ? `Step ${index + 1}: ${row.text}`
+            : `Ingredient ${index + 1}: ${formatIngredientRow(row)}`
+        }
+        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={(event) => performAction(event.nativeEvent.actionName)}
+        onPress={() => rows.openRow(position, isStep ? 'text' : 'name')}
+        onLongPress={onDragStart}
+        style={styles.content}
+      >
+        {isStep ? (
+          <StepSummary
+            index={index}
+            text={row.text}
+            timerSeconds={getRowTimerSeconds(row, language)}
+          />
+        ) : (
+          <IngredientSummary name={row.name} note={row.note} amount={formatRowAmount(row)} />
+        )}
+        <FieldErrors names={getRowFieldPaths(position)} />
+      </Touchable>
+      <Touchable aria-hidden testID="drag-handle" onPressIn={onDragStart} style={styles.handle}>
+        <Icon name="reorder-two-outline" color="secondary" />
+      </Touchable>
+    </View>
+  );
+}
+
+function getRowActions(rows: RecipeRows, position: RowPosition): RowAction[] {
+  const { section, index } = position;
+  const reorderActions = [
+    { name: 'moveUp', label: 'Move up', targetIndex: index - 1 },
+    { name: 'moveDown', label: 'Move down', targetIndex: index + 1 },
+  ]
+    .filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < rows.rowIds[section].length)
+    .map(({ name, label, targetIndex }) => ({
+      name,
+      label,
+      announcement: `Moved to position ${targetIndex + 1}`,
+      perform: () => rows.moveRow(position, { section, index: targetIndex }),
+    }));
+
+  return [
+    ...reorderActions,
+    {
+      name: 'moveToOtherSection',
+      label: SECTIONS[section].moveLabel,
+      announcement: 'Moved',
+      perform: () => rows.moveToOtherSection(position),
+    },
+    {
+      name: 'remove',
+      label: 'Remove',
+      announcement: 'Removed',
+      perform: () => rows.removeRow(position),
+    },
+  ];
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: 48,
+    paddingLeft: spacing.md,
+    paddingVertical: 10,
+  },
+  handle: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_SIZE },
+});

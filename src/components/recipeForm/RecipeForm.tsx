@@ -1,0 +1,167 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ImageSource } from 'expo-image';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useListScroller } from '../../hooks/useListScroller';
+import { useRecipeRows, type RecipeRows } from '../../hooks/useRecipeRows';
+import {
+  createRecipeCard,
+  createRecipeFormSchema,
+  type RecipeCard,
+  type RecipeFormValues,
+} from '../../schemas/recipeForm';
+import { spacing } from '../../theme';
+import { navigateBack } from '../../utils/navigation';
+import { showToast } from '../../utils/toast';
+import { Button, FormHeader, Screen, Text } from '../ui';
+import { DetailsCard } from './DetailsCard';
+import { RowList, type RowListItem } from './RowList';
+import { findFirstInvalidRow } from './sections';
+
+interface RecipeFormProps {
+  title: string;
+  initialValues: RecipeFormValues;
+  language: string;
+  /** The cookbook whose tags are suggested. */
+  householdId: string | null;
+  savedPhoto?: ImageSource | null;
+  /** Rendered above the fields. */
+  renderHeader?: (appendRow: RecipeRows['appendRow']) => ReactNode;
+  /** Persists every change. If set, leaving the screen needs no confirmation. */
+  onAutosave?: (values: RecipeFormValues) => void;
+  cancelLabel?: string;
+  onCancel?: () => void;
+  /** `photoUri` is undefined to keep the photo, and null to remove it. */
+  onSave: (card: RecipeCard, photoUri: string | null | undefined) => Promise<unknown>;
+  /** Called after `onSave` succeeds, once navigation no longer asks for confirmation. */
+  onSaved: () => void;
+}
+
+export function RecipeForm({
+  title,
+  initialValues,
+  language,
+  householdId,
+  savedPhoto = null,
+  renderHeader,
+  onAutosave,
+  cancelLabel,
+  onCancel = navigateBack,
+  onSave,
+  onSaved,
+}: RecipeFormProps): ReactElement {
+  const resolver = useMemo(() => zodResolver(createRecipeFormSchema(language)), [language]);
+  const form = useForm({ defaultValues: initialValues, resolver });
+  const {
+    subscribe,
+    handleSubmit,
+    formState: { isDirty, isSubmitting },
+  } = form;
+  const rows = useRecipeRows(form, language);
+  const scroller = useListScroller<RowListItem>();
+  const detailsRef = useRef<View>(null);
+  const [isSaved, setIsSaved] = useState(false);
+
+  useDiscardConfirmation(isDirty && !isSaved && !onAutosave);
+
+  const handleChange = useEffectEvent((values: RecipeFormValues) => {
+    if (!isSubmitting && !isSaved) onAutosave?.(values);
+  });
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => handleChange(values) }),
+    [subscribe]
+  );
+
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (isSaved) handleSaved();
+  }, [isSaved]);
+
+  async function saveValues(values: RecipeFormValues): Promise<void> {
+    try {
+      await onSave(createRecipeCard(values, language), values.photoChange?.uri);
+      setIsSaved(true);
+    } catch {
+      showToast('This couldn’t be saved. Check that your phone has free space, then try again.', {
+        tone: 'error',
+      });
+    }
+  }
+
+  function scrollToFirstError({
+    ingredients,
+    steps,
+    ...detailErrors
+  }: FieldErrors<RecipeFormValues>): void {
+    const row = findFirstInvalidRow({ ingredients, steps });
+    if (!row || Object.keys(detailErrors).length > 0) {
+      scroller.scrollIntoView(detailsRef.current);
+      return;
+    }
+    rows.openRow(row, row.field);
+    const sectionOffset = row.section === 'steps' ? rows.rowIds.ingredients.length + 1 : 0;
+    scroller.scrollToIndex(sectionOffset + row.index);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        isScrollable={false}
+        header={
+          <FormHeader
+            title={title}
+            cancelLabel={cancelLabel}
+            isSaving={isSubmitting || isSaved}
+            onCancel={onCancel}
+            onSave={() => handleSubmit(saveValues, scrollToFirstError)()}
+          />
+        }
+        footer={
+          rows.removedRowText && (
+            <View style={styles.undoBar}>
+              <Text numberOfLines={1} style={styles.undoText}>
+                Removed “{rows.removedRowText}”
+              </Text>
+              <Button label="Undo" variant="secondary" size="small" onPress={rows.undoRemoval} />
+            </View>
+          )
+        }
+      >
+        <RowList
+          language={language}
+          rows={rows}
+          scroller={scroller}
+          header={
+            <>
+              {renderHeader?.(rows.appendRow)}
+              <View ref={detailsRef} collapsable={false}>
+                <DetailsCard householdId={householdId} savedPhoto={savedPhoto} />
+              </View>
+            </>
+          }
+        />
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  undoBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: -spacing.sm,
+  },
+  undoText: { flex: 1 },
+});

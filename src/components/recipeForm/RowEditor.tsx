@@ -1,0 +1,77 @@
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { MeasurableView } from '../../hooks/useListScroller';
+import type { RecipeRows, RowField } from '../../hooks/useRecipeRows';
+import { spacing } from '../../theme';
+import type { RowPosition } from '../../utils/recipeRows';
+import { Button, IconButton } from '../ui';
+import { FieldErrors } from './FieldErrors';
+import { IngredientFields, IngredientLineField, StepFields } from './RowFields';
+import { getRowFieldPaths, SECTIONS } from './sections';
+
+interface RowEditorProps {
+  position: RowPosition;
+  focusedField: RowField;
+  language: string;
+  rows: RecipeRows;
+  scrollIntoView: (view: MeasurableView | null) => void;
+}
+
+export function RowEditor({
+  position,
+  focusedField,
+  language,
+  rows,
+  scrollIntoView,
+}: RowEditorProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  const { section, index } = position;
+  const { rowName, moveLabel, maxRowCount } = SECTIONS[section];
+
+  function handleLineSubmit(isBlank: boolean): void {
+    if (isBlank || rows.rowIds[section].length >= maxRowCount) rows.closeRow();
+    else rows.addBlankRow(section);
+  }
+
+  function renderFields(): ReactElement {
+    if (section === 'steps') return <StepFields index={index} language={language} />;
+    if (focusedField === 'line') {
+      return <IngredientLineField index={index} language={language} onSubmit={handleLineSubmit} />;
+    }
+    return <IngredientFields index={index} focusedField={focusedField} onSubmit={rows.closeRow} />;
+  }
+
+  return (
+    <View ref={viewRef} onLayout={() => scrollIntoView(viewRef.current)} style={styles.editor}>
+      {renderFields()}
+      <FieldErrors names={getRowFieldPaths(position)} />
+      <View style={styles.actions}>
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={`Remove ${rowName}`}
+          onPress={() => rows.removeRow(position)}
+        />
+        <Button
+          label={moveLabel}
+          variant="plain"
+          size="small"
+          onPress={() => rows.moveToOtherSection(position)}
+          style={styles.moveButton}
+        />
+        <IconButton icon="checkmark" variant="primary" label="Done" onPress={rows.closeRow} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: 12,
+    paddingBottom: spacing.sm,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.sm },
+  moveButton: { flex: 1, paddingHorizontal: 0 },
+});

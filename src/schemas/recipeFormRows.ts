@@ -1,0 +1,82 @@
+import {
+  formatQuantity,
+  formatUnit,
+  parseIngredientLine,
+  parseTimerSeconds,
+  type ParsedIngredient,
+  type ParsedStep,
+} from '../parser';
+import { createId } from '../utils/ids';
+import { LIMITS } from '../utils/limits';
+
+// A row's id is named `rowId`, because `useFieldArray` overwrites `id`.
+export interface IngredientRow {
+  rowId: string;
+  quantityText: string;
+  unitText: string;
+  name: string;
+  note: string;
+  /** Formatting rounds, so a text that is unchanged saves the value that it was formatted from. */
+  initial: Pick<ParsedIngredient, 'quantity' | 'unit'> & { quantityText: string; unitText: string };
+}
+
+export interface StepRow {
+  rowId: string;
+  text: string;
+  initial: ParsedStep;
+}
+
+const BLANK_INGREDIENT: ParsedIngredient = { quantity: null, unit: null, name: '', note: null };
+
+export function createIngredientRow(
+  { id = createId(), quantity, unit, name, note }: ParsedIngredient & { id?: string },
+  language: string
+): IngredientRow {
+  const quantityText = formatQuantity(quantity, unit, language);
+  const unitText = formatUnit(unit, quantity, language);
+  return {
+    rowId: id,
+    quantityText,
+    unitText,
+    name,
+    note: note ?? '',
+    initial: { quantity, unit, quantityText, unitText },
+  };
+}
+
+export function createStepRow({
+  id = createId(),
+  text,
+  timerSeconds,
+}: ParsedStep & { id?: string }): StepRow {
+  return { rowId: id, text, initial: { text, timerSeconds } };
+}
+
+/** The parser would truncate an overlong `line`, so it becomes the name and fails validation. */
+export function parseIngredientRow(line: string, language: string): IngredientRow {
+  const ingredient =
+    line.length > LIMITS.ingredientNoteLength
+      ? { ...BLANK_INGREDIENT, name: line }
+      : parseIngredientLine(line, language);
+  return createIngredientRow(ingredient, language);
+}
+
+export function parseStepRow(text: string, language: string): StepRow {
+  return createStepRow({ text, timerSeconds: parseTimerSeconds(text, language) });
+}
+
+export function formatRowAmount(row: IngredientRow): string {
+  return `${row.quantityText} ${row.unitText}`.trim();
+}
+
+/** Returns an empty string for a blank row. */
+export function formatIngredientRow(row: IngredientRow): string {
+  return [`${formatRowAmount(row)} ${row.name}`.trim(), row.note.trim()].filter(Boolean).join(', ');
+}
+
+/** The initial timer stays until an edit changes the duration that the text states. */
+export function getRowTimerSeconds({ text, initial }: StepRow, language: string): number | null {
+  if (text === initial.text) return initial.timerSeconds;
+  const seconds = parseTimerSeconds(text, language);
+  return seconds === parseTimerSeconds(initial.text, language) ? initial.timerSeconds : seconds;
+}

@@ -1,0 +1,105 @@
+import { parseLanguageTag } from './languageTags';
+
+// Hermes has no Intl.DisplayNames. These cover the languages of the iOS and Android recognizers.
+const LANGUAGE_NAMES: Partial<Record<string, string>> = {
+  ar: 'Arabic',
+  be: 'Belarusian',
+  bg: 'Bulgarian',
+  bn: 'Bangla',
+  ca: 'Catalan',
+  cmn: 'Mandarin',
+  cs: 'Czech',
+  da: 'Danish',
+  de: 'German',
+  el: 'Greek',
+  en: 'English',
+  es: 'Spanish',
+  et: 'Estonian',
+  fa: 'Persian',
+  fi: 'Finnish',
+  fil: 'Filipino',
+  fr: 'French',
+  gu: 'Gujarati',
+  he: 'Hebrew',
+  hi: 'Hindi',
+  hr: 'Croatian',
+  hu: 'Hungarian',
+  id: 'Indonesian',
+  it: 'Italian',
+  ja: 'Japanese',
+  kn: 'Kannada',
+  ko: 'Korean',
+  lt: 'Lithuanian',
+  lv: 'Latvian',
+  ml: 'Malayalam',
+  mr: 'Marathi',
+  ms: 'Malay',
+  nb: 'Norwegian Bokmål',
+  nl: 'Dutch',
+  pl: 'Polish',
+  pt: 'Portuguese',
+  ro: 'Romanian',
+  ru: 'Russian',
+  sk: 'Slovak',
+  sl: 'Slovenian',
+  sr: 'Serbian',
+  sv: 'Swedish',
+  sw: 'Swahili',
+  ta: 'Tamil',
+  te: 'Telugu',
+  th: 'Thai',
+  tr: 'Turkish',
+  uk: 'Ukrainian',
+  ur: 'Urdu',
+  vi: 'Vietnamese',
+  wuu: 'Shanghainese',
+  yue: 'Cantonese',
+  zh: 'Chinese',
+};
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGE_NAMES);
+
+/** The regions of the languages that have several variants. */
+const REGION_NAMES: Partial<Record<string, string>> = {
+  '419': 'Latin America',
+  AE: 'United Arab Emirates',
+  AR: 'Argentina',
+  AT: 'Austria',
+  AU: 'Australia',
+  BE: 'Belgium',
+  BR: 'Brazil',
+  CA: 'Canada',
+  CH: 'Switzerland',
+  CL: 'Chile',
+  CN: 'China',
+  CO: 'Colombia',
+  DE: 'Germany',
+  ES: 'Spain',
+  FR: 'France',
+  GB: 'UK',
+  HK: 'Hong Kong',
+  ID: 'Indonesia',
+  IE: 'Ireland',
+  IN: 'India',
+  IT: 'Italy',
+  MX: 'Mexico',
+  NL: 'Netherlands',
+  NZ: 'New Zealand',
+  PH: 'Philippines',
+  PT: 'Portugal',
+  SA: 'Saudi Arabia',
+  SG: 'Singapore',
+  TW: 'Taiwan',
+  US: 'US',
+  VN: 'Vietnam',
+  ZA: 'South Africa',
+};
+
+/** Returns "Spanish (Mexico)" for es-MX, and `tag` itself for an unknown language. */
+export function getLanguageName(tag: string): string {
+  const { languageCode, regionCode } = parseLanguageTag(tag);
+  const languageName = LANGUAGE_NAMES[languageCode];
+  if (!languageName) return tag;
+  const regionName = regionCode && REGION_NAMES[regionCode];
+  return regionName ? `${languageName} (${regionName})` : languageName;
+}

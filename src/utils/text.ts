@@ -1,0 +1,4 @@
+/** Counts as the server does: an emoji outside the Basic Multilingual Plane is one character. */
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
