@@ -1,11 +1,10 @@
-import { PortalProvider } from '@gorhom/portal';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { ToastHost } from '../src/components/ui';
+import { SheetProvider, ToastHost } from '../src/components/ui';
 import { useStackScreenOptions } from '../src/hooks/useStackScreenOptions';
 import { useSessionStore } from '../src/stores/sessionStore';
 import { useFontsReady } from '../src/theme';
@@ -28,9 +27,9 @@ export default function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <PortalProvider>
+        <SheetProvider>
           <RootStack />
-        </PortalProvider>
+        </SheetProvider>
         <ToastHost />
         <StatusBar style="auto" />
       </KeyboardProvider>
