@@ -18,6 +18,10 @@ export function useFriendList(): UseQueryResult<FriendList> {
   return useApiQuery(['friends'], (api) => readData(api.GET('/friends')));
 }
 
+export function useFriend(userId: string): ApiSchemas['Friend'] | undefined {
+  return useFriendList().data?.friends.find(({ id }) => id === userId);
+}
+
 /** A mutation, so that this rate-limited request is never refetched. */
 export function useSearchHandle(): UseMutationResult<
   ApiSchemas['HandleSearchResult'],

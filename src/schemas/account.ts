@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { LIMITS } from '../utils/limits';
+import { countCodePoints } from '../utils/text';
 
 function createNameSchema(requiredMessage: string, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
     .min(1, requiredMessage)
-    .refine((name) => [...name].length <= maxLength, `Use ${maxLength} characters or fewer.`);
+    .refine((name) => countCodePoints(name) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
 const HANDLE_LENGTH_MESSAGE = `A handle has ${LIMITS.handleMinLength} to ${LIMITS.handleMaxLength} characters.`;

@@ -5,10 +5,12 @@ import { FriendsRow } from '../../../src/components/menu/FriendsRow';
 import { UsageCard } from '../../../src/components/menu/UsageCard';
 import { ListGroup, ListRow, Screen, TabHeader } from '../../../src/components/ui';
 import { useCurrentUser, useHouseholdSummary } from '../../../src/hooks/useSession';
+import { useTimers } from '../../../src/hooks/useTimers';
 
 export default function MenuScreen(): ReactElement {
   const user = useCurrentUser();
   const household = useHouseholdSummary();
+  const timerCount = useTimers().length;
 
   return (
     <Screen header={<TabHeader title="Menu" />}>
@@ -19,7 +21,12 @@ export default function MenuScreen(): ReactElement {
           icon="basket-outline"
           onPress={() => router.push('/shopping')}
         />
-        <ListRow label="Timers" icon="timer-outline" onPress={() => router.push('/timers')} />
+        <ListRow
+          label="Timers"
+          icon="timer-outline"
+          value={timerCount > 0 ? `${timerCount} active` : undefined}
+          onPress={() => router.push('/timers')}
+        />
       </ListGroup>
       <ListGroup>
         <FriendsRow />
@@ -33,7 +40,7 @@ export default function MenuScreen(): ReactElement {
       <ListGroup>
         <ListRow
           label="Account"
-          icon="person-circle-outline"
+          icon="person-outline"
           value={`@${user.handle}`}
           onPress={() => router.push('/account')}
         />

@@ -65,8 +65,8 @@ export function CodeField({ isRejected, onChange }: CodeFieldProps): ReactElemen
       // Overrides the library's limit of one character, which truncates a pasted code.
       maxLength={undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-      tintColor={isRejected ? colors.danger : colors.accent}
-      offTintColor={isRejected ? colors.danger : colors.outline}
+      tintColor={isRejected ? colors.danger : colors.ink}
+      offTintColor={isRejected ? colors.danger : colors.secondary}
       containerStyle={styles.cells}
       textInputStyle={styles.cell}
       handleTextChange={handleTextChange}

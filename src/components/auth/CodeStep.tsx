@@ -36,6 +36,8 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
     setCode(newCode);
     if (newCode.length === LIMITS.signInCodeLength && !signIn.isPending) {
       signIn.mutate({ email, code: newCode });
+    } else if (newCode !== '' && signIn.isError) {
+      signIn.reset();
     }
   }
 

@@ -14,10 +14,10 @@ import { BenefitList } from './BenefitList';
 import { PurchaseOptions } from './PurchaseOptions';
 
 const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
-  dictationLimit: `You’ve used your ${LIMITS.freeDictationCount} free dictations. Keep talking with Pro.`,
-  recipeLimit: `Your free cookbook is full at ${LIMITS.freeRecipeCount} recipes. Pro has room for them all.`,
+  dictationLimit: `You’ve used your ${LIMITS.freeDictationCount} free dictations. Pro has no limit, and typing a recipe never uses one.`,
+  recipeLimit: `Your cookbook is full: the free plan holds ${LIMITS.freeRecipeCount} recipes. Pro has room for them all.`,
   planner: 'Planning your week is part of Pro.',
-  household: 'Hosting a household is part of Pro. Joining one is free.',
+  household: 'Hosting a household is part of Pro.',
 };
 
 export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
@@ -67,5 +67,5 @@ export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingBottom: spacing.sm },
-  introduction: { alignItems: 'center', gap: spacing.sm },
+  introduction: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
 });

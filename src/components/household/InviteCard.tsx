@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import type { Household } from '../../hooks/useHousehold';
 import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
+import { useServices } from '../../hooks/useServices';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';
@@ -18,10 +19,16 @@ interface InviteCardProps {
 /** The invite code, or the reason why nobody can join. */
 export function InviteCard({ household, isOwner }: InviteCardProps): ReactElement {
   const { regenerateInviteCode, isPending } = useHouseholdOwnerActions(household);
+  const { shareSheet } = useServices();
   const { inviteCode } = household;
 
   function copyInviteCode(): void {
     setStringAsync(inviteCode).then(() => showToast('Invite code copied'), showErrorToast);
+  }
+
+  function shareInviteCode(): void {
+    const text = `Join ${household.name} on Tellspoon. Open Menu, then Household, and enter the code ${inviteCode}`;
+    shareSheet.shareText({ title: 'Tellspoon invite', text }).catch(showErrorToast);
   }
 
   if (!household.acceptsJoins) {
@@ -57,7 +64,21 @@ export function InviteCard({ household, isOwner }: InviteCardProps): ReactElemen
         {inviteCode.slice(0, inviteCode.length / 2)} {inviteCode.slice(inviteCode.length / 2)}
       </Text>
       <View style={styles.actions}>
-        <Button label="Copy code" size="small" style={styles.action} onPress={copyInviteCode} />
+        <Button
+          label="Send"
+          aria-label="Send code"
+          size="small"
+          style={styles.action}
+          onPress={shareInviteCode}
+        />
+        <Button
+          label="Copy"
+          aria-label="Copy code"
+          variant="secondary"
+          size="small"
+          style={styles.action}
+          onPress={copyInviteCode}
+        />
         {isOwner && (
           <Button
             label="New code"

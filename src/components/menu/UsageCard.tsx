@@ -5,7 +5,6 @@ import { useQuotaUsage } from '../../hooks/useRecipes';
 import { useTierStatus } from '../../hooks/useTierStatus';
 import { spacing } from '../../theme';
 import type { QuotaUsage } from '../../utils/entitlements';
-import { formatCount } from '../../utils/formatCount';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';
 import { Badge, Button, Card, ProgressBar, Text } from '../ui';
@@ -24,11 +23,7 @@ export function UsageCard(): ReactElement {
         {detail && <Badge label={detail} tone={tier === 'free' ? 'neutral' : 'warning'} />}
       </View>
       {usage && tier === 'free' && <QuotaMeters {...usage} />}
-      {usage && tier !== 'free' && (
-        <Text color="secondary">
-          {formatCount(usage.recipeCount, 'recipe')} in your cookbook, and no limits.
-        </Text>
-      )}
+      {tier !== 'free' && <Text color="secondary">Unlimited recipes and dictations.</Text>}
       {tier !== 'pro' && (
         <Button
           label={tier === 'trial' ? 'Keep Pro' : 'Get Pro'}

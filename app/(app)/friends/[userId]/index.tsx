@@ -5,12 +5,12 @@ import { RecipeGrid, RecipeGridSkeleton } from '../../../../src/components/cookb
 import { RemoveFriendButton } from '../../../../src/components/friends/RemoveFriendButton';
 import { EmptyState, Header, Screen } from '../../../../src/components/ui';
 import { useFriendRecipes } from '../../../../src/hooks/useFriendRecipes';
-import { useFriendList } from '../../../../src/hooks/useFriends';
+import { useFriend } from '../../../../src/hooks/useFriends';
 import { hasErrorReason } from '../../../../src/services/api/apiError';
 
 export default function FriendCookbookScreen(): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
-  const friend = useFriendList().data?.friends.find(({ id }) => id === userId);
+  const friend = useFriend(userId);
   const query = useFriendRecipes(userId);
   const hasGrid = !query.isError && query.data?.length !== 0;
 
