@@ -9,6 +9,7 @@ import {
   useRetrySync,
   useSyncStatus,
 } from '../../src/hooks/useSync';
+import { formatCount } from '../../src/utils/formatCount';
 
 export default function SyncScreen(): ReactElement {
   const { failedPhotoCount } = useSyncStatus();
@@ -35,11 +36,7 @@ export default function SyncScreen(): ReactElement {
         <Banner
           tone="warning"
           icon="image-outline"
-          title={
-            failedPhotoCount === 1
-              ? '1 photo not uploaded'
-              : `${failedPhotoCount} photos not uploaded`
-          }
+          title={`${formatCount(failedPhotoCount, 'photo')} not uploaded`}
           message="Sync now to try again, or open the marked card in your cookbook to see why."
         />
       )}

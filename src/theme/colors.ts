@@ -35,7 +35,7 @@ export const darkColors: Colors = {
   danger: '#FF9C91',
   dangerSurface: '#42221E',
   success: '#9BCB93',
-  highlight: '#54451A',
+  highlight: '#5F4D17',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 

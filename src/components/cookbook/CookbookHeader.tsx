@@ -10,7 +10,7 @@ export function CookbookHeader({ householdId }: { householdId: string | null }):
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View style={styles.header}>
-      <Wordmark height={40} />
+      <Wordmark height={39} />
       <View style={styles.actions}>
         <SyncIndicator />
         <RecipeQuotaCounter />

@@ -2,10 +2,10 @@ import type { ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, radius, spacing } from '../../theme';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
+import { formatTotalTime } from '../../utils/durations';
 import { Badge, Card, Text, Touchable } from '../ui';
-import { describeRecipe, getSyncProblemLabel } from './recipeLabels';
 import { RecipePicture } from './RecipePicture';
 
 interface RecipeCardProps extends Pick<ImageProps, 'cachePolicy'> {
@@ -16,7 +16,7 @@ interface RecipeCardProps extends Pick<ImageProps, 'cachePolicy'> {
 export function RecipeCard({ recipe, cachePolicy, onPress }: RecipeCardProps): ReactElement {
   const styles = useStyles();
   const photoSource = usePhotoSource(recipe, 'thumbnail');
-  const description = describeRecipe(recipe);
+  const totalTime = formatTotalTime(recipe);
   const syncProblemLabel = getSyncProblemLabel(recipe);
   return (
     <Touchable onPress={onPress} style={styles.card}>
@@ -28,13 +28,18 @@ export function RecipeCard({ recipe, cachePolicy, onPress }: RecipeCardProps): R
           style={styles.picture}
         />
         <View style={styles.caption}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={3}>
             {recipe.title}
           </Text>
-          {description !== '' && (
+          {recipe.tags.length > 0 && (
             <Text variant="bodySmall" color="secondary" numberOfLines={1}>
-              {description}
+              {recipe.tags.join(', ')}
             </Text>
+          )}
+          {totalTime !== null && (
+            <View style={styles.totalTime}>
+              <Text variant="caption">{totalTime}</Text>
+            </View>
           )}
         </View>
         {syncProblemLabel !== null && (
@@ -47,6 +52,12 @@ export function RecipeCard({ recipe, cachePolicy, onPress }: RecipeCardProps): R
   );
 }
 
+function getSyncProblemLabel(recipe: Recipe | RecipeSummary): string | null {
+  if (!('rejectionReason' in recipe)) return null;
+  if (recipe.rejectionReason !== null) return 'Not synced';
+  return recipe.localPhoto?.failureReason ? 'Photo not uploaded' : null;
+}
+
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     card: { flexGrow: 1 },
@@ -56,6 +67,18 @@ const useStyles = createThemedStyles((colors) =>
       paddingVertical: 10,
       borderTopWidth: 1,
       borderTopColor: colors.outline,
+    },
+    totalTime: {
+      position: 'absolute',
+      right: 0,
+      bottom: '100%',
+      paddingHorizontal: spacing.sm,
+      paddingTop: 3,
+      borderTopWidth: 1,
+      borderLeftWidth: 1,
+      borderTopLeftRadius: radius.sm,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
     },
     badge: {
       position: 'absolute',

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ImageProps } from 'expo-image';
 import { useScrollToTop } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
@@ -32,17 +32,27 @@ export function RecipeGrid<Item extends Recipe | RecipeSummary>({
   ...listProps
 }: RecipeGridProps<Item>): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const columnCount = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  // With `numColumns`, FlashList 2.0 overlaps cards of unequal height after an insertion.
+  const rows = useMemo(() => splitIntoRows(recipes, columnCount), [recipes, columnCount]);
+  const listRef = useRef<FlashListRef<Item[]>>(null);
   useScrollToTop(listRef);
   return (
     <FlashList
       ref={listRef}
-      data={recipes}
-      numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
-      keyExtractor={(recipe) => recipe.id}
-      renderItem={({ item }) => (
-        <View style={styles.cell}>
-          <RecipeCard recipe={item} cachePolicy={cachePolicy} onPress={() => onPressRecipe(item)} />
+      data={rows}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map((recipe, columnIndex) => (
+            // An index key lets FlashList recycle the card with its row.
+            <View key={columnIndex} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+              <RecipeCard
+                recipe={recipe}
+                cachePolicy={cachePolicy}
+                onPress={() => onPressRecipe(recipe)}
+              />
+            </View>
+          ))}
         </View>
       )}
       // The default would scroll a newly inserted first recipe out of view.
@@ -69,12 +79,19 @@ export function RecipeGridSkeleton(): ReactElement {
   );
 }
 
+function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
+  );
+}
+
 const CELL_GAP = 12;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md - CELL_GAP / 2, paddingBottom: spacing.lg },
   header: { paddingHorizontal: CELL_GAP / 2 },
-  cell: { flexGrow: 1, padding: CELL_GAP / 2 },
+  row: { flexDirection: 'row' },
+  cell: { padding: CELL_GAP / 2 },
   skeleton: { gap: CELL_GAP, padding: CELL_GAP / 2 },
   skeletonRow: { flexDirection: 'row', gap: CELL_GAP },
 });

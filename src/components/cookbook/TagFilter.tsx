@@ -22,6 +22,7 @@ export function TagFilter({ tags, selectedTag, onChange }: TagFilterProps): Reac
       renderItem={({ item: tag }) => (
         <Chip
           label={tag}
+          aria-label={`Filter by ${tag}`}
           isSelected={tag === selectedTag}
           onPress={() => onChange(tag === selectedTag ? null : tag)}
         />

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import type { SearchField, SearchResult } from '../../types/search';
+import { formatTotalTime } from '../../utils/durations';
 import { openRecipe } from '../../utils/navigation';
-import { describeRecipe } from '../cookbook/recipeLabels';
 import { RecipePicture } from '../cookbook/RecipePicture';
 import { HighlightedText, Icon, Text, Touchable } from '../ui';
 
@@ -19,7 +19,7 @@ export function SearchResultRow({
 }: SearchResultRowProps): ReactElement {
   const styles = useStyles();
   const photoSource = usePhotoSource(recipe, 'thumbnail');
-  const description = describeRecipe(recipe);
+  const description = [formatTotalTime(recipe), ...recipe.tags].filter(Boolean).join(' · ');
   return (
     <Touchable onPress={() => openRecipe(recipe)} style={styles.row}>
       <RecipePicture recipeId={recipe.id} source={photoSource} style={styles.picture} />

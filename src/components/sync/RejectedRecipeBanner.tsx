@@ -56,11 +56,15 @@ export function RejectedRecipeBanner({
     }
   }
 
+  const statusMessage =
+    recipe.rejectionReason === 'quota'
+      ? 'This one stays on your phone and syncs once there’s room.'
+      : 'Your version is safe on this phone.';
   return (
     <Banner
       tone="danger"
       title={title}
-      message={`${getReasonMessage(recipe.rejectionReason)} Your version is safe on this phone.`}
+      message={`${getReasonMessage(recipe.rejectionReason)} ${statusMessage}`}
       actions={[{ label: 'Discard', onPress: confirmDiscard }, getRecoveryAction()]}
     />
   );

@@ -35,7 +35,7 @@ export function SupersededVersionSheet({
 
 function VersionComparison({ supersededRecipe }: { supersededRecipe: Recipe }): ReactElement {
   const { data: currentRecipe } = useRecipe(supersededRecipe.id);
-  const currentLines = new Set(formatRecipeLines(currentRecipe ?? supersededRecipe));
+  const currentLines = new Set(formatRecipeSections(currentRecipe ?? supersededRecipe).flat());
   return (
     <>
       <Text variant="bodySmall" color="secondary" align="center">
@@ -45,18 +45,25 @@ function VersionComparison({ supersededRecipe }: { supersededRecipe: Recipe }): 
           : 'Marked lines differ from the current recipe.'}
       </Text>
       <Card>
-        {formatRecipeLines(supersededRecipe).map((line, index) => (
-          <HighlightedText
-            key={index}
-            variant={index === 0 ? 'heading' : 'body'}
-            segments={[{ text: line, isMatch: !currentLines.has(line) }]}
-          />
+        {formatRecipeSections(supersededRecipe).map((lines, sectionIndex) => (
+          <View key={sectionIndex}>
+            {lines.map((line, lineIndex) => (
+              <HighlightedText
+                key={lineIndex}
+                variant={lineIndex === 0 ? 'heading' : 'body'}
+                segments={[{ text: line, isMatch: !currentLines.has(line) }]}
+              />
+            ))}
+          </View>
         ))}
       </Card>
     </>
   );
 }
 
-function formatRecipeLines(recipe: Recipe): string[] {
-  return formatRecipeText(recipe).split(/\n+/);
+/** Returns the lines of each section. A section's first line is its heading. */
+function formatRecipeSections(recipe: Recipe): string[][] {
+  return formatRecipeText(recipe)
+    .split('\n\n')
+    .map((section) => section.split('\n'));
 }

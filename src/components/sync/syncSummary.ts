@@ -1,5 +1,6 @@
 import type { ColorName } from '../../theme';
 import type { SyncStatus } from '../../types/sync';
+import { formatCount } from '../../utils/formatCount';
 import type { IconName } from '../ui';
 
 interface SyncSummary {
@@ -8,10 +9,6 @@ interface SyncSummary {
   color: ColorName;
   title: string;
   description: string;
-}
-
-function formatChangeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count} changes`;
 }
 
 /** Describes the most severe condition in the status. */
@@ -27,7 +24,7 @@ export function summarizeSyncStatus({
       isSynced: false,
       icon: 'alert-circle-outline',
       color: 'danger',
-      title: `${formatChangeCount(failedCount)} didn’t sync`,
+      title: `${formatCount(failedCount, 'change')} didn’t sync`,
       description: 'Nothing is lost. Everything is still saved on this phone.',
     };
   }
@@ -36,7 +33,7 @@ export function summarizeSyncStatus({
       isSynced: false,
       icon: isOffline ? 'cloud-offline-outline' : 'cloud-upload-outline',
       color: 'secondary',
-      title: `${formatChangeCount(pendingCount)} waiting to sync`,
+      title: `${formatCount(pendingCount, 'change')} waiting to sync`,
       description: 'Saved on this phone. Syncing happens by itself whenever you’re online.',
     };
   }

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -7,6 +8,7 @@ import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -19,7 +21,9 @@ export interface SheetProps {
 
 /** A modal bottom sheet that fits its content and scrolls when the content exceeds the screen. */
 export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
-  if (!isOpen) return null;
+  // A link or a notification can push another screen while the sheet is open.
+  const isScreenFocused = useIsFocused();
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <Portal>
       <SheetOverlay {...props} />
@@ -31,6 +35,7 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  useSheetRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
