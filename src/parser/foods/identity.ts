@@ -9,7 +9,7 @@ export interface FoodIdentity {
   /** `words` without parts and unlisted modifiers: "lemon" for "lemon juice". */
   coreWords: string[];
   /** The food groups of the main noun. */
-  groups: string[];
+  groups: readonly string[];
   /** The food groups that the name can stand for. */
   hypernymGroups: string[];
 }
@@ -29,22 +29,21 @@ export function getBaseForm({ key, tags }: Term, lexicon: Lexicon): string {
 export function identifyFood(nameTerms: Term[], lexicon: Lexicon): FoodIdentity {
   const words: string[] = [];
   const coreWords: string[] = [];
-  let groups: string[] | undefined;
+  let groups: readonly string[] = [];
   for (const term of nameTerms) {
-    const { tags, key } = term;
+    const { tags } = term;
     if (!isEdible(tags) && (tags.preposition || tags.punctuation)) continue;
     const termWords = getBaseForm(term, lexicon).split(' ');
     words.push(...termWords);
-    const isPart = tags.foodPart || tags.extract;
-    if ((tags.food || tags.water) && !(isPart && tags.extract)) coreWords.push(...termWords);
-    if (lexicon.syntax.headPosition === 'last' || !groups) {
-      groups = lexicon.groupsByFood.get(key) ?? groups;
-    }
+
+    if ((tags.food || tags.water) && !tags.extract) coreWords.push(...termWords);
+    const isHead = lexicon.syntax.headPosition === 'last' || groups.length === 0;
+    if (isHead && term.groups.length > 0) groups = term.groups;
   }
   return {
     words,
     coreWords,
-    groups: groups ?? [],
+    groups,
     hypernymGroups: lexicon.groupsByHypernym.get(words.join(' ')) ?? [],
   };
 }
@@ -65,20 +64,22 @@ function containsWords(container: string[], words: string[], lexicon: Lexicon): 
   );
 }
 
-function sharesGroup(first: string[], second: string[]): boolean {
+function sharesGroup(first: readonly string[], second: readonly string[]): boolean {
   return first.some((group) => second.includes(group));
 }
 
 /** How well a later name matches an ingredient. A higher value is a better match. */
 export const MATCH = {
   none: 0,
+  /** Possibly a synonym: "crackers" and "saltines", or "cheese" and an unlisted food. */
+  sameGroup: 1,
   /** A different kind of food with the same word: "chicken" and "chicken stock". */
-  sharedWord: 1,
+  sharedWord: 2,
   /** "cheese" and "cheddar" */
-  hypernym: 2,
+  hypernym: 3,
   /** "oil" and "olive oil", or "lemon juice" and "lemon" */
-  partial: 3,
-  exact: 4,
+  partial: 4,
+  exact: 5,
 } as const;
 
 export function rankMatch(name: FoodIdentity, ingredient: FoodIdentity, lexicon: Lexicon): number {
@@ -91,5 +92,9 @@ export function rankMatch(name: FoodIdentity, ingredient: FoodIdentity, lexicon:
     sharesGroup(name.groups, ingredient.groups);
   if (isRelated && isSameKind) return MATCH.partial;
   if (sharesGroup(name.hypernymGroups, ingredient.groups)) return MATCH.hypernym;
-  return isRelated ? MATCH.sharedWord : MATCH.none;
+  if (isRelated) return MATCH.sharedWord;
+  const isUnlistedMember = name.hypernymGroups.length > 0 && ingredient.groups.length === 0;
+  return isUnlistedMember || sharesGroup(name.groups, ingredient.groups)
+    ? MATCH.sameGroup
+    : MATCH.none;
 }

@@ -1,3 +1,4 @@
+import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { isAdjective, isDeterminer, isEdible, isPause } from '../terms/predicates';
 import {
@@ -12,15 +13,19 @@ import {
 } from '../terms/term';
 import { joinNotes } from '../text';
 import type { ParsedIngredient } from '../types';
-import { isPortionUnit } from '../units';
+import { isPortionUnit, refineUnit } from '../units';
 import { findNameEnd } from './names';
-import { findTrailingNotesEnd, separateNoteWords } from './notes';
+import { findKindEnd, findTrailingNotesEnd, separateNoteWords } from './notes';
 
 /** One occurrence of a food in the text, with its amount and notes. */
 export interface Mention extends TermRange, ParsedIngredient {
   nameTerms: Term[];
   /** The cook said "the", so the food may have been named before. */
   isDefinite: boolean;
+}
+
+function isNameLink(tags: Tags): boolean {
+  return tags.of || tags.definite || tags.additional || tags.distributive;
 }
 
 /** Whether a number without a unit at `index` can count a food that the lexicon lacks. */
@@ -31,30 +36,48 @@ function canCountUnknownFood(terms: Term[], index: number): boolean {
     const item = getTags(terms, listIndex - 1);
     return item.listCue || (item.food && listIndex < index);
   }
-  return previous.with || !(previous.preposition || previous.approximation || previous.titleCue);
+  return (
+    previous.with ||
+    !(
+      previous.preposition ||
+      previous.approximation ||
+      previous.titleCue ||
+      previous.definite ||
+      previous.common ||
+      previous.aside
+    )
+  );
 }
 
 function isFoodName(terms: Term[], name: TermRange, amount: Term | null, from: number): boolean {
   if (!amount) return hasTerm(terms, name, isEdible);
   if (amount.unit) return true;
   const next = getTags(terms, name.to);
-  if (hasTerm(terms, name, isEdible)) return !next.equipment || next.unit;
+  if (hasTerm(terms, name, isEdible)) return true;
   const isUnknown = !hasTerm(terms, name, (tags) => tags.product || tags.dish);
   return isUnknown && !next.equipment && !next.shape && canCountUnknownFood(terms, from);
+}
+
+/** Returns the end of the words between an amount and its food: "9-inch", "ears" in "ears of". */
+function findPortionEnd(terms: Term[], from: number, syntax: Syntax): number {
+  const index = skipForward(terms, from, (tags) => tags.size);
+  const tags = getTags(terms, index);
+  const isPortion = (tags.unknown || tags.shape || tags.foodPart || tags.product) && !tags.food;
+  const hasFood = getTags(terms, index + 1).of && syntax.headPosition === 'last';
+  return tags.setting || (isPortion && hasFood) ? index + 1 : from;
 }
 
 /** Matches an optional amount and a food name: "2 large cloves of garlic", "2 garlic cloves". */
 function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention | null {
   const first = getTerm(terms, from);
   const amount = first.tags.amount ? first : null;
-  const nameFrom = amount
-    ? skipForward(terms, from + 1, (tags) => tags.of || tags.definite || tags.additional)
-    : from;
+  const portion = { from: from + 1, to: amount ? findPortionEnd(terms, from + 1, syntax) : from };
+  const nameFrom = amount ? skipForward(terms, portion.to, isNameLink) : from;
   const name = { from: nameFrom, to: findNameEnd(terms, nameFrom, amount !== null, syntax) };
   if (name.to === nameFrom || !isFoodName(terms, name, amount, from)) return null;
   const hasArticle = hasTerm(terms, { from: from + 1, to: nameFrom }, (tags) => tags.definite);
   // In "at 180 the chicken", the number does not count the food.
-  if (hasArticle && !amount?.unit && !getTags(terms, from + 1).of) return null;
+  if (hasArticle && !getTags(terms, portion.to).of) return null;
   const { nameTerms, noteTerms } = separateNoteWords(terms, name);
   const next = getTerm(terms, name.to);
   const hasTrailingUnit =
@@ -66,9 +89,12 @@ function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention |
     from,
     to: hasTrailingUnit ? name.to + 1 : name.to,
     quantity: amount?.value ?? null,
-    unit: hasTrailingUnit ? next.unit : (amount?.unit ?? null),
+    unit: refineUnit(
+      hasTrailingUnit ? next.unit : (amount?.unit ?? null),
+      nameTerms.some(({ tags }) => tags.extract) ? [] : nameTerms.flatMap(({ groups }) => groups)
+    ),
     name: joinTerms(nameTerms),
-    note: joinNotes(amount?.note, joinTerms(noteTerms)),
+    note: joinNotes(amount?.note, joinTerms(terms, portion), joinTerms(noteTerms)),
     nameTerms,
     isDefinite: hasArticle || getTags(terms, from - 1).definite,
   };
@@ -112,26 +138,45 @@ export function matchMention(terms: Term[], from: number, syntax: Syntax): Menti
   if (!tags.amount && !tags.unknown && !isEdible(tags) && !isAdjective(tags)) return null;
   const mention = matchExtract(terms, from, syntax) ?? matchNounPhrase(terms, from, syntax);
   if (!mention) return null;
-  const to = findAlternativeEnd(terms, findTrailingNotesEnd(terms, mention.to, syntax), syntax);
+  const to = findAlternativeEnd(
+    terms,
+    findTrailingNotesEnd(terms, findKindEnd(terms, mention), syntax),
+    syntax
+  );
   const noteFrom = skipForward(terms, mention.to, (other) => isPause(other) || other.and);
   mention.note = joinNotes(mention.note, joinTerms(terms, { from: noteFrom, to }));
   mention.to = to;
   return mention;
 }
 
+/** Completes `mention` with what the cook said once for it and for the mention before it. */
+function resolveEllipsis(terms: Term[], mention: Mention, previous: Mention, syntax: Syntax): void {
+  if (mention.quantity !== null) {
+    // "500 gramos de harina y 200 de azúcar"
+    const omitsUnit = getTags(terms, mention.from).cardinal && getTags(terms, mention.from + 1).of;
+    if (omitsUnit && !mention.isDefinite) mention.unit ??= previous.unit;
+    return;
+  }
+  if (previous.to !== skipBackward(terms, mention.from, (tags) => isPause(tags) || tags.and))
+    return;
+  // "the butter, sugar and eggs"
+  mention.isDefinite ||= previous.isDefinite && syntax.headPosition === 'last';
+  // "a teaspoon each of cumin and coriander"
+  const around = { from: previous.from - 1, to: previous.from + 2 };
+  if (previous.quantity !== null && hasTerm(terms, around, (tags) => tags.distributive)) {
+    mention.quantity = previous.quantity;
+    mention.unit = previous.unit;
+  }
+}
+
 export function findMentions(terms: Term[], syntax: Syntax): Mention[] {
   const mentions: Mention[] = [];
-  let previous: Mention | undefined;
   for (let index = 0; index < terms.length; index += 1) {
     const mention = matchMention(terms, index, syntax);
     if (!mention) continue;
-    // One article covers a whole series: "the butter, sugar and eggs".
-    const linkFrom = skipBackward(terms, index, (tags) => isPause(tags) || tags.and);
-    if (previous?.isDefinite && previous.to === linkFrom && mention.quantity === null) {
-      mention.isDefinite = true;
-    }
+    const previous = mentions.at(-1);
+    if (previous) resolveEllipsis(terms, mention, previous, syntax);
     mentions.push(mention);
-    previous = mention;
     index = mention.to - 1;
   }
   return mentions;

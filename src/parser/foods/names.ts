@@ -1,7 +1,7 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { isEdible, isNoteWord } from '../terms/predicates';
-import { getTags, getTerm, skipForward, type Term } from '../terms/term';
+import { getTags, getTerm, isCapitalized, skipForward, type Term } from '../terms/term';
 
 const MAX_NAME_TERM_COUNT = 8;
 const MAX_UNKNOWN_WORD_COUNT = 2;
@@ -23,16 +23,26 @@ function continuesName(terms: Term[], index: number, hasAmount: boolean, syntax:
   if (getTerm(terms, index).separator === '-') return true;
   if (syntax.hasCompoundNouns) return false;
   if (syntax.headPosition === 'first') {
-    return tags.variety || (previous.hypernym && tags.food && !tags.seasoning && hasAmount);
+    const { groups } = getTerm(terms, index - 1);
+    const isSameGroup = getTerm(terms, index).groups.some((group) => groups.includes(group));
+    return tags.variety || (previous.hypernym && !tags.seasoning && (hasAmount || isSameGroup));
   }
   if (tags.foodPart || tags.extract || previous.variety) return true;
-  return hasAmount && !previous.plural && !previous.seasoning && !tags.seasoning && !tags.water;
+  return (
+    hasAmount &&
+    !previous.plural &&
+    !previous.seasoning &&
+    !tags.seasoning &&
+    !tags.water &&
+    !tags.unit
+  );
 }
 
-/** Whether the unknown word at `index` ends a noun phrase, so that it is not an unlisted verb. */
-function endsPhrase(terms: Term[], index: number): boolean {
+/** Whether the unlisted word at `index` belongs to a name, rather than being a verb. */
+function isNamePart(terms: Term[], index: number): boolean {
   const next = getTags(terms, index + 1);
-  return !next.definite && !next.object && !next.unknown && !next.subject;
+  const hasObject = (next.definite || next.object) && !next.preposition;
+  return isCapitalized(getTerm(terms, index)) || !(hasObject || next.unknown);
 }
 
 /** Matches modifiers, then nouns: "extra virgin olive oil". */
@@ -61,7 +71,7 @@ function matchHeadLastName(
     const isUnlistedNoun =
       canBeHead(tags) &&
       !isEdible(tags) &&
-      (separator === '-' || (isLastNoun && endsPhrase(terms, to)));
+      (separator === '-' || (isLastNoun && isNamePart(terms, to)));
     if (!isInnerNoun && !isUnlistedNoun && !continuesName(terms, to, hasAmount, syntax)) break;
     to += 1;
   }
@@ -76,13 +86,18 @@ function matchHeadFirstName(
   syntax: Syntax
 ): number {
   const headIndex = skipForward(terms, from, isModifier);
-  if (!canBeHead(getTags(terms, headIndex))) return from;
+  const head = getTags(terms, headIndex);
+  if (!canBeHead(head) || (head.unknown && !hasAmount)) return from;
   let to = headIndex + 1;
   while (to - from < MAX_NAME_TERM_COUNT) {
     const tags = getTags(terms, to);
     const next = getTags(terms, to + 1);
-    const isUnlistedModifier = tags.unknown && hasAmount && endsPhrase(terms, to);
-    const isComplement = canBeHead(next) && (!next.seasoning || getTags(terms, to - 1).foodPart);
+    const isUnlistedModifier =
+      (tags.unknown || (tags.dish && !tags.food && hasAmount)) && isNamePart(terms, to);
+    const isComplement =
+      canBeHead(next) &&
+      !(next.unit && next.product) &&
+      !(next.seasoning && getTags(terms, from - 1).definite);
     if (tags.of && isComplement) to += 2;
     else if (isModifier(tags) && !tags.manner) to += 1;
     else if (isUnlistedModifier || continuesName(terms, to, hasAmount, syntax)) to += 1;

@@ -6,7 +6,7 @@ const MAX_TRAILING_NOTE_COUNT = 4;
 
 /** Returns the end of "into thin strips" or "en cubos" at `from`, or `from` if there is none. */
 function findShapeEnd(terms: Term[], from: number): number {
-  if (!getTags(terms, from).preposition) return from;
+  if (!getTags(terms, from).preposition || getTags(terms, from).with) return from;
   const shapeIndex = skipForward(terms, from + 1, (tags) => isAdjective(tags) || tags.setting);
   return getTags(terms, shapeIndex).shape
     ? skipForward(terms, shapeIndex + 1, (tags) => tags.size)
@@ -22,6 +22,28 @@ function findNoteEnd(terms: Term[], from: number, syntax: Syntax): number {
   const next = getTags(terms, to);
   const describesNextFood = (isEdible(next) && !next.seasoning) || next.variety || next.equipment;
   return syntax.headPosition === 'last' && describesNextFood ? from : findShapeEnd(terms, to);
+}
+
+/** Returns the end of "à l'huile" or "para quibe" after the mention in `range`. */
+export function findKindEnd(terms: Term[], { from, to }: TermRange): number {
+  const link = getTags(terms, to);
+  if (!link.kindLink) return to;
+  const hasArticle = getTags(terms, to + 1).definite;
+  const nounIndex = hasArticle ? to + 2 : to + 1;
+  const noun = getTags(terms, nounIndex);
+  // In "ajoutez 2 œufs à la farine", the link belongs to the verb.
+  const isDestination =
+    link.quantifier ||
+    link.into ||
+    ((hasArticle || link.definite) && getTags(terms, from - 1).verb);
+  const isKind =
+    noun.unknown ||
+    noun.dish ||
+    (noun.product && !hasArticle && !link.definite) ||
+    (!isDestination && noun.food);
+  return isKind && !(link.for && hasArticle)
+    ? skipForward(terms, nounIndex + 1, (tags) => tags.unknown || tags.variety)
+    : to;
 }
 
 /** Returns the end of the notes that follow a food name which ends at `from`. */

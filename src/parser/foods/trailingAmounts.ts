@@ -16,9 +16,9 @@ function findAmountAfter(terms: Term[], mention: Mention): number | null {
 
 /** Whether the amount at `index`, which starts no mention, is complete without a noun. */
 function isFreeAmount(terms: Term[], index: number): boolean {
-  const { unit, value } = getTerm(terms, index);
+  const { tags, unit, value } = getTerm(terms, index);
   const next = getTags(terms, index + 1);
-  if (value === null || next.intervalCue) return false;
+  if (value === null || tags.indefinite || next.intervalCue) return false;
   return unit !== null || next.punctuation || next.and || next.amount || next.methodCue;
 }
 

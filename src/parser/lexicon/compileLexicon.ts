@@ -53,7 +53,7 @@ class PhraseIndex {
       node.children.set(word, child);
       node = child;
     }
-    node.entry ??= { key, tags: NO_TAGS, value: null, unit: null };
+    node.entry ??= { key, tags: NO_TAGS, value: null, unit: null, groups: [] };
     // A word listed in both numbers ("oat", "oats") has one key.
     if (node.entry.tags[tag] && key.length < node.entry.key.length) node.entry.key = key;
     node.entry.tags = addTag(node.entry.tags, tag);
@@ -118,11 +118,11 @@ function indexSpellings(words: Set<string>, verbs: VerbIndex): Map<string, strin
 export function compileLexicon(source: LexiconSource): Lexicon {
   const { nounInflection, adjectiveInflection } = source;
   const index = new PhraseIndex();
-  const groupsByFood = new Map<string, string[]>();
+
   const groupsByHypernym = new Map<string, string[]>();
   for (const [name, { members, hypernyms }] of Object.entries(source.foodGroups)) {
-    for (const { key } of index.addList(members, 'food', nounInflection)) {
-      appendValue(groupsByFood, key, name);
+    for (const entry of index.addList(members, 'food', nounInflection)) {
+      if (!entry.groups.includes(name)) entry.groups = [...entry.groups, name];
     }
     for (const { key } of index.addList(hypernyms, 'hypernym', nounInflection)) {
       appendValue(groupsByHypernym, key, name);
@@ -136,6 +136,7 @@ export function compileLexicon(source: LexiconSource): Lexicon {
     index.addList(list, tag);
     if (PREPOSITION_TAGS.includes(tag)) index.addList(list, 'preposition');
   }
+  index.addList(source.verbs.phrases, 'verb');
   const numberMorphemes = new Map<string, string[]>();
   for (const morpheme of sortLongestFirst(addMeasures(index, source))) {
     appendValue(numberMorphemes, morpheme.charAt(0), morpheme);
@@ -152,7 +153,7 @@ export function compileLexicon(source: LexiconSource): Lexicon {
     verbs,
     numberMorphemes,
     nounEndings: sortLongestFirst(nounEndings.map(removeAccents)),
-    groupsByFood,
+
     groupsByHypernym,
   };
 }

@@ -15,6 +15,8 @@ const GRAMMAR_TAGS = {
   into: false,
   /** Any other preposition. */
   preposition: false,
+  /** Joins a food to its kind or use: French "à" in "pâte à pain". */
+  kindLink: false,
   /** I, you, we */
   subject: false,
   /** An object pronoun or particle after a verb: it, them, everything. */
@@ -71,6 +73,8 @@ const GRAMMAR_TAGS = {
   approximation: false,
   /** Stands between a number and its unit: more, extra. */
   additional: false,
+  /** Applies one amount to several foods: each. */
+  distributive: false,
   /** Joins the bounds of a range: to. */
   rangeLink: false,
   /** Joins the sides of a pan: by. */

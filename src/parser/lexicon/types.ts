@@ -45,6 +45,8 @@ export interface Verbs {
   conjugation: InflectionRules;
   /** Forms that `conjugation` does not produce. */
   irregularForms: WordList;
+  /** Expressions of several words that act as a verb: "deep fry", "lid on". */
+  phrases: WordList;
   /** Particles joined to the front of a verb: "dazu" in "dazugeben". */
   prefixes: WordList;
   /** Pronouns joined to the end of a verb: "las" in "tritúralas". */
@@ -91,6 +93,8 @@ export interface LexiconEntry {
   /** The value of a number word, the seconds in a time unit, or the grams in a regional weight. */
   value: number | null;
   unit: UnitId | null;
+  /** The food groups that the word is a member of. */
+  groups: readonly string[];
 }
 
 /** A trie over the words of each entry. */
@@ -118,6 +122,6 @@ export interface Lexicon {
   numberMorphemes: Map<string, string[]>;
   /** The endings of singular and plural nouns, without accents, longest first. */
   nounEndings: string[];
-  groupsByFood: Map<string, string[]>;
+
   groupsByHypernym: Map<string, string[]>;
 }

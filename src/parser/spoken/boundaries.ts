@@ -38,7 +38,9 @@ function findVerbClauseStart(terms: Term[], index: number): number | null {
     ) - 1
   );
   const isComplement =
-    previous.verb || governor.causative || (previous.preposition && !previous.object);
+    (previous.verb && from === index) ||
+    governor.causative ||
+    (previous.preposition && !previous.object);
   return isComplement ? null : from;
 }
 
@@ -47,18 +49,22 @@ function findClauseStart(terms: Term[], index: number, syntax: Syntax): number |
   const tags = getTags(terms, index);
   const next = getTags(terms, index + 1);
   if (tags.sentenceEnd) return index + 1;
-  if (tags.listCue || tags.methodCue || tags.reminder || tags.condition) {
-    return findLeadStart(terms, index);
+  if (tags.reminder || tags.condition || tags.untimedCue) return findLeadStart(terms, index);
+  if (tags.listCue || tags.methodCue) {
+    const previous = getTags(terms, index - 1);
+    return previous.definite || previous.variety ? null : findLeadStart(terms, index);
   }
   if (tags.aside) return findLeadStart(terms, skipBackward(terms, index, isDeterminer));
   if (tags.sequence) {
     const previous = getTags(terms, index - 1);
-    const isMidClause = syntax.hasFinalInfinitives && (previous.subject || previous.object);
+    const followsFiniteVerb = syntax.hasFinalInfinitives && (previous.subject || previous.object);
+    const isMidClause =
+      next.subordinator || next.sentenceEnd || (followsFiniteVerb && !next.amount && !next.verb);
     return isMidClause ? null : skipBackward(terms, index, isClauseLink);
   }
   if (!tags.verb) return null;
   const isFinal = tags.finalVerb && !next.subject && !getTags(terms, index - 1).subject;
-  if (isFinal) return next.finalVerb || next.sentenceEnd ? null : index + 1;
+  if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
   return findVerbClauseStart(terms, index);
 }
 

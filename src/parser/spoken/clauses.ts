@@ -97,6 +97,7 @@ function splitLeadingList(terms: Term[], clause: Clause, followsList: boolean): 
 function splitListTail(terms: Term[], clause: Clause): Clause[] {
   const tail = { from: clause.mentions.at(-1)?.to ?? clause.to, to: clause.to };
   const startsMethod =
+    !getTags(terms, tail.from).for &&
     !getTags(terms, clause.to - 1).sentenceEnd &&
     hasTerm(terms, tail, (tags) => tags.equipment || isDeterminer(tags));
   return startsMethod ? [{ ...clause, to: tail.from }, createClause(terms, tail, [])] : [clause];

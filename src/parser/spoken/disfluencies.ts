@@ -91,7 +91,11 @@ function correctMeasure(result: Term[], terms: Term[], index: number): number | 
   );
   const oldKeys = listFoodKeys(result.slice(nameFrom, nameTo));
   const newKeys = listFoodKeys(terms.slice(measureIndex + 1, newNameTo));
-  const isNameRepeated = newKeys.length > 0 && newKeys.every((key) => oldKeys.includes(key));
+  // In "2 red onions, no, 3 onions", the first name is the fuller one.
+  const isShortened =
+    newNameTo - measureIndex - 1 < nameTo - nameFrom || newKeys.length < oldKeys.length;
+  const isNameRepeated =
+    isShortened && newKeys.length > 0 && newKeys.every((key) => oldKeys.includes(key));
   const keepsName =
     isNameRepeated || newKeys.length === 0 || getTags(terms, measureIndex + 1).seasoning;
   result[nameFrom - 1] = replaceMeasure(retracted, replacement);
@@ -117,7 +121,9 @@ function isRetraction(terms: Term[], index: number): boolean {
   const tags = getTags(terms, index);
   if (!tags.correction) return false;
   const next = getTags(terms, index + 1);
-  if (next.correction || next.punctuation) return true;
+  const previous = getTags(terms, skipBackward(terms, index, isPause) - 1);
+  if (next.correction || next.punctuation || (previous.amount && !tags.negation && !next.duration))
+    return true;
   return !tags.verb && (isMeasure(next) || !(tags.negation || tags.preverb));
 }
 

@@ -2,10 +2,13 @@ import { LIMITS } from '../../utils/limits';
 import { identifyFood, MATCH, rankMatch, type FoodIdentity } from '../foods/identity';
 import type { Mention } from '../foods/mentions';
 import type { Lexicon } from '../lexicon/types';
-import { isDeterminer } from '../terms/predicates';
+import { isDeterminer, isEdible } from '../terms/predicates';
 import { getTags, getTerm, skipBackward, type Term } from '../terms/term';
 import type { ParsedIngredient } from '../types';
 import type { Clause } from './clauses';
+
+const MAX_DEPENDENT_CLAUSE_LEAD = 2;
+const MIN_LIST_LENGTH = 3;
 
 interface Row {
   mention: Mention;
@@ -13,22 +16,48 @@ interface Row {
   isListed: boolean;
 }
 
+/** Whether the term at `index` is in a clause that describes a result: "until it forms a caramel". */
+function isInDependentClause(terms: Term[], index: number): boolean {
+  const from = skipBackward(
+    terms,
+    index,
+    (tags) =>
+      !(
+        tags.subordinator ||
+        tags.punctuation ||
+        tags.and ||
+        tags.with ||
+        tags.verb ||
+        tags.sequence ||
+        tags.food
+      )
+  );
+  return index - from <= MAX_DEPENDENT_CLAUSE_LEAD && getTags(terms, from - 1).subordinator;
+}
+
 /** Whether `mention` names something that the cook must have, supposing that it is new. */
-function isRequiredFood(terms: Term[], mention: Mention): boolean {
+function isRequiredFood(terms: Term[], mention: Mention, isListed: boolean): boolean {
   const { nameTerms, quantity, unit, isDefinite, from, to } = mention;
+  const isWater = nameTerms.some(({ tags }) => tags.water);
+  if (unit !== null) return quantity !== null || !isWater;
+  if (quantity !== null && !getTags(terms, from).indefinite) return true;
   const lead = getTags(
     terms,
     skipBackward(terms, from, (tags) => isDeterminer(tags) || tags.of) - 1
   );
-  if (unit !== null) return quantity !== null || !nameTerms.some(({ tags }) => tags.water);
-  const isCounted = quantity !== null && !getTags(terms, from).indefinite;
-  if (isCounted) return true;
-  if (lead.negation || nameTerms.some(({ tags }) => tags.water)) return false;
+  if (isWater || lead.negation || (lead.for && isDefinite)) return false;
+  if (isListed) return quantity !== null || nameTerms.some(({ tags }) => tags.food);
   const next = getTags(terms, to);
-  const isProduct = nameTerms.every(({ tags }) => tags.product || !tags.food) || next.product;
+  const isProduct =
+    nameTerms.every(({ tags }) => tags.product || !tags.food) || (next.product && !next.food);
+  const isCounted =
+    quantity !== null &&
+    nameTerms.some(
+      ({ tags, groups }) => tags.unknown || (tags.foodPart && (groups.length > 0 || !tags.product))
+    );
+  if (isCounted) return true;
   if (isProduct && (isDefinite || quantity !== null)) return false;
-  if (lead.for && isDefinite) return false;
-  return nameTerms.some(({ tags }) => tags.food);
+  return nameTerms.some(({ tags }) => tags.food) && !isInDependentClause(terms, from);
 }
 
 /** Whether `mention`, which has a quantity, restates or takes a part of the amount in `row`. */
@@ -50,6 +79,14 @@ function findBestRow(rows: Row[], identity: FoodIdentity, lexicon: Lexicon): [Ro
   return best;
 }
 
+/** Returns the weakest match with `row` at which a food without a quantity refers back to it. */
+function getMinReferenceRank({ mention, identity, isListed }: Row, row: Row): number {
+  if (isListed) return MATCH.exact;
+  if (!mention.isDefinite || mention.nameTerms.every(({ tags }) => tags.seasoning))
+    return MATCH.hypernym;
+  return row.isListed || identity.hypernymGroups.length > 0 ? MATCH.sameGroup : MATCH.sharedWord;
+}
+
 function addMention(rows: Row[], mention: Mention, isListed: boolean, lexicon: Lexicon): void {
   const identity = identifyFood(mention.nameTerms, lexicon);
   const [row, rank] = findBestRow(rows, identity, lexicon);
@@ -57,12 +94,10 @@ function addMention(rows: Row[], mention: Mention, isListed: boolean, lexicon: L
   if (!row) {
     rows.push(newRow);
   } else if (mention.quantity === null) {
-    const isSeasoning = mention.nameTerms.every(({ tags }) => tags.seasoning);
-    const definiteRank = mention.isDefinite && !isSeasoning ? MATCH.sharedWord : MATCH.hypernym;
-    if (rank < (isListed ? MATCH.exact : definiteRank)) rows.push(newRow);
+    if (rank < getMinReferenceRank(newRow, row)) rows.push(newRow);
   } else if (rank >= MATCH.partial && row.mention.quantity === null) {
-    const { quantity, unit, note } = mention;
-    row.mention = { ...row.mention, quantity, unit, note: note ?? row.mention.note };
+    const { name } = mention.name.length >= row.mention.name.length ? mention : row.mention;
+    row.mention = { ...mention, name, note: mention.note ?? row.mention.note };
   } else if (
     !(rank >= MATCH.partial || mention.isDefinite) ||
     !reusesAmount(mention, row, isListed)
@@ -93,10 +128,24 @@ export function collectIngredients(
 ): { ingredients: ParsedIngredient[]; overflow: Mention[] } {
   const rows: Row[] = [];
   const overflow: Mention[] = [];
+  const productKeys = new Set<string>();
   for (const { kind, mentions } of clauses) {
+    if (kind === 'aside') continue;
+    const isListed = kind === 'list';
     for (const mention of mentions) {
-      if (kind === 'aside' || !isRequiredFood(terms, mention)) continue;
-      if (rows.length < LIMITS.ingredientCount) addMention(rows, mention, kind === 'list', lexicon);
+      const { nameTerms, quantity, unit } = mention;
+      const { key, tags } = getTerm(nameTerms, 0);
+      // After a list, a count of an unlisted noun is a count of portions: "roll 2 strands".
+      const followsList = !isListed && rows[MIN_LIST_LENGTH - 1]?.isListed;
+      if (followsList && unit === null && !nameTerms.some((term) => isEdible(term.tags))) continue;
+      if (
+        !isRequiredFood(terms, mention, isListed) ||
+        (quantity === null && nameTerms.length === 1 && productKeys.has(key))
+      ) {
+        if (tags.product && nameTerms.length === 1) productKeys.add(key);
+        continue;
+      }
+      if (rows.length < LIMITS.ingredientCount) addMention(rows, mention, isListed, lexicon);
       else overflow.push(mention);
     }
   }

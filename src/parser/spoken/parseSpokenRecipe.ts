@@ -24,15 +24,15 @@ export function parseSpokenRecipe(text: string, lexicon: Lexicon): RecipeDraft {
   const { syntax } = lexicon;
   const fluentTerms = applyCorrections(removeFillers(readTerms(text, lexicon)));
   const { metadata, terms } = extractMetadata(fluentTerms);
-  const title = findTitle(terms, syntax) ?? { from: 0, to: 0 };
-  const body = terms.slice(title.to);
+  const title = findTitle(terms, syntax) ?? { from: 0, to: 0, bodyFrom: 0 };
+  const body = terms.slice(title.bodyFrom);
   const mentions = attachTrailingAmounts(body, findMentions(body, syntax));
   const clauses = findClauses(body, mentions, syntax);
   const { ingredients, overflow } = collectIngredients(body, clauses, lexicon);
 
   const unusedRanges = [...clauses.filter(({ kind }) => kind === 'aside'), ...overflow];
   const unusedSpans = unusedRanges.map((range) => getSpan(body, range));
-  const leadIn = { from: 0, to: title.from };
+  const leadIn = { from: 0, to: Math.min(title.from, title.bodyFrom) };
   if (hasTerm(terms, leadIn, (tags) => tags.aside || tags.food))
     unusedSpans.push(getSpan(terms, leadIn));
   return {

@@ -1,6 +1,15 @@
+import type { Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
-import { isConnective, isPause } from '../terms/predicates';
-import { getTags, hasTerm, joinTerms, skipBackward, skipForward, type Term } from '../terms/term';
+import { isConnective, isDeterminer, isPause } from '../terms/predicates';
+import {
+  getTags,
+  hasTerm,
+  joinTerms,
+  skipBackward,
+  skipForward,
+  type Term,
+  type TermRange,
+} from '../terms/term';
 import { capitalizeText } from '../text';
 import type { ParsedStep } from '../types';
 import type { Clause } from './clauses';
@@ -13,8 +22,8 @@ interface StepGroup {
   isComplete: boolean;
 }
 
-/** The length in terms from which a step ends at each kind of clause boundary. */
-const STEP_LENGTHS = { sentence: 0, sequence: 0, verb: 6, conjunction: 18 };
+/** The most terms that a step may have if it spans each kind of clause boundary. */
+const STEP_LENGTHS = { sentence: 0, sequence: 0, verb: 10, conjunction: 16 };
 
 function isPadding(tags: Tags): boolean {
   return (
@@ -42,6 +51,13 @@ function isDependent(terms: Term[], clause: Clause): boolean {
   );
 }
 
+/** Whether a clause without a verb is an instruction anyway: "then two eggs", "into the oven". */
+function impliesAction(terms: Term[], clause: Clause): boolean {
+  if (hasTerm(terms, clause, (tags) => tags.untimedCue || tags.reminder)) return false;
+  const hasPreposition = hasTerm(terms, clause, (tags) => tags.preposition || tags.object);
+  return clause.mentions.some(({ quantity }) => quantity !== null || hasPreposition);
+}
+
 function startsStep(
   terms: Term[],
   clause: Clause,
@@ -53,10 +69,10 @@ function startsStep(
   const boundaryKind = getBoundaryKind(terms, clause);
   if (clause.kind === 'fragment') {
     const leadsAction = next?.kind === 'action' && !getTags(terms, clause.to - 1).sentenceEnd;
-    return STEP_LENGTHS[boundaryKind] === 0 && leadsAction;
+    return STEP_LENGTHS[boundaryKind] === 0 && (leadsAction || impliesAction(terms, clause));
   }
   const followsTimer = group.timerSeconds !== null && boundaryKind === 'verb';
-  return followsTimer || group.termCount >= STEP_LENGTHS[boundaryKind];
+  return followsTimer || group.termCount + clause.to - clause.from > STEP_LENGTHS[boundaryKind];
 }
 
 function groupClauses(terms: Term[], clauses: Clause[]): StepGroup[] {
@@ -70,9 +86,25 @@ function groupClauses(terms: Term[], clauses: Clause[]): StepGroup[] {
     group.clauses.push(clause);
     group.timerSeconds ??= clause.timerSeconds;
     group.termCount += clause.to - clause.from;
-    group.isComplete ||= clause.kind === 'action' && !isDependent(terms, clause);
+    const standsAlone = groups.length > 1 && impliesAction(terms, clause);
+    group.isComplete ||= (clause.kind === 'action' || standsAlone) && !isDependent(terms, clause);
   });
   return groups;
+}
+
+/** Returns the text of `range`, with a comma between foods that were spoken back to back. */
+function formatClause(terms: Term[], { from, to }: TermRange, mentions: Mention[]): string {
+  const parts: string[] = [];
+  let partFrom = from;
+  mentions.forEach((mention, index) => {
+    const next = mentions[index + 1];
+    const nextFrom =
+      next && skipBackward(terms, next.from, (tags) => isDeterminer(tags) && !tags.preposition);
+    if (nextFrom !== mention.to || mention.to <= partFrom || mention.to >= to) return;
+    parts.push(joinTerms(terms, { from: partFrom, to: mention.to }));
+    partFrom = mention.to;
+  });
+  return [...parts, joinTerms(terms, { from: partFrom, to })].join(', ');
 }
 
 /** Writes `clauses` as sentences, with the capitals and punctuation that dictation omits. */
@@ -87,7 +119,7 @@ function formatStepText(terms: Term[], clauses: Clause[]): string {
     );
     const to = skipBackward(terms, clause.to, (tags) => isConnective(tags) && !tags.manner);
     if (contentFrom >= to) continue;
-    const content = joinTerms(terms, { from: contentFrom, to });
+    const content = formatClause(terms, { from: contentFrom, to }, clause.mentions);
     const link = terms.slice(clause.from, contentFrom).find(({ tags }) => tags.and);
     if (!previous) text = capitalizeText(content);
     else if (getTags(terms, clause.from - 1).sentenceEnd) text += `. ${capitalizeText(content)}`;

@@ -2,13 +2,15 @@ import { addTag, createTags } from '../lexicon/tags';
 import { joinNotes } from '../text';
 import { isContainerUnit, isExactUnit, isPortionUnit } from '../units';
 import { matchTrailingFraction } from './numbers';
-import { isPause } from './predicates';
+import { isAdjective, isPause } from './predicates';
 import {
   getTags,
   getTerm,
+  hasTerm,
   joinTerms,
   mergeTerms,
   replaceMatches,
+  skipBackward,
   skipForward,
   type Term,
   type TermMatch,
@@ -37,9 +39,11 @@ function matchSetting(terms: Term[], from: number): TermMatch | null {
 
 /** Matches a unit that has no number before it: "pinch of", "litro y medio". */
 function matchBareUnit(terms: Term[], from: number): TermMatch | null {
-  const fraction = matchTrailingFraction(terms, from + 1);
+  const tags = getTags(terms, from);
   const previous = getTags(terms, from - 1);
-  if (previous.definite || previous.food) return null;
+  const next = getTags(terms, from + 1);
+  if (previous.definite) return null;
+  const fraction = matchTrailingFraction(terms, from + 1);
   if (fraction && !getTags(terms, fraction.to).food) {
     return mergeTerms(
       terms,
@@ -47,8 +51,8 @@ function matchBareUnit(terms: Term[], from: number): TermMatch | null {
       { tags: AMOUNT, value: 1 + fraction.value }
     );
   }
-  const isAmount = getTags(terms, from + 1).of || previous.quantifier;
-  if (!isAmount || previous.into) return null;
+  const isAmount = previous.quantifier ? next.of || next.food : next.of && !tags.plural;
+  if (!isAmount || previous.into || tags.product || tags.foodPart) return null;
   const match = mergeTerms(terms, { from, to: from + 1 }, { tags: AMOUNT });
   match.term.value = null;
   return match;
@@ -63,19 +67,33 @@ function matchAmount(terms: Term[], from: number): TermMatch | null {
   const { tags, unit, value: unitFactor } = getTerm(terms, unitIndex);
   const next = getTags(terms, unitIndex + 1);
   // In "2 cloves and a bay leaf", the unit is the food.
-  const isFood = tags.food && !next.of && !next.food && !next.preparation && !next.variety;
-  if (!tags.unit || isFood) {
+  const isFood =
+    tags.food && !next.of && !getTags(terms, skipForward(terms, unitIndex + 1, isAdjective)).food;
+  // In "garlic, five cloves", it is a unit again.
+  const foodIndex = skipBackward(terms, from, isPause) - 1;
+  const followsBareBulb =
+    getTerm(terms, foodIndex).groups.includes('alliums') &&
+    !hasTerm(terms, { from: foodIndex - 2, to: foodIndex }, (other) => other.of || other.variety) &&
+    !getTags(terms, foodIndex - 1).number;
+  if (!tags.unit || (isFood && !followsBareBulb)) {
     return mergeTerms(terms, { from, to: from + 1 }, { tags: addTag(number.tags, 'amount') });
   }
   const count = number.value ?? 0;
   const fraction = count < 10 ? matchTrailingFraction(terms, unitIndex + 1) : null;
-  const range = { from, to: fraction?.to ?? unitIndex + 1 };
+  const unitTo = fraction?.to ?? unitIndex + 1;
+  // A size can also follow the unit: "una cucharada rasa de harina".
+  const sizeTo = skipForward(terms, unitTo, (other) => other.size || other.manner);
+  const range = { from, to: getTags(terms, sizeTo).of ? sizeTo : unitTo };
   const rangeNote = number.note && `${number.note} ${getTerm(terms, unitIndex).text}`;
   return mergeTerms(terms, range, {
     tags: AMOUNT,
     value: (count + (fraction?.value ?? 0)) * (unitFactor ?? 1),
     unit,
-    note: joinNotes(rangeNote, joinTerms(terms, { from: sizeIndex, to: unitIndex })),
+    note: joinNotes(
+      rangeNote,
+      joinTerms(terms, { from: sizeIndex, to: unitIndex }),
+      joinTerms(terms, { from: unitTo, to: range.to })
+    ),
   });
 }
 

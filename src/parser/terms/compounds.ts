@@ -63,19 +63,33 @@ export function splitCompounds(tokens: Token[], lexicon: Lexicon): Token[] {
   return result;
 }
 
+/** Returns the groups of the longest food that `word` starts with: "Lachs" in "Lachsfilet". */
+function findModifierGroups(word: string, lexicon: Lexicon): readonly string[] {
+  for (let length = word.length; length >= MIN_COMPONENT_LENGTH; length -= 1) {
+    const entry = findWordEntry(word.slice(0, length), lexicon);
+    if (entry?.tags.food) return entry.groups;
+  }
+  return [];
+}
+
 /** Classifies an unlisted compound noun by its last component: "Tellerlinsen" is a food. */
-export function findCompoundNounEntry(word: string, lexicon: Lexicon): LexiconEntry | null {
+export function findCompoundNounEntry(token: Token, lexicon: Lexicon): LexiconEntry | null {
+  const word = token.normalized;
   if (word.length > MAX_COMPOUND_LENGTH) return null;
   for (let offset = MIN_COMPONENT_LENGTH; offset < word.length - 1; offset += 1) {
     const component = word.slice(offset);
     const head = findWordEntry(component, lexicon);
     // A two-letter ending is too common to be evidence, unless it has an accent ("öl").
     if (!head || (component.length < MIN_COMPONENT_LENGTH && component === head.key)) continue;
+    // Without a capital, an inflected ending is more likely that of a verb: "rausfischen".
+    if (token.text === word && head.tags.plural) continue;
     const tags = INHERITED_TAGS.filter((tag) => head.tags[tag]);
-    if (head.tags.foodPart || head.tags.extract) tags.push('food');
+    if (head.tags.foodPart || head.tags.extract) tags.push('food', 'foodPart');
     if (tags.length === 0) continue;
-    const key = removeAccents(word.slice(0, offset)) + head.key;
-    return { key, tags: createTags(...tags), value: null, unit: null };
+    const modifier = word.slice(0, offset);
+    const groups = head.tags.food ? head.groups : findModifierGroups(modifier, lexicon);
+    const key = removeAccents(modifier) + head.key;
+    return { key, tags: createTags(...tags), value: null, unit: null, groups };
   }
   return null;
 }

@@ -16,10 +16,11 @@ const SYMBOL_TAGS: [string, Tags][] = [
   ['°º%℃℉″', createTags('settingNoun')],
   ['&+', createTags('and')],
 ];
+const MAX_CLITIC_LENGTH = 2;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function createEntry(key: string, tags: Tags, value: number | null = null): LexiconEntry {
-  return { key, tags, value, unit: null };
+  return { key, tags, value, unit: null, groups: [] };
 }
 
 function readDigits(digits: string, decimalSeparator: string): LexiconEntry {
@@ -68,13 +69,13 @@ function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
   if (isInfinitive !== undefined) {
     return createEntry(key, addVerbTags(NO_TAGS, isInfinitive, lexicon));
   }
-  const compound = lexicon.syntax.hasCompoundNouns && findCompoundNounEntry(normalized, lexicon);
+  const compound = lexicon.syntax.hasCompoundNouns && findCompoundNounEntry(token, lexicon);
   return compound || createEntry(key, UNKNOWN);
 }
 
-function createTerm(token: Token, { key, tags, value, unit }: LexiconEntry): Term {
+function createTerm(token: Token, { key, tags, value, unit, groups }: LexiconEntry): Term {
   const { start, end, text, separator } = token;
-  return { start, end, text, separator, key, tags, value, unit, note: null };
+  return { start, end, text, separator, key, tags, value, unit, groups, note: null };
 }
 
 function findChild(node: PhraseNode, word: string, lexicon: Lexicon): PhraseNode | undefined {
@@ -105,6 +106,19 @@ export function tagTokens(tokens: Token[], lexicon: Lexicon): Term[] {
     const isInfinitive = lexicon.verbs.forms.get(first.normalized);
     if (term?.end === first.end && isInfinitive !== undefined) {
       term.tags = addVerbTags(term.tags, isInfinitive, lexicon);
+    }
+    const previous = terms.at(-1);
+    if (
+      previous?.tags.unknown &&
+      previous.key.endsWith("'") &&
+      first.text.length <= MAX_CLITIC_LENGTH
+    ) {
+      // An unlisted possessive or contraction is one word: "shepherd's".
+      previous.text += first.text;
+      previous.key += first.normalized;
+      previous.end = first.end;
+      nextIndex = from + 1;
+      return;
     }
     terms.push(term ?? createTerm(first, classifyUnlistedToken(first, lexicon)));
   });

@@ -37,6 +37,7 @@ const TEXT_BOUNDARY: Term = {
   tags: createTags('punctuation', 'sentenceEnd'),
   value: null,
   unit: null,
+  groups: [],
   note: null,
 };
 
@@ -47,6 +48,10 @@ export function getTerm(terms: Term[], index: number): Term {
 
 export function getTags(terms: Term[], index: number): Tags {
   return getTerm(terms, index).tags;
+}
+
+export function isCapitalized({ text }: Term): boolean {
+  return text.charAt(0) !== text.charAt(0).toLowerCase();
 }
 
 /** Returns the end of the run of terms that starts at `from` and satisfies `predicate`. */
@@ -95,6 +100,7 @@ export function updateTerm(term: Term, changes: Partial<Term>): Term {
     tags: changes.tags ?? term.tags,
     value: changes.value ?? term.value,
     unit: changes.unit ?? term.unit,
+    groups: term.groups,
     note: changes.note ?? term.note,
   };
 }

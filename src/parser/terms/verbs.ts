@@ -1,60 +1,121 @@
-import { addTag, createTags, removeVerbTags, type Tags } from '../lexicon/tags';
+import { createTags, removeVerbTags, type Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { isAdjective, isDeterminer, isEdible, isNoun } from './predicates';
-import { getTags, getTerm, skipBackward, skipForward, updateTerm, type Term } from './term';
+import {
+  getTags,
+  getTerm,
+  isCapitalized,
+  skipBackward,
+  skipForward,
+  updateTerm,
+  type Term,
+} from './term';
 
 const VERB = createTags('verb');
+const FINAL_VERB = createTags('verb', 'finalVerb');
 
 function hasNominalMeaning(tags: Tags): boolean {
   return isNoun(tags) || isAdjective(tags) || tags.unit || tags.amount;
 }
 
-/** Decides between "brown the beef" and "a brown onion", or "je sale" and "le sucre". */
-function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
-  const { tags, text, separator } = getTerm(terms, index);
-  const previous = getTags(terms, index - 1);
-  const next = getTags(terms, index + 1);
-  if (syntax.hasCompoundNouns && !previous.sentenceEnd) {
-    return text === text.toLowerCase() && !(isAdjective(tags) && isNoun(next));
-  }
-  if (separator === '-' || previous.of || previous.titleCue) return false;
-  const beforePreverbs = skipBackward(terms, index, (other) => other.preverb && !other.subject);
-  if (getTags(terms, beforePreverbs - 1).subject) return true;
-  if (previous.preverb && !previous.definite && !previous.preposition && !tags.food) return true;
-  const determiner = getTags(terms, skipBackward(terms, index, isAdjective) - 1);
-  if (isDeterminer(determiner) || determiner.amount || previous.preposition) return false;
-  const startsClause = previous.punctuation || previous.and || previous.sequence;
-  if (next.object || (next.definite && !next.amount)) {
-    return startsClause || !tags.food || syntax.headPosition === 'last';
-  }
-  if (next.amount) {
-    const objectIndex = skipForward(
-      terms,
-      index + 2,
-      (other) => isAdjective(other) || other.setting
-    );
-    if (getTags(terms, objectIndex).equipment) return true;
-    if (tags.food) return previous.sentenceEnd && !tags.seasoning && getTags(terms, index + 2).of;
-    return (
-      startsClause || !(isEdible(previous) && (tags.foodPart || tags.unit || tags.preparation))
-    );
-  }
-  if (tags.food || next.of || (isAdjective(tags) && isNoun(next))) return false;
-  if (isAdjective(tags)) {
-    const isCoordinated =
-      (previous.and || previous.sequence) && !getTags(terms, index - 2).preparation;
-    return previous.sentenceEnd || isCoordinated;
-  }
-  return startsClause || !(isNoun(previous) || previous.unknown || isAdjective(previous));
+function isClauseStart(previous: Tags): boolean {
+  return previous.punctuation || previous.and || previous.sequence || previous.methodCue;
 }
 
-/** Leaves each word that can be both a verb and something else with one of the two meanings. */
+/** Whether an article or an amount makes the word at `index` a noun: "the top", "2 g butter". */
+function followsDeterminer(terms: Term[], index: number): boolean {
+  const determiner = getTags(terms, skipBackward(terms, index, isAdjective) - 1);
+  // Spanish "la" and English "that" are also pronouns.
+  const isPronoun = determiner.preverb || determiner.object;
+  if (isPronoun && !hasNominalMeaning(getTags(terms, index))) return false;
+  return (
+    isDeterminer(determiner) || (determiner.amount && hasNominalMeaning(getTags(terms, index)))
+  );
+}
+
+/** Decides for a food that is also a verb: "butter a dish" but "sugar butter a pinch of salt". */
+function isFoodUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
+  const previous = getTags(terms, index - 1);
+  const next = getTags(terms, index + 1);
+  if (!next.amount) {
+    const hasObject = (next.object || next.definite) && !next.preposition;
+    return hasObject && (isClauseStart(previous) || syntax.headPosition === 'last');
+  }
+  const object = getTags(
+    terms,
+    skipForward(terms, index + 2, (tags) => isAdjective(tags) || tags.setting)
+  );
+  const isOpening =
+    syntax.headPosition === 'first' ? isClauseStart(previous) : previous.sentenceEnd;
+  return object.equipment || (isOpening && object.of && !getTags(terms, index).seasoning);
+}
+
+/** Decides between "brown the beef" and "brown onions", or "mix well" and "soup mix". */
+function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
+  const term = getTerm(terms, index);
+  const { tags } = term;
+  const previous = getTags(terms, index - 1);
+  const next = getTags(terms, index + 1);
+  if (tags.indefinite || tags.preposition) return false;
+  if (syntax.hasCompoundNouns && !previous.sentenceEnd) {
+    return !isCapitalized(term) && !(isAdjective(tags) && isNoun(next));
+  }
+  const subjectIndex = skipBackward(terms, index, (other) => other.preverb && !other.subject) - 1;
+  if (getTags(terms, subjectIndex).subject) return true;
+  if (followsDeterminer(terms, index)) return false;
+  if (!hasNominalMeaning(tags)) return true;
+  if (term.separator === '-' || previous.of || previous.titleCue) return false;
+  if (previous.preposition && !previous.object) return false;
+  if (tags.food) return isFoodUsedAsVerb(terms, index, syntax);
+  if (previous.preverb || (!next.preposition && (next.object || next.definite))) return true;
+  if (next.of || (isAdjective(tags) && isNoun(next))) return false;
+  if (isAdjective(tags)) {
+    const isSecondAdjective = previous.and && isAdjective(getTags(terms, index - 2));
+    if (next.amount && !isNoun(previous)) return !isSecondAdjective;
+    return previous.sentenceEnd || previous.sequence || (previous.and && !isSecondAdjective);
+  }
+  const extendsName = isEdible(tags) || tags.unit || tags.dish;
+  if (next.duration || next.for || !extendsName) return !previous.into;
+  return (
+    !(
+      isEdible(previous) ||
+      (previous.dish && tags.foodPart) ||
+      previous.unknown ||
+      previous.into
+    ) ||
+    (next.preposition && !isEdible(tags))
+  );
+}
+
+/** Whether the unlisted word at `index` stands where only a verb can: "Shuck six ears". */
+function isUnlistedVerb(terms: Term[], index: number, syntax: Syntax): boolean {
+  const term = getTerm(terms, index);
+  const next = getTags(terms, index + 1);
+  if (syntax.hasFinalInfinitives) {
+    const isParticiple = term.key.includes('ge');
+    const endsClause = next.punctuation || next.and || next.sequence || next.finalVerb;
+    return endsClause && term.key.endsWith('n') && !isParticiple && !isCapitalized(term);
+  }
+  const hasObject =
+    !next.preposition && (next.definite || next.object || (next.amount && !next.indefinite));
+  const objectHead = getTags(terms, index + 2);
+  return (
+    index > 0 && isClauseStart(getTags(terms, index - 1)) && hasObject && !objectHead.punctuation
+  );
+}
+
+/** Decides, from its neighbours, whether each ambiguous or unlisted word is a verb. */
 export function resolveVerbs(terms: Term[], syntax: Syntax): Term[] {
   return terms.map((term, index) => {
     const { tags } = term;
-    if (!tags.verb || !hasNominalMeaning(tags)) return term;
-    const verbTags = tags.finalVerb ? addTag(VERB, 'finalVerb') : VERB;
-    const isVerb = isUsedAsVerb(terms, index, syntax);
-    return updateTerm(term, { tags: isVerb ? verbTags : removeVerbTags(tags) });
+    if (tags.unknown && isUnlistedVerb(terms, index, syntax)) {
+      return updateTerm(term, { tags: syntax.hasFinalInfinitives ? FINAL_VERB : VERB });
+    }
+    if (!tags.verb) return term;
+    if (!isUsedAsVerb(terms, index, syntax))
+      return updateTerm(term, { tags: removeVerbTags(tags) });
+    return hasNominalMeaning(tags)
+      ? updateTerm(term, { tags: tags.finalVerb ? FINAL_VERB : VERB })
+      : term;
   });
 }

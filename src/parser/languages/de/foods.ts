@@ -9,7 +9,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       blumenkohl, rotkohl, weißkohl, kohlrabi, kraut, sauerkraut, kürbis, mais, mangold, melanzani,
       möhre, paprika, paprikaschote, paradeiser, pastinake, radicchio, radieschen, rettich, rübe,
       rucola, salat, schwarzwurzel, sellerie, spargel, spinat, sprosse, suppengrün, tomate, wirsing,
-      wurzel, wurzelwerk, zucchini, zuckerschote, chili, chilischote, peperoni, pfefferoni`,
+      wurzel, wurzelwerk, zucchini, zuckerschote, chili, chilischote, peperoni, pfefferoni, rüebli,
+      härdöpfel, randen, kabis, nüsslisalat, letscho, zucchetti`,
   },
   alliums: {
     hypernyms: `gemüse`,
@@ -31,7 +32,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `kräuter`,
     members: `kräuter, bärlauch, basilikum, beifuß, bohnenkraut, borretsch, dill, estragon, kerbel,
       koriander, kresse, liebstöckel, lorbeer, majoran, melisse, minze, oregano, petersil,
-      petersilie, rosmarin, salbei, sauerampfer, schnittlauch, thymian, kräuter der provence`,
+      petersilie, rosmarin, salbei, sauerampfer, schnittlauch, thymian, kräuter der provence,
+      peterli`,
   },
   spices: {
     hypernyms: `gewürz`,
@@ -55,7 +57,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       zander`,
   },
   eggs: {
-    hypernyms: `eigelb, eiweiß, dotter, eidotter, eiklar`,
+    hypernyms: `eigelb, eiweiß, dotter, eidotter, eiklar, spiegelei, eischnee`,
     members: `ei, eigelb, eiweiß, dotter, eidotter, eiklar`,
   },
   dairy: {

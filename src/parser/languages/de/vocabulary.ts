@@ -39,14 +39,15 @@ export const nouns: LexiconSource['nouns'] = {
     stollen, zopf, schnecke, schnitte, muffin, plätzchen, keks, kipferl, makrone, waffel,
     palatschinke, schmarrn, schmarren, buchtel, krapfen, brot, brötchen, pudding, creme, mousse,
     grütze, kompott, mus, milchreis, marmelade, konfitüre, gelee, müsli, sirup, likör, punsch,
-    glühwein, bowle, limonade, smoothie`,
+    glühwein, bowle, limonade, smoothie, bircher, tiramisu, zaziki, soljanka, labskaus, obatzda`,
   equipment: `topf, pfanne, bräter, reindl, wok, ofen, rohr, herd, grill, mikrowelle, fritteuse,
     hitze, flamme, kühlschrank, gefrierfach, schüssel, form, förmchen, blech, rost, gitter, teller,
     glas, flasche, mixer, pürierstab, maschine, rührgerät, schneebesen, gabel, messer, kochlöffel,
     kelle, sieb, presse, hobel, mörser, brett, nudelholz, arbeitsfläche, papier, folie, tuch,
     deckel, wasserbad, schiene`,
   shape: `stück, stückchen, würfel, scheibe, streifen, ring, spalte, hälfte, röschen, stift, kugel,
-    bällchen, rolle, fladen, schicht, teil, mulde`,
+    bällchen, rolle, fladen, schicht, teil, mulde, strang, stränge, taler, laib, loch, löcher,
+    klecks, häufchen, portion`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {
@@ -80,7 +81,10 @@ export const verbs: Verbs = {
     setzen, sieden, simmern, spülen, stampfen, stauben, stäuben, stechen, stecken, stehen, stellen,
     stocken, streichen, streuen, stürzen, süßen, tauchen, tauen, teilen, toasten, träufeln, trennen,
     trocknen, tropfen, tupfen, verfeinern, versprudeln, vierteln, wälzen, warten, waschen, wässern,
-    weichen, wenden, werfen, wickeln, würfeln, würzen, zerkleinern, ziehen, zuckern, zupfen`,
+    weichen, wenden, werfen, wickeln, würfeln, würzen, zerkleinern, ziehen, zuckern, zupfen, färben,
+    halten, stopfen, flechten, wuzeln, fischen, laufen, wringen, paprizieren, giessen, rädeln,
+    spicken, ritzen, schnetzeln, raffeln, reißen, wiegen, kaufen, pochieren, gratinieren, bepinseln,
+    zerlassen, spritzen, tunken, marmorieren`,
   conjugation: {
     en: ['e', 'st', 't', ''],
     ten: ['te', 'test', 'tet'],
@@ -91,6 +95,7 @@ export const verbs: Verbs = {
   irregularForms: `gib, gibst, gibt, nimm, nimmst, nimmt, lässt, brätst, brät, bäckst, bäckt,
     schlägst, schlägt, wäschst, wäscht, schmilzt, stichst, sticht, wirf, wirfst, wirft, tu, tust,
     tut, kommt, kommen`,
+  phrases: ``,
   prefixes: `ab, an, auf, aus, bei, dazu, darauf, darüber, drauf, drüber, darunter, durch, ein,
     fertig, glatt, heraus, hinein, hinzu, kalt, klein, mit, nach, raus, rein, über, um, unter, ver,
     vor, weiter, zer, zu, zurück, zusammen`,

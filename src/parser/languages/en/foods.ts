@@ -2,7 +2,7 @@ import type { LexiconSource } from '../../lexicon/types';
 
 export const foodGroups: LexiconSource['foodGroups'] = {
   vegetables: {
-    hypernyms: `vegetable, veg, veggie, greens, aromatics, salad`,
+    hypernyms: `vegetable, veg, veggie, greens, aromatics, salad, spud`,
     members: `artichoke, arugula, asparagus, aubergine, avocado, bamboo shoot, bean sprout,
       beansprout, beet, beetroot, bhindi, bok/pak choy/choi, brinjal, broccoli, broccolini,
       brussels sprout, sprout, butternut, cabbage, napa/savoy cabbage, capsicum, carrot, cassava,
@@ -72,7 +72,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       minced beef/lamb/pork/meat, mutton, oxtail, pancetta, pastrami, pepperoni, pork, pork butt,
       prosciutto, rabbit, rib, short/spare/pork/beef/back rib, baby back rib, ribeye, salami,
       sausage, snag, sirloin, steak, flank/skirt/rump/stewing/braising steak, stewing/gravy beef,
-      stew meat, veal, venison, black pudding, kangaroo`,
+      stew meat, veal, venison, black pudding, kangaroo, ground chuck/round, chump, topside,
+      silverside`,
   },
   poultry: {
     hypernyms: `meat, bird`,
@@ -114,7 +115,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `oil,
       olive/vegetable/sunflower/canola/rapeseed/sesame/coconut/peanut/groundnut/mustard/avocado/corn/grapeseed/walnut/truffle/chilli/chili/cooking/gingelly oil,
       butter, ghee, lard, margarine, shortening, vegetable shortening, suet, copha, cooking spray,
-      duck/goose/bacon fat, beef dripping`,
+      duck/goose/bacon fat, beef dripping, dripping, rice bran oil, crisco, dalda`,
   },
   pulses: {
     hypernyms: `bean, lentil, dal, dhal, pulse`,
@@ -149,7 +150,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `crumb, breadcrumb, biscuit, cookie`,
     members: `breadcrumb, bread crumb, panko, panko breadcrumb, biscuit, cookie, cracker,
       graham/oyster cracker, digestive, gingernut, gingersnap, ladyfinger, sponge finger, oreo,
-      pretzel, saltine, wafer, amaretti, meringue, meringue nest, sev`,
+      pretzel, saltine, wafer, amaretti, meringue, meringue nest, sev, oatcake, shortbread, rusk,
+      matzo`,
   },
   pastry: {
     hypernyms: `pastry, dough, crust`,

@@ -37,7 +37,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `hierba`,
     members: `albahaca, cebollino, cebollín, cilantro, eneldo, epazote, estragón, hierbabuena,
       yerbabuena, hierba, hierbas provenzales/aromáticas/finas, hierbas de olor, hoja santa, laurel,
-      mejorana, menta, orégano, perejil, romero, salvia, tomillo`,
+      mejorana, menta, orégano, perejil, romero, salvia, tomillo,
+      hoja/hojita de laurel/albahaca/menta/hierbabuena/salvia/epazote`,
   },
   spices: {
     hypernyms: `especia, condimento`,
@@ -58,7 +59,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `pescado, marisco, almeja, anchoa, atún, bacalao, berberecho, besugo, bonito, boquerón,
       caballa, calamar, camarón, cangrejo, cazón, chipirón, cigala, corvina, gamba, gambón,
       huachinango, jaiba, langosta, langostino, lenguado, lubina, mejillón, merluza, mero, mojarra,
-      ostión, pulpo, rape, robalo, salmón, sardina, sepia, surimi, tilapia, trucha, vieira`,
+      ostión, pulpo, rape, robalo, salmón, sardina, sepia, surimi, tilapia, trucha, vieira, macha,
+      choro, navaja, congrio`,
   },
   eggs: {
     hypernyms: `yema, clara`,
@@ -94,7 +96,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   bread: {
     hypernyms: `pan`,
     members: `pan, baguette, bolillo, telera, picatoste, tortilla, tostada, totopo, nachos, galleta,
-      bizcocho, soleta, hojaldre, oblea, masa quebrada/brisa/filo`,
+      bizcocho, soleta, hojaldre, oblea, masa quebrada/brisa/filo, picos, regañás, calado, arepa,
+      marraqueta`,
   },
   crumbs: {
     hypernyms: ``,

@@ -16,7 +16,7 @@ export const measures: Measures = {
   gramMultiples: ``,
   timeUnits: {
     second: `segundo, segundos, segunditos, seg`,
-    minute: `minuto, minutos, minutito, minutitos, minutillos, min, mins`,
+    minute: `minuto, minutos, minutito, minutitos, minutillos, min, mins, minuticos, minutines`,
     hour: `hora, horas, horita, horitas, h, hr, hrs, hs`,
     day: `día, días`,
   },

@@ -50,10 +50,12 @@ export const nouns: LexiconSource['nouns'] = {
     bandeja, charola, refractario, molde, flanera, plato, ensaladera, jarra, vaso, copa, tarro,
     frasco, batidora, licuadora, procesador, robot, mortero, molcajete, colador, rallador, varilla,
     tenedor, cuchillo, cuchara, espátula, rodillo, palillo, tabla, mesa, rejilla, papel, film,
-    aluminio, trapo, paño, tapa, manga, baño maría`,
+    aluminio, trapo, paño, tapa, manga, baño maría, fuego medio/alto/bajo/lento/suave/fuerte,
+    horno medio, temperatura/velocidad/potencia/altura/llama/flama media, brasa`,
   shape: `trozo, trocito, pedazo, pedacito, cubo, cubito, dado, dadito, cuadro, cuadrito, taquito,
     rodaja, rebanada, lámina, tira, tirita, aro, gajo, juliana, brunoise, bastón, mitades, bola,
-    bolita, disco, capa, parte, corte, hueco, hervor, vuelta`,
+    bolita, disco, capa, parte, corte, hueco, hervor, vuelta, palito, tapita, cuadradito, bollo,
+    bollito, porción, montoncito, pluma, media luna, rueda`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {
@@ -66,8 +68,8 @@ export const adjectives: LexiconSource['adjectives'] = {
     inglés, francés, casero, redondo, largo, bomba, basmati, pardino, cherry, pera, cambray,
     poblano, ancho, macho, frito, asado,
     en polvo/grano/rama/almíbar/conserva/escabeche/vinagre/lata,
-    sin sal/hueso/piel/semillas/azúcar/espinas/gluten/lactosa,
-    para montar/batir/cocinar/postres/guisar/fundir/hornear`,
+    para montar/batir/cocinar/postres/guisar/fundir/hornear, relleno, rubio, en escamas, leudante,
+    impalpable, criollo, precocido, pelón, concentrado, sin sal/azúcar/gluten/lactosa`,
   size: `grande, gran, mediano, pequeño, chico, chiquito, pequeñito, gordo, hermoso, colmado,
     copeteado, raso, generoso, buen, buena, buenos, lleno, fino, finito, delgado, delgadito`,
   preparation: `picado, picadito, cortado, cortadito, troceado, rallado, laminado, fileteado,
@@ -96,7 +98,9 @@ export const verbs: Verbs = {
     remojar, remover, repartir, repetir, reposar, reservar, retirar, revolver, rociar, romper,
     sacar, salar, salpimentar, saltear, sazonar, secar, sellar, separar, servir, subir, sumergir,
     tamizar, tapar, destapar, tatemar, templar, terminar, tirar, tomar, tostar, triturar, trocear,
-    untar, usar, vaciar, verter, volcar, voltear`,
+    untar, usar, vaciar, verter, volcar, voltear, sumar, comprar, agarrar, apoyar, orear, prensar,
+    sancochar, desmechar, apretar, bolear, arreglar, rebajar, espumar, confitar, escalfar, amarrar,
+    atar, frotar, pisar, forrar, enmantecar, enmantequillar, prender`,
   conjugation: {
     ar: ['a', 'as', 'o', 'amos', 'an', 'e', 'en', 'ad', 'áis', 'ando', 'á', 'ás'],
     car: ['ca', 'cas', 'co', 'camos', 'can', 'que', 'quen', 'cad', 'cáis', 'cando', 'cá', 'cás'],
@@ -118,6 +122,7 @@ export const verbs: Verbs = {
     licúan, licúe, vacía, vacías, vacío, rocía, rocías, rocío, enfría, enfrías, enfrío, salpimienta,
     salpimientas, salpimiento, prueba, pruebas, repite, repites, sigue, sigues, sigo, seguimos,
     enciende, enciendes, prende, prendes, empieza, empiezas, empiezo, empezamos, mantén`,
+  phrases: `pasas por, dale/dalo/dales/dalas vuelta`,
   prefixes: ``,
   suffixes: `lo, la, los, las, le, les, se, selo, sela`,
 };

@@ -30,7 +30,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `herbe, aromate`,
     members: `aneth, basilic, bouquet garni, cerfeuil, ciboulette, coriandre, estragon,
       fines herbes, herbes de provence, herbes salées, laurier, marjolaine, menthe, origan, persil,
-      romarin, sarriette, sauge, thym, verveine`,
+      romarin, sarriette, sauge, thym, verveine, feuille de laurier/basilic/menthe/sauge`,
   },
   spices: {
     hypernyms: `épice`,

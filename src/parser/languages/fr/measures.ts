@@ -24,7 +24,7 @@ export const measures: Measures = {
     lb: `lb, livre`,
     ml: `ml, millilitre`,
     cl: `cl, centilitre`,
-    dl: `dl, décilitre`,
+    dl: `dl, décilitre, déci`,
     l: `l, litre`,
     tsp: `cuillère/cuiller/cuillerée/cuil./c./c à café/thé, petite cuillère/cuillerée, càc, cc,
       c./c à/à. c`,

@@ -50,7 +50,8 @@ export const nouns: LexiconSource['nouns'] = {
     fouet, fourchette, couteau, cuillère, spatule, louche, passoire, chinois, mandoline, moulin,
     planche, grille, papier, film, torchon, linge, couvercle, poche, bain marie`,
   shape: `morceau, dé, cube, rondelle, tranche, lamelle, lanière, quartier, tronçon, bâtonnet,
-    julienne, brunoise, bouquet, boule, boudin, couche, puits, tas, neige`,
+    julienne, brunoise, bouquet, boule, boudin, couche, puits, tas, neige, pâton, boulette, portion,
+    galette, carré, rectangle, disque, bande, trou, losange`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {
@@ -61,7 +62,7 @@ export const adjectives: LexiconSource['adjectives'] = {
     ferme, maigre, rassis, plat, frisé, rond, long, chimique, vanillé, balsamique, basmati, arborio,
     corail, grec, grecque, italien, français, maison, farci, rôti, instantané, soluble, pâtissier,
     non traité/salé, en poudre/grains/conserve/boîte, à l'ancienne, tout usage,
-    à cuisson/fouetter/ragoût`,
+    à cuisson/fouetter/ragoût, fondant, perlé, à rôtir/cuire, concentré, au naturel/sirop`,
   size: `gros, grosse, grand, petit, moyen, beau, beaux, bel, belle, bon, généreux, bombé, ras, fin,
     mince`,
   preparation: `haché, émincé, ciselé, coupé, tranché, râpé, pelé, épluché, écrasé, concassé, pilé,
@@ -89,7 +90,10 @@ export const verbs: Verbs = {
     répartir, replier, reposer, réserver, retirer, retourner, rincer, rissoler, rôtir, rouler,
     sabler, saisir, saler, saupoudrer, sauter, sécher, séparer, sucrer, suer, tailler, tamiser,
     tapisser, tartiner, tasser, terminer, tiédir, torréfier, touiller, tourner, trancher,
-    transférer, travailler, tremper, verser, vider, zester`,
+    transférer, travailler, tremper, verser, vider, zester, étager, attacher, empoter, serrer,
+    border, acheter, dessiner, frire, ficeler, étuver, blondir, aromatiser, détendre, dégraisser,
+    entailler, inciser, parer, assembler, transvaser, secouer, essuyer, rafraîchir, décongeler,
+    bouler, dégazer, alterner`,
   conjugation: {
     er: ['e', 'es', 'ez', 'ons'],
     ger: ['ge', 'ges', 'gez', 'geons'],
@@ -104,6 +108,7 @@ export const verbs: Verbs = {
     sert, servez, sortir, sors, sort, sortez, poursuivre, poursuis, poursuit, poursuivez, dissoudre,
     dissous, dissolvez, enlève, enlèves, pèle, pèles, parsème, parsèmes, cisèle, cisèles, réfrigère,
     réfrigères, nettoie, nettoies, délaie, délaies, récupère, transfère`,
+  phrases: `direction le four, ça part`,
   prefixes: ``,
   suffixes: ``,
 };

@@ -36,7 +36,14 @@ export const generic: LexiconSource = {
   adjectives: {},
   adjectiveInflection: {},
   foodGroups: {},
-  verbs: { infinitives: ``, conjugation: {}, irregularForms: ``, prefixes: ``, suffixes: `` },
+  verbs: {
+    infinitives: ``,
+    conjugation: {},
+    irregularForms: ``,
+    phrases: ``,
+    prefixes: ``,
+    suffixes: ``,
+  },
   measures: {
     cardinals: ``,
     fractions: ``,

@@ -36,7 +36,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   spices: {
     hypernyms: `spezia`,
     members: `sale, sale grosso, pepe, anice, cannella, cardamomo, chiodo di garofano, cumino,
-      curcuma, curry, ginepro, noce moscata, paprika, peperoncino, vaniglia, vanillina, zafferano`,
+      curcuma, curry, ginepro, noce moscata, paprika, peperoncino, vaniglia, vanillina, zafferano,
+      sale fino`,
   },
   meat: {
     hypernyms: `carne`,
@@ -67,7 +68,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `formaggio, asiago, burrata, caciocavallo, caciotta, caprino, crescenza, emmental,
       feta, fiordilatte, fior di latte, fontina, gorgonzola, grana, mascarpone, mozzarella,
       parmigiano, pecorino, provola, provolone, ricotta, robiola, scamorza, stracchino,
-      stracciatella, taleggio`,
+      stracciatella, taleggio, montasio, castelmagno, toma, bitto, primo sale`,
   },
   fats: {
     hypernyms: ``,
@@ -93,7 +94,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   bread: {
     hypernyms: `pane, biscotto`,
     members: `pane, amaretto, biscotto, crostino, grissino, mollica, pancarré, panino,
-      pan di spagna, piadina, savoiardo, pasta sfoglia/frolla/brisée/fillo, sfoglia`,
+      pan di spagna, piadina, savoiardo, pasta sfoglia/frolla/brisée/fillo, sfoglia, meringa`,
   },
   crumbs: {
     hypernyms: ``,
@@ -127,6 +128,6 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `vino, liquore`,
     members: `vino, alchermes, alcol, alcool, aperol, birra, brandy, caffè, campari, cognac,
       ghiaccio, gin, grappa, limoncello, liquore, marsala, prosecco, rum, soda, spumante, tè,
-      vermut, vin santo, vodka`,
+      vermut, vin santo, vodka, merlot, barolo, chianti, lambrusco`,
   },
 };

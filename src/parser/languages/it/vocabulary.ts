@@ -52,7 +52,8 @@ export const nouns: LexiconSource['nouns'] = {
     pellicola, canovaccio, coperchio, stecchino, stuzzicadenti, bagnomaria`,
   shape: `pezzo, pezzetto, pezzettino, cubetto, dadino, tocchetto, bocconcino, fetta, fettina,
     rondella, listarella, striscia, strisciolina, spicchio, anello, lamella, scaglia, bastoncino,
-    cimetta, julienne, pallina, palla, disco, strato, buco, fontana, neve, fiocchetto`,
+    cimetta, julienne, pallina, palla, disco, strato, buco, fontana, neve, fiocchetto, filoncino,
+    filone, salsicciotto, rotolino, cilindro, quadrato, rettangolo, porzione, taglio`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {
@@ -61,7 +62,7 @@ export const adjectives: LexiconSource['adjectives'] = {
     surgelato, candito, scremato, parzialmente, liquido, integrale, naturale, vegetale,
     extravergine, extra, vergine, evo, semolato, fondente, istantaneo, solubile, magro, misto,
     novello, raffermo, casereccio, biologico, non trattato, balsamico, greco, romano, reggiano,
-    padano, ramato, taggiasco, rimacinato, perlato, carnaroli, arborio, basmati, manitoba, 00, fino,
+    padano, ramato, taggiasco, rimacinato, perlato, carnaroli, arborio, basmati, manitoba, 00,
     sfoglia, in polvere/grani/scatola, sott'olio, sott'aceto, sotto sale, per dolci, da cucina,
     al latte, all'uovo`,
   size: `grande, grosso, piccolo, medio, bel, bello, bei, bell', buon, buono, abbondante, generoso,
@@ -93,7 +94,10 @@ export const verbs: Verbs = {
     snocciolare, sobbollire, soffriggere, spadellare, spalmare, spegnere, spellare, spennellare,
     spezzettare, spolverare, spolverizzare, spremere, spurgare, stemperare, stendere, strizzare,
     strofinare, stufare, svuotare, tagliare, tamponare, tenere, tirare, togliere, tostare,
-    trasferire, tritare, tuffare, ungere, unire, usare, versare`,
+    trasferire, tritare, tuffare, ungere, unire, usare, versare, spaccare, spargere, comprare,
+    rimestare, freddare, appoggiare, fermare, compattare, crescere, biscottare, sfilettare,
+    picchiettare, bucare, ripiegare, appiattire, allargare, massaggiare, legare, spruzzare,
+    rimuovere, frantumare, ultimare`,
   conjugation: {
     are: ['a', 'i', 'o', 'iamo', 'ate', 'ano', 'ar'],
     iare: ['ia', 'i', 'io', 'iamo', 'iate', 'iano', 'iar'],
@@ -104,7 +108,9 @@ export const verbs: Verbs = {
   },
   irregularForms: `fare, far, fai, fate, faccio, facciamo, fa, fanno, fallo, falla, falli, falle,
     cuocere, cuocer, cuoci, cuoce, cuocio, cuociamo, cuocete, cuociono, disporre, disponi, dispongo,
-    disponiamo, disponete, ridurre, riduci, riducete, spengo, tieni, tengo, riempio`,
+    disponiamo, disponete, ridurre, riduci, riducete, spengo, tieni, tengo, riempio, parto, componi,
+    componete`,
+  phrases: ``,
   prefixes: ``,
   suffixes: `lo, la, li, le, ci, vi, ne, gli`,
 };

@@ -29,7 +29,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `erva`,
     members: `alecrim, cebolinha, cebolinho, cheiro verde, coentro, endro, ervas finas/aromáticas,
       estragão, hortelã, louro, manjericão, manjerona, orégano, orégão, poejo, salsa, salsinha,
-      sálvia, tomilho`,
+      sálvia, tomilho, folha/folhinha de louro/manjericão/hortelã/sálvia`,
   },
   spices: {
     hypernyms: `especiaria, tempero`,
