@@ -1,21 +1,20 @@
-"""Runs a Celery worker with an embedded scheduler."""
+"""Runs a Celery worker with an embedded scheduler. Arguments go to `celery worker`."""
+
+import sys
 
 from dev.app import create_dev_app
 from dev.environment import Environment
 
 
 def main() -> None:
-    schedule_path = Environment().instance_directory / "celerybeat-schedule"
-    create_dev_app().extensions["celery"].start(
-        [
-            "--quiet",
-            "worker",
-            "--concurrency=2",
-            "--without-mingle",
-            "--beat",
-            f"--schedule={schedule_path}",
-        ]
-    )
+    options = [
+        "--concurrency=2",
+        "--without-mingle",
+        "--beat",
+        f"--schedule={Environment().instance_directory / 'celerybeat-schedule'}",
+        *sys.argv[1:],
+    ]
+    create_dev_app().extensions["celery"].start(["--quiet", "worker", *options])
 
 
 if __name__ == "__main__":

@@ -1,10 +1,8 @@
 """The Celery app: background tasks run in a Flask app context, with Redis as the broker."""
 
-from typing import Any
-
 from celery import Celery, Task
-from celery.result import AsyncResult
 from celery.schedules import crontab
+from celery.signals import before_task_publish
 from flask import Flask
 
 from tellspoon.config import Settings
@@ -19,16 +17,17 @@ SCHEDULE = {
 }
 
 
+@before_task_publish.connect
+def _redact_arguments(headers: dict[str, object], **_signal_arguments: object) -> None:
+    """Celery copies these headers into its logs and events, and arguments include tokens."""
+    headers.update(argsrepr="<redacted>", kwargsrepr="<redacted>")
+
+
 def init_celery(app: Flask, settings: Settings) -> None:
     class AppTask(Task):  # type: ignore[type-arg]  # Task is generic only in its type stubs.
         def __call__(self, *args: object, **kwargs: object) -> object:
             with app.app_context():
                 return self.run(*args, **kwargs)
-
-        def apply_async(self, *args: Any, **options: Any) -> "AsyncResult[object]":
-            # Celery puts these representations in its logs and events. Arguments include tokens.
-            options.update(argsrepr="<redacted>", kwargsrepr="<redacted>")
-            return super().apply_async(*args, **options)
 
     celery = Celery(app.name, task_cls=AppTask, broker=settings.redis_url, include=TASK_MODULES)
     celery.conf.update(

@@ -4,7 +4,6 @@ import time
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from flask import Flask, abort, request
 from jwt.algorithms import RSAAlgorithm
 
@@ -21,9 +20,7 @@ CREDENTIALS = AppleCredentials(
     client_id="app.tellspoon",
     team_id="TEAM123456",
     key_id="KEY1234567",
-    private_key=CLIENT_KEY.private_bytes(
-        Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()
-    ).decode(),
+    private_key=jwt.Key.load(CLIENT_KEY, "ES256"),
 )
 
 
@@ -39,7 +36,7 @@ def create_identity_token(*, key=SIGNING_KEY, key_id=SIGNING_KEY_ID, algorithm="
         "email_verified": True,
     }
     payload = {name: value for name, value in (defaults | claims).items() if value is not None}
-    return jwt.encode(payload, key, algorithm, headers={"kid": key_id})
+    return jwt.encode(payload, jwt.Key.load(key, algorithm), headers={"kid": key_id})
 
 
 class AppleServer:
@@ -78,8 +75,7 @@ class AppleServer:
     def _authenticate_client(self):
         client_secret = jwt.decode_complete(
             request.form["client_secret"],
-            CLIENT_KEY.public_key(),
-            algorithms=["ES256"],
+            jwt.Key.load(CLIENT_KEY.public_key(), "ES256"),
             audience=ISSUER,
             issuer=CREDENTIALS.team_id,
             subject=CREDENTIALS.client_id,

@@ -14,9 +14,11 @@ from werkzeug.serving import make_server
 from dev.databases import create_database, drop_database, upgrade_database
 from tellspoon.app import create_app
 from tellspoon.auth.apple import AppleClient
+from tellspoon.clock import get_current_time
 from tellspoon.config import Settings
 from tellspoon.database import Base, session, transaction
 from tests.apple_server import CREDENTIALS, AppleServer
+from tests.device import Device
 from tests.factories import Factory
 from tests.ports import find_free_port
 from tests.smtp_inbox import SmtpInbox
@@ -133,3 +135,31 @@ def apple_server(app, eager_tasks, monkeypatch):
     Thread(target=http_server.serve_forever, kwargs={"poll_interval": 0.01}).start()
     yield apple_server
     http_server.shutdown()
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    """Return a function that moves the clock forward by a timedelta until the test ends."""
+    return lambda duration: time_machine.move_to(get_current_time() + duration)
+
+
+@pytest.fixture
+def create_device(sign_in):
+    return lambda user: Device(user, sign_in(user))
+
+
+@pytest.fixture
+def device(factory, create_device):
+    """A device of a free user."""
+    return create_device(factory.create_user())
+
+
+@pytest.fixture
+def paid_device(factory, create_device):
+    return create_device(factory.create_paid_user())
+
+
+@pytest.fixture
+def shared_household(factory, paid_device, device):
+    """A household that the user of `paid_device` owns, with the user of `device` as a member."""
+    return factory.create_household(paid_device.user, device.user)

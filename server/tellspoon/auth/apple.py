@@ -1,6 +1,6 @@
 """Client of the Sign in with Apple REST API."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import timedelta
 
 import jwt
@@ -23,7 +23,7 @@ class AppleCredentials:
     client_id: str
     team_id: str
     key_id: str
-    private_key: str = field(repr=False)
+    private_key: jwt.Key
 
 
 @dataclass(frozen=True)
@@ -100,7 +100,7 @@ class AppleClient:
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
         headers = {"kid": self._credentials.key_id}
-        return jwt.encode(claims, self._credentials.private_key, "ES256", headers)
+        return jwt.encode(claims, self._credentials.private_key, headers=headers)
 
 
 def create_apple_client(settings: Settings) -> AppleClient | None:
@@ -114,7 +114,7 @@ def create_apple_client(settings: Settings) -> AppleClient | None:
             client_id=settings.apple_client_id,
             team_id=settings.apple_team_id,
             key_id=settings.apple_key_id,
-            private_key=settings.apple_private_key.get_secret_value(),
+            private_key=jwt.Key.load(settings.apple_private_key.get_secret_value(), "ES256"),
         )
     )
 

@@ -14,7 +14,6 @@ from tellspoon.database import commit, session
 
 SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
-TOKEN_ALGORITHM = "HS256"
 
 # Built once, because every authenticated request runs it.
 _SELECT_SESSION = select(AuthSession.user_id, AuthSession.expires_at).where(
@@ -33,9 +32,7 @@ def create_session(user_id: UUID) -> str:
     session_id = uuid4()
     expires_at = get_current_time() + SESSION_LIFETIME
     session.add(AuthSession(id=session_id, user_id=user_id, expires_at=expires_at))
-    return jwt.encode(
-        {"sid": str(session_id)}, get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM
-    )
+    return jwt.encode({"sid": str(session_id)}, _load_signing_key())
 
 
 def authenticate_token(token: str) -> Principal | None:
@@ -44,7 +41,7 @@ def authenticate_token(token: str) -> Principal | None:
     Call this before any other database work, because a renewal commits.
     """
     try:
-        claims = jwt.decode(token, get_settings().secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+        claims = jwt.decode(token, _load_signing_key())
     except jwt.InvalidTokenError:
         return None
 
@@ -70,3 +67,7 @@ def _renew_session(session_id: UUID) -> None:
     )
     # Releases the row lock before the request takes scope locks.
     commit()
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), "HS256")

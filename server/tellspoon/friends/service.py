@@ -103,7 +103,8 @@ def remove_friend(user_id: UUID, friend_id: UUID) -> None:
 
 def notify_friends(user_id: UUID) -> None:
     """After commit, notify everyone who has a friendship or a request with `user_id`."""
-    notify_users(select(_get_other_user_id(user_id)).where(_involves_user(user_id)))
+    other_user_ids = select(_get_other_user_id(user_id)).where(_involves_user(user_id))
+    notify_users(session.scalars(other_user_ids))
 
 
 def _get_relation(friendship: Friendship | None, viewer_id: UUID) -> Relation:

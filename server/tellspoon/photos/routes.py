@@ -1,3 +1,6 @@
+from collections.abc import Callable
+from functools import wraps
+from typing import ParamSpec, TypeVar
 from uuid import UUID
 
 from apiflask import APIBlueprint, FileSchema
@@ -5,6 +8,7 @@ from flask import Response, request, send_file
 
 from tellspoon import limits
 from tellspoon.auth.bearer import bearer_auth, get_current_user_id
+from tellspoon.database import commit
 from tellspoon.photos import service
 from tellspoon.photos.schemas import PhotoUploadRequest, PhotoUploadResponse
 from tellspoon.photos.storage import Variant
@@ -13,7 +17,21 @@ from tellspoon.rate_limits import get_user_key, limiter
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 JPEG_SCHEMA = FileSchema(type="string", format="binary")
 
+P = ParamSpec("P")
+R = TypeVar("R")
+
 blueprint = APIBlueprint("photos", __name__, url_prefix="/photos")
+
+
+def _release_database_connection(view: Callable[P, R]) -> Callable[P, R]:
+    """End authentication's transaction, so that slow uploads cannot exhaust the connection pool."""
+
+    @wraps(view)
+    def call_view(*args: P.args, **kwargs: P.kwargs) -> R:
+        commit()
+        return view(*args, **kwargs)
+
+    return call_view
 
 
 @blueprint.before_request
@@ -23,6 +41,7 @@ def raise_body_limit() -> None:
 
 @blueprint.post("")
 @blueprint.auth_required(bearer_auth)
+@_release_database_connection
 @blueprint.input(PhotoUploadRequest, location="files", arg_name="body")
 @blueprint.output(PhotoUploadResponse, status_code=201)
 @limiter.limit("1000 per hour", key_func=get_user_key)

@@ -59,10 +59,13 @@ def get_readable_photo_path(user_id: UUID, key: UUID, variant: Variant) -> Path:
 
 def delete_unattached_photos() -> None:
     cutoff = get_current_time() - UNATTACHED_PHOTO_LIFETIME
-    deleted_rows = session.execute(
-        delete(Photo)
+    expired_keys = (
+        select(Photo.key)
         .where(Photo.created_at <= cutoff, ~_is_attached)
-        .returning(Photo.owner_id, Photo.key)
+        .with_for_update(skip_locked=True)
+    )
+    deleted_rows = session.execute(
+        delete(Photo).where(Photo.key.in_(expired_keys)).returning(Photo.owner_id, Photo.key)
     )
     for owner_id, key in deleted_rows:
         run_after_commit(partial(storage.delete_photo_files, owner_id, key))

@@ -1,0 +1,126 @@
+import pytest
+
+from tests.concurrency import run_concurrently
+from tests.responses import get_error
+
+pytestmark = pytest.mark.usefixtures("household")
+
+
+def get_household(client):
+    return client.get("/household").json["household"]
+
+
+def get_record_ids(client, scope, record_name):
+    return {row["id"] for row in client.get(f"/changes?scopeId={scope.id}").json[record_name]}
+
+
+def test_new_name_is_visible_to_members(owner, member, sign_in):
+    sign_in(owner).patch("/household", json={"name": "Lake house"})
+
+    assert get_household(sign_in(member))["name"] == "Lake house"
+
+
+def test_regenerating_replaces_the_invite_code(factory, household, owner, sign_in):
+    client = sign_in(factory.create_user())
+
+    new_code = sign_in(owner).post("/household/invite-code").json["inviteCode"]
+
+    responses = [
+        client.post("/household/join", json={"inviteCode": code})
+        for code in (household.invite_code, new_code)
+    ]
+    assert [response.status_code for response in responses] == [404, 200]
+
+
+def test_leavers_recipes_stay_in_the_household(factory, household, owner, member, sign_in):
+    recipe = factory.create_recipe(member, household)
+
+    sign_in(member).post("/household/leave")
+
+    assert get_household(sign_in(member)) is None
+    assert get_record_ids(sign_in(owner), household, "recipes") == {str(recipe.id)}
+
+
+def test_leavers_plan_loses_only_the_households_recipes(factory, household, owner, member, sign_in):
+    removed_entry = factory.create_plan_entry(member, factory.create_recipe(owner, household))
+    kept_entry = factory.create_plan_entry(member, factory.create_recipe(member))
+    client = sign_in(member)
+
+    client.post("/household/leave")
+
+    assert get_record_ids(client, member, "planEntries") == {str(kept_entry.id)}
+    changes = client.get(f"/changes?scopeId={member.id}&cursor={kept_entry.revision}").json
+    assert [row["id"] for row in changes["tombstones"]] == [str(removed_entry.id)]
+
+
+def test_owner_can_neither_leave_nor_remove_themselves(owner, sign_in):
+    client = sign_in(owner)
+    expected_error = (409, "owner_must_transfer")
+
+    assert get_error(client.post("/household/leave")) == expected_error
+    assert get_error(client.delete(f"/household/members/{owner.id}")) == expected_error
+
+
+def test_owner_can_leave_after_transferring(owner, member, sign_in):
+    client = sign_in(owner)
+    client.put("/household/owner", json={"userId": member.id})
+
+    client.post("/household/leave")
+
+    members = get_household(sign_in(member))["members"]
+    assert [(row["handle"], row["role"]) for row in members] == [("member", "owner")]
+
+
+def test_owner_cannot_act_on_a_member_of_another_household(factory, owner, sign_in):
+    outsider = factory.create_user()
+    factory.create_household(factory.create_paid_user(), outsider)
+    client = sign_in(owner)
+
+    assert client.put("/household/owner", json={"userId": outsider.id}).status_code == 404
+    assert client.delete(f"/household/members/{outsider.id}").status_code == 404
+
+
+def test_transfer_and_the_new_owners_departure_never_both_succeed(owner, member, sign_in):
+    owner_client, member_client = sign_in(owner), sign_in(member)
+    requests = [
+        lambda: owner_client.put("/household/owner", json={"userId": member.id}),
+        lambda: member_client.post("/household/leave"),
+    ]
+
+    status_codes = run_concurrently(lambda send_request: send_request().status_code, requests)
+
+    assert status_codes in ([200, 409], [404, 204])
+
+
+def test_removed_member_cannot_rejoin_with_the_old_code(household, owner, member, sign_in):
+    sign_in(owner).delete(f"/household/members/{member.id}")
+
+    response = sign_in(member).post("/household/join", json={"inviteCode": household.invite_code})
+
+    assert get_error(response) == (404, "invalid_invite_code")
+
+
+def test_deletion_ends_every_membership(owner, member, sign_in):
+    sign_in(owner).delete("/household")
+
+    assert (get_household(sign_in(owner)), get_household(sign_in(member))) == (None, None)
+
+
+def test_deletion_returns_recipes_to_a_creator_at_the_quota(
+    factory, household, owner, member, sign_in
+):
+    factory.create_recipes(member, 20)
+    factory.create_recipe(member, household)
+
+    sign_in(owner).delete("/household")
+
+    assert len(get_record_ids(sign_in(member), member, "recipes")) == 21
+
+
+def test_deletion_returns_recipes_to_a_former_member(factory, household, owner, member, sign_in):
+    recipe = factory.create_recipe(member, household)
+    sign_in(member).post("/household/leave")
+
+    sign_in(owner).delete("/household")
+
+    assert get_record_ids(sign_in(member), member, "recipes") == {str(recipe.id)}

@@ -1,0 +1,128 @@
+from uuid import uuid4
+
+import pytest
+
+from tellspoon.database import Base
+from tests.images import upload_photo
+from tests.responses import get_error
+
+
+@pytest.fixture
+def owner(factory):
+    return factory.create_paid_user()
+
+
+@pytest.fixture
+def member(factory):
+    return factory.create_user(handle="departing")
+
+
+@pytest.fixture
+def household(factory, owner, member):
+    return factory.create_household(owner, member)
+
+
+@pytest.fixture
+def create_records(factory, sign_in):
+    """Return a function that gives a user a record of each synced type in one scope."""
+
+    def create_records(user, household=None):
+        recipe = factory.create_recipe(user, household, transcript="A private story")
+        attach_photo(sign_in(user), recipe)
+        plan_entry = factory.create_plan_entry(user, recipe, household)
+        return [recipe, plan_entry, factory.create_shopping_item(user, household)]
+
+    return create_records
+
+
+@pytest.fixture
+def load_all_rows(open_session):
+    def load_all_rows():
+        with open_session() as session:
+            tables = Base.metadata.sorted_tables
+            return [tuple(row) for table in tables for row in session.execute(table.select())]
+
+    return load_all_rows
+
+
+def attach_photo(client, recipe):
+    body = {"mutationId": uuid4(), "photoKey": upload_photo(client)}
+    assert client.put(f"/recipes/{recipe.id}/photo", json=body).status_code == 200
+
+
+def pull_changes(client, household, cursor=0):
+    return client.get(f"/changes?scopeId={household.id}&cursor={cursor}").json
+
+
+def test_deleting_the_only_user_leaves_no_row(
+    factory, owner, sign_in, create_records, load_all_rows, inbox
+):
+    create_records(owner)
+    create_records(owner, factory.create_household(owner))
+    client = sign_in(owner)
+    client.post("/auth/code", json={"email": owner.email})
+
+    client.delete("/me")
+
+    assert load_all_rows() == []
+
+
+def test_deleting_a_member_leaves_no_trace_of_them(
+    factory, household, owner, member, sign_in, create_records, load_all_rows
+):
+    factory.create_friendship(owner, member)
+    create_records(member, household)
+
+    sign_in(member).delete("/me")
+
+    dump = repr(load_all_rows())
+    assert str(owner.id) in dump
+    assert [text for text in (str(member.id), "departing", "A private story") if text in dump] == []
+
+
+@pytest.mark.parametrize("has_left", [False, True], ids=["member", "former member"])
+def test_household_receives_tombstones(household, owner, member, sign_in, create_records, has_left):
+    records = create_records(member, household)
+    if has_left:
+        sign_in(member).post("/household/leave")
+    cursor = pull_changes(sign_in(owner), household)["cursor"]
+
+    sign_in(member).delete("/me")
+
+    tombstones = pull_changes(sign_in(owner), household, cursor)["tombstones"]
+    assert {row["id"] for row in tombstones} == {str(record.id) for record in records}
+
+
+def test_photo_is_removed_from_another_members_recipe(factory, household, owner, member, sign_in):
+    attach_photo(sign_in(member), factory.create_recipe(owner, household))
+    cursor = pull_changes(sign_in(owner), household)["cursor"]
+
+    sign_in(member).delete("/me")
+
+    recipes = pull_changes(sign_in(owner), household, cursor)["recipes"]
+    assert [recipe["photoKey"] for recipe in recipes] == [None]
+
+
+def test_only_the_users_photo_files_are_deleted(owner, member, sign_in, settings):
+    deleted_key, kept_key = upload_photo(sign_in(member)), upload_photo(sign_in(owner))
+
+    sign_in(member).delete("/me")
+
+    assert not any(settings.photo_directory.rglob(f"{deleted_key}*"))
+    assert any(settings.photo_directory.rglob(f"{kept_key}*"))
+
+
+def test_every_session_is_revoked(member, sign_in):
+    phone, tablet = sign_in(member), sign_in(member)
+
+    phone.delete("/me")
+
+    assert tablet.get("/friends").status_code == 401
+
+
+def test_owner_of_a_household_with_members_must_transfer_first(household, owner, sign_in):
+    client = sign_in(owner)
+    photo_key = upload_photo(client)
+
+    assert get_error(client.delete("/me")) == (409, "owner_must_transfer")
+    assert client.get(f"/photos/{photo_key}", buffered=True).status_code == 200
