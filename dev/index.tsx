@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 import { registerApp } from '../src/bootstrap/registerApp';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import { getDevApiUrl } from './apiUrl';
@@ -14,6 +14,7 @@ import { createFakeBilling } from './standIns/billing';
 function registerBrowserApp(): void {
   const services = createBrowserServices(getDevApiUrl());
   window.standIns = services;
+  LogBox.ignoreLogs(['BackHandler is not supported on web']);
   registerApp(
     services,
     <DevPanel>
