@@ -15,6 +15,7 @@ export interface FoodIdentity {
 }
 
 const MIN_STEM_LENGTH = 3;
+const DIMINUTIVE_STEM_LENGTH = 4;
 
 /** Returns the key of `term`. A word that the lexicon lacks loses its singular or plural ending. */
 export function getBaseForm({ key, tags }: Term, lexicon: Lexicon): string {
@@ -36,15 +37,20 @@ export function identifyFood(nameTerms: Term[], lexicon: Lexicon): FoodIdentity 
     const termWords = getBaseForm(term, lexicon).split(' ');
     words.push(...termWords);
 
-    if ((tags.food || tags.water) && !tags.extract) coreWords.push(...termWords);
+    if ((tags.food || tags.water) && !tags.extract) {
+      coreWords.push(
+        ...(tags.foodPart && lexicon.syntax.hasCompoundNouns ? termWords.slice(0, 1) : termWords)
+      );
+    }
     const isHead = lexicon.syntax.headPosition === 'last' || groups.length === 0;
     if (isHead && term.groups.length > 0) groups = term.groups;
   }
+  const knownKeys = nameTerms.filter(({ tags }) => !tags.unknown).map(({ key }) => key);
   return {
     words,
     coreWords,
     groups,
-    hypernymGroups: lexicon.groupsByHypernym.get(words.join(' ')) ?? [],
+    hypernymGroups: lexicon.groupsByHypernym.get(knownKeys.join(' ')) ?? [],
   };
 }
 
@@ -66,6 +72,10 @@ function containsWords(container: string[], words: string[], lexicon: Lexicon): 
 
 function sharesGroup(first: readonly string[], second: readonly string[]): boolean {
   return first.some((group) => second.includes(group));
+}
+
+function sharesStem({ words: [word = ''] }: FoodIdentity, { words }: FoodIdentity): boolean {
+  return words.some((other) => other.startsWith(word.slice(0, DIMINUTIVE_STEM_LENGTH)));
 }
 
 /** How well a later name matches an ingredient. A higher value is a better match. */
@@ -91,8 +101,11 @@ export function rankMatch(name: FoodIdentity, ingredient: FoodIdentity, lexicon:
     ingredient.groups.length === 0 ||
     sharesGroup(name.groups, ingredient.groups);
   if (isRelated && isSameKind) return MATCH.partial;
+  // "batatas" and "batatinhas"
+  const isDiminutive = sharesGroup(name.groups, ingredient.groups) && sharesStem(name, ingredient);
+
   if (sharesGroup(name.hypernymGroups, ingredient.groups)) return MATCH.hypernym;
-  if (isRelated) return MATCH.sharedWord;
+  if (isRelated || isDiminutive) return MATCH.sharedWord;
   const isUnlistedMember = name.hypernymGroups.length > 0 && ingredient.groups.length === 0;
   return isUnlistedMember || sharesGroup(name.groups, ingredient.groups)
     ? MATCH.sameGroup

@@ -53,8 +53,8 @@ function isFoodName(terms: Term[], name: TermRange, amount: Term | null, from: n
   if (!amount) return hasTerm(terms, name, isEdible);
   if (amount.unit) return true;
   const next = getTags(terms, name.to);
-  if (hasTerm(terms, name, isEdible)) return true;
-  const isUnknown = !hasTerm(terms, name, (tags) => tags.product || tags.dish);
+  if (hasTerm(terms, name, (tags) => tags.food || (isEdible(tags) && !tags.shape))) return true;
+  const isUnknown = !hasTerm(terms, name, (tags) => tags.product || tags.dish || tags.shape);
   return isUnknown && !next.equipment && !next.shape && canCountUnknownFood(terms, from);
 }
 

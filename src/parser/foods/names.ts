@@ -22,12 +22,14 @@ function continuesName(terms: Term[], index: number, hasAmount: boolean, syntax:
   if (!isEdible(tags)) return false;
   if (getTerm(terms, index).separator === '-') return true;
   if (syntax.hasCompoundNouns) return false;
+  const { key, groups } = getTerm(terms, index - 1);
+  if (getTerm(terms, index).key === key) return false;
+  const isSameGroup = getTerm(terms, index).groups.some((group) => groups.includes(group));
   if (syntax.headPosition === 'first') {
-    const { groups } = getTerm(terms, index - 1);
-    const isSameGroup = getTerm(terms, index).groups.some((group) => groups.includes(group));
     return tags.variety || (previous.hypernym && !tags.seasoning && (hasAmount || isSameGroup));
   }
-  if (tags.foodPart || tags.extract || previous.variety) return true;
+  if (tags.foodPart || tags.extract || previous.variety || (tags.hypernym && isSameGroup))
+    return true;
   return (
     hasAmount &&
     !previous.plural &&
@@ -66,7 +68,8 @@ function matchHeadLastName(
   let to = headIndex + 1;
   while (to - from < MAX_NAME_TERM_COUNT) {
     const { tags, separator } = getTerm(terms, to);
-    const isInnerNoun = (tags.dish || tags.product) && getTags(terms, to + 1).foodPart;
+    const isInnerNoun =
+      (tags.dish || tags.product) && !tags.foodPart && getTags(terms, to + 1).foodPart;
     const isLastNoun = hasAmount && !syntax.hasCompoundNouns && !getTags(terms, to - 1).plural;
     const isUnlistedNoun =
       canBeHead(tags) &&
@@ -98,7 +101,8 @@ function matchHeadFirstName(
       canBeHead(next) &&
       !(next.unit && next.product) &&
       !(next.seasoning && getTags(terms, from - 1).definite);
-    if (tags.of && isComplement) to += 2;
+    if (getTerm(terms, to).separator === '-') to += 1;
+    else if (tags.of && isComplement) to += 2;
     else if (isModifier(tags) && !tags.manner) to += 1;
     else if (isUnlistedModifier || continuesName(terms, to, hasAmount, syntax)) to += 1;
     else break;

@@ -25,6 +25,8 @@ export interface Syntax {
   hasCompoundNumbers: boolean;
   /** An infinitive ends its clause: "die Zwiebel würfeln". */
   hasFinalInfinitives: boolean;
+  /** An unlisted word with this ending is an adverb. */
+  adverbEnding: string | null;
 }
 
 export interface Measures {

@@ -47,23 +47,22 @@ function findVerbClauseStart(terms: Term[], index: number): number | null {
 /** Returns where a clause starts because of the term at `index`, or null. */
 function findClauseStart(terms: Term[], index: number, syntax: Syntax): number | null {
   const tags = getTags(terms, index);
+  const previous = getTags(terms, index - 1);
   const next = getTags(terms, index + 1);
   if (tags.sentenceEnd) return index + 1;
   if (tags.reminder || tags.condition || tags.untimedCue) return findLeadStart(terms, index);
   if (tags.listCue || tags.methodCue) {
-    const previous = getTags(terms, index - 1);
     return previous.definite || previous.variety ? null : findLeadStart(terms, index);
   }
   if (tags.aside) return findLeadStart(terms, skipBackward(terms, index, isDeterminer));
   if (tags.sequence) {
-    const previous = getTags(terms, index - 1);
     const followsFiniteVerb = syntax.hasFinalInfinitives && (previous.subject || previous.object);
     const isMidClause =
       next.subordinator || next.sentenceEnd || (followsFiniteVerb && !next.amount && !next.verb);
     return isMidClause ? null : skipBackward(terms, index, isClauseLink);
   }
   if (!tags.verb) return null;
-  const isFinal = tags.finalVerb && !next.subject && !getTags(terms, index - 1).subject;
+  const isFinal = tags.finalVerb && !next.subject && (!previous.subject || previous.object);
   if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
   return findVerbClauseStart(terms, index);
 }

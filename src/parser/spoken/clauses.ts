@@ -1,7 +1,7 @@
 import type { Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isConnective, isDeterminer } from '../terms/predicates';
+import { isConnective, isDeterminer, isMeasure, isNoun } from '../terms/predicates';
 import { getTags, getTerm, hasTerm, type Term, type TermRange } from '../terms/term';
 import { findClauseStarts } from './boundaries';
 import { isTimer } from './timers';
@@ -116,7 +116,12 @@ function classifyOpeningFragment(terms: Term[], clause: Clause): ClauseKind {
   if (hasUtensil) return 'fragment';
   if (mentions.length > 0)
     return mentions.every(({ isDefinite }) => isDefinite) ? 'fragment' : 'list';
-  return hasTerm(terms, clause, (tags) => tags.product && !tags.dish) ? 'list' : 'aside';
+  const isHeading =
+    hasTerm(terms, clause, (tags) => tags.for) && hasTerm(terms, clause, (tags) => tags.product);
+  if (isHeading) return 'list';
+  return hasTerm(terms, clause, (tags) => tags.unknown || isNoun(tags) || isMeasure(tags))
+    ? 'aside'
+    : 'empty';
 }
 
 /** Divides `terms` into clauses, and decides which are the list, the method and asides. */

@@ -112,8 +112,10 @@ function createIngredient(terms: Term[], mention: Mention, lexicon: Lexicon): Pa
     getTags(terms, from - 1).sentenceEnd && getTerm(terms, from) === nameTerms[0];
   const keepsCase =
     !startsSentence || lexicon.syntax.hasCompoundNouns || getTags(terms, from).unknown;
+  // "Good pinch of salt" omits its article; "a few drops" has no quantity.
+  const omitsArticle = unit !== null && !getTags(terms, from - 1).quantifier;
   return {
-    quantity,
+    quantity: quantity ?? (omitsArticle ? 1 : null),
     unit,
     name: keepsCase ? name : name.charAt(0).toLowerCase() + name.slice(1),
     note,
@@ -124,11 +126,12 @@ function createIngredient(terms: Term[], mention: Mention, lexicon: Lexicon): Pa
 export function collectIngredients(
   terms: Term[],
   clauses: Clause[],
+  titleTerms: Term[],
   lexicon: Lexicon
 ): { ingredients: ParsedIngredient[]; overflow: Mention[] } {
   const rows: Row[] = [];
   const overflow: Mention[] = [];
-  const productKeys = new Set<string>();
+  const productKeys = new Set(titleTerms.filter(({ tags }) => tags.product).map(({ key }) => key));
   for (const { kind, mentions } of clauses) {
     if (kind === 'aside') continue;
     const isListed = kind === 'list';

@@ -3,6 +3,7 @@ import { isAdjective, isNoun, isPause } from '../terms/predicates';
 import {
   getTags,
   getTerm,
+  hasTerm,
   skipBackward,
   skipForward,
   updateTerm,
@@ -21,7 +22,7 @@ const SENTENCE_END = createTags('punctuation', 'sentenceEnd');
 /** A word that can lead up to a serving count or a time: "and it's enough for". */
 function isLeadIn(tags: Tags): boolean {
   const isCue = tags.servingsCue || tags.servingsNoun || tags.for || tags.approximation;
-  return isCue || tags.subject || tags.common || tags.and || isPause(tags);
+  return isCue || tags.subject || tags.common || tags.manner || tags.and || isPause(tags);
 }
 
 function isCueLink(tags: Tags): boolean {
@@ -35,16 +36,18 @@ function matchServings(terms: Term[], index: number, isOpening: boolean): Metada
   const cue = getTags(terms, skipBackward(terms, index, isCueLink) - 1);
   const nounIndex = skipForward(terms, index + 1, isAdjective);
   const noun = getTags(terms, nounIndex);
+  const from = skipBackward(terms, index, isLeadIn);
+  const isCued = hasTerm(terms, { from, to: index }, (other) => other.servingsCue);
   const isBareCount = !tags.indefinite && !isNoun(noun) && !noun.of;
   const isServingCount = noun.servingsNoun
     ? !cue.into
-    : isBareCount && (cue.servingsCue || (cue.for && isOpening));
+    : isBareCount && (cue.servingsCue || (cue.for && (isOpening || isCued || noun.sentenceEnd)));
   if (!isServingCount) return null;
   const to = noun.servingsNoun ? nounIndex + 1 : index + 1;
   return {
     field: 'servings',
     value: Math.floor(value),
-    from: skipBackward(terms, index, isLeadIn),
+    from,
     to,
   };
 }

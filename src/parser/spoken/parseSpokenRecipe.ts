@@ -25,10 +25,11 @@ export function parseSpokenRecipe(text: string, lexicon: Lexicon): RecipeDraft {
   const fluentTerms = applyCorrections(removeFillers(readTerms(text, lexicon)));
   const { metadata, terms } = extractMetadata(fluentTerms);
   const title = findTitle(terms, syntax) ?? { from: 0, to: 0, bodyFrom: 0 };
+  const titleTerms = terms.slice(title.from, title.to);
   const body = terms.slice(title.bodyFrom);
   const mentions = attachTrailingAmounts(body, findMentions(body, syntax));
   const clauses = findClauses(body, mentions, syntax);
-  const { ingredients, overflow } = collectIngredients(body, clauses, lexicon);
+  const { ingredients, overflow } = collectIngredients(body, clauses, titleTerms, lexicon);
 
   const unusedRanges = [...clauses.filter(({ kind }) => kind === 'aside'), ...overflow];
   const unusedSpans = unusedRanges.map((range) => getSpan(body, range));
@@ -36,7 +37,7 @@ export function parseSpokenRecipe(text: string, lexicon: Lexicon): RecipeDraft {
   if (hasTerm(terms, leadIn, (tags) => tags.aside || tags.food))
     unusedSpans.push(getSpan(terms, leadIn));
   return {
-    title: capitalizeText(joinTerms(terms, title)),
+    title: capitalizeText(joinTerms(titleTerms)),
     ...metadata,
     tags: [],
     ingredients,

@@ -86,7 +86,9 @@ function groupClauses(terms: Term[], clauses: Clause[]): StepGroup[] {
     group.clauses.push(clause);
     group.timerSeconds ??= clause.timerSeconds;
     group.termCount += clause.to - clause.from;
-    const standsAlone = groups.length > 1 && impliesAction(terms, clause);
+    const next = clauses[index + 1];
+    const isSubjectOfNext = next?.from === clause.to && getBoundaryKind(terms, next) === 'verb';
+    const standsAlone = groups.length > 1 && impliesAction(terms, clause) && !isSubjectOfNext;
     group.isComplete ||= (clause.kind === 'action' || standsAlone) && !isDependent(terms, clause);
   });
   return groups;
@@ -107,6 +109,14 @@ function formatClause(terms: Term[], { from, to }: TermRange, mentions: Mention[
   return [...parts, joinTerms(terms, { from: partFrom, to })].join(', ');
 }
 
+/** A fragment without a quantity is the subject or the setting of the verb after it. */
+function needsComma(terms: Term[], previous: Clause, clause: Clause): boolean {
+  if (isPause(getTags(terms, previous.to - 1)) || previous.to < clause.from) return true;
+  if (previous.kind === 'fragment')
+    return previous.mentions.some(({ quantity }) => quantity !== null);
+  return clause.kind === 'action' || !hasTerm(terms, clause, (tags) => tags.aside || tags.listCue);
+}
+
 /** Writes `clauses` as sentences, with the capitals and punctuation that dictation omits. */
 function formatStepText(terms: Term[], clauses: Clause[]): string {
   let text = '';
@@ -123,7 +133,8 @@ function formatStepText(terms: Term[], clauses: Clause[]): string {
     const link = terms.slice(clause.from, contentFrom).find(({ tags }) => tags.and);
     if (!previous) text = capitalizeText(content);
     else if (getTags(terms, clause.from - 1).sentenceEnd) text += `. ${capitalizeText(content)}`;
-    else text += link ? ` ${link.text} ${content}` : `, ${content}`;
+    else if (link) text += ` ${link.text} ${content}`;
+    else text += `${needsComma(terms, previous, clause) ? ',' : ''} ${content}`;
     previous = clause;
   }
   return text && `${text}.`;

@@ -29,7 +29,15 @@ const MAX_OPENING_LENGTH = 48;
 const MAX_TITLE_TERM_COUNT = 12;
 
 /** The evidence that a noun phrase is the title. The phrase with the highest sum wins. */
-const WEIGHTS = { dishWord: 5, foodWord: 3, cue: 4, firstPhrase: 3, article: 1, ownSentence: 1 };
+const WEIGHTS = {
+  dishWord: 8,
+  foodWord: 5,
+  cue: 6,
+  firstPhrase: 5,
+  article: 4,
+  ownSentence: 2,
+  loneWord: -2,
+};
 /** The least weight of a title, by what the cook has already said. */
 const MIN_WEIGHTS = {
   nothing: 3,
@@ -58,16 +66,34 @@ function findLinkEnd(terms: Term[], from: number): number {
   return noun.equipment && tags.into ? from : to;
 }
 
+/** Whether the word at `index`, with no link before it, is the first word after the title. */
+function startsNewPhrase(terms: Term[], index: number, syntax: Syntax): boolean {
+  const term = getTerm(terms, index);
+  const { tags } = term;
+  const previous = getTags(terms, index - 1);
+  if (syntax.hasCompoundNouns)
+    return (
+      isNoun(previous) &&
+      (tags.food || !isCapitalized(term)) &&
+      !getTags(terms, index + 1).punctuation
+    );
+  if (syntax.headPosition === 'last')
+    return previous.dish && !previous.food && !previous.variety && tags.food && !tags.dish;
+  if (!tags.unknown) return tags.dish && !tags.variety && previous.unknown;
+  // One unlisted word is an adjective. A run of them that ends no sentence is a remark.
+  const runTo = skipForward(terms, index, (other) => other.unknown);
+  const isRemark = runTo - index > 1 && !getTags(terms, runTo).punctuation;
+  return !isCapitalized(term) && !previous.unknown && (isRemark || runTo - index > 2);
+}
+
 function findPhraseEnd(terms: Term[], from: number, syntax: Syntax): number {
   let to = from + 1;
   while (to - from < MAX_TITLE_TERM_COUNT) {
     const index = findLinkEnd(terms, to);
     const { tags, separator } = getTerm(terms, index);
-    const previous = getTags(terms, to - 1);
-    const isComplete = syntax.hasCompoundNouns ? isNoun(previous) : previous.dish && !previous.food;
-    const startsIngredients =
-      index === to && syntax.headPosition === 'last' && isComplete && tags.food && !tags.dish;
-    if (separator !== '-' && (!isTitleWord(tags) || startsIngredients)) break;
+    const isNameWord =
+      isTitleWord(tags) && !(index === to && startsNewPhrase(terms, index, syntax));
+    if (separator !== '-' && !isNameWord) break;
     to = index + 1;
   }
   if (syntax.headPosition === 'first') return to;
@@ -88,18 +114,18 @@ function hasCue(terms: Term[], from: number): boolean {
 }
 
 function weighPhrase(terms: Term[], phrase: TermRange, firstWordIndex: number): number {
-  const hasDish = hasTerm(terms, phrase, (tags) => tags.dish);
-  const hasFood = hasTerm(terms, phrase, isEdible);
-  if (!hasDish && !hasFood && !hasTerm(terms, phrase, (tags) => tags.unknown)) return 0;
-  const isOwnSentence =
-    getTags(terms, phrase.from - 1).punctuation && getTags(terms, phrase.to).sentenceEnd;
-  return (
-    (hasDish ? WEIGHTS.dishWord : hasFood ? WEIGHTS.foodWord : 0) +
-    (hasCue(terms, phrase.from) ? WEIGHTS.cue : 0) +
-    (getTags(terms, phrase.from - 1).definite ? WEIGHTS.article : 0) +
-    (phrase.from === firstWordIndex ? WEIGHTS.firstPhrase : 0) +
-    (isOwnSentence ? WEIGHTS.ownSentence : 0)
-  );
+  const previous = getTags(terms, phrase.from - 1);
+  let weight = 0;
+  if (hasTerm(terms, phrase, (tags) => tags.dish)) weight += WEIGHTS.dishWord;
+  else if (hasTerm(terms, phrase, isEdible)) weight += WEIGHTS.foodWord;
+  else if (!hasTerm(terms, phrase, (tags) => tags.unknown)) return 0;
+  // One unlisted word without an article is as likely to be a greeting.
+  else if (phrase.to === phrase.from + 1 && !previous.definite) weight += WEIGHTS.loneWord;
+  if (hasCue(terms, phrase.from)) weight += WEIGHTS.cue;
+  if (phrase.from === firstWordIndex) weight += WEIGHTS.firstPhrase;
+  else if (previous.definite && !previous.preposition) weight += WEIGHTS.article;
+  if (previous.punctuation && getTags(terms, phrase.to).sentenceEnd) weight += WEIGHTS.ownSentence;
+  return weight;
 }
 
 /** Returns the least weight of a title that comes after the term at `index`. */
@@ -107,7 +133,8 @@ function getMinWeightAfter(terms: Term[], index: number): number {
   const { tags, unit } = getTerm(terms, index);
   const noun = getTags(terms, skipForward(terms, index + 1, isAdjective));
   if (tags.amount && (unit !== null || (!tags.indefinite && noun.food))) return MIN_WEIGHTS.amount;
-  const isInstruction = tags.verb && !tags.titleCue && !tags.correction;
+  const isInstruction =
+    tags.verb && !tags.titleCue && !tags.correction && !getTags(terms, index - 1).aside;
   return isInstruction || (tags.listCue && !noun.for) ? MIN_WEIGHTS.verb : MIN_WEIGHTS.nothing;
 }
 
@@ -125,7 +152,9 @@ function matchHeadline(terms: Term[]): TermRange | null {
   const isCommand = getTags(terms, 0).verb && isNoun(getTags(terms, to - 1));
   const range = { from: 0, to };
   const isName =
-    hasTerm(terms, range, (tags) => tags.unknown || tags.dish) && !getTags(terms, to - 1).common;
+    (getTerm(terms, 1).separator === '-' ||
+      hasTerm(terms, range, (tags) => tags.unknown || tags.dish)) &&
+    !getTags(terms, to - 1).common;
   return to > 1 && getTerm(terms, to).text === '.' && isName && !isCommand ? range : null;
 }
 
@@ -139,7 +168,7 @@ export function findTitle(terms: Term[], syntax: Syntax): Title | null {
     (tags) =>
       isConnective(tags) ||
       tags.aside ||
-      tags.definite ||
+      isDeterminer(tags) ||
       tags.for ||
       tags.correction ||
       tags.preverb
@@ -150,15 +179,19 @@ export function findTitle(terms: Term[], syntax: Syntax): Title | null {
   for (let from = 0; from < Math.min(terms.length, MAX_OPENING_LENGTH); from += 1) {
     const term = getTerm(terms, from);
     minWeight = Math.max(minWeight, getMinWeightAfter(terms, from));
-    if (minWeight > MIN_WEIGHTS.nothing && bestWeight > MIN_WEIGHTS.nothing) break;
+    if (minWeight > MIN_WEIGHTS.nothing && bestWeight > WEIGHTS.firstPhrase) break;
     const isPersonName = getTags(terms, from - 1).aside && term.tags.unknown && isCapitalized(term);
     if (!isTitleWord(term.tags) || isPersonName) continue;
     const phrase = { from, to: findPhraseEnd(terms, from, syntax) };
     const weight = weighPhrase(terms, phrase, firstWordIndex);
     const next = getTags(terms, phrase.to);
-    const isObject = next.finalVerb && !next.titleCue;
+    const isObject = next.finalVerb && !next.titleCue && !term.tags.dish;
     if (weight > bestWeight && weight >= minWeight && !isObject) {
-      title = { ...phrase, bodyFrom: minWeight === MIN_WEIGHTS.amount ? 0 : phrase.to };
+      const isIngredient = getTags(terms, from - 1).amount && weight <= WEIGHTS.foodWord;
+      title = {
+        ...phrase,
+        bodyFrom: minWeight === MIN_WEIGHTS.amount || isIngredient ? 0 : phrase.to,
+      };
       bestWeight = weight;
     }
     from = phrase.to - 1;

@@ -2,7 +2,7 @@ import { addTag, createTags } from '../lexicon/tags';
 import { joinNotes } from '../text';
 import { isContainerUnit, isExactUnit, isPortionUnit } from '../units';
 import { matchTrailingFraction } from './numbers';
-import { isAdjective, isPause } from './predicates';
+import { isAdjective, isNoteWord, isPause } from './predicates';
 import {
   getTags,
   getTerm,
@@ -63,7 +63,7 @@ function matchAmount(terms: Term[], from: number): TermMatch | null {
   const number = getTerm(terms, from);
   if (!number.tags.number) return number.tags.unit ? matchBareUnit(terms, from) : null;
   const sizeIndex = skipForward(terms, from + 1, (tags) => tags.of || tags.additional);
-  const unitIndex = skipForward(terms, sizeIndex, (tags) => tags.size && !tags.unit);
+  const unitIndex = skipForward(terms, sizeIndex, (tags) => isNoteWord(tags) && !tags.unit);
   const { tags, unit, value: unitFactor } = getTerm(terms, unitIndex);
   const next = getTags(terms, unitIndex + 1);
   // In "2 cloves and a bay leaf", the unit is the food.

@@ -63,13 +63,13 @@ export function splitCompounds(tokens: Token[], lexicon: Lexicon): Token[] {
   return result;
 }
 
-/** Returns the groups of the longest food that `word` starts with: "Lachs" in "Lachsfilet". */
-function findModifierGroups(word: string, lexicon: Lexicon): readonly string[] {
+/** Returns the longest food that `word` starts with: "Lachs" in "Lachsfilet". */
+function findLeadingFood(word: string, lexicon: Lexicon): LexiconEntry | null {
   for (let length = word.length; length >= MIN_COMPONENT_LENGTH; length -= 1) {
     const entry = findWordEntry(word.slice(0, length), lexicon);
-    if (entry?.tags.food) return entry.groups;
+    if (entry?.tags.food) return entry;
   }
-  return [];
+  return null;
 }
 
 /** Classifies an unlisted compound noun by its last component: "Tellerlinsen" is a food. */
@@ -87,8 +87,9 @@ export function findCompoundNounEntry(token: Token, lexicon: Lexicon): LexiconEn
     if (head.tags.foodPart || head.tags.extract) tags.push('food', 'foodPart');
     if (tags.length === 0) continue;
     const modifier = word.slice(0, offset);
-    const groups = head.tags.food ? head.groups : findModifierGroups(modifier, lexicon);
-    const key = removeAccents(modifier) + head.key;
+    const food = head.tags.food ? null : findLeadingFood(modifier, lexicon);
+    const { groups } = food ?? head;
+    const key = food ? `${food.key} ${head.key}` : removeAccents(modifier) + head.key;
     return { key, tags: createTags(...tags), value: null, unit: null, groups };
   }
   return null;

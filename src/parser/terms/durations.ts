@@ -21,6 +21,8 @@ interface DurationMatch {
 const DURATION = createTags('duration');
 const SECONDS_PER_HOUR = 3600;
 const SUBUNITS_PER_UNIT = 60;
+/** Cooks add seconds only to a few minutes. */
+const MAX_SECONDS_BEFORE_BARE_SECONDS = 180;
 
 /** Matches "20 minutes", "10 more minutes", "a quarter of an hour" or "hora y media". */
 function matchComponent(terms: Term[], from: number): DurationMatch | null {
@@ -42,8 +44,8 @@ function matchComponent(terms: Term[], from: number): DurationMatch | null {
   return { seconds: count * unitSeconds, unitSeconds, to: unitIndex + 1 };
 }
 
-/** Whether the number at `index` is the minutes of "1h30" or "an hour fifteen". */
-function isBareMinuteCount(terms: Term[], index: number): boolean {
+/** Whether the number at `index` ends "1h30", "an hour fifteen" or "une minute trente". */
+function isBareSubunitCount(terms: Term[], index: number): boolean {
   const { tags, value, separator } = getTerm(terms, index);
   if (!tags.number || value === null || value >= SUBUNITS_PER_UNIT) return false;
   if (separator === '') return true;
@@ -62,8 +64,12 @@ function matchSum(terms: Term[], from: number): DurationMatch | null {
     const isSubunit = second.unitSeconds < first.unitSeconds && second.seconds < first.unitSeconds;
     return isSubunit ? { ...second, seconds: first.seconds + second.seconds } : first;
   }
-  if (first.unitSeconds !== SECONDS_PER_HOUR || !isBareMinuteCount(terms, index)) return first;
-  const seconds = first.seconds + (getTerm(terms, index).value ?? 0) * SUBUNITS_PER_UNIT;
+  const takesBareSubunits =
+    first.unitSeconds === SECONDS_PER_HOUR ||
+    (first.unitSeconds === SUBUNITS_PER_UNIT && first.seconds <= MAX_SECONDS_BEFORE_BARE_SECONDS);
+  if (!takesBareSubunits || !isBareSubunitCount(terms, index)) return first;
+  const seconds =
+    first.seconds + ((getTerm(terms, index).value ?? 0) * first.unitSeconds) / SUBUNITS_PER_UNIT;
   return { ...first, seconds, to: index + 1 };
 }
 

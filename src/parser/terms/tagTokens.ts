@@ -7,6 +7,7 @@ import type { Token } from './tokenize';
 
 const UNKNOWN = createTags('unknown');
 const INTEGER_OR_DECIMAL = createTags('digits', 'cardinal');
+const ADVERB = createTags('common', 'manner');
 const FRACTION = createTags('digits', 'fraction');
 const CLOCK_TIME = createTags('clockTime');
 const PAUSE = createTags('punctuation');
@@ -69,6 +70,9 @@ function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
   if (isInfinitive !== undefined) {
     return createEntry(key, addVerbTags(NO_TAGS, isInfinitive, lexicon));
   }
+  const { adverbEnding } = lexicon.syntax;
+  if (adverbEnding && text === normalized && text.endsWith(adverbEnding))
+    return createEntry(key, ADVERB);
   const compound = lexicon.syntax.hasCompoundNouns && findCompoundNounEntry(token, lexicon);
   return compound || createEntry(key, UNKNOWN);
 }
@@ -111,6 +115,7 @@ export function tagTokens(tokens: Token[], lexicon: Lexicon): Term[] {
     if (
       previous?.tags.unknown &&
       previous.key.endsWith("'") &&
+      first.kind === 'word' &&
       first.text.length <= MAX_CLITIC_LENGTH
     ) {
       // An unlisted possessive or contraction is one word: "shepherd's".

@@ -39,7 +39,10 @@ function isFoodUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean
   const next = getTags(terms, index + 1);
   if (!next.amount) {
     const hasObject = (next.object || next.definite) && !next.preposition;
-    return hasObject && (isClauseStart(previous) || syntax.headPosition === 'last');
+    if (syntax.headPosition === 'last') return hasObject;
+    return (
+      isClauseStart(previous) && (hasObject || (next.with && !getTags(terms, index).seasoning))
+    );
   }
   const object = getTags(
     terms,
@@ -75,7 +78,8 @@ function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
     return previous.sentenceEnd || previous.sequence || (previous.and && !isSecondAdjective);
   }
   const extendsName = isEdible(tags) || tags.unit || tags.dish;
-  if (next.duration || next.for || !extendsName) return !previous.into;
+  if (next.duration || (next.for && !getTags(terms, index + 2).amount) || !extendsName)
+    return !previous.into;
   return (
     !(
       isEdible(previous) ||
@@ -83,7 +87,7 @@ function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
       previous.unknown ||
       previous.into
     ) ||
-    (next.preposition && !isEdible(tags))
+    (next.preposition && !next.with && !isEdible(tags) && !tags.dish)
   );
 }
 

@@ -68,7 +68,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   cheese: {
     hypernyms: `käse`,
     members: `käse, appenzeller, camembert, cheddar, edamer, emmentaler, feta, gorgonzola, gouda,
-      gruyère, halloumi, mascarpone, mozzarella, parmesan, pecorino, ricotta`,
+      gruyère, halloumi, mascarpone, mozzarella, parmesan, pecorino, ricotta, greyerzer, sbrinz,
+      vacherin, tilsiter, harzer, graukäse`,
   },
   fats: {
     hypernyms: `fett`,

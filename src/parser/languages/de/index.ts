@@ -10,6 +10,7 @@ export const german: LexiconSource = {
     hasCompoundNouns: true,
     hasCompoundNumbers: true,
     hasFinalInfinitives: true,
+    adverbEnding: 'weise',
   },
   grammar,
   nouns,

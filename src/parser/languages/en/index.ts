@@ -10,6 +10,7 @@ export const english: LexiconSource = {
     hasCompoundNouns: false,
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
+    adverbEnding: 'ly',
   },
   grammar,
   nouns,

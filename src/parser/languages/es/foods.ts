@@ -38,7 +38,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `albahaca, cebollino, cebollín, cilantro, eneldo, epazote, estragón, hierbabuena,
       yerbabuena, hierba, hierbas provenzales/aromáticas/finas, hierbas de olor, hoja santa, laurel,
       mejorana, menta, orégano, perejil, romero, salvia, tomillo,
-      hoja/hojita de laurel/albahaca/menta/hierbabuena/salvia/epazote`,
+      hoja/hojita de laurel/albahaca/menta/hierbabuena/salvia/epazote, culantro, huacatay, guasca,
+      pápalo`,
   },
   spices: {
     hypernyms: `especia, condimento`,
@@ -121,7 +122,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   condiments: {
     hypernyms: `salsa`,
     members: `aceituna, oliva, alcaparra, alioli, bechamel, cátsup, chimichurri, guacamole, kétchup,
-      mayonesa, mole, mostaza, pepinillo, pesto, salsa, tabasco, tahini, tomate frito, vinagre`,
+      mayonesa, mole, mostaza, pepinillo, pesto, salsa, tabasco, tahini, tomate frito, vinagre,
+      sillao, merkén`,
   },
   stock: {
     hypernyms: `caldo`,

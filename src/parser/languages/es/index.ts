@@ -10,6 +10,7 @@ export const spanish: LexiconSource = {
     hasCompoundNouns: false,
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
+    adverbEnding: 'mente',
   },
   grammar,
   nouns,

@@ -46,7 +46,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       chipolata, chorizo, coq, dinde, échine, entrecôte, filet mignon, foie gras, gésier, gigot,
       jambon, lapin, lard, lardon, macreuse, magret, merguez, mouton, os à moelle, paleron,
       pancetta, pintade, poitrine fumée, porc, poule, poulet, blanc de poulet/dinde, rôti, saucisse,
-      saucisson, steak, veau, volaille`,
+      saucisson, steak, veau, volaille, haché de bœuf/porc/veau, collier, tendron, jambonneau,
+      travers, onglet, rumsteck, faux filet, boulette`,
   },
   seafood: {
     hypernyms: `poisson, fruits de mer`,

@@ -10,6 +10,7 @@ export const french: LexiconSource = {
     hasCompoundNouns: false,
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
+    adverbEnding: 'ement',
   },
   grammar,
   nouns,

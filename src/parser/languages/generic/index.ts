@@ -10,6 +10,7 @@ export const generic: LexiconSource = {
     hasCompoundNouns: false,
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
+    adverbEnding: null,
   },
   grammar: {
     of: `の, 的, من`,

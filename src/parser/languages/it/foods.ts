@@ -68,7 +68,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `formaggio, asiago, burrata, caciocavallo, caciotta, caprino, crescenza, emmental,
       feta, fiordilatte, fior di latte, fontina, gorgonzola, grana, mascarpone, mozzarella,
       parmigiano, pecorino, provola, provolone, ricotta, robiola, scamorza, stracchino,
-      stracciatella, taleggio, montasio, castelmagno, toma, bitto, primo sale`,
+      stracciatella, taleggio, montasio, castelmagno, toma, bitto, primo sale, sbrinz, formaggella,
+      quartirolo, squacquerone`,
   },
   fats: {
     hypernyms: ``,
@@ -127,7 +128,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   drinks: {
     hypernyms: `vino, liquore`,
     members: `vino, alchermes, alcol, alcool, aperol, birra, brandy, caffè, campari, cognac,
-      ghiaccio, gin, grappa, limoncello, liquore, marsala, prosecco, rum, soda, spumante, tè,
-      vermut, vin santo, vodka, merlot, barolo, chianti, lambrusco`,
+      ghiaccio, gin, grappa, limoncello, liquore, marsala, prosecco, rum, spumante, tè, vermut,
+      vin santo, vodka, merlot, barolo, chianti, lambrusco, seltz, acqua tonica`,
   },
 };

@@ -10,6 +10,7 @@ export const italian: LexiconSource = {
     hasCompoundNouns: false,
     hasCompoundNumbers: true,
     hasFinalInfinitives: false,
+    adverbEnding: 'mente',
   },
   grammar,
   nouns,

@@ -40,7 +40,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   chillies: {
     hypernyms: ``,
     members: `malagueta, piripíri, piri piri, pimenta dedo de moça,
-      pimenta malagueta/biquinho/calabresa, pimenta de cheiro`,
+      pimenta malagueta/biquinho/calabresa, pimenta de cheiro, jindungo, gindungo`,
   },
   meat: {
     hypernyms: `carne, enchido`,
@@ -55,7 +55,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `peixe, marisco`,
     members: `peixe, marisco, amêijoa, anchova, atum, bacalhau, badejo, berbigão, cação, camarão,
       caranguejo, carapau, cavala, choco, corvina, gamba, lagosta, linguado, lula, merluza,
-      mexilhão, pescada, polvo, raia, robalo, salmão, sardinha, siri, tamboril, tilápia, truta`,
+      mexilhão, pescada, polvo, raia, robalo, salmão, sardinha, siri, tamboril, tilápia, truta,
+      douradas, faneca, garoupa, cherne, safio, pargo, pintado, tambaqui, pirarucu, sapateira,
+      lagostim`,
   },
   eggs: {
     hypernyms: `gema, clara`,
@@ -86,7 +88,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   grains: {
     hypernyms: ``,
     members: `arroz, aveia, canjica, cuscuz, flocão, granola, quinoa, sagu, sêmola, tapioca, goma,
-      trigo, farofa`,
+      trigo, farofa, funge, angu, polenta, pirão`,
   },
   pasta: {
     hypernyms: `massa, macarrão`,
@@ -111,7 +113,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: ``,
     members: `açúcar, açúcar em pó, açúcar de confeiteiro, adoçante, caramelo, doce de leite,
       geleia, goiabada, marmelada, mel, melado, rapadura, achocolatado, cacau, chocolate, granulado,
-      chocolate granulado`,
+      chocolate granulado, glucose, glicose, xarope, compota`,
   },
   nuts: {
     hypernyms: `frutos secos`,

@@ -10,6 +10,7 @@ export const portuguese: LexiconSource = {
     hasCompoundNouns: false,
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
+    adverbEnding: 'mente',
   },
   grammar,
   nouns,
