@@ -1,30 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { buildRecipeContent } from '../__tests__/support/factories';
-import type { RecipeContent } from '../src/types/recipe';
-import { createId } from '../src/utils/ids';
-import { createAccount, type TestAccount } from './support/accounts';
+import { createAccount } from './support/accounts';
 import { setNetworkMode, test } from './support/fixtures';
-
-async function uploadRecipe(account: TestAccount, content: Partial<RecipeContent>) {
-  const now = new Date().toISOString();
-  const { error } = await account.api.PUT('/recipes/{recipeId}', {
-    params: { path: { recipeId: createId() } },
-    body: {
-      mutationId: createId(),
-      baseMutationId: null,
-      updatedAt: now,
-      sentAt: now,
-      recipe: {
-        ...buildRecipeContent(content),
-        householdId: null,
-        source: 'dictated',
-        copiedFromId: null,
-        createdAt: now,
-      },
-    },
-  });
-  expect(error).toBeUndefined();
-}
+import { uploadRecipe } from './support/recipes';
 
 async function searchRecipes(page: Page, query: string) {
   await page.getByRole('tab', { name: 'Search' }).click();

@@ -1,8 +1,7 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ImageProps } from 'expo-image';
 import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { spacing } from '../../theme';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
 import { Skeleton, SkeletonGroup } from '../ui';
@@ -17,7 +16,7 @@ type ListPropName =
   | 'refreshing';
 
 interface RecipeGridProps<Item>
-  extends Pick<FlashListProps<Item>, ListPropName>, Pick<ImageProps, 'cachePolicy'> {
+  extends Pick<FlatListProps<Item>, ListPropName>, Pick<ImageProps, 'cachePolicy'> {
   recipes: readonly Item[];
   onPressRecipe: (recipe: Item) => void;
 }
@@ -33,30 +32,27 @@ export function RecipeGrid<Item extends Recipe | RecipeSummary>({
 }: RecipeGridProps<Item>): ReactElement {
   const { fontScale } = useWindowDimensions();
   const columnCount = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
-  // With `numColumns`, FlashList 2.0 overlaps cards of unequal height after an insertion.
-  const rows = useMemo(() => splitIntoRows(recipes, columnCount), [recipes, columnCount]);
-  const listRef = useRef<FlashListRef<Item[]>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
   return (
-    <FlashList
+    <FlatList
+      // FlatList must remount when `numColumns` changes.
+      key={columnCount}
       ref={listRef}
-      data={rows}
-      renderItem={({ item: row }) => (
-        <View style={styles.row}>
-          {row.map((recipe, columnIndex) => (
-            // An index key lets FlashList recycle the card with its row.
-            <View key={columnIndex} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-              <RecipeCard
-                recipe={recipe}
-                cachePolicy={cachePolicy}
-                onPress={() => onPressRecipe(recipe)}
-              />
-            </View>
-          ))}
+      data={recipes}
+      numColumns={columnCount}
+      keyExtractor={(recipe) => recipe.id}
+      renderItem={({ item: recipe }) => (
+        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          <RecipeCard
+            recipe={recipe}
+            cachePolicy={cachePolicy}
+            onPress={() => onPressRecipe(recipe)}
+          />
         </View>
       )}
-      // The default would scroll a newly inserted first recipe out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={5}
+      windowSize={7}
       onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
@@ -79,18 +75,11 @@ export function RecipeGridSkeleton(): ReactElement {
   );
 }
 
-function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount)
-  );
-}
-
 const CELL_GAP = 12;
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md - CELL_GAP / 2, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.md - CELL_GAP / 2, paddingBottom: spacing.lg },
   header: { paddingHorizontal: CELL_GAP / 2 },
-  row: { flexDirection: 'row' },
   cell: { padding: CELL_GAP / 2 },
   skeleton: { gap: CELL_GAP, padding: CELL_GAP / 2 },
   skeletonRow: { flexDirection: 'row', gap: CELL_GAP },

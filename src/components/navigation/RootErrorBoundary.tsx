@@ -10,7 +10,7 @@ export function RootErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <ErrorState
-        message="Your saved recipes are safe. If this keeps happening, close Tellspoon and open it again."
+        message="Your saved recipes are safe. If this keeps happening, restart Tellspoon."
         onRetry={retry}
       />
     </ScrollView>

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useRecipe } from '../../hooks/useRecipes';
 import { useRestoreNotice } from '../../hooks/useSync';
 import { formatRecipeText } from '../../parser';

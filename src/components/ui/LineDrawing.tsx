@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { drawingColors } from '../../theme';
 
@@ -10,7 +10,10 @@ interface LineDrawingProps {
   size: number | `${number}%`;
 }
 
-export function LineDrawing({ drawing, size }: LineDrawingProps): ReactElement {
+export const LineDrawing = memo(function LineDrawing({
+  drawing,
+  size,
+}: LineDrawingProps): ReactElement {
   return (
     <Svg
       width={size}
@@ -26,4 +29,4 @@ export function LineDrawing({ drawing, size }: LineDrawingProps): ReactElement {
       ))}
     </Svg>
   );
-}
+});

@@ -76,7 +76,6 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
           enablePanDownToClose
           onClose={onClose}
           topInset={insets.top + spacing.lg}
-          bottomInset={keyboardHeight}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
         >
@@ -87,7 +86,11 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
+            <View
+              style={[styles.content, { marginBottom: Math.max(insets.bottom, keyboardHeight) }]}
+            >
+              {children}
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </Animated.View>
