@@ -69,7 +69,12 @@ export function CollapsedRow({
             timerSeconds={getRowTimerSeconds(row, language)}
           />
         ) : (
-          <IngredientSummary name={row.name} note={row.note} amount={formatRowAmount(row)} />
+          <IngredientSummary
+            name={row.name}
+            note={row.note}
+            amount={formatRowAmount(row)}
+            onAmountPress={() => rows.openRow(position, 'quantityText')}
+          />
         )}
         <FieldErrors names={getRowFieldPaths(position)} />
       </Touchable>

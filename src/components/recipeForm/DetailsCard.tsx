@@ -52,7 +52,7 @@ function ServingsField(): ReactElement {
     name: 'servings',
   }).field;
   return (
-    <View style={styles.servings}>
+    <View>
       <Text variant="caption" color="secondary">
         Servings
       </Text>
@@ -94,5 +94,4 @@ const styles = StyleSheet.create({
   wrappingRow: { flexWrap: 'wrap', rowGap: 12 },
   column: { flex: 1 },
   times: { minWidth: 150 },
-  servings: { gap: spacing.xs },
 });

@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: spacing.sm,
   },
-  actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.sm },
   moveButton: { flex: 1, paddingHorizontal: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/durations';
 import { Badge, Text } from '../ui';
@@ -8,18 +8,26 @@ interface IngredientSummaryProps {
   name: string;
   note: string | null;
   amount: string;
+  onAmountPress?: () => void;
 }
 
-export function IngredientSummary({ name, note, amount }: IngredientSummaryProps): ReactElement {
+export function IngredientSummary({
+  name,
+  note,
+  amount,
+  onAmountPress,
+}: IngredientSummaryProps): ReactElement {
   return (
     <View style={styles.row}>
       <Text style={styles.text}>
         {name}
         {note ? <Text color="secondary">, {note}</Text> : null}
       </Text>
-      <Text variant="label" align="right" style={styles.amount}>
-        {amount}
-      </Text>
+      <Pressable accessible={false} hitSlop={12} onPress={onAmountPress} style={styles.amount}>
+        <Text variant="label" align="right">
+          {amount}
+        </Text>
+      </Pressable>
     </View>
   );
 }

@@ -89,8 +89,12 @@ function isCumulative({ segments, interim }: TranscriptState, result: Recognitio
   const committedWords = splitWords(segments.join(' '));
   const words = splitWords(result.text);
   if (interim) {
-    const precedingWords = words.slice(0, -splitWords(interim.text).length);
-    return getPrefixOverlap(committedWords, precedingWords) >= MIN_REVISION_OVERLAP;
+    const interimWords = splitWords(interim.text);
+    return (
+      getPrefixOverlap(committedWords, words.slice(0, -interimWords.length)) >=
+        MIN_REVISION_OVERLAP &&
+      words.slice(committedWords.length).some((word) => interimWords.includes(word))
+    );
   }
   const minOverlap = result.isFinal ? 1 : MIN_REVISION_OVERLAP;
   return words.length > 1 && getPrefixOverlap(committedWords, words) >= minOverlap;

@@ -1,0 +1,66 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { loadRecipe } from '../../../../src/services/database/recipeRepository';
+import { buildHouseholdSummary, buildRecipe, TEST_HOUSEHOLD_ID } from '../../../support/factories';
+import { pressButton } from '../../../support/pressElement';
+import { renderApp } from '../../../support/renderApp';
+import { typeText } from '../../../support/typeText';
+
+it('parses typed lines and saves a manual recipe in the given household', async () => {
+  const { database } = await renderApp({
+    url: `/recipe/new?householdId=${TEST_HOUSEHOLD_ID}`,
+    household: buildHouseholdSummary(),
+  });
+
+  await typeText('Title', 'Bread');
+  await pressButton('Add ingredient');
+  await typeText('New ingredient', '500g flour, sifted');
+  fireEvent(screen.getByLabelText('New ingredient'), 'submitEditing');
+  await typeText('New ingredient', 'salt');
+  await pressButton('Add step');
+  await typeText('Step 1', 'Bake for 40 minutes.');
+  await pressButton('Save');
+
+  expect(await loadRecipe(database, screen.getSearchParams().id)).toMatchObject({
+    source: 'manual',
+    householdId: TEST_HOUSEHOLD_ID,
+    transcript: null,
+    ingredients: [{ quantity: 500, unit: 'g', name: 'flour', note: 'sifted' }, { name: 'salt' }],
+    steps: [{ timerSeconds: 2400 }],
+  });
+});
+
+it('reads timers in the selected language', async () => {
+  await renderApp({ url: '/recipe/new' });
+  await pressButton('Language: English');
+  await pressButton('German');
+
+  await pressButton('Add step');
+  await typeText('Step 1', 'Eine halbe Stunde backen.');
+
+  expect(screen.getByText('30 min')).toBeOnTheScreen();
+});
+
+it('asks for a title', async () => {
+  await renderApp({ url: '/recipe/new' });
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Give your recipe a title.');
+});
+
+it('recovers a photo that was picked before Android closed the app', async () => {
+  await renderApp({
+    url: '/recipe/new',
+    prepare: ({ services }) =>
+      services.photoPicker.store.setState({ pendingPhotoUri: 'file:///photo.jpg' }),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
+});
+
+it('shows the paywall instead of the form at the recipe limit', async () => {
+  await renderApp({ url: '/recipe/new', recipes: Array.from({ length: 20 }, () => buildRecipe()) });
+
+  expect(screen.getByRole('heading', { name: 'Tellspoon Pro' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
