@@ -32,3 +32,10 @@ export async function uploadRecipe(
   );
   return recipeId;
 }
+
+/** Returns the titles in the first page of the account's personal cookbook on the server. */
+export async function fetchRecipeTitles(account: TestAccount): Promise<string[]> {
+  const query = { scopeId: account.user.id, cursor: 0 };
+  const { recipes } = await readData(account.api.GET('/changes', { params: { query } }));
+  return recipes.map(({ title }) => title);
+}

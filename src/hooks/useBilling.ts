@@ -60,8 +60,16 @@ export function useStartTrial(): BillingMutation<void> {
 }
 
 export function usePurchase(): BillingMutation<string> {
+  const redeemReceipt = useRedeemReceipt();
   return useBillingMutation(
-    (billing, productId: string) => billing.purchase(productId),
+    async (billing, productId: string) => {
+      // Fails before the charge if the store account's subscription is bound to another user.
+      const previousSubscription = await billing.status();
+      if (previousSubscription) {
+        await redeemReceipt(previousSubscription);
+      }
+      return billing.purchase(productId);
+    },
     (tier) => tier && showToast('Welcome to Tellspoon Pro')
   );
 }

@@ -22,6 +22,7 @@ export function useIsPaid(): boolean {
 /** Returns the limit that blocks `action`, null if none does, and undefined while usage loads. */
 export function useReachedLimit(action: QuotaAction): QuotaLimit | null | undefined {
   const tier = useTier();
-  const { data: usage } = useQuotaUsage();
-  return usage && getReachedLimit(action, tier, usage);
+  const { data: usage, isError } = useQuotaUsage();
+  // A failed count blocks nothing: the server enforces the quota too.
+  return isError ? null : usage && getReachedLimit(action, tier, usage);
 }

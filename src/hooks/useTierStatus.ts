@@ -21,7 +21,7 @@ export function useTierStatus(): TierStatus {
   if (tierExpiresAt === null) {
     return { name: 'Free plan' };
   }
-  const expiryDate = format(tierExpiresAt, 'd MMMM yyyy');
+  const expiryDate = format(tierExpiresAt, 'd MMM yyyy');
   switch (tier) {
     case 'free':
       return { name: 'Free plan', detail: `Pro ended on ${expiryDate}` };

@@ -33,7 +33,7 @@ export default function MenuScreen(): ReactElement {
         <ListRow
           label="Household"
           icon="home-outline"
-          value={household?.name}
+          description={household?.name}
           onPress={() => router.push('/household')}
         />
       </ListGroup>
@@ -41,7 +41,7 @@ export default function MenuScreen(): ReactElement {
         <ListRow
           label="Account"
           icon="person-outline"
-          value={`@${user.handle}`}
+          description={`@${user.handle}`}
           onPress={() => router.push('/account')}
         />
         <ListRow

@@ -15,7 +15,7 @@ import { PurchaseOptions } from './PurchaseOptions';
 
 const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
   dictationLimit: `You’ve used your ${LIMITS.freeDictationCount} free dictations. Pro has no limit, and typing a recipe never uses one.`,
-  recipeLimit: `Your cookbook is full: the free plan holds ${LIMITS.freeRecipeCount} recipes. Pro has room for them all.`,
+  recipeLimit: `A free cookbook is full at ${LIMITS.freeRecipeCount} recipes. Pro has room for them all.`,
   planner: 'Planning your week is part of Pro.',
   household: 'Hosting a household is part of Pro.',
 };
@@ -25,6 +25,7 @@ export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
   const { name, detail } = useTierStatus();
   const offerQuery = useOffer();
   const { error } = offerQuery;
+  const isUnavailable = error instanceof BillingError && error.reason === 'unavailable';
 
   return (
     <Screen header={<Header backVariant="close" />} contentStyle={styles.content}>
@@ -39,8 +40,8 @@ export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
         </Text>
         {detail && <Badge label={`${name} · ${detail}`} tone="warning" />}
       </View>
-      <BenefitList />
-      {error instanceof BillingError && error.reason === 'unavailable' ? (
+      {(!error || isUnavailable) && <BenefitList />}
+      {isUnavailable ? (
         <Banner
           title={getBillingErrorMessage(error)}
           message="Everything in the free plan keeps working."

@@ -5,6 +5,7 @@ import { type Household, useRenameHousehold } from '../../hooks/useHousehold';
 import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
 import { useSession } from '../../hooks/useSession';
 import { householdNameSchema } from '../../schemas/account';
+import { selectCookbookScope } from '../../stores/cookbookScopeStore';
 import { EditableNameRow } from '../account/EditableNameRow';
 import { ListGroup, ListRow, Text } from '../ui';
 import { InviteCard } from './InviteCard';
@@ -14,8 +15,13 @@ import { OwnerHandoverSheet } from './OwnerHandoverSheet';
 export function HouseholdDetails({ household }: { household: Household }): ReactElement {
   const isOwner = useSession().userId === household.ownerId;
   const { mutateAsync: renameHousehold } = useRenameHousehold();
-  const { deleteHousehold, isPending } = useHouseholdOwnerActions(household);
+  const { regenerateInviteCode, deleteHousehold, isPending } = useHouseholdOwnerActions(household);
   const [isHandoverOpen, setIsHandoverOpen] = useState(false);
+
+  function openCookbook(): void {
+    selectCookbookScope(household.id);
+    router.dismissTo('/');
+  }
 
   return (
     <>
@@ -28,6 +34,7 @@ export function HouseholdDetails({ household }: { household: Household }): React
       <InviteCard household={household} isOwner={isOwner} />
       <MemberList household={household} />
       <ListGroup>
+        <ListRow label="Open the shared cookbook" icon="book-outline" onPress={openCookbook} />
         {isOwner && (
           <EditableNameRow
             label="Rename household"
@@ -35,6 +42,15 @@ export function HouseholdDetails({ household }: { household: Household }): React
             name={household.name}
             schema={householdNameSchema}
             onSave={renameHousehold}
+          />
+        )}
+        {isOwner && (
+          <ListRow
+            label="Make a new invite code"
+            icon="refresh-outline"
+            trailing={null}
+            isDisabled={isPending}
+            onPress={regenerateInviteCode}
           />
         )}
         {household.members.length > 1 && (

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import type { Household } from '../../hooks/useHousehold';
-import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
 import { useServices } from '../../hooks/useServices';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
@@ -18,7 +17,6 @@ interface InviteCardProps {
 
 /** The invite code, or the reason why nobody can join. */
 export function InviteCard({ household, isOwner }: InviteCardProps): ReactElement {
-  const { regenerateInviteCode, isPending } = useHouseholdOwnerActions(household);
   const { shareSheet } = useServices();
   const { inviteCode } = household;
 
@@ -52,7 +50,7 @@ export function InviteCard({ household, isOwner }: InviteCardProps): ReactElemen
   return (
     <Card>
       <Text variant="bodySmall" color="secondary" align="center">
-        Anyone with this invite code can join, for free.
+        Anyone with this code can join.
       </Text>
       <Text
         aria-label={`Invite code ${[...inviteCode].join(' ')}`}
@@ -64,31 +62,14 @@ export function InviteCard({ household, isOwner }: InviteCardProps): ReactElemen
         {inviteCode.slice(0, inviteCode.length / 2)} {inviteCode.slice(inviteCode.length / 2)}
       </Text>
       <View style={styles.actions}>
+        <Button label="Send code" size="small" style={styles.action} onPress={shareInviteCode} />
         <Button
-          label="Send"
-          aria-label="Send code"
-          size="small"
-          style={styles.action}
-          onPress={shareInviteCode}
-        />
-        <Button
-          label="Copy"
-          aria-label="Copy code"
+          label="Copy code"
           variant="secondary"
           size="small"
           style={styles.action}
           onPress={copyInviteCode}
         />
-        {isOwner && (
-          <Button
-            label="New code"
-            variant="secondary"
-            size="small"
-            isDisabled={isPending}
-            style={styles.action}
-            onPress={regenerateInviteCode}
-          />
-        )}
       </View>
     </Card>
   );

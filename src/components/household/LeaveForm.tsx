@@ -49,7 +49,7 @@ export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }):
         <Banner
           tone="warning"
           message={`Your free cookbook has room for ${remainingCount} of your ${formatCount(recipes.length, 'household recipe')}.`}
-          actions={[{ label: 'Get Pro', onPress: openPaywall }]}
+          actions={[{ label: 'Get Pro', onPress: () => openPaywall('recipeLimit') }]}
         />
       )}
       {recipes.length > 0 && (
@@ -82,6 +82,6 @@ export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }):
 }
 
 const styles = StyleSheet.create({
-  recipe: { paddingHorizontal: spacing.md },
+  recipe: { paddingHorizontal: spacing.md, paddingVertical: 12 },
   title: { flex: 1 },
 });

@@ -1,0 +1,147 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { buildFriendList, buildProfile } from '../../../support/accountFactories';
+import { buildUser } from '../../../support/factories';
+import { pressButton } from '../../../support/pressElement';
+import { flushAsyncWork, renderApp } from '../../../support/renderApp';
+
+const url = '/friends';
+const robin = buildProfile('Robin');
+
+function renderFriends(friendList = {}) {
+  return renderApp({
+    url,
+    prepare: ({ api }) => api.stub('get', '/friends', buildFriendList(friendList)),
+  });
+}
+
+async function searchHandle(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Friend’s handle'), text);
+  await pressButton('Find');
+}
+
+async function enableSharing() {
+  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await flushAsyncWork();
+}
+
+describe('handle search', () => {
+  it('searches for the normalized handle', async () => {
+    const { api } = await renderFriends();
+    api.stub('get', '/friends/search', { user: robin, relation: 'none' });
+
+    await searchHandle(' @Robin');
+
+    expect(api.getRequests('get', '/friends/search')).toMatchObject([
+      { query: { handle: 'robin' } },
+    ]);
+  });
+
+  it('sends a request to the match', async () => {
+    const { api } = await renderFriends();
+    api.stub('get', '/friends/search', { user: robin, relation: 'none' });
+    api.stub('post', '/friends/requests', buildFriendList({ outgoing: [robin] }));
+    await searchHandle('robin');
+
+    await pressButton('Add Robin');
+
+    expect(screen.getByRole('button', { name: 'Cancel request to Robin' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add Robin' })).toBeNull();
+  });
+
+  it.each([
+    ['self', /That’s you/],
+    ['friend', /Already your friend/],
+    ['outgoing', /Already asked/],
+  ] as const)('offers no request when the relation is %s', async (relation, expectedStatus) => {
+    const { api } = await renderFriends();
+    api.stub('get', '/friends/search', { user: robin, relation });
+
+    await searchHandle('robin');
+
+    expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add Robin' })).toBeNull();
+  });
+
+  it('says when nobody has the handle', async () => {
+    const { api } = await renderFriends();
+    api.stub('get', '/friends/search', { user: null, relation: 'none' });
+
+    await searchHandle('rob');
+
+    expect(screen.getByText(/Nobody has the handle @rob\./)).toBeOnTheScreen();
+  });
+
+  it('explains an impossible handle without a request', async () => {
+    const { api } = await renderFriends();
+
+    await searchHandle('Robin Lee');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/only the letters a–z/);
+    expect(api.getRequests('get', '/friends/search')).toEqual([]);
+  });
+});
+
+describe('requests', () => {
+  it('lists the sender as a friend after Accept', async () => {
+    const { api } = await renderFriends({ incoming: [robin] });
+    api.stub(
+      'post',
+      '/friends/requests/{userId}/accept',
+      buildFriendList({ friends: [{ ...robin, shareCookbook: true }] })
+    );
+
+    await pressButton('Accept Robin');
+
+    expect(screen.getByText('@robin · Sharing')).toBeOnTheScreen();
+  });
+
+  it('removes a declined request', async () => {
+    const { api } = await renderFriends({ incoming: [robin] });
+    api.stub('post', '/friends/requests/{userId}/decline', buildFriendList());
+
+    await pressButton('Decline Robin');
+
+    expect(screen.getByText('No friends here yet')).toBeOnTheScreen();
+  });
+
+  it('removes a cancelled request', async () => {
+    const { api } = await renderFriends({ outgoing: [robin] });
+    api.stub('delete', '/friends/requests/{userId}', buildFriendList());
+
+    await pressButton('Cancel request to Robin');
+
+    expect(screen.getByText('No friends here yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Share my cookbook', () => {
+  it('turns sharing on', async () => {
+    const { api } = await renderFriends();
+    api.stub('patch', '/me', ({ body }) => buildUser(body));
+
+    await enableSharing();
+
+    expect(screen.getByRole('switch')).toBeChecked();
+  });
+
+  it('switches back when the request fails', async () => {
+    await renderFriends();
+
+    await enableSharing();
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
+  });
+});
+
+it('shows the offline state when the server takes 10 seconds', async () => {
+  await renderApp({
+    url,
+    prepare: ({ services }) => services.networkMonitor.store.setState({ mode: 'unresponsive' }),
+  });
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
+});
