@@ -62,7 +62,7 @@ function isFoodName(terms: Term[], name: TermRange, amount: Term | null, from: n
 function findPortionEnd(terms: Term[], from: number, syntax: Syntax): number {
   const index = skipForward(terms, from, (tags) => tags.size);
   const tags = getTags(terms, index);
-  const isPortion = (tags.unknown || tags.shape || tags.foodPart || tags.product) && !tags.food;
+  const isPortion = (tags.unknown || tags.shape || tags.product) && !isEdible(tags);
   const hasFood = getTags(terms, index + 1).of && syntax.headPosition === 'last';
   return tags.setting || (isPortion && hasFood) ? index + 1 : from;
 }
@@ -79,6 +79,7 @@ function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention |
   // In "at 180 the chicken", the number does not count the food.
   if (hasArticle && !getTags(terms, portion.to).of) return null;
   const { nameTerms, noteTerms } = separateNoteWords(terms, name);
+  const previous = getTags(terms, from - 1);
   const next = getTerm(terms, name.to);
   const hasTrailingUnit =
     amount?.unit === null &&
@@ -96,7 +97,7 @@ function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention |
     name: joinTerms(nameTerms),
     note: joinNotes(amount?.note, joinTerms(terms, portion), joinTerms(noteTerms)),
     nameTerms,
-    isDefinite: hasArticle || getTags(terms, from - 1).definite,
+    isDefinite: hasArticle || (previous.definite && !previous.discourse),
   };
 }
 

@@ -65,7 +65,10 @@ function matchHeadLastName(
       ? Math.min(unknownTo, unknownFrom + MAX_UNKNOWN_WORD_COUNT)
       : from;
   }
-  let to = headIndex + 1;
+  // "leg of ham"
+  const hasComplement =
+    head.foodPart && getTags(terms, headIndex + 1).of && getTags(terms, headIndex + 2).food;
+  let to = headIndex + (hasComplement ? 3 : 1);
   while (to - from < MAX_NAME_TERM_COUNT) {
     const { tags, separator } = getTerm(terms, to);
     const isInnerNoun =
@@ -88,7 +91,7 @@ function matchHeadFirstName(
   hasAmount: boolean,
   syntax: Syntax
 ): number {
-  const headIndex = skipForward(terms, from, isModifier);
+  const headIndex = skipForward(terms, from, (tags) => isModifier(tags) && !tags.dish);
   const head = getTags(terms, headIndex);
   if (!canBeHead(head) || (head.unknown && !hasAmount)) return from;
   let to = headIndex + 1;

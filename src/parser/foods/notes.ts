@@ -1,5 +1,5 @@
 import type { Syntax } from '../lexicon/types';
-import { isAdjective, isEdible, isNoteWord, isPause } from '../terms/predicates';
+import { isAdjective, isDeterminer, isEdible, isNoteWord, isPause } from '../terms/predicates';
 import { getTags, getTerm, skipForward, type Term, type TermRange } from '../terms/term';
 
 const MAX_TRAILING_NOTE_COUNT = 4;
@@ -39,7 +39,7 @@ export function findKindEnd(terms: Term[], { from, to }: TermRange): number {
   const isKind =
     noun.unknown ||
     noun.dish ||
-    (noun.product && !hasArticle && !link.definite) ||
+    (noun.product && !hasArticle && !isDeterminer(link)) ||
     (!isDestination && noun.food);
   return isKind && !(link.for && hasArticle)
     ? skipForward(terms, nounIndex + 1, (tags) => tags.unknown || tags.variety)

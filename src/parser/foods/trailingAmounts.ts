@@ -5,7 +5,7 @@ import { joinNotes } from '../text';
 import type { Mention } from './mentions';
 
 function isAmountLink(tags: Tags): boolean {
-  return !tags.amount && (isPause(tags) || tags.approximation || tags.discourse);
+  return !tags.amount && (isPause(tags) || tags.approximation || tags.discourse || tags.reminder);
 }
 
 /** Returns the index of an amount directly after `mention`, or null. */

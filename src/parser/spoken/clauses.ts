@@ -41,7 +41,11 @@ function createClause(terms: Term[], range: TermRange, mentions: Mention[]): Cla
   const isAction =
     timerSeconds !== null || hasTerm(terms, range, (tags) => tags.verb && !tags.listCue);
   let kind: ClauseKind = isAction ? 'action' : 'fragment';
-  if (!isAction && !hasTerm(terms, range, isContent)) kind = 'empty';
+  if (
+    !isAction &&
+    !hasTerm(terms, range, (tags) => isContent(tags) && !tags.object && !tags.subject)
+  )
+    kind = 'empty';
   else if (timerSeconds === null && !mentions.some(hasQuantity)) {
     if (hasTerm(terms, range, (tags) => tags.aside)) kind = 'aside';
   }

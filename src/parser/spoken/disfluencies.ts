@@ -11,7 +11,7 @@ import {
 } from '../terms/term';
 
 /** The most words between a retraction and the new value: "no, that's too much, half a cup". */
-const MAX_EXPLANATION_LENGTH = 4;
+const MAX_EXPLANATION_LENGTH = 6;
 
 /** Removes each filler with the commas that set it off. */
 export function removeFillers(terms: Term[]): Term[] {

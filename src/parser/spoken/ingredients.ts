@@ -99,7 +99,7 @@ function addMention(rows: Row[], mention: Mention, isListed: boolean, lexicon: L
     const { name } = mention.name.length >= row.mention.name.length ? mention : row.mention;
     row.mention = { ...mention, name, note: mention.note ?? row.mention.note };
   } else if (
-    !(rank >= MATCH.partial || mention.isDefinite) ||
+    rank < (mention.isDefinite ? MATCH.sharedWord : MATCH.partial) ||
     !reusesAmount(mention, row, isListed)
   ) {
     rows.push(newRow);

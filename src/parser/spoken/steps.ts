@@ -23,7 +23,9 @@ interface StepGroup {
 }
 
 /** The most terms that a step may have if it spans each kind of clause boundary. */
-const STEP_LENGTHS = { sentence: 0, sequence: 0, verb: 10, conjunction: 16 };
+const STEP_LENGTHS = { sentence: 0, sequence: 0, verb: 6, conjunction: 28 };
+/** A timed clause counts as this many more terms, since it usually deserves its own step. */
+const TIMER_WEIGHT = 11;
 
 function isPadding(tags: Tags): boolean {
   return (
@@ -71,8 +73,8 @@ function startsStep(
     const leadsAction = next?.kind === 'action' && !getTags(terms, clause.to - 1).sentenceEnd;
     return STEP_LENGTHS[boundaryKind] === 0 && (leadsAction || impliesAction(terms, clause));
   }
-  const followsTimer = group.timerSeconds !== null && boundaryKind === 'verb';
-  return followsTimer || group.termCount + clause.to - clause.from > STEP_LENGTHS[boundaryKind];
+  const timerWeight = clause.timerSeconds === null ? 0 : TIMER_WEIGHT;
+  return group.termCount + clause.to - clause.from + timerWeight > STEP_LENGTHS[boundaryKind];
 }
 
 function groupClauses(terms: Term[], clauses: Clause[]): StepGroup[] {
@@ -127,7 +129,11 @@ function formatStepText(terms: Term[], clauses: Clause[]): string {
       clause.from,
       (tags) => isPadding(tags) && !tags.sequence
     );
-    const to = skipBackward(terms, clause.to, (tags) => isConnective(tags) && !tags.manner);
+    const to = skipBackward(
+      terms,
+      clause.to,
+      (tags) => (isConnective(tags) && !tags.manner) || (tags.subordinator && !tags.preposition)
+    );
     if (contentFrom >= to) continue;
     const content = formatClause(terms, { from: contentFrom, to }, clause.mentions);
     const link = terms.slice(clause.from, contentFrom).find(({ tags }) => tags.and);

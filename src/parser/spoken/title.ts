@@ -35,8 +35,7 @@ const WEIGHTS = {
   cue: 6,
   firstPhrase: 5,
   article: 4,
-  ownSentence: 2,
-  loneWord: -2,
+  setOff: 2,
 };
 /** The least weight of a title, by what the cook has already said. */
 const MIN_WEIGHTS = {
@@ -74,11 +73,16 @@ function startsNewPhrase(terms: Term[], index: number, syntax: Syntax): boolean 
   if (syntax.hasCompoundNouns)
     return (
       isNoun(previous) &&
-      (tags.food || !isCapitalized(term)) &&
-      !getTags(terms, index + 1).punctuation
+      (tags.food
+        ? !getTags(terms, index + 1).punctuation
+        : !isCapitalized(term) && !previous.product)
     );
+  const next = getTags(terms, index + 1);
+  const startsItem = next.amount || next.food;
   if (syntax.headPosition === 'last')
-    return previous.dish && !previous.food && !previous.variety && tags.food && !tags.dish;
+    return (
+      previous.dish && !previous.food && !previous.variety && tags.food && !tags.dish && startsItem
+    );
   if (!tags.unknown) return tags.dish && !tags.variety && previous.unknown;
   // One unlisted word is an adjective. A run of them that ends no sentence is a remark.
   const runTo = skipForward(terms, index, (other) => other.unknown);
@@ -113,19 +117,38 @@ function hasCue(terms: Term[], from: number): boolean {
   return getTags(terms, index - 1).titleCue;
 }
 
+/** Whether a phrase of unlisted words is as likely to be a greeting, a place or an occasion. */
+function isDoubtful(terms: Term[], phrase: TermRange): boolean {
+  const previous = getTags(terms, phrase.from - 1);
+  const leadIndex = phrase.from - (previous.definite && !previous.preposition ? 2 : 1);
+  const lead = getTags(terms, leadIndex);
+  const cue = getTags(terms, leadIndex - 1);
+  // Portuguese "a" is an article too.
+  const isAdjunct =
+    lead.preposition && !(lead.rangeLink && lead.definite) && !(cue.titleCue && !cue.verb);
+  const isLoneWord = phrase.to === phrase.from + 1 && !previous.definite && !previous.titleCue;
+  return isAdjunct || isLoneWord;
+}
+
 function weighPhrase(terms: Term[], phrase: TermRange, firstWordIndex: number): number {
   const previous = getTags(terms, phrase.from - 1);
-  let weight = 0;
+  const isCued = hasCue(terms, phrase.from);
+  const isSetOff = previous.punctuation && getTags(terms, phrase.to).punctuation;
+  let weight = isSetOff ? WEIGHTS.setOff : 0;
   if (hasTerm(terms, phrase, (tags) => tags.dish)) weight += WEIGHTS.dishWord;
-  else if (hasTerm(terms, phrase, isEdible)) weight += WEIGHTS.foodWord;
+  else if (hasTerm(terms, phrase, (tags) => isEdible(tags) && (tags.food || !tags.product)))
+    weight += WEIGHTS.foodWord;
   else if (!hasTerm(terms, phrase, (tags) => tags.unknown)) return 0;
-  // One unlisted word without an article is as likely to be a greeting.
-  else if (phrase.to === phrase.from + 1 && !previous.definite) weight += WEIGHTS.loneWord;
-  if (hasCue(terms, phrase.from)) weight += WEIGHTS.cue;
-  if (phrase.from === firstWordIndex) weight += WEIGHTS.firstPhrase;
-  else if (previous.definite && !previous.preposition) weight += WEIGHTS.article;
-  if (previous.punctuation && getTags(terms, phrase.to).sentenceEnd) weight += WEIGHTS.ownSentence;
-  return weight;
+  else if (isDoubtful(terms, phrase)) {
+    return isCued
+      ? MIN_WEIGHTS.nothing + 1
+      : phrase.from === firstWordIndex
+        ? MIN_WEIGHTS.nothing + weight
+        : 0;
+  }
+  if (isCued) weight += WEIGHTS.cue;
+  if (phrase.from === firstWordIndex) return weight + WEIGHTS.firstPhrase;
+  return previous.definite && !previous.into ? weight + WEIGHTS.article : weight;
 }
 
 /** Returns the least weight of a title that comes after the term at `index`. */

@@ -6,6 +6,7 @@ import {
   getTerm,
   mergeTerms,
   replaceMatches,
+  skipBackward,
   skipForward,
   type Term,
   type TermMatch,
@@ -19,6 +20,7 @@ interface DurationMatch {
 }
 
 const DURATION = createTags('duration');
+const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 const SUBUNITS_PER_UNIT = 60;
 /** Cooks add seconds only to a few minutes. */
@@ -38,9 +40,10 @@ function matchComponent(terms: Term[], from: number): DurationMatch | null {
   if (fraction && !getTags(terms, fraction.to).food) {
     return { seconds: (count + fraction.value) * unitSeconds, unitSeconds, to: fraction.to };
   }
+  const previous = getTags(terms, from - 1);
   // A bare unit is a duration only in "another minute".
-  if (!first.tags.number && !getTags(terms, from - 1).additional) return null;
-  if (!first.tags.number && getTags(terms, from - 2).quantifier) return null;
+  if (!first.tags.number && !previous.another) return null;
+
   return { seconds: count * unitSeconds, unitSeconds, to: unitIndex + 1 };
 }
 
@@ -66,7 +69,7 @@ function matchSum(terms: Term[], from: number): DurationMatch | null {
   }
   const takesBareSubunits =
     first.unitSeconds === SECONDS_PER_HOUR ||
-    (first.unitSeconds === SUBUNITS_PER_UNIT && first.seconds <= MAX_SECONDS_BEFORE_BARE_SECONDS);
+    (first.unitSeconds === SECONDS_PER_MINUTE && first.seconds <= MAX_SECONDS_BEFORE_BARE_SECONDS);
   if (!takesBareSubunits || !isBareSubunitCount(terms, index)) return first;
   const seconds =
     first.seconds + ((getTerm(terms, index).value ?? 0) * first.unitSeconds) / SUBUNITS_PER_UNIT;
@@ -85,8 +88,26 @@ function matchClockDuration(terms: Term[], from: number): DurationMatch | null {
   return { seconds, unitSeconds, to: from + (unit.tags.timeUnit ? 2 : 1) };
 }
 
+/** Matches "another ten" or "ten more" at the end of a clause, shortly after a time unit. */
+function matchEllipticalMinutes(terms: Term[], from: number): DurationMatch | null {
+  const { tags, value } = getTerm(terms, from);
+  if (!tags.number || value === null || value < 2) return null;
+  const to = getTags(terms, from + 1).additional ? from + 2 : from + 1;
+  if (to === from + 1 && !getTags(terms, from - 1).additional) return null;
+  const next = getTags(terms, to);
+  if (!(next.punctuation || next.and || next.sequence || next.subordinator)) return null;
+  const unit = getTags(
+    terms,
+    skipBackward(terms, from, (other) => !other.timeUnit && !other.unit) - 1
+  );
+  return unit.timeUnit
+    ? { seconds: value * SECONDS_PER_MINUTE, unitSeconds: SECONDS_PER_MINUTE, to }
+    : null;
+}
+
 function matchDuration(terms: Term[], from: number): TermMatch | null {
-  const lower = matchSum(terms, from) ?? matchClockDuration(terms, from);
+  const lower =
+    matchSum(terms, from) ?? matchClockDuration(terms, from) ?? matchEllipticalMinutes(terms, from);
   if (!lower) return null;
   const link = getTerm(terms, lower.to);
   const hasLink = link.tags.rangeLink || link.tags.or;

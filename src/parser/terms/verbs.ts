@@ -100,12 +100,21 @@ function isUnlistedVerb(terms: Term[], index: number, syntax: Syntax): boolean {
     const endsClause = next.punctuation || next.and || next.sequence || next.finalVerb;
     return endsClause && term.key.endsWith('n') && !isParticiple && !isCapitalized(term);
   }
+  const previous = getTags(terms, index - 1);
+  // A pronoun that is no article: Spanish "se embarra".
+  const followsPronoun =
+    previous.preverb &&
+    !previous.definite &&
+    !previous.negation &&
+    !previous.object &&
+    !previous.preposition &&
+    !previous.common;
+  if (syntax.headPosition === 'first' && followsPronoun && (next.definite || next.amount))
+    return true;
   const hasObject =
     !next.preposition && (next.definite || next.object || (next.amount && !next.indefinite));
   const objectHead = getTags(terms, index + 2);
-  return (
-    index > 0 && isClauseStart(getTags(terms, index - 1)) && hasObject && !objectHead.punctuation
-  );
+  return index > 0 && isClauseStart(previous) && hasObject && !objectHead.punctuation;
 }
 
 /** Decides, from its neighbours, whether each ambiguous or unlisted word is a verb. */

@@ -50,7 +50,7 @@ export const measures: Measures = {
     sprig: `zweig, zweigerl, stiel, stängel`,
     stalk: `stange, staude`,
     head: `kopf, knolle, häuptel`,
-    slice: `scheibe`,
+    slice: `scheibe, tranche`,
     stick: `riegel`,
     sheet: `blatt, platte`,
     cube: `würfel`,

@@ -30,7 +30,7 @@ export const nouns: LexiconSource['nouns'] = {
     marinade, dressing, sud, sirup, karamell, streusel, schnee, schaum, mehlschwitze, einbrenn,
     panade, püree, brei, fett, saft, schale, kern, haut, strunk, gewürz, würfel, scheibe, streifen,
     stück, ring, spalte, hälfte, platte, blatt, röschen, stift, knödel, kloß, klöße, spätzle,
-    schnitzel`,
+    schnitzel, brühe`,
   dish: `suppe, eintopf, topf, pfanne, salat, auflauf, gratin, gulasch, ragout, frikassee,
     geschnetzeltes, braten, schnitzel, roulade, frikadelle, bulette, klops, laibchen, laberl,
     pflanzerl, knödel, kloß, klöße, nockerl, nocken, spätzle, spatzen, fleckerl, maultasche, puffer,

@@ -53,7 +53,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       cabrito, callos, carrillada, carrillera, cecina, cerdo, chambarete, chicharrón, chistorra,
       chorizo, chuleta, codorniz, conejo, cordero, costilla, falda, gallina, jamón, jarrete, lacón,
       lomo, longaniza, maciza, morcilla, morcillo, paletilla, panceta, pato, pavo, pechuga, pollo,
-      puerco, rabo, res, salchicha, salchichón, sobrasada, solomillo, ternera, tocino`,
+      puerco, rabo, res, salchicha, salchichón, sobrasada, solomillo, ternera, tocino, peceto,
+      matambre, asado de tira, nalga, bife, osobuco, redondo de ternera, secreto ibérico, espinazo,
+      pernil, mondongo`,
   },
   seafood: {
     hypernyms: `pescado, marisco`,
@@ -97,7 +99,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   bread: {
     hypernyms: `pan`,
     members: `pan, baguette, bolillo, telera, picatoste, tortilla, tostada, totopo, nachos, galleta,
-      bizcocho, soleta, hojaldre, oblea, masa quebrada/brisa/filo, picos, regañás, calado, arepa,
+      bizcocho, soleta, hojaldre, oblea, masa quebrada/brisa/filo, regañás, calado, arepa,
       marraqueta`,
   },
   crumbs: {

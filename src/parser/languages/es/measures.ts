@@ -56,7 +56,7 @@ export const measures: Measures = {
     stalk: `tallo, penca`,
     head: `cabeza`,
     slice: `rebanada, loncha, rodaja, lonja, feta, tajada`,
-    stick: `barra, barrita, raja, rajita, palo, vara, varita`,
+    stick: `barra, barrita, raja, rajita, palo, vara, varita, astilla, palito`,
     sheet: `hoja, hojita, lámina, placa, plancha`,
     cube: `cubo, cubito, pastilla`,
     piece: `trozo, trocito, pedazo, pedacito, pieza`,

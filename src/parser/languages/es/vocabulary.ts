@@ -112,7 +112,7 @@ export const verbs: Verbs = {
     tamizar, tapar, destapar, tatemar, templar, terminar, tirar, tomar, tostar, triturar, trocear,
     untar, usar, vaciar, verter, volcar, voltear, sumar, comprar, agarrar, apoyar, orear, prensar,
     sancochar, desmechar, apretar, bolear, arreglar, rebajar, espumar, confitar, escalfar, amarrar,
-    atar, frotar, pisar, forrar, enmantecar, enmantequillar, prender`,
+    atar, frotar, pisar, forrar, enmantecar, enmantequillar, prender, clavar, embarrar, esconder`,
   conjugation: {
     ar: ['a', 'as', 'o', 'amos', 'an', 'e', 'en', 'ad', 'áis', 'ando', 'á', 'ás'],
     car: ['ca', 'cas', 'co', 'camos', 'can', 'que', 'quen', 'cad', 'cáis', 'cando', 'cá', 'cás'],

@@ -108,7 +108,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `sucre`,
     members: `sucre, sucre glace/semoule, sucre à glacer, cassonade, vergeoise, caramel, compote,
       confiture, guimauve, mélasse, miel, sirop, sirop d'érable, cacao, chocolat, chocolat au lait,
-      pralin`,
+      pralin, sucre en poudre`,
   },
   nuts: {
     hypernyms: `fruits secs`,

@@ -38,7 +38,7 @@ export const measures: Measures = {
     glass: `verre`,
     pinch: `pincée, pointe, pointe de couteau`,
     dash: `trait`,
-    splash: `rasade, lichette, giclée, larme`,
+    splash: `rasade, lichette, larme, giclée`,
     drizzle: `filet`,
     drop: `goutte`,
     handful: `poignée`,

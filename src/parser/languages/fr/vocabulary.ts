@@ -104,7 +104,7 @@ export const verbs: Verbs = {
     transférer, travailler, tremper, verser, vider, zester, étager, attacher, empoter, serrer,
     border, acheter, dessiner, frire, ficeler, étuver, blondir, aromatiser, détendre, dégraisser,
     entailler, inciser, parer, assembler, transvaser, secouer, essuyer, rafraîchir, décongeler,
-    bouler, dégazer, alterner`,
+    bouler, dégazer, alterner, amener, souder, tracer, cacher, tomber`,
   conjugation: {
     er: ['e', 'es', 'ez', 'ons'],
     ger: ['ge', 'ges', 'gez', 'geons'],

@@ -31,7 +31,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   herbs: {
     hypernyms: `erba, aromi, erbe aromatiche`,
     members: `alloro, aneto, basilico, coriandolo, dragoncello, erba cipollina, erbe aromatiche,
-      finocchietto, maggiorana, menta, mentuccia, origano, prezzemolo, rosmarino, salvia, timo`,
+      finocchietto, maggiorana, menta, mentuccia, origano, prezzemolo, rosmarino, salvia, timo,
+      foglia/fogliolina di alloro/basilico/menta/salvia`,
   },
   spices: {
     hypernyms: `spezia`,
@@ -119,7 +120,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   condiments: {
     hypernyms: `salsa`,
     members: `aceto, besciamella, cappero, cetriolino, concentrato di pomodoro, ketchup, maionese,
-      oliva, pesto, ragù, salsa di soia/pomodoro, senape, sottaceti, tabasco`,
+      oliva, pesto, ragù, salsa di soia/pomodoro, senape, sottaceti, tabasco,
+      sugo di pomodoro/carne`,
   },
   stock: {
     hypernyms: `brodo`,

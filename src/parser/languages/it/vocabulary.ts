@@ -106,7 +106,8 @@ export const verbs: Verbs = {
     trasferire, tritare, tuffare, ungere, unire, usare, versare, spaccare, spargere, comprare,
     rimestare, freddare, appoggiare, fermare, compattare, crescere, biscottare, sfilettare,
     picchiettare, bucare, ripiegare, appiattire, allargare, massaggiare, legare, spruzzare,
-    rimuovere, frantumare, ultimare`,
+    rimuovere, frantumare, ultimare, pigliare, ritagliare, pizzicare, colorire, scoperchiare,
+    ritirare`,
   conjugation: {
     are: ['a', 'i', 'o', 'iamo', 'ate', 'ano', 'ar'],
     iare: ['ia', 'i', 'io', 'iamo', 'iate', 'iano', 'iar'],

@@ -8,7 +8,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       courgette, curgete, couve, couve flor, ervilha, escarola, espargo, espinafre, grelo, inhame,
       jiló, macaxeira, mandioca, mandioquinha, maxixe, milho, moranga, nabiça, nabo, palmito,
       pepino, pimentão, pimento, quiabo, rabanete, repolho, rúcula, salsão, tomate, tomatinho,
-      vagem, feijão verde`,
+      vagem, feijão verde, chicória, jambu, taioba, almeirão, ora pro nóbis, pequi`,
   },
   alliums: {
     hypernyms: `legume`,

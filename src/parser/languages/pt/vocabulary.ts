@@ -96,7 +96,8 @@ export const verbs: Verbs = {
     retirar, salgar, salpicar, saltear, secar, selar, separar, servir, sovar, tampar, tapar,
     temperar, tirar, torrar, tostar, transferir, triturar, untar, usar, verter, virar, voltar,
     queimar, comprar, pingar, riscar, abanar, devolver, moer, socar, acomodar, amarrar, enformar,
-    panar, abrandar, aumentar, diminuir, remover, descartar, enxaguar, alternar`,
+    panar, abrandar, aumentar, diminuir, remover, descartar, enxaguar, alternar, aguardar, macerar,
+    espetar`,
   conjugation: {
     ar: ['a', 'as', 'o', 'amos', 'am', 'e', 'em', 'ando', 'á'],
     car: ['ca', 'cas', 'co', 'camos', 'cam', 'que', 'quem', 'cando', 'cá'],
