@@ -14,6 +14,7 @@ from tellspoon.errors import init_error_handlers
 from tellspoon.friends import routes as friend_routes
 from tellspoon.households import routes as household_routes
 from tellspoon.jobs import init_celery
+from tellspoon.json_provider import JsonProvider
 from tellspoon.mail import init_mail
 from tellspoon.photos import routes as photo_routes
 from tellspoon.plans import routes as plan_routes
@@ -57,9 +58,10 @@ def create_app(
         version="1.0.0",
         spec_path=None,
         docs_path=None,
-        static_folder=None,
+        static_folder=None,  # type: ignore[arg-type]  # APIFlask's annotation omits Flask's None.
     )
     app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=limits.JSON_BODY_BYTES)
+    app.json = JsonProvider(app)
     app.extensions["settings"] = settings
     app.extensions["receipt_verifier"] = receipt_verifier
     app.extensions["apple_client"] = apple_client or create_apple_client(settings)

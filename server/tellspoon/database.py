@@ -7,6 +7,7 @@ from enum import StrEnum
 from typing import cast
 
 from flask import Flask, Response, current_app, g
+from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 from werkzeug.local import LocalProxy
@@ -82,6 +83,8 @@ def init_database(app: Flask, settings: Settings) -> None:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        json_serializer=to_json,
+        json_deserializer=from_json,
         # Statement parameters hold transcripts and addresses, which must not reach the logs.
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},

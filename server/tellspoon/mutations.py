@@ -8,6 +8,13 @@ from tellspoon.database import session
 from tellspoon.schemas import Schema
 from tellspoon.sync.models import AppliedMutation
 
+_INSERT_MUTATION = (
+    insert(AppliedMutation)
+    .on_conflict_do_nothing()
+    .returning(AppliedMutation.id)
+    .execution_options(dml_strategy="raw")
+)
+
 
 class Mutation(Schema):
     mutation_id: UUID
@@ -15,10 +22,5 @@ class Mutation(Schema):
 
 def claim_mutation(user_id: UUID, mutation: Mutation) -> bool:
     """Record `mutation` as applied, or return False for a replay. A rollback undoes the claim."""
-    claimed_id = session.scalar(
-        insert(AppliedMutation)
-        .values(user_id=user_id, id=mutation.mutation_id)
-        .on_conflict_do_nothing()
-        .returning(AppliedMutation.id)
-    )
+    claimed_id = session.scalar(_INSERT_MUTATION, {"user_id": user_id, "id": mutation.mutation_id})
     return claimed_id is not None

@@ -41,8 +41,7 @@ def build_document(app: APIFlask) -> JsonObject:
 
 def _add_error_schemas(document: JsonObject) -> None:
     _, definitions = models_json_schema(
-        [(model, "validation") for model in (ErrorResponse, *ErrorResponse.__subclasses__())],
-        ref_template=SCHEMA_PATH + "{model}",
+        [(ErrorResponse, "validation")], ref_template=SCHEMA_PATH + "{model}"
     )
     document["components"]["schemas"].update(definitions["$defs"])
 

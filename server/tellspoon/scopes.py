@@ -7,14 +7,14 @@ To exclude deadlocks, a transaction locks once: households before users, each in
 
 import itertools
 from collections import defaultdict
-from collections.abc import Collection, Iterator
+from collections.abc import Collection, Iterable, Iterator
 from dataclasses import dataclass
 from functools import partial
 from typing import Self, TypeVar
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import Result, Select, SelectBase, select, union, update
+from sqlalchemy import Result, SelectBase, bindparam, select, union, update
 
 from tellspoon.auth.models import AuthSession
 from tellspoon.clock import get_current_time
@@ -25,8 +25,31 @@ from tellspoon.users.models import User
 
 CHANGE_EVENT = "changed"
 
-Ids = Collection[UUID] | SelectBase
 T = TypeVar("T")
+
+# Statements that most requests run are built once, because building costs as much as running.
+_SELECT_CALLER = (
+    select(User, Household)
+    .outerjoin(HouseholdMember, HouseholdMember.user_id == User.id)
+    .outerjoin(Household, Household.id == HouseholdMember.household_id)
+    .where(User.id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+_SELECT_USER_AND_MEMBER_IDS = union(
+    select(User.id).where(User.id.in_(bindparam("user_ids"))),
+    select(HouseholdMember.user_id).where(
+        HouseholdMember.household_id.in_(bindparam("household_ids"))
+    ),
+)
+_LOCK_USERS = (
+    select(User.id)
+    .where(User.id.in_(_SELECT_USER_AND_MEMBER_IDS))
+    .order_by(User.id)
+    .with_for_update(key_share=True)
+)
+_SELECT_LIVE_SESSION_IDS = select(AuthSession.id).where(
+    AuthSession.user_id.in_(_SELECT_USER_AND_MEMBER_IDS), AuthSession.expires_at > bindparam("now")
+)
 
 
 @dataclass(frozen=True)
@@ -53,13 +76,7 @@ class Caller:
 
 def load_caller(user_id: UUID) -> Caller:
     """Read the user and their household without locking."""
-    row = session.execute(
-        select(User, Household)
-        .outerjoin(HouseholdMember, HouseholdMember.user_id == User.id)
-        .outerjoin(Household, Household.id == HouseholdMember.household_id)
-        .where(User.id == user_id)
-        .execution_options(populate_existing=True)
-    ).one_or_none()
+    row = session.execute(_SELECT_CALLER, {"user_id": user_id}).one_or_none()
     if row is None:
         raise ApiError(401, Reason.UNAUTHORIZED, f"User {user_id} does not exist.")
     return Caller(*row)
@@ -78,7 +95,9 @@ def lock_caller(user_id: UUID) -> Caller:
     return caller
 
 
-def lock_scopes(*, user_ids: Ids = (), household_ids: Ids = ()) -> Collection[UUID]:
+def lock_scopes(
+    *, user_ids: Iterable[UUID] = (), household_ids: Collection[UUID] | SelectBase = ()
+) -> Collection[UUID]:
     """Lock the households, then their members and `user_ids`. Return the locked households' ids.
 
     Read whatever the lock protects after this call, not before.
@@ -89,14 +108,8 @@ def lock_scopes(*, user_ids: Ids = (), household_ids: Ids = ()) -> Collection[UU
         .order_by(Household.id)
         .with_for_update(key_share=True)
     ).all()
-    all_user_ids = union(
-        select(User.id).where(User.id.in_(user_ids)), _select_member_ids(locked_household_ids)
-    )
     session.execute(
-        select(User.id)
-        .where(User.id.in_(all_user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
+        _LOCK_USERS, {"user_ids": list(user_ids), "household_ids": locked_household_ids}
     )
     return locked_household_ids
 
@@ -141,23 +154,26 @@ def notify_caller(caller: Caller) -> None:
 
 def notify_household(household_id: UUID) -> None:
     """After commit, send the change event to those who are members at the time of this call."""
-    notify_users(_select_member_ids([household_id]))
+    _notify_sessions(user_ids=[], household_ids=[household_id])
 
 
-def notify_users(user_ids: Ids) -> None:
-    """After commit, send the change event to the devices of `user_ids`.
+def notify_users(user_ids: Iterable[UUID]) -> None:
+    """After commit, send the change event to the devices of `user_ids`."""
+    _notify_sessions(user_ids=list(user_ids), household_ids=[])
 
-    Each socket is in the room of its session id, so a revoked or expired session receives nothing.
-    """
+
+def _notify_sessions(*, user_ids: list[UUID], household_ids: list[UUID]) -> None:
+    """Each socket is in the room of its session, so a revoked or expired one receives nothing."""
     session_ids = session.scalars(
-        select(AuthSession.id).where(
-            AuthSession.user_id.in_(user_ids), AuthSession.expires_at > get_current_time()
-        )
+        _SELECT_LIVE_SESSION_IDS,
+        {"user_ids": user_ids, "household_ids": household_ids, "now": get_current_time()},
     )
     # Socket.IO treats an empty list of rooms as a broadcast.
     if rooms := [str(session_id) for session_id in session_ids]:
-        run_after_commit(partial(current_app.extensions["socketio"].emit, CHANGE_EVENT, to=rooms))
+        run_after_commit(partial(_emit_change_event, rooms))
 
 
-def _select_member_ids(household_ids: Collection[UUID]) -> Select[UUID]:
-    return select(HouseholdMember.user_id).where(HouseholdMember.household_id.in_(household_ids))
+def _emit_change_event(rooms: list[str]) -> None:
+    """Publish in the background, so that an unresponsive Redis does not delay the response."""
+    socketio = current_app.extensions["socketio"]
+    socketio.start_background_task(socketio.emit, CHANGE_EVENT, to=rooms)

@@ -2,17 +2,20 @@
 
 import secrets
 from datetime import date, timedelta
+from io import BytesIO
 from uuid import uuid4
 
 from tellspoon.auth.sessions import create_session
 from tellspoon.clock import get_current_time
 from tellspoon.friends.models import Friendship, FriendshipStatus
 from tellspoon.households.models import Household, HouseholdMember
+from tellspoon.photos.service import create_photo
 from tellspoon.plans.models import PlanEntry
 from tellspoon.recipes.models import Recipe, RecipeSource
 from tellspoon.scopes import Scope, advance_revision
 from tellspoon.shopping.models import ShoppingItem
 from tellspoon.users.models import Tier, User
+from tests.images import create_image
 
 
 class Factory:
@@ -48,6 +51,11 @@ class Factory:
         for user in (owner, *members):
             self._insert(HouseholdMember(user_id=user.id, household_id=household.id))
         return household
+
+    def create_photo(self, owner):
+        """Store a photo with its files, and return its key."""
+        with self._open_session():
+            return create_photo(owner.id, BytesIO(create_image()))
 
     def create_recipe(self, owner, household=None, **columns):
         now = get_current_time()

@@ -46,15 +46,8 @@ def search_handle(user_id: UUID, handle: str) -> HandleSearchResult:
 
 
 def send_request(user_id: UUID, handle: str) -> None:
-    if load_caller(user_id).user.handle is None:
-        raise ApiError(409, Reason.PROFILE_INCOMPLETE, "The caller has no handle yet.")
-    addressee_id = session.scalar(select(User.id).filter_by(handle=handle))
-    if addressee_id is None:
-        raise ApiError(404, Reason.NOT_FOUND, f"No user has the handle {handle}.")
-    if addressee_id == user_id:
-        raise ApiError(409, Reason.SELF_REQUEST, "handle is the caller's own.")
-
-    friendship = _lock_friendship(user_id, addressee_id)
+    addressee_id = _lock_request_parties(user_id, handle)
+    friendship = _find_friendship(user_id, addressee_id)
     match _get_relation(friendship, user_id):
         case Relation.FRIEND:
             raise ApiError(409, Reason.ALREADY_FRIENDS, f"{handle} is already a friend.")
@@ -118,16 +111,27 @@ def _get_relation(friendship: Friendship | None, viewer_id: UUID) -> Relation:
 
 
 def _lock_relation(user_id: UUID, other_user_id: UUID, expected: Relation) -> Friendship:
-    friendship = _lock_friendship(user_id, other_user_id)
+    lock_scopes(user_ids=[user_id, other_user_id])
+    friendship = _find_friendship(user_id, other_user_id)
     if friendship is None or _get_relation(friendship, user_id) != expected:
         message = f"The caller's relation to user {other_user_id} is not '{expected}'."
         raise ApiError(404, Reason.NOT_FOUND, message)
     return friendship
 
 
-def _lock_friendship(user_id: UUID, other_user_id: UUID) -> Friendship | None:
-    lock_scopes(user_ids=[user_id, other_user_id])
-    return _find_friendship(user_id, other_user_id)
+def _lock_request_parties(user_id: UUID, handle: str) -> UUID:
+    """Lock the requester and the user with `handle`, and return the latter's id."""
+    addressee_query = select(User.id).filter_by(handle=handle)
+    lock_scopes(user_ids=[user_id, *session.scalars(addressee_query)])
+    # Read again, because either account may have been deleted during the wait for the lock.
+    if load_caller(user_id).user.handle is None:
+        raise ApiError(409, Reason.PROFILE_INCOMPLETE, "The caller has no handle yet.")
+    addressee_id = session.scalar(addressee_query)
+    if addressee_id is None:
+        raise ApiError(404, Reason.NOT_FOUND, f"No user has the handle {handle}.")
+    if addressee_id == user_id:
+        raise ApiError(409, Reason.SELF_REQUEST, "handle is the caller's own.")
+    return addressee_id
 
 
 def _find_friendship(user_id: UUID, other_user_id: UUID) -> Friendship | None:

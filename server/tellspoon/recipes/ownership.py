@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Update, literal, select, union, update
+from sqlalchemy import ColumnElement, Update, select, union, update
 
 from tellspoon.database import session
 from tellspoon.households.models import HouseholdMember
@@ -23,16 +23,16 @@ def lock_user_records(user_id: UUID) -> Caller:
     members who left recipes in the current one.
     """
     current_household_id = select(HouseholdMember.household_id).filter_by(user_id=user_id)
+    recipe_owner_ids = session.scalars(
+        select(Recipe.owner_id).distinct().where(Recipe.household_id.in_(current_household_id))
+    )
     lock_scopes(
         household_ids=union(
             current_household_id,
             select(Recipe.household_id).where(_has_photo_of(user_id)),
             *(select(model.household_id).filter_by(owner_id=user_id) for model in _SYNCED_MODELS),
         ),
-        user_ids=union(
-            select(literal(user_id)),
-            select(Recipe.owner_id).where(Recipe.household_id.in_(current_household_id)),
-        ),
+        user_ids=[user_id, *recipe_owner_ids],
     )
     return lock_caller(user_id)
 

@@ -5,12 +5,10 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Executable,
-    ScalarSelect,
     Uuid,
     bindparam,
     case,
     exists,
-    func,
     select,
     tuple_,
 )
@@ -19,14 +17,14 @@ from sqlalchemy.orm import aliased
 from tellspoon import access
 from tellspoon.database import session
 from tellspoon.errors import ApiError, Reason
-from tellspoon.recipes.models import Ingredient, Recipe, RecipeRow, Step
+from tellspoon.recipes.models import Ingredient, Recipe, Step
+from tellspoon.recipes.rows import select_rows_as_json
 from tellspoon.recipes.schemas import (
     IngredientSchema,
     RecipePage,
     RecipeSchema,
     StepSchema,
 )
-from tellspoon.schemas import Schema
 
 FRIEND_PAGE_SIZE = 50
 
@@ -36,38 +34,26 @@ class RecipeNotFoundError(ApiError):
         super().__init__(404, Reason.NOT_FOUND, f"Recipe {recipe_id} does not exist.")
 
 
-def _select_rows_as_json(model: type[RecipeRow], schema: type[Schema]) -> ScalarSelect[object]:
-    """Aggregate a recipe's rows in PostgreSQL, which is several times faster than loading them."""
-    rows = (
-        select(*(getattr(model, name) for name in schema.model_fields))
-        .where(model.recipe_id == Recipe.id)
-        .order_by(model.position)
-        .correlate(Recipe)
-        .subquery()
-    )
-    json_array = func.coalesce(func.json_agg(rows.table_valued()), func.json_build_array())
-    return select(json_array).scalar_subquery()
-
-
 _READER_ID = bindparam("reader_id", type_=Uuid[UUID]())
 _DERIVED_COLUMNS = {
     "transcript": case((access.is_transcript_readable(_READER_ID), Recipe.transcript)),
-    "ingredients": _select_rows_as_json(Ingredient, IngredientSchema),
-    "steps": _select_rows_as_json(Step, StepSchema),
+    "ingredients": select_rows_as_json(Ingredient, IngredientSchema),
+    "steps": select_rows_as_json(Step, StepSchema),
 }
 _SELECT_RECIPES = select(
     *(getattr(Recipe, name) for name in RecipeSchema.model_fields if name not in _DERIVED_COLUMNS),
     *(column.label(name) for name, column in _DERIVED_COLUMNS.items()),
 ).where(access.is_recipe_readable(_READER_ID))
+_SELECT_RECIPE = _SELECT_RECIPES.where(Recipe.id == bindparam("recipe_id"))
 
 
 def load_recipes(reader_id: UUID, *conditions: ColumnElement[bool]) -> list[RecipeSchema]:
     """Return the recipes that match `conditions` and that `reader_id` may read."""
-    return _execute_query(reader_id, _SELECT_RECIPES.where(*conditions))
+    return _execute_query(_SELECT_RECIPES.where(*conditions), reader_id=reader_id)
 
 
 def load_recipe(reader_id: UUID, recipe_id: UUID) -> RecipeSchema:
-    if recipes := load_recipes(reader_id, Recipe.id == recipe_id):
+    if recipes := _execute_query(_SELECT_RECIPE, reader_id=reader_id, recipe_id=recipe_id):
         return recipes[0]
     if session.scalar(select(exists().where(Recipe.id == recipe_id, Recipe.deleted_at.is_(None)))):
         raise ApiError(403, Reason.NOT_SHARED, f"Recipe {recipe_id} is not shared with the caller.")
@@ -88,11 +74,11 @@ def load_friend_recipes(owner_id: UUID, reader_id: UUID, cursor: UUID | None) ->
             previous.id == cursor, previous.scope_id == owner_id
         )
         query = query.where(tuple_(Recipe.created_at, Recipe.id) < cursor_key.scalar_subquery())
-    recipes = _execute_query(reader_id, query)
+    recipes = _execute_query(query, reader_id=reader_id)
     page = recipes[:FRIEND_PAGE_SIZE]
     return RecipePage(recipes=page, next_cursor=page[-1].id if len(recipes) > len(page) else None)
 
 
-def _execute_query(reader_id: UUID, query: Executable) -> list[RecipeSchema]:
-    rows = session.execute(query, {"reader_id": reader_id}).mappings()
+def _execute_query(query: Executable, **parameters: UUID) -> list[RecipeSchema]:
+    rows = session.execute(query, parameters).mappings()
     return [RecipeSchema.model_validate(dict(row)) for row in rows]

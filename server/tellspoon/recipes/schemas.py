@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StrictFloat, StrictInt
+from pydantic import BeforeValidator, Field, StrictFloat, StrictInt
 
 from tellspoon import limits
 from tellspoon.mutations import Mutation
@@ -36,9 +36,7 @@ class StepSchema(IdentifiedSchema):
     timer_seconds: Annotated[StrictInt, Field(ge=1, le=limits.TIMER_SECONDS)] | None
 
 
-class RecipeContent(Schema):
-    """The fields that an edit replaces."""
-
+class RecipeDetails(Schema):
     title: Title
     servings: Annotated[StrictInt, Field(ge=1, le=limits.SERVINGS)] | None
     prep_min: Minutes | None
@@ -46,6 +44,11 @@ class RecipeContent(Schema):
     tags: Annotated[list[Tag], Field(max_length=limits.TAG_COUNT)]
     transcript: Annotated[VerbatimText, Field(max_length=limits.TRANSCRIPT_LENGTH)] | None
     language: LanguageTag
+
+
+class RecipeContent(RecipeDetails):
+    """The fields that an edit replaces."""
+
     ingredients: Annotated[
         list[IngredientSchema], Field(max_length=limits.INGREDIENT_COUNT), UniqueIds
     ]
@@ -65,7 +68,7 @@ class RecipeVersion(RecipeContent):
     updated_at: datetime
 
 
-class RecipeSchema(RecipeVersion, IdentifiedSchema):
+class RecipeSchema(RecipeDetails, IdentifiedSchema):
     owner_id: UUID
     household_id: UUID | None
     source: RecipeSource
@@ -73,6 +76,13 @@ class RecipeSchema(RecipeVersion, IdentifiedSchema):
     photo_key: UUID | None
     last_mutation_id: UUID
     created_at: datetime
+    updated_at: datetime
+    # PostgreSQL builds these elements from the fields of the documented types, and they pass
+    # through as dictionaries. A model for each would take most of the time of a pull.
+    ingredients: Annotated[
+        list[object], BeforeValidator(list, json_schema_input_type=list[IngredientSchema])
+    ]
+    steps: Annotated[list[object], BeforeValidator(list, json_schema_input_type=list[StepSchema])]
 
 
 class RecipePage(Schema):

@@ -1,10 +1,9 @@
 """Applies recipe mutations. Each is idempotent and returns the recipe's current state."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, select
 
 from tellspoon import access
 from tellspoon.clock import get_current_time
@@ -17,11 +16,11 @@ from tellspoon.recipes.models import (
     Ingredient,
     Recipe,
     RecipeConflict,
-    RecipeRow,
     RecipeSource,
     Step,
 )
 from tellspoon.recipes.queries import RecipeNotFoundError, load_recipe
+from tellspoon.recipes.rows import delete_rows, insert_rows
 from tellspoon.recipes.schemas import (
     RecipeInput,
     RecipeMutation,
@@ -30,9 +29,19 @@ from tellspoon.recipes.schemas import (
     SaveRecipeMutation,
 )
 from tellspoon.records import delete_records
-from tellspoon.schemas import Schema
 from tellspoon.scopes import Caller, Scope, advance_revision, lock_caller
 from tellspoon.tombstones import clear_tombstones, find_removed_ids, write_tombstones
+
+_SELECT_OUTCOME = (
+    select(Recipe.scope_id, Recipe.last_mutation_id, Recipe.deleted_at, RecipeConflict)
+    .outerjoin(
+        RecipeConflict,
+        (RecipeConflict.recipe_id == Recipe.id)
+        & (RecipeConflict.user_id == bindparam("user_id"))
+        & (RecipeConflict.mutation_id == bindparam("mutation_id")),
+    )
+    .where(Recipe.id == bindparam("recipe_id"))
+)
 
 
 def save_recipe(
@@ -49,6 +58,7 @@ def save_recipe(
             if recipe.deleted_at is not None:
                 access.require_restoration_quota(caller.user, _get_scope(recipe))
                 _mark_restored(recipe)
+            delete_rows([recipe_id])
             _write_version(recipe, mutation, updated_at)
     return _load_result(caller, recipe_id, mutation)
 
@@ -129,7 +139,7 @@ def _create_recipe(caller: Caller, recipe_id: UUID, fields: RecipeInput) -> Reci
     scope = Scope.from_ids(user.id, fields.household_id)
     access.require_scope_access(caller, scope.id)
     # A tombstone without a row means that the recipe was deleted with its owner's account.
-    if find_removed_ids(Recipe, scope, [recipe_id]):
+    if scope.is_household and find_removed_ids(Recipe, scope, [recipe_id]):
         raise RecipeNotFoundError(recipe_id)
     access.require_creation_quota(user, scope, fields.source)
     if fields.source == RecipeSource.DICTATED:
@@ -176,37 +186,23 @@ def _write_version(recipe: Recipe, mutation: SaveRecipeMutation, updated_at: dat
     recipe.language = content.language
     _set_last_mutation(recipe, mutation, updated_at)
     session.add(recipe)
-    _replace_rows(Ingredient, recipe.id, content.ingredients)
-    _replace_rows(Step, recipe.id, content.steps)
-
-
-def _replace_rows(model: type[RecipeRow], recipe_id: UUID, rows: Sequence[Schema]) -> None:
-    session.execute(delete(model).where(model.recipe_id == recipe_id))
-    if rows:
-        session.execute(
-            # Without `render_nulls`, rows with different null columns become separate statements.
-            insert(model).execution_options(render_nulls=True),
-            [dict(row, recipe_id=recipe_id, position=index) for index, row in enumerate(rows)],
-        )
+    insert_rows(Ingredient, recipe.id, content.ingredients)
+    insert_rows(Step, recipe.id, content.steps)
 
 
 def _load_result(caller: Caller, recipe_id: UUID, mutation: Mutation) -> RecipeMutationResult:
     """Report the outcome of `mutation`. It is empty if `caller` has no access to the recipe now."""
-    row = session.execute(
-        select(Recipe.last_mutation_id, Recipe.deleted_at, RecipeConflict)
-        .outerjoin(
-            RecipeConflict,
-            (RecipeConflict.recipe_id == Recipe.id)
-            & (RecipeConflict.user_id == caller.user.id)
-            & (RecipeConflict.mutation_id == mutation.mutation_id),
-        )
-        .where(Recipe.id == recipe_id, Recipe.scope_id.in_(caller.scope_ids))
-    ).one_or_none()
-    if row is None:
+    parameters = {
+        "recipe_id": recipe_id,
+        "user_id": caller.user.id,
+        "mutation_id": mutation.mutation_id,
+    }
+    row = session.execute(_SELECT_OUTCOME, parameters).one_or_none()
+    if row is None or not access.can_access_scope(caller, row.scope_id):
         return RecipeMutationResult(
             recipe=None, last_mutation_id=None, changed_elsewhere=False, superseded=None
         )
-    last_mutation_id, deleted_at, conflict = row
+    _, last_mutation_id, deleted_at, conflict = row
     return RecipeMutationResult(
         recipe=None if deleted_at else load_recipe(caller.user.id, recipe_id),
         last_mutation_id=last_mutation_id,

@@ -5,7 +5,8 @@ from sqlalchemy import delete, select, update
 
 from tellspoon.clock import get_current_time
 from tellspoon.database import session, transaction
-from tellspoon.recipes.models import Ingredient, Recipe, RecipeConflict, Step
+from tellspoon.recipes.models import Recipe, RecipeConflict
+from tellspoon.recipes.rows import delete_rows
 
 DELETED_RECIPE_RETENTION = timedelta(days=30)
 PURGE_BATCH_SIZE = 500
@@ -28,8 +29,8 @@ def _purge_batch() -> int:
             .limit(PURGE_BATCH_SIZE)
             .with_for_update(skip_locked=True)
         ).all()
-        for model in (Ingredient, Step, RecipeConflict):
-            session.execute(delete(model).where(model.recipe_id.in_(recipe_ids)))
+        delete_rows(recipe_ids)
+        session.execute(delete(RecipeConflict).where(RecipeConflict.recipe_id.in_(recipe_ids)))
         session.execute(
             update(Recipe)
             .where(Recipe.id.in_(recipe_ids))

@@ -11,7 +11,7 @@ from tellspoon.errors import Reason
 
 
 def init_sockets(app: Flask, settings: Settings) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The type stubs omit `transports`.
         app,
         async_mode=settings.socket_async_mode,
         message_queue=settings.redis_url,
@@ -27,7 +27,9 @@ def init_sockets(app: Flask, settings: Settings) -> None:
 def _authenticate_connection(auth: object) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     with transaction():
-        principal = authenticate_token(token) if isinstance(token, str) else None
+        principal = (
+            authenticate_token(token) if isinstance(token, str) and token.isascii() else None
+        )
     if principal is None:
         raise SocketRefusedError(Reason.UNAUTHORIZED)
     join_room(str(principal.session_id))
