@@ -44,7 +44,7 @@ export function createAppSessionManager(
       await restartQueries(queryClient, queryKey);
     },
 
-    onActivityChange: (activity) => useSyncStore.setState(activity),
+    onSyncAttempt: (hasSucceeded) => useSyncStore.setState({ isOffline: !hasSucceeded }),
 
     async onEnd(status) {
       useSessionStore.setState({ status });

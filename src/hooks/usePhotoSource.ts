@@ -1,4 +1,5 @@
 import type { ImageSource } from 'expo-image';
+import { useMemo } from 'react';
 import { getAuthorizationHeaders } from '../services/api/client';
 import type { LocalPhoto, Recipe } from '../types/recipe';
 import { useServices } from './useServices';
@@ -11,15 +12,19 @@ export function usePhotoSource(
 ): ImageSource | null {
   const { apiUrl } = useServices();
   const { token, photoDirectory } = useSession();
+  const fileName = localPhoto?.fileName;
 
-  if (localPhoto) {
-    return { uri: photoDirectory.getFileUri(localPhoto.fileName) };
-  }
-  if (photoKey === null) {
-    return null;
-  }
-  return {
-    uri: `${apiUrl}/photos/${photoKey}${size === 'thumbnail' ? '/thumbnail' : ''}`,
-    headers: getAuthorizationHeaders(token),
-  };
+  // expo-image reloads the photo when it receives a new source object.
+  return useMemo(() => {
+    if (fileName !== undefined) {
+      return { uri: photoDirectory.getFileUri(fileName) };
+    }
+    if (photoKey === null) {
+      return null;
+    }
+    return {
+      uri: `${apiUrl}/photos/${photoKey}${size === 'thumbnail' ? '/thumbnail' : ''}`,
+      headers: getAuthorizationHeaders(token),
+    };
+  }, [apiUrl, fileName, photoDirectory, photoKey, size, token]);
 }

@@ -2,11 +2,9 @@ import { create } from 'zustand';
 import type { SyncStatus } from '../types/sync';
 
 export const useSyncStore = create<SyncStatus>(() => ({
-  isSyncing: false,
   isOffline: false,
   hasSynced: false,
   pendingCount: 0,
   rejectedCount: 0,
   failedPhotoCount: 0,
-  noticeCount: 0,
 }));

@@ -20,7 +20,6 @@ export interface LocalPhoto {
 
 /** A recipe together with its state on this device. */
 export interface LocalRecipe extends Recipe {
-  hasUnsyncedChanges: boolean;
   rejectionReason: ErrorReason | null;
   localPhoto: LocalPhoto | null;
 }

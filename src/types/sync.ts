@@ -30,7 +30,6 @@ export type Notice = NoticeContent & { id: number };
 export type RestorableNotice = Extract<Notice, { kind: 'changedElsewhere' }>;
 
 export interface SyncStatus {
-  isSyncing: boolean;
   /** Whether the last attempt to sync failed. */
   isOffline: boolean;
   /** False until this device has pulled every scope once. */
@@ -40,5 +39,4 @@ export interface SyncStatus {
   /** The number of recipes that the server rejected. */
   rejectedCount: number;
   failedPhotoCount: number;
-  noticeCount: number;
 }

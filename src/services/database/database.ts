@@ -48,9 +48,11 @@ export async function openDatabase(driver: SqlDriver, name: string): Promise<Dat
       runExclusive(() => connection.executeStatement(sql, parameters)),
     queryRows: (sql, parameters) => runExclusive(() => connection.queryRows(sql, parameters)),
     runTransaction: (task) => runExclusive(() => runInTransaction(connection, task)),
-    close() {
-      isClosed = true;
-      return mutex.runExclusive(() => connection.close());
+    async close() {
+      if (!isClosed) {
+        isClosed = true;
+        await mutex.runExclusive(() => connection.close());
+      }
     },
   };
 }

@@ -16,8 +16,10 @@ const INITIAL_SCHEMA = `
   CREATE TABLE recipe_tags (
     recipe_row_id INTEGER NOT NULL REFERENCES recipes ON DELETE CASCADE,
     tag TEXT NOT NULL COLLATE NOCASE,
+    household_id TEXT,
     PRIMARY KEY (recipe_row_id, tag)
   ) WITHOUT ROWID;
+  CREATE INDEX recipe_tags_by_scope ON recipe_tags (household_id, tag);
 
   CREATE VIRTUAL TABLE recipe_search USING fts5 (
     title, ingredient, transcript,

@@ -1,6 +1,6 @@
 import type { Notice, NoticeContent } from '../../types/sync';
 import type { SqlExecutor } from './database';
-import { countRows, queryJsonRows } from './recordRepository';
+import { queryJsonRows } from './recordRepository';
 
 /** Inserts `notice`, unless an identical one exists. */
 export function insertNotice(executor: SqlExecutor, notice: NoticeContent): Promise<void> {
@@ -15,10 +15,6 @@ export function listNotices(executor: SqlExecutor): Promise<Notice[]> {
     executor,
     "SELECT json_set(data, '$.id', id) AS data FROM notices ORDER BY id DESC"
   );
-}
-
-export function countNotices(executor: SqlExecutor): Promise<number> {
-  return countRows(executor, 'SELECT 1 FROM notices');
 }
 
 export function deleteNotice(executor: SqlExecutor, id: number): Promise<void> {

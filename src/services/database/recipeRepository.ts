@@ -21,8 +21,6 @@ const PAGE_SIZE = 60;
 /** An SQL expression that turns a row of `recipes` into a `LocalRecipe`, as JSON. */
 export const LOCAL_RECIPE_JSON = `json_set(
   recipes.data,
-  '$.hasUnsyncedChanges',
-  json(iif(EXISTS (SELECT 1 FROM outbox_records WHERE record_id = recipes.id), 'true', 'false')),
   '$.rejectionReason',
   (
     SELECT rejection_reason FROM outbox_records JOIN outbox USING (sequence)
@@ -102,8 +100,7 @@ export async function listRecipeTags(
   householdId: string | null
 ): Promise<string[]> {
   const rows = await executor.queryRows<{ tag: string }>(
-    `SELECT tag FROM recipes JOIN recipe_tags ON recipe_row_id = row_id
-     WHERE household_id IS ? GROUP BY tag ORDER BY count(*) DESC, tag`,
+    'SELECT tag FROM recipe_tags WHERE household_id IS ? GROUP BY tag ORDER BY count(*) DESC, tag',
     [householdId]
   );
   return rows.map((row) => row.tag);
@@ -115,8 +112,8 @@ export async function indexRecipeTags(transaction: SqlExecutor, recipe: Recipe):
     [recipe.id]
   );
   await transaction.executeStatement(
-    `INSERT OR IGNORE INTO recipe_tags (recipe_row_id, tag)
-     SELECT row_id, value FROM recipes, json_each(?) WHERE recipes.id = ?`,
+    `INSERT OR IGNORE INTO recipe_tags (recipe_row_id, tag, household_id)
+     SELECT row_id, value, household_id FROM recipes, json_each(?) WHERE recipes.id = ?`,
     [JSON.stringify(recipe.tags), recipe.id]
   );
 }

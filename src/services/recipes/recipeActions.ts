@@ -2,6 +2,7 @@ import type { Recipe, RecipeContent, RecipeSource } from '../../types/recipe';
 import { createId } from '../../utils/ids';
 import type { SqlExecutor } from '../database/database';
 import { copyLocalPhoto, deleteLocalPhoto, saveLocalPhoto } from '../database/localPhotoRepository';
+import { insertNotice } from '../database/noticeRepository';
 import { loadRecord } from '../database/recordRepository';
 import { importPhotoFile } from '../photos/photoFiles';
 import type { Session } from '../session/session';
@@ -111,17 +112,20 @@ export async function deleteRecipe({ sync }: Session, recipe: Recipe): Promise<R
   const deletedRecipe = await sync.commitChanges((transaction) =>
     enqueueContentMutation(transaction, 'delete', recipe, recipe.lastMutationId)
   );
-
   return {
     undoDeletion: () =>
-      sync.commitChanges(async (transaction) => {
-        // An edit on another device may have brought the recipe back already.
-        if ((await loadStoredRecipe(transaction, recipe.id)) === null) {
-          const { lastMutationId } = deletedRecipe;
-          await enqueueContentMutation(transaction, 'undoDelete', deletedRecipe, lastMutationId);
-        }
-      }),
+      sync.commitChanges((transaction) => undoDeletion(transaction, deletedRecipe)),
   };
+}
+
+async function undoDeletion(transaction: SqlExecutor, recipe: Recipe): Promise<void> {
+  const storedRecipe = await loadStoredRecipe(transaction, recipe.id);
+  if (storedRecipe === null) {
+    await enqueueContentMutation(transaction, 'undoDelete', recipe, recipe.lastMutationId);
+  } else if (!hasEqualContent(storedRecipe, recipe)) {
+    // An edit on another device has already brought the recipe back, with other content.
+    await insertNotice(transaction, { kind: 'changedElsewhere', recipe });
+  }
 }
 
 /** Creates a copy that `ownerId` owns. The server gives the copy a photo of its own. */

@@ -1,5 +1,4 @@
 import type { Recipe } from '../../types/recipe';
-import type { NoticeContent } from '../../types/sync';
 import { incrementDictationCount } from '../database/accountRepository';
 import type { SqlExecutor } from '../database/database';
 import { markAttachmentFailed } from '../database/localPhotoRepository';
@@ -14,6 +13,7 @@ import { loadRecord } from '../database/recordRepository';
 import { indexRecipeText } from '../search/recipeSearch';
 import { SERVER_COPIES_TABLE } from '../sync/localRecords';
 import type { MutationResult, RecordType } from '../sync/recordType';
+import { buildConflictNotice } from './conflictNotices';
 import { applyRecipeMutation, type ContentMutation, type RecipeMutation } from './recipeMutation';
 import { sendRecipeRequest, type RecipeResponse } from './recipeRequests';
 
@@ -39,8 +39,9 @@ export const recipeRecordType: RecordType<Recipe, RecipeMutation, RecipeResult> 
       // The next pull brings the server's count, but the network can fail before it.
       await incrementDictationCount(transaction);
     }
-    if (result.changedElsewhere) {
-      await insertNotice(transaction, buildConflictNotice(mutation, result));
+    const notice = buildConflictNotice(mutation, result);
+    if (notice !== null) {
+      await insertNotice(transaction, notice);
     }
     await deleteRejectedPredecessors(transaction, mutation);
   },
@@ -118,17 +119,4 @@ async function isUncountedDictation(
     baseMutationId === null &&
     (await loadRecord(executor, SERVER_COPIES_TABLE, recipe.id)) === null
   );
-}
-
-function buildConflictNotice(
-  { kind, recipe }: ContentMutation,
-  result: RecipeResponse
-): NoticeContent {
-  if (result.superseded === null) {
-    const { title } = recipe;
-    return { kind: kind === 'save' ? 'deletedElsewhere' : 'deletionOverridden', title };
-  }
-  // Restore uses `lastMutationId` as its base if the recipe is deleted.
-  const lastMutationId = result.lastMutationId ?? recipe.lastMutationId;
-  return { kind: 'changedElsewhere', recipe: { ...recipe, ...result.superseded, lastMutationId } };
 }

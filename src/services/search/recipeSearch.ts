@@ -2,16 +2,25 @@ import type { Recipe } from '../../types/recipe';
 import type { SearchField, SearchGroup, SnippetSegment } from '../../types/search';
 import type { SqlExecutor } from '../database/database';
 import { listMatchingRecipes, saveSearchRow } from '../database/searchRepository';
-import { encodeIndexText, encodeQueryTerm, parseSearchTerms } from './searchText';
+import { encodeIndexText, encodeQueryTerm, splitTerms } from './searchText';
 import { containsTerm, extractExcerpt, highlightTerms } from './snippets';
 
 const SEARCH_FIELDS: SearchField[] = ['title', 'ingredient', 'transcript'];
 
+/** Indexes each term once, under the first field that has it, which keeps the index small. */
 export function indexRecipeText(executor: SqlExecutor, recipe: Recipe): Promise<void> {
+  const indexedTerms = new Set<string>();
+
+  function encodeNewTerms(text: string): string {
+    const terms = splitTerms(text).filter((term) => !indexedTerms.has(term));
+    terms.forEach((term) => indexedTerms.add(term));
+    return encodeIndexText(terms);
+  }
+
   return saveSearchRow(executor, recipe.id, {
-    title: encodeIndexText(recipe.title),
-    ingredient: encodeIndexText(getIngredientTexts(recipe).join(' ')),
-    transcript: encodeIndexText(recipe.transcript ?? ''),
+    title: encodeNewTerms(recipe.title),
+    ingredient: encodeNewTerms(getIngredientTexts(recipe).join(' ')),
+    transcript: encodeNewTerms(recipe.transcript ?? ''),
   });
 }
 
@@ -24,32 +33,30 @@ export async function searchRecipes(
   query: string,
   limit: number
 ): Promise<SearchGroup[]> {
-  const terms = parseSearchTerms(query);
+  const terms = splitTerms(query);
   if (terms.length === 0) {
     return [];
   }
-  const groups = await Promise.all(
-    SEARCH_FIELDS.map(async (field) => {
-      const recipes = await listMatchingRecipes(executor, buildExpression(field, terms), limit + 1);
+  const groups: SearchGroup[] = [];
+  for (const field of SEARCH_FIELDS) {
+    const previousGroup = groups.at(-1);
+    const exclusion = previousGroup ? ` NOT ${buildExpression(previousGroup.field, terms)}` : '';
+    const expression = buildExpression(field, terms) + exclusion;
+    const recipes = await listMatchingRecipes(executor, expression, limit + 1);
+    if (recipes.length > 0) {
       const results = recipes
         .slice(0, limit)
         .map((recipe) => ({ recipe, snippet: buildSnippet(recipe, field, terms) }));
-      return { field, results, hasMore: recipes.length > limit };
-    })
-  );
-  return groups.filter((group) => group.results.length > 0);
+      groups.push({ field, results, hasMore: recipes.length > limit });
+    }
+  }
+  return groups;
 }
 
-function buildExpression(field: SearchField, terms: string[]): string {
-  const allTerms = `(${terms.map(encodeQueryTerm).join(' AND ')})`;
-  switch (field) {
-    case 'title':
-      return `title: ${allTerms}`;
-    case 'ingredient':
-      return `{title ingredient}: ${allTerms} NOT title: ${allTerms}`;
-    case 'transcript':
-      return `${allTerms} NOT {title ingredient}: ${allTerms}`;
-  }
+/** Returns an FTS5 expression that finds each term in `lastField` or in a field before it. */
+function buildExpression(lastField: SearchField, terms: string[]): string {
+  const fields = SEARCH_FIELDS.slice(0, SEARCH_FIELDS.indexOf(lastField) + 1);
+  return `{${fields.join(' ')}}: (${terms.map(encodeQueryTerm).join(' AND ')})`;
 }
 
 function buildSnippet(recipe: Recipe, field: SearchField, terms: string[]): SnippetSegment[] {

@@ -18,6 +18,9 @@ const REPLACEMENTS: Record<string, string> = {
   '”': '"',
 };
 
+/** Whitespace and sentence punctuation, but not the separator in "1.5" or "1,5". */
+const TERM_SEPARATOR = /[\s\p{Cc};!?。、]|[.,](?!\d)/u;
+
 /** A run of cased letters and digits, or any other single character, such as "%" or "茄". */
 const TOKEN_PATTERN = /[\p{Ll}\d]+|\S/gu;
 const TOKEN_PREFIX = '  ';
@@ -32,9 +35,9 @@ export function foldText(text: string): string {
     .replace(NON_ASCII_CHARACTERS, (character) => REPLACEMENTS[character] ?? character);
 }
 
-/** Splits `query` into distinct folded terms. */
-export function parseSearchTerms(query: string): string[] {
-  return [...new Set(foldText(query).match(/[^\s\p{Cc}]+/gu))];
+/** Splits `text` into distinct folded terms. */
+export function splitTerms(text: string): string[] {
+  return [...new Set(foldText(text).split(TERM_SEPARATOR))].filter((term) => term !== '');
 }
 
 /** A term that is shorter than a trigram matches only at the start of a token. */
@@ -43,16 +46,16 @@ export function isShortTerm(term: string): boolean {
 }
 
 /**
- * Returns `text` as the trigram index stores it. Two spaces precede each token, so that its first
+ * Returns `terms` as the trigram index stores them. Two spaces precede each token, so that its first
  * one or two characters also form a trigram, and short terms need no table scan.
  */
-export function encodeIndexText(text: string): string {
-  return TOKEN_PREFIX + (foldText(text).match(TOKEN_PATTERN) ?? []).join(TOKEN_PREFIX);
+export function encodeIndexText(terms: string[]): string {
+  return TOKEN_PREFIX + (terms.join(' ').match(TOKEN_PATTERN) ?? []).join(TOKEN_PREFIX);
 }
 
 /** Returns `term` as an FTS5 string, in which operators and punctuation are plain text. */
 export function encodeQueryTerm(term: string): string {
-  const indexText = encodeIndexText(term);
+  const indexText = encodeIndexText([term]);
   const phrase = isShortTerm(term) ? indexText : indexText.trimStart();
   return `"${phrase.replaceAll('"', '""')}"`;
 }

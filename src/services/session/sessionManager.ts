@@ -5,7 +5,7 @@ import { loadAccount, mergeAccount } from '../database/accountRepository';
 import { loadSetting, saveSetting } from '../database/settingsRepository';
 import type { Credentials } from '../device/credentialStorage';
 import type { Services } from '../services';
-import { loadSyncStatus, type StoredSyncStatus, type SyncActivity } from '../sync/syncStatus';
+import { loadSyncStatus, type StoredSyncStatus } from '../sync/syncStatus';
 import { openAccountStorage, type AccountStorage } from './accountStorage';
 import { createSession, type Session } from './session';
 
@@ -31,7 +31,7 @@ export interface SessionListener {
   onStart(session: Session, snapshot: SessionSnapshot): void;
   /** Called after the database has changed. A local write waits for it. */
   onChange(snapshot: SessionSnapshot): Promise<void>;
-  onActivityChange(activity: Partial<SyncActivity>): void;
+  onSyncAttempt(hasSucceeded: boolean): void;
   /** `expired` follows a 401, and leaves the account's data on the device. */
   onEnd(status: 'signedOut' | 'expired'): Promise<void>;
 }
@@ -60,9 +60,9 @@ export function createSessionManager(
           await listener.onChange(snapshot);
         }
       },
-      onActivityChange(activity) {
+      onSyncAttempt(hasSucceeded) {
         if (session === activeSession) {
-          listener.onActivityChange(activity);
+          listener.onSyncAttempt(hasSucceeded);
         }
       },
       onUnauthorized: () => void mutex.runExclusive(() => expireSession(session)),

@@ -7,7 +7,6 @@ import { pullChanges } from './pullChanges';
 import { pushMutations } from './pushMutations';
 import type { SyncContext } from './recordType';
 import { createRetryLoop } from './retryLoop';
-import type { SyncActivity } from './syncStatus';
 
 export interface SyncEngine {
   /** Runs `task` in a transaction, reports the change to the app, and starts a sync. */
@@ -22,7 +21,7 @@ export interface SyncEngine {
 export interface SyncListener {
   /** Called after the database has changed. Must not reject. */
   onChange(): Promise<void>;
-  onActivityChange(activity: Partial<SyncActivity>): void;
+  onSyncAttempt(hasSucceeded: boolean): void;
 }
 
 /** Photos have their own loop, so that a slow upload never delays text. */
@@ -40,14 +39,13 @@ export function createSyncEngine(
   const reportChange = (): void => void listener.onChange();
 
   async function runSyncCycle(): Promise<void> {
-    listener.onActivityChange({ isSyncing: true });
     try {
       await pushAndPull();
     } catch (error) {
-      listener.onActivityChange({ isSyncing: false, isOffline: true });
+      listener.onSyncAttempt(false);
       throw error;
     }
-    listener.onActivityChange({ isSyncing: false, isOffline: false });
+    listener.onSyncAttempt(true);
     void photoLoop.runTask();
   }
 

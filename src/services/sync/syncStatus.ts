@@ -1,13 +1,10 @@
 import type { SyncStatus } from '../../types/sync';
 import type { SqlExecutor } from '../database/database';
 import { countFailedUploads, countPendingUploads } from '../database/localPhotoRepository';
-import { countNotices } from '../database/noticeRepository';
 import { countOutboxRecords } from '../database/outboxRepository';
 import { loadSetting } from '../database/settingsRepository';
 
-export type SyncActivity = Pick<SyncStatus, 'isSyncing' | 'isOffline'>;
-
-export type StoredSyncStatus = Omit<SyncStatus, keyof SyncActivity>;
+export type StoredSyncStatus = Omit<SyncStatus, 'isOffline'>;
 
 export async function loadSyncStatus(executor: SqlExecutor): Promise<StoredSyncStatus> {
   return {
@@ -16,6 +13,5 @@ export async function loadSyncStatus(executor: SqlExecutor): Promise<StoredSyncS
       (await countOutboxRecords(executor, 'pending')) + (await countPendingUploads(executor)),
     rejectedCount: await countOutboxRecords(executor, 'rejected'),
     failedPhotoCount: await countFailedUploads(executor),
-    noticeCount: await countNotices(executor),
   };
 }

@@ -1,0 +1,44 @@
+import { createNodeSessionManager, type NodeSessionManager } from '../../dev/standIns/nodeSession';
+import { recipeRecordType } from '../../src/services/recipes/recipeRecordType';
+import type { RecipeResponse } from '../../src/services/recipes/recipeRequests';
+import type { Recipe } from '../../src/types/recipe';
+import { createApiStub, type ApiStub } from './apiStub';
+import { buildChangePage, buildRecipe, buildUser } from './factories';
+import { seedRecords } from './testDatabase';
+
+const sessionManagers: NodeSessionManager[] = [];
+
+afterEach(() => Promise.all(sessionManagers.splice(0).map((manager) => manager.closeSession())));
+
+/** Starts a session without screens. The change feed is empty, and other requests fail as offline. */
+export async function startTestSession({ recipes = [] }: { recipes?: Recipe[] } = {}) {
+  const api = createApiStub();
+  api.stub('get', '/changes', buildChangePage());
+  const sessionManager = createNodeSessionManager('http://localhost', api.sendRequest);
+  sessionManagers.push(sessionManager);
+  await sessionManager.signIn({ token: 'test-token', user: buildUser() });
+  const session = sessionManager.getSession();
+  await seedRecords(session.database, recipeRecordType, recipes);
+  return { api, sessionManager, session, database: session.database, sync: session.sync };
+}
+
+export function buildRecipeResponse(
+  recipe: Recipe | null,
+  overrides: Partial<RecipeResponse> = {}
+): RecipeResponse {
+  const lastMutationId = recipe?.lastMutationId ?? null;
+  return { recipe, lastMutationId, changedElsewhere: false, superseded: null, ...overrides };
+}
+
+/** Makes `api` accept every save without a conflict. */
+export function stubAcceptedSaves(api: ApiStub) {
+  api.stub('put', '/recipes/{recipeId}', ({ body, params }) =>
+    buildRecipeResponse(
+      buildRecipe({
+        ...(body.recipe as Partial<Recipe>),
+        id: params.recipeId,
+        lastMutationId: String(body.mutationId),
+      })
+    )
+  );
+}
