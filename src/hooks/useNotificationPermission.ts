@@ -42,9 +42,12 @@ function usePermissionMutation(
 export function useRequestNotificationPermission(): UseMutationResult<void, Error, void> {
   const { dialogs, notificationScheduler } = useServices();
   const { database } = useSession();
+  const queryClient = useQueryClient();
 
   return usePermissionMutation(async () => {
     const permission = await notificationScheduler.requestPermission();
+    // Schedules the notifications now: the user may not return from the settings.
+    queryClient.setQueryData(QUERY_KEY, permission);
     if (permission !== 'inexact' || (await loadSetting(database, 'hasRequestedExactAlarms'))) {
       return;
     }

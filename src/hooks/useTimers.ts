@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { useShallow } from 'zustand/react/shallow';
 import {
   createTimer,
   getRemainingSeconds,
@@ -21,6 +22,18 @@ interface StepTimer {
 
 export function useTimers(): Timer[] {
   return useTimerStore((state) => state.timers);
+}
+
+/** Each group is newest first, so pausing or extending a timer does not move its controls. */
+export function useTimerGroups(): { finishedTimers: Timer[]; unfinishedTimers: Timer[] } {
+  const timers = [...useTimers()].reverse();
+  const finishedTimers = useTimerClockStore(
+    useShallow(({ now }) => timers.filter((timer) => getTimerStatus(timer, now) === 'finished'))
+  );
+  return {
+    finishedTimers,
+    unfinishedTimers: timers.filter((timer) => !finishedTimers.includes(timer)),
+  };
 }
 
 export function useTimerStatus(timer: Timer): TimerStatus {

@@ -3,14 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
-import { useTimers } from '../../hooks/useTimers';
-import { getTimerId, getTimerStatus } from '../../services/timers/timer';
+import { getTimerId } from '../../services/timers/timer';
 import {
   resetCookingProgress,
   updateCookingProgress,
   useCookingProgress,
 } from '../../stores/cookingProgressStore';
-import { useTimerClockStore } from '../../stores/timerStore';
 import { spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';
 import { navigateBack } from '../../utils/navigation';
@@ -86,18 +84,9 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
           <CookModeStep recipe={recipe} step={step} />
         </SwipeView>
       </ScrollView>
-      <CookModeTimerBar stepTimerId={getTimerId(recipe.id, step.id)} />
+      <ExpandedTimerBar excludedTimerId={getTimerId(recipe.id, step.id)} />
     </Screen>
   );
-}
-
-/** The step shows its own timer, so the bar includes that one only once it has finished. */
-function CookModeTimerBar({ stepTimerId }: { stepTimerId: string }): ReactElement {
-  const { now } = useTimerClockStore();
-  const timers = useTimers().filter(
-    (timer) => timer.id !== stepTimerId || getTimerStatus(timer, now) === 'finished'
-  );
-  return <ExpandedTimerBar timers={timers} />;
 }
 
 const styles = StyleSheet.create({

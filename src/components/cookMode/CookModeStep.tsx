@@ -10,7 +10,7 @@ import { formatDuration } from '../../utils/durations';
 import { formatScaleNotice } from '../recipe/ScaleControl';
 import { TimerCard } from '../timers/TimerCard';
 import { TimerPermissionBanner } from '../timers/TimerPermissionBanner';
-import { Banner, Button, Text } from '../ui';
+import { Button, Text } from '../ui';
 import { IngredientChecklist } from './IngredientChecklist';
 
 const MAX_SHORT_TEXT_LENGTH = 200;
@@ -27,11 +27,15 @@ export function CookModeStep({ recipe, step }: { recipe: Recipe; step: Step }): 
       <Text style={step.text.length > MAX_SHORT_TEXT_LENGTH ? styles.longText : styles.shortText}>
         {step.text}
       </Text>
+      {scale !== 1 && (
+        <Text variant="bodySmall" color="secondary">
+          {formatScaleNotice(recipe, scale)}
+        </Text>
+      )}
       {stepIngredients.length > 0 && (
         <IngredientChecklist recipe={recipe} ingredients={stepIngredients} />
       )}
       {isTimedStep(step) && <StepTimer recipe={recipe} step={step} />}
-      {scale !== 1 && <Banner message={formatScaleNotice(recipe, scale)} />}
     </View>
   );
 }

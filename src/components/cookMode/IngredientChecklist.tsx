@@ -53,7 +53,7 @@ export function IngredientChecklist({
 
   return (
     <IngredientCard
-      ingredients={scaleIngredients(ingredients, scale)}
+      ingredients={scaleIngredients(ingredients, scale, recipe.language)}
       renderIngredient={renderIngredient}
     />
   );

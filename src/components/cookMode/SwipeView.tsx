@@ -10,7 +10,7 @@ interface SwipeViewProps {
   children: ReactNode;
 }
 
-const ACTIVATION_DISTANCE = 12;
+const ACTIVATION_DISTANCE = 10;
 const SWIPE_DISTANCE = 70;
 /** A short, fast swipe counts as the distance that it would travel in this time. */
 const PROJECTION_SECONDS = 0.1;
@@ -35,7 +35,7 @@ export function SwipeView({ onSwipe, children }: SwipeViewProps): ReactElement {
     });
 
   return (
-    <GestureDetector gesture={panGesture}>
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
       <Animated.View style={[styles.view, animatedStyle]}>{children}</Animated.View>
     </GestureDetector>
   );

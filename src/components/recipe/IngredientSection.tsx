@@ -19,7 +19,7 @@ export function IngredientSection(props: ScaleProps): ReactElement {
         {isScalable && <ScaleStepper {...props} />}
       </View>
       <IngredientCard
-        ingredients={scaleIngredients(recipe.ingredients, scale)}
+        ingredients={scaleIngredients(recipe.ingredients, scale, recipe.language)}
         renderIngredient={(ingredient) => (
           <View accessible style={styles.ingredient}>
             <IngredientText ingredient={ingredient} language={recipe.language} />

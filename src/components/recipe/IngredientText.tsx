@@ -53,11 +53,13 @@ const styles = StyleSheet.create({
   row: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingVertical: 10,
   },
-  name: { flex: 1 },
-  amount: { maxWidth: '45%' },
+  // An amount that needs more than the remaining width wraps below the name.
+  name: { flexGrow: 1, flexBasis: '50%' },
+  amount: { marginLeft: 'auto' },
   checked: { textDecorationLine: 'line-through' },
 });

@@ -15,7 +15,7 @@ export function RecipeHeaderActions({ recipe }: { recipe: Recipe }): ReactElemen
   if (household && recipe.householdId === null) {
     menuActions.push({
       label: 'Copy to household',
-      description: `Everyone in ${household.name} can cook and edit the copy`,
+      description: household.name,
       icon: 'home-outline',
       onPress: () => copyToHousehold(household).catch(showErrorToast),
     });
@@ -35,7 +35,7 @@ export function RecipeHeaderActions({ recipe }: { recipe: Recipe }): ReactElemen
         onPress={() => shareRecipe().catch(showErrorToast)}
       />
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label="Edit"
         onPress={() => router.navigate(`/recipe/${recipe.id}/edit`)}
       />

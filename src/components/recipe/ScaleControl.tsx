@@ -23,7 +23,7 @@ function formatScale({ servings, language }: Recipe, scale: number): string {
 }
 
 export function formatScaleNotice(recipe: Recipe, scale: number): string {
-  return `Ingredients are scaled to ${formatScale(recipe, scale)}. Steps and notes still show the original amounts and times.`;
+  return `Ingredients are scaled to ${formatScale(recipe, scale)}. The steps still show the original amounts and times.`;
 }
 
 export function ScaleStepper({ recipe, scale, onScaleChange }: ScaleProps): ReactElement {

@@ -14,10 +14,7 @@ interface TimedStepContentProps {
   step: TimedStep;
 }
 
-/** Extends one line of text to the minimum touch size. */
-const TEXT_HIT_SLOP = { top: 20 };
-
-/** The text starts the step's timer. The chip starts it and also opens the Timers screen. */
+/** A tap on the step starts its timer. The chip, the accessible control, also opens Timers. */
 export function TimedStepContent({ recipe, step }: TimedStepContentProps): ReactElement {
   const { timer, startTimer } = useStepTimer(recipe, step);
   const duration = formatDuration(step.timerSeconds);
@@ -28,15 +25,14 @@ export function TimedStepContent({ recipe, step }: TimedStepContentProps): React
   }
 
   return (
-    <>
-      <Touchable
-        accessibilityHint="Starts the timer"
-        hitSlop={TEXT_HIT_SLOP}
-        onPress={startTimer}
-        style={styles.text}
-      >
-        <Text>{step.text}</Text>
-      </Touchable>
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={startTimer}
+      style={styles.step}
+    >
+      <Text style={styles.text}>{step.text}</Text>
       {timer ? (
         <ActiveTimerChip timer={timer} onPress={handleChipPress} />
       ) : (
@@ -47,7 +43,7 @@ export function TimedStepContent({ recipe, step }: TimedStepContentProps): React
           onPress={handleChipPress}
         />
       )}
-    </>
+    </Touchable>
   );
 }
 
@@ -66,5 +62,6 @@ function ActiveTimerChip({ timer, onPress }: { timer: Timer; onPress: () => void
 }
 
 const styles = StyleSheet.create({
+  step: { alignSelf: 'stretch', alignItems: 'flex-start' },
   text: { alignSelf: 'stretch' },
 });

@@ -1,7 +1,9 @@
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useCopyRecipe, useDeleteRecipe } from '../../hooks/useRecipeMutations';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { formatRecipeText } from '../../parser';
+import { findCopyId } from '../../services/database/recipeRepository';
 import type { HouseholdSummary } from '../../types/account';
 import type { Recipe } from '../../types/recipe';
 import { navigateBack, openRecipe } from '../../utils/navigation';
@@ -15,8 +17,17 @@ interface RecipeActions {
 
 export function useRecipeActions(recipe: Recipe): RecipeActions {
   const { dialogs, shareSheet } = useServices();
+  const { database } = useSession();
   const copyMutation = useCopyRecipe();
   const deleteMutation = useDeleteRecipe();
+
+  function confirmDuplicateCopy(household: HouseholdSummary): Promise<boolean> {
+    return dialogs.requestConfirmation({
+      title: 'Copy it again?',
+      message: `${household.name} already has a copy of this recipe.`,
+      confirmLabel: 'Copy again',
+    });
+  }
 
   function confirmHouseholdDeletion(): Promise<boolean> {
     return dialogs.requestConfirmation({
@@ -32,6 +43,10 @@ export function useRecipeActions(recipe: Recipe): RecipeActions {
       shareSheet.shareText({ title: recipe.title, text: formatRecipeText(recipe) }),
 
     async copyToHousehold(household) {
+      const existingCopyId = await findCopyId(database, recipe.id, household.id);
+      if (existingCopyId !== null && !(await confirmDuplicateCopy(household))) {
+        return;
+      }
       const copy = await copyMutation.mutateAsync({ recipe, householdId: household.id });
       showToast(`Copied to ${household.name}`, {
         action: { label: 'View', onPress: () => openRecipe(copy) },

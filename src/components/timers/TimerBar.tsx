@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTimers } from '../../hooks/useTimers';
+import { useTimerGroups, useTimers } from '../../hooks/useTimers';
 import { sortTimersByEnd } from '../../services/timers/timer';
 import { createThemedStyles, MAX_FONT_SCALE, spacing } from '../../theme';
-import type { Timer } from '../../types/cooking';
 import { Card, Icon, Text } from '../ui';
 import { TimerBarRow } from './TimerBarRow';
 import { usePermissionWarning } from './usePermissionWarning';
@@ -23,8 +22,17 @@ export function TimerBar(): ReactElement | null {
   );
 }
 
-/** Shows a row for each of `timers`. */
-export function ExpandedTimerBar({ timers }: { timers: Timer[] }): ReactElement | null {
+/** Shows every timer. `excludedTimerId` is omitted until it finishes. */
+export function ExpandedTimerBar({
+  excludedTimerId,
+}: {
+  excludedTimerId: string;
+}): ReactElement | null {
+  const { finishedTimers, unfinishedTimers } = useTimerGroups();
+  const timers = [
+    ...finishedTimers,
+    ...unfinishedTimers.filter(({ id }) => id !== excludedTimerId),
+  ];
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   if (timers.length === 0) {
@@ -37,7 +45,7 @@ export function ExpandedTimerBar({ timers }: { timers: Timer[] }): ReactElement 
         style={{ maxHeight }}
         contentContainerStyle={styles.rows}
       >
-        {sortTimersByEnd(timers).map((timer) => (
+        {timers.map((timer) => (
           <TimerBarRow key={timer.id} timer={timer} />
         ))}
       </ScrollView>

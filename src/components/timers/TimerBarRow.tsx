@@ -56,9 +56,13 @@ export function TimerBarRow({ timer, hiddenCount = 0 }: TimerBarRowProps): React
             {timer.label}
           </Text>
         </View>
-        {hiddenCount > 0 && <Badge label={`+${hiddenCount}`} icon="timer-outline" tone="accent" />}
+        {!isFinished && hiddenCount > 0 && (
+          <View style={styles.count}>
+            <Badge label={`+${hiddenCount}`} icon="timer-outline" tone="accent" />
+          </View>
+        )}
       </Touchable>
-      {isFinished ? (
+      {isFinished && (
         <Button
           label="Stop"
           aria-label={`Stop timer, ${timer.label}`}
@@ -66,9 +70,9 @@ export function TimerBarRow({ timer, hiddenCount = 0 }: TimerBarRowProps): React
           onPress={() => removeTimer(timer.id)}
           style={styles.stopButton}
         />
-      ) : (
-        <PauseButton timer={timer} />
       )}
+      {/* Pausing would reveal a hidden timer, which a double tap would then pause too. */}
+      {!isFinished && hiddenCount === 0 && <PauseButton timer={timer} />}
     </View>
   );
 }
@@ -86,6 +90,7 @@ const useStyles = createThemedStyles((colors) =>
       paddingLeft: 12,
     },
     text: { flex: 1 },
+    count: { marginRight: 12 },
     stopButton: { margin: spacing.sm },
   })
 );

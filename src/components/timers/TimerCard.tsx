@@ -1,3 +1,4 @@
+import { isTomorrow } from 'date-fns/isTomorrow';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRemainingSeconds, useTimerStatus } from '../../hooks/useTimers';
@@ -22,11 +23,17 @@ const COUNTDOWN_COLORS: Record<TimerStatus, ColorName> = {
   finished: 'ink',
 };
 
-const clockTimeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+function formatEndTime(endsAt: number): string {
+  const time = new Date(endsAt).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return isTomorrow(endsAt) ? `Rings tomorrow at ${time}` : `Rings at ${time}`;
+}
 
 function formatStatus(timer: Timer, status: TimerStatus, remainingSeconds: number): string {
   if (status !== 'finished') {
-    return status === 'paused' ? 'Paused' : `Rings at ${clockTimeFormat.format(timer.endsAt)}`;
+    return status === 'paused' ? 'Paused' : formatEndTime(timer.endsAt);
   }
   const overdueMinutes = Math.floor(-remainingSeconds / 60);
   return overdueMinutes > 0

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTimers } from '../../hooks/useTimers';
+import { useTimerGroups } from '../../hooks/useTimers';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { Timer } from '../../types/cooking';
 import { openRecipe } from '../../utils/navigation';
@@ -8,9 +8,9 @@ import { EmptyState, Icon, Text, Touchable } from '../ui';
 import { TimerCard } from './TimerCard';
 import { TimerPermissionBanner } from './TimerPermissionBanner';
 
-/** Newest first. The order ignores the remaining time, so that pausing a card does not move it. */
 export function TimerList(): ReactElement {
-  const timers = useTimers();
+  const { finishedTimers, unfinishedTimers } = useTimerGroups();
+  const timers = [...finishedTimers, ...unfinishedTimers];
   if (timers.length === 0) {
     return (
       <EmptyState
@@ -23,7 +23,7 @@ export function TimerList(): ReactElement {
   return (
     <>
       <TimerPermissionBanner />
-      {[...timers].reverse().map((timer) => (
+      {timers.map((timer) => (
         <TimerCard key={timer.id} timer={timer} header={<RecipeLink timer={timer} />} />
       ))}
     </>
