@@ -46,8 +46,10 @@ export function parseTimerSeconds(stepText: string, language: string): number | 
  * Returns null unless all of `text` is one number.
  */
 export function parseQuantity(text: string, language = UNDETERMINED_LANGUAGE): number | null {
-  const [first, second] = mergeNumbers(readWords(text.trim(), getLexicon(language)));
-  return first?.tags.number && first.note === null && !second ? first.value : null;
+  const [first, ...rest] = mergeNumbers(readWords(text.trim(), getLexicon(language)));
+  return first?.tags.number && first.note === null && rest.every(({ tags }) => tags.of)
+    ? first.value
+    : null;
 }
 
 /** Returns the `UnitId` for a unit word, the trimmed `text` for any other, or null if blank. */

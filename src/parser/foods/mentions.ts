@@ -31,7 +31,9 @@ function isNameLink(tags: Tags): boolean {
 /** Whether a number without a unit at `index` can count a food that the lexicon lacks. */
 function canCountUnknownFood(terms: Term[], index: number): boolean {
   const previous = getTags(terms, index - 1);
-  if (getTags(terms, index).indefinite) {
+  const { tags: amount, value } = getTerm(terms, index);
+  // "A" and "third" come before many other nouns, so they count only in a list.
+  if (amount.indefinite || (!amount.digits && (value ?? 0) < 1)) {
     const listIndex = skipBackward(terms, index, (tags) => isPause(tags) || tags.and);
     const item = getTags(terms, listIndex - 1);
     return item.listCue || (item.food && listIndex < index);
@@ -70,16 +72,24 @@ function findPortionEnd(terms: Term[], from: number, syntax: Syntax): number {
 /** Matches an optional amount and a food name: "2 large cloves of garlic", "2 garlic cloves". */
 function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention | null {
   const first = getTerm(terms, from);
+  const previous = getTags(terms, from - 1);
   const amount = first.tags.amount ? first : null;
   const portion = { from: from + 1, to: amount ? findPortionEnd(terms, from + 1, syntax) : from };
   const nameFrom = amount ? skipForward(terms, portion.to, isNameLink) : from;
-  const name = { from: nameFrom, to: findNameEnd(terms, nameFrom, amount !== null, syntax) };
+  const name = {
+    from: nameFrom,
+    to: findNameEnd(
+      terms,
+      nameFrom,
+      amount !== null || (previous.quantifier && !previous.kindLink),
+      syntax
+    ),
+  };
   if (name.to === nameFrom || !isFoodName(terms, name, amount, from)) return null;
   const hasArticle = hasTerm(terms, { from: from + 1, to: nameFrom }, (tags) => tags.definite);
   // In "at 180 the chicken", the number does not count the food.
   if (hasArticle && !getTags(terms, portion.to).of) return null;
   const { nameTerms, noteTerms } = separateNoteWords(terms, name);
-  const previous = getTags(terms, from - 1);
   const next = getTerm(terms, name.to);
   const hasTrailingUnit =
     amount?.unit === null &&

@@ -48,6 +48,8 @@ const GRAMMAR_TAGS = {
   aside: false,
   /** Precedes the name of the dish: making, recipe. */
   titleCue: false,
+  /** A verb whose object is made, not bought: form. */
+  shapingCue: false,
   /** Starts a list of ingredients: you need. */
   listCue: false,
   /** Starts the method: directions. */
@@ -128,6 +130,8 @@ const DERIVED_TAGS = {
   verb: false,
   /** A verb form that ends its clause. */
   finalVerb: false,
+  /** An unlisted word in the position of a verb. */
+  inferredVerb: false,
   /** An inflected form of a listed noun. */
   plural: false,
   /** A word that the lexicon lacks. */

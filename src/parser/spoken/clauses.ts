@@ -150,7 +150,9 @@ export function findClauses(terms: Term[], mentions: Mention[], syntax: Syntax):
       } else if (clause.kind === 'fragment' && clause.mentions.some(hasQuantity)) {
         if (hasTerm(terms, clause, (tags) => tags.listCue)) clause.kind = 'list';
       }
-      isInMethod ||= clause.kind === 'action';
+      // "Preheat the oven" can come before the list.
+      const handlesFood = mentionIndex > 0 || clause.timerSeconds !== null;
+      isInMethod ||= clause.kind === 'action' && handlesFood;
       clauses.push(clause);
     }
   });

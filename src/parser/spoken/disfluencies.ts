@@ -81,7 +81,9 @@ function correctMeasure(result: Term[], terms: Term[], index: number): number | 
   const explanation = { from: paddingTo, to: measureIndex };
   const isExplained = measureIndex - paddingTo <= MAX_EXPLANATION_LENGTH;
   if (!isMeasure(retracted.tags) || !isMeasure(replacement.tags) || !isExplained) return null;
-  if (hasTerm(terms, explanation, (tags) => tags.verb || tags.sentenceEnd)) return null;
+  // In "one cup, no, use two cups", the verb restates; after a whole name it starts a new step.
+  if (hasTerm(terms, explanation, (tags) => tags.sentenceEnd || (tags.verb && nameFrom < nameTo)))
+    return null;
   if (replacement.tags.duration && nameFrom < nameTo) return null;
   if (retracted.tags.duration && replacement.unit) return null;
   const newNameTo = skipForward(
@@ -124,7 +126,8 @@ function isRetraction(terms: Term[], index: number): boolean {
   const previous = getTags(terms, skipBackward(terms, index, isPause) - 1);
   if (next.correction || next.punctuation || (previous.amount && !tags.negation && !next.duration))
     return true;
-  return !tags.verb && (isMeasure(next) || !(tags.negation || tags.preverb));
+  const isRestated = next.titleCue && next.common && getTags(terms, index + 2).amount;
+  return !tags.verb && (isMeasure(next) || isRestated || !(tags.negation || tags.preverb));
 }
 
 /** Keeps only the corrected value of each self-correction. */

@@ -40,14 +40,15 @@ function isRequiredFood(terms: Term[], mention: Mention, isListed: boolean): boo
   const { nameTerms, quantity, unit, isDefinite, from, to } = mention;
   const isWater = nameTerms.some(({ tags }) => tags.water);
   if (unit !== null) return quantity !== null || !isWater;
-  if (quantity !== null && !getTags(terms, from).indefinite) return true;
   const lead = getTags(
     terms,
-    skipBackward(terms, from, (tags) => isDeterminer(tags) || tags.of) - 1
+    skipBackward(terms, from, (tags) => isDeterminer(tags) || tags.of || tags.approximation) - 1
   );
+  const next = getTags(terms, to);
+  if ((lead.shapingCue && !lead.equipment) || (next.shapingCue && next.finalVerb)) return false;
+  if (quantity !== null && !getTags(terms, from).indefinite) return true;
   if (isWater || lead.negation || (lead.for && isDefinite)) return false;
   if (isListed) return quantity !== null || nameTerms.some(({ tags }) => tags.food);
-  const next = getTags(terms, to);
   const isProduct =
     nameTerms.every(({ tags }) => tags.product || !tags.food) || (next.product && !next.food);
   const isCounted =
@@ -82,8 +83,8 @@ function findBestRow(rows: Row[], identity: FoodIdentity, lexicon: Lexicon): [Ro
 /** Returns the weakest match with `row` at which a food without a quantity refers back to it. */
 function getMinReferenceRank({ mention, identity, isListed }: Row, row: Row): number {
   if (isListed) return MATCH.exact;
-  if (!mention.isDefinite || mention.nameTerms.every(({ tags }) => tags.seasoning))
-    return MATCH.hypernym;
+  if (!mention.isDefinite) return MATCH.hypernym;
+  if (mention.nameTerms.every(({ tags }) => tags.seasoning)) return MATCH.sharedWord;
   return row.isListed || identity.hypernymGroups.length > 0 ? MATCH.sameGroup : MATCH.sharedWord;
 }
 

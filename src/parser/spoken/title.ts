@@ -1,13 +1,6 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import {
-  isAdjective,
-  isConnective,
-  isDeterminer,
-  isEdible,
-  isNoun,
-  isPause,
-} from '../terms/predicates';
+import { isAdjective, isConnective, isDeterminer, isEdible, isMeasure } from '../terms/predicates';
 import {
   getTags,
   getTerm,
@@ -18,6 +11,7 @@ import {
   type Term,
   type TermRange,
 } from '../terms/term';
+import { findTitlePhrase, isTitleWord } from './titlePhrases';
 
 interface Title extends TermRange {
   /** Where the ingredients and the method start. */
@@ -26,84 +20,23 @@ interface Title extends TermRange {
 
 /** The dish is named within this many terms of the start. */
 const MAX_OPENING_LENGTH = 48;
-const MAX_TITLE_TERM_COUNT = 12;
-
 /** The evidence that a noun phrase is the title. The phrase with the highest sum wins. */
-const WEIGHTS = {
-  dishWord: 8,
-  foodWord: 5,
-  cue: 6,
-  firstPhrase: 5,
-  article: 4,
-  setOff: 2,
-};
-/** The least weight of a title, by what the cook has already said. */
+const WEIGHTS = { dishWord: 8, cue: 6, foodWord: 5, firstPhrase: 5, article: 4, setOff: 2 };
+/** The least weight of a title, by what the cook has said before it. */
 const MIN_WEIGHTS = {
   nothing: 3,
-  verb: WEIGHTS.dishWord + WEIGHTS.article,
+  verb: WEIGHTS.foodWord + WEIGHTS.cue,
   amount: WEIGHTS.dishWord + WEIGHTS.cue,
 };
 
-function isTitleWord(tags: Tags): boolean {
-  if (tags.amount || tags.aside || tags.listCue || tags.titleCue) return false;
+function isOpeningWord(tags: Tags): boolean {
   return (
-    isNoun(tags) ||
-    tags.unknown ||
-    tags.unit ||
-    tags.timeUnit ||
-    (isAdjective(tags) && !tags.discourse)
-  );
-}
-
-/** Returns the end of the words that link two parts of a title at `from`: "and", "à la". */
-function findLinkEnd(terms: Term[], from: number): number {
-  const tags = getTags(terms, from);
-  if (tags.and) return from + 1;
-  if (!(tags.preposition || tags.quantifier) || tags.for) return from;
-  const to = getTags(terms, from + 1).definite ? from + 2 : from + 1;
-  const noun = getTags(terms, skipForward(terms, to, isAdjective));
-  return noun.equipment && tags.into ? from : to;
-}
-
-/** Whether the word at `index`, with no link before it, is the first word after the title. */
-function startsNewPhrase(terms: Term[], index: number, syntax: Syntax): boolean {
-  const term = getTerm(terms, index);
-  const { tags } = term;
-  const previous = getTags(terms, index - 1);
-  if (syntax.hasCompoundNouns)
-    return (
-      isNoun(previous) &&
-      (tags.food
-        ? !getTags(terms, index + 1).punctuation
-        : !isCapitalized(term) && !previous.product)
-    );
-  const next = getTags(terms, index + 1);
-  const startsItem = next.amount || next.food;
-  if (syntax.headPosition === 'last')
-    return (
-      previous.dish && !previous.food && !previous.variety && tags.food && !tags.dish && startsItem
-    );
-  if (!tags.unknown) return tags.dish && !tags.variety && previous.unknown;
-  // One unlisted word is an adjective. A run of them that ends no sentence is a remark.
-  const runTo = skipForward(terms, index, (other) => other.unknown);
-  const isRemark = runTo - index > 1 && !getTags(terms, runTo).punctuation;
-  return !isCapitalized(term) && !previous.unknown && (isRemark || runTo - index > 2);
-}
-
-function findPhraseEnd(terms: Term[], from: number, syntax: Syntax): number {
-  let to = from + 1;
-  while (to - from < MAX_TITLE_TERM_COUNT) {
-    const index = findLinkEnd(terms, to);
-    const { tags, separator } = getTerm(terms, index);
-    const isNameWord =
-      isTitleWord(tags) && !(index === to && startsNewPhrase(terms, index, syntax));
-    if (separator !== '-' && !isNameWord) break;
-    to = index + 1;
-  }
-  if (syntax.headPosition === 'first') return to;
-  return Math.max(
-    from + 1,
-    skipBackward(terms, to, (tags) => isAdjective(tags) && !isNoun(tags))
+    isConnective(tags) ||
+    isDeterminer(tags) ||
+    tags.aside ||
+    tags.for ||
+    tags.correction ||
+    tags.preverb
   );
 }
 
@@ -123,101 +56,97 @@ function isDoubtful(terms: Term[], phrase: TermRange): boolean {
   const leadIndex = phrase.from - (previous.definite && !previous.preposition ? 2 : 1);
   const lead = getTags(terms, leadIndex);
   const cue = getTags(terms, leadIndex - 1);
-  // Portuguese "a" is an article too.
-  const isAdjunct =
-    lead.preposition && !(lead.rangeLink && lead.definite) && !(cue.titleCue && !cue.verb);
-  const isLoneWord = phrase.to === phrase.from + 1 && !previous.definite && !previous.titleCue;
-  return isAdjunct || isLoneWord;
+  // Portuguese "a" is both a preposition and an article.
+  const isArticle = lead.rangeLink && lead.definite;
+  const isAdjunct = lead.preposition && !isArticle && !(cue.titleCue && !cue.verb);
+  return isAdjunct || (phrase.to === phrase.from + 1 && !previous.definite && !previous.titleCue);
 }
 
-function weighPhrase(terms: Term[], phrase: TermRange, firstWordIndex: number): number {
+function weighPhrase(terms: Term[], phrase: TermRange, isFirst: boolean): number {
   const previous = getTags(terms, phrase.from - 1);
-  const isCued = hasCue(terms, phrase.from);
-  const isSetOff = previous.punctuation && getTags(terms, phrase.to).punctuation;
-  let weight = isSetOff ? WEIGHTS.setOff : 0;
-  if (hasTerm(terms, phrase, (tags) => tags.dish)) weight += WEIGHTS.dishWord;
-  else if (hasTerm(terms, phrase, (tags) => isEdible(tags) && (tags.food || !tags.product)))
+  const next = getTags(terms, phrase.to);
+  const isCued = hasCue(terms, phrase.from) || (next.titleCue && next.finalVerb);
+  let weight = previous.punctuation && next.punctuation ? WEIGHTS.setOff : 0;
+  if (hasTerm(terms, phrase, (tags) => tags.dish)) {
+    weight += WEIGHTS.dishWord;
+  } else if (hasTerm(terms, phrase, (tags) => tags.food || (isEdible(tags) && !tags.product))) {
+    if (previous.negation || (next.finalVerb && !isCued)) return 0;
     weight += WEIGHTS.foodWord;
-  else if (!hasTerm(terms, phrase, (tags) => tags.unknown)) return 0;
-  else if (isDoubtful(terms, phrase)) {
-    return isCued
-      ? MIN_WEIGHTS.nothing + 1
-      : phrase.from === firstWordIndex
-        ? MIN_WEIGHTS.nothing + weight
-        : 0;
+  } else if (!hasTerm(terms, phrase, (tags) => tags.unknown) || (next.finalVerb && !isCued)) {
+    return 0;
+  } else if (isDoubtful(terms, phrase)) {
+    if (isCued) return MIN_WEIGHTS.nothing + 1;
+    return isFirst ? MIN_WEIGHTS.nothing + weight : 0;
   }
   if (isCued) weight += WEIGHTS.cue;
-  if (phrase.from === firstWordIndex) return weight + WEIGHTS.firstPhrase;
+  if (isFirst) return weight + WEIGHTS.firstPhrase;
   return previous.definite && !previous.into ? weight + WEIGHTS.article : weight;
 }
 
 /** Returns the least weight of a title that comes after the term at `index`. */
 function getMinWeightAfter(terms: Term[], index: number): number {
   const { tags, unit } = getTerm(terms, index);
+  const previous = getTags(terms, index - 1);
   const noun = getTags(terms, skipForward(terms, index + 1, isAdjective));
   if (tags.amount && (unit !== null || (!tags.indefinite && noun.food))) return MIN_WEIGHTS.amount;
-  const isInstruction =
-    tags.verb && !tags.titleCue && !tags.correction && !getTags(terms, index - 1).aside;
+  const isCookingVerb = tags.verb && !tags.inferredVerb && !tags.titleCue && !tags.correction;
+  const isInstruction = isCookingVerb && !previous.aside && !previous.subordinator;
   return isInstruction || (tags.listCue && !noun.for) ? MIN_WEIGHTS.verb : MIN_WEIGHTS.nothing;
+}
+
+function canBeInHeadline(tags: Tags): boolean {
+  const isCue = tags.titleCue || tags.listCue || tags.aside || tags.discourse || tags.sequence;
+  return !(
+    isCue ||
+    isMeasure(tags) ||
+    tags.punctuation ||
+    tags.subject ||
+    tags.subordinator ||
+    tags.for
+  );
 }
 
 /** Matches a short first sentence that can only be a name, whatever else its words can mean. */
 function matchHeadline(terms: Term[]): TermRange | null {
-  const to = skipForward(
-    terms,
-    0,
-    (tags) =>
-      !tags.discourse &&
-      !tags.titleCue &&
-      !tags.listCue &&
-      (isTitleWord(tags) || tags.verb || tags.common)
-  );
-  const isCommand = getTags(terms, 0).verb && isNoun(getTags(terms, to - 1));
-  const range = { from: 0, to };
+  const range = { from: 0, to: skipForward(terms, 0, canBeInHeadline) };
+  const first = getTags(terms, 0);
+  const last = getTags(terms, range.to - 1);
+  const isHyphenated = getTerm(terms, 1).separator === '-';
+  const hasVerb = hasTerm(terms, range, (tags) => tags.verb);
+  const isSentence = hasVerb && (range.to > 2 || !(last.unknown || last.dish || isHyphenated));
   const isName =
-    (getTerm(terms, 1).separator === '-' ||
-      hasTerm(terms, range, (tags) => tags.unknown || tags.dish)) &&
-    !getTags(terms, to - 1).common;
-  return to > 1 && getTerm(terms, to).text === '.' && isName && !isCommand ? range : null;
+    isHyphenated || hasTerm(terms, range, (tags) => tags.dish || (hasVerb && tags.unknown));
+  const hasPlainEnds = (isTitleWord(first) || first.verb) && isTitleWord(last);
+  return getTerm(terms, range.to).text === '.' && isName && hasPlainEnds && !isSentence
+    ? range
+    : null;
 }
 
 /** Finds the name of the dish in the opening words, or returns null if the cook named none. */
 export function findTitle(terms: Term[], syntax: Syntax): Title | null {
   const headline = matchHeadline(terms);
   if (headline) return { ...headline, bodyFrom: headline.to };
-  const firstWordIndex = skipForward(
-    terms,
-    0,
-    (tags) =>
-      isConnective(tags) ||
-      tags.aside ||
-      isDeterminer(tags) ||
-      tags.for ||
-      tags.correction ||
-      tags.preverb
-  );
+  const firstWordIndex = skipForward(terms, 0, isOpeningWord);
   let title: Title | null = null;
   let bestWeight = 0;
   let minWeight = MIN_WEIGHTS.nothing;
-  for (let from = 0; from < Math.min(terms.length, MAX_OPENING_LENGTH); from += 1) {
-    const term = getTerm(terms, from);
-    minWeight = Math.max(minWeight, getMinWeightAfter(terms, from));
+  for (let index = 0; index < Math.min(terms.length, MAX_OPENING_LENGTH); index += 1) {
+    const term = getTerm(terms, index);
+    const previous = getTags(terms, index - 1);
+    minWeight = Math.max(minWeight, getMinWeightAfter(terms, index));
     if (minWeight > MIN_WEIGHTS.nothing && bestWeight > WEIGHTS.firstPhrase) break;
-    const isPersonName = getTags(terms, from - 1).aside && term.tags.unknown && isCapitalized(term);
-    if (!isTitleWord(term.tags) || isPersonName) continue;
-    const phrase = { from, to: findPhraseEnd(terms, from, syntax) };
-    const weight = weighPhrase(terms, phrase, firstWordIndex);
-    const next = getTags(terms, phrase.to);
-    const isObject = next.finalVerb && !next.titleCue && !term.tags.dish;
-    if (weight > bestWeight && weight >= minWeight && !isObject) {
-      const isIngredient = getTags(terms, from - 1).amount && weight <= WEIGHTS.foodWord;
-      title = {
-        ...phrase,
-        bodyFrom: minWeight === MIN_WEIGHTS.amount || isIngredient ? 0 : phrase.to,
-      };
+    if (previous.sentenceEnd && bestWeight >= MIN_WEIGHTS.verb) break;
+    const isPersonName = previous.aside && term.tags.unknown && isCapitalized(term);
+    if (!isTitleWord(term.tags) || (isPersonName && !syntax.hasCompoundNouns)) continue;
+    const phrase = findTitlePhrase(terms, index, syntax);
+    const weight = weighPhrase(terms, phrase, index === firstWordIndex);
+    if (weight > bestWeight && weight >= minWeight) {
+      const isInBody =
+        minWeight === MIN_WEIGHTS.amount || (previous.amount && weight <= WEIGHTS.foodWord);
+      title = { ...phrase, bodyFrom: isInBody ? 0 : phrase.to };
       bestWeight = weight;
     }
-    from = phrase.to - 1;
+    index = phrase.to - 1;
   }
   return title;
 }

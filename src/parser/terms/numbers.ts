@@ -43,7 +43,8 @@ function matchInteger(terms: Term[], from: number): NumberMatch | null {
     const next = getValue(terms, index);
     const factor = value % 1000;
     const isSpelled = !getTags(terms, to - 1).digits && (!tags.digits || value >= 100);
-    const isArticle = tags.indefinite && !isLinked && separator === ' ';
+    const isArticle =
+      tags.indefinite && !isLinked && separator === ' ' && !getTags(terms, index + 1).punctuation;
     const isInverted = isLinked && separator === '';
     if (!isLinked && !tags.digits && (next === 100 || next === 1000) && factor && factor < next) {
       value += factor * (next - 1);
@@ -97,7 +98,8 @@ function matchMixedNumber(terms: Term[], from: number): NumberMatch | null {
 /** Matches one bound of a range, with its article and multiplier: "half a dozen". */
 function matchBound(terms: Term[], from: number): NumberMatch | null {
   if (getTags(terms, from).multiplier) return { value: getValue(terms, from), to: from + 1 };
-  const match = matchFraction(terms, from) ?? matchMixedNumber(terms, from);
+  const match =
+    matchFraction(terms, from) ?? matchMixedNumber(terms, from) ?? matchDecimalPart(terms, from);
   if (!match) return null;
   const articleIndex = getTags(terms, match.to).of ? match.to + 1 : match.to;
   const to =
@@ -121,12 +123,20 @@ function matchUpperBound(terms: Term[], from: number, lower: NumberMatch): Numbe
   // In "serves four 6 eggs", the second number starts the list of ingredients.
   const isServingCount =
     (previous.servingsCue || previous.for) && !getTags(terms, upper.to).timeUnit;
-  return isClose && !isServingCount && !getTags(terms, from).indefinite ? upper : null;
+  // In "1 2-inch piece" and "4 6 oz cans", it is a size.
+  const isSize =
+    getTags(terms, upper.to).settingNoun ||
+    (getTags(terms, upper.to + 1).unit && getTags(terms, upper.to).unit);
+  return isClose && !isSize && !isServingCount && !getTags(terms, from).indefinite ? upper : null;
 }
 
 function matchNumber(terms: Term[], from: number): TermMatch | null {
   const first = getTags(terms, from);
-  if (!first.cardinal && !first.fraction && !first.multiplier) return null;
+  const previous = getTags(terms, from - 1);
+  // "Point five" is a number, but "boiling point five minutes" has none at "point".
+  const isBareDecimal =
+    first.decimalLink && (previous.punctuation || previous.and || previous.verb);
+  if (!first.cardinal && !first.fraction && !first.multiplier && !isBareDecimal) return null;
   const lower = matchBound(terms, from);
   if (!lower) return null;
   const upper = matchUpperBound(terms, from, lower);

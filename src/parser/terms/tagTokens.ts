@@ -2,7 +2,7 @@ import { addTag, createTags, NO_TAGS, type Tags } from '../lexicon/tags';
 import type { Lexicon, LexiconEntry, PhraseNode, VerbIndex } from '../lexicon/types';
 import { removeAccents } from '../text';
 import { findCompoundNounEntry } from './compounds';
-import type { Term } from './term';
+import type { Term, TermMatch } from './term';
 import type { Token } from './tokenize';
 
 const UNKNOWN = createTags('unknown');
@@ -18,6 +18,7 @@ const SYMBOL_TAGS: [string, Tags][] = [
   ['&+', createTags('and')],
 ];
 const MAX_CLITIC_LENGTH = 2;
+const SINGLE_LETTER = /^[a-z]$/;
 const GROUPED_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function createEntry(key: string, tags: Tags, value: number | null = null): LexiconEntry {
@@ -28,9 +29,9 @@ function readDigits(digits: string, decimalSeparator: string): LexiconEntry {
   if (digits.includes(':')) return createEntry(digits, CLOCK_TIME);
   if (digits.includes('/')) {
     const [numerator = 0, denominator = 0] = digits.split('/').map(Number);
-    // "10/15 minutes" is a range; a cook's fraction is proper and has a one-digit numerator.
-    const isFraction = numerator < 10 && denominator > 0;
-    return isFraction
+    if (denominator === 0) return createEntry(digits, UNKNOWN);
+    // "10/15 minutes" is a range; a cook's fraction has a one-digit numerator.
+    return numerator < 10
       ? createEntry(digits, FRACTION, numerator / denominator)
       : createEntry(digits, INTEGER_OR_DECIMAL, numerator);
   }
@@ -86,46 +87,57 @@ function findChild(node: PhraseNode, word: string, lexicon: Lexicon): PhraseNode
   return node.children?.get(word) ?? node.children?.get(lexicon.spellings.get(word) ?? '');
 }
 
+/** Matches the longest phrase of `lexicon` that starts at the token `first`, at `from`. */
+function matchPhrase(
+  tokens: Token[],
+  first: Token,
+  from: number,
+  lexicon: Lexicon
+): TermMatch | null {
+  let match: TermMatch | null = null;
+  let node: PhraseNode | undefined = lexicon.phrases;
+  let text = '';
+  for (let index = from, token = tokens[index]; token; index += 1, token = tokens[index]) {
+    node = findChild(node, token.normalized, lexicon);
+    if (!node) break;
+    text += index === from ? token.text : token.separator + token.text;
+    if (!node.entry) continue;
+    match = { term: createTerm(first, node.entry), to: index + 1 };
+    match.term.text = text;
+    match.term.end = token.end;
+  }
+  const isInfinitive =
+    match?.to === from + 1 ? lexicon.verbs.forms.get(first.normalized) : undefined;
+  if (match && isInfinitive !== undefined) {
+    match.term.tags = addVerbTags(match.term.tags, isInfinitive, lexicon);
+  }
+  return match;
+}
+
+/** Whether `token` is the rest of the unlisted word before it: "shepherd's", "T65". */
+function completesWord(previous: Term, token: Token): boolean {
+  if (!previous.tags.unknown || token.separator !== '') return false;
+  if (token.kind === 'digits') return SINGLE_LETTER.test(previous.key);
+  return previous.key.endsWith("'") && token.text.length <= MAX_CLITIC_LENGTH;
+}
+
 /** Groups `tokens` into the longest phrases that `lexicon` lists, and tags each. */
 export function tagTokens(tokens: Token[], lexicon: Lexicon): Term[] {
   const terms: Term[] = [];
+  let previous: Term | undefined;
   let nextIndex = 0;
-  tokens.forEach((first, from) => {
-    if (from < nextIndex) return;
-    nextIndex = from + 1;
-    let term: Term | undefined;
-    let node: PhraseNode | undefined = lexicon.phrases;
-    let text = '';
-    for (let index = from, token = tokens[index]; token; index += 1, token = tokens[index]) {
-      node = findChild(node, token.normalized, lexicon);
-      if (!node) break;
-      text += index === from ? token.text : token.separator + token.text;
-      if (!node.entry) continue;
-      term = createTerm(first, node.entry);
-      term.text = text;
-      term.end = token.end;
-      nextIndex = index + 1;
-    }
-    // A listed word is also a verb only in its exact spelling: "hache" is one, "haché" is not.
-    const isInfinitive = lexicon.verbs.forms.get(first.normalized);
-    if (term?.end === first.end && isInfinitive !== undefined) {
-      term.tags = addVerbTags(term.tags, isInfinitive, lexicon);
-    }
-    const previous = terms.at(-1);
-    if (
-      previous?.tags.unknown &&
-      previous.key.endsWith("'") &&
-      first.kind === 'word' &&
-      first.text.length <= MAX_CLITIC_LENGTH
-    ) {
-      // An unlisted possessive or contraction is one word: "shepherd's".
-      previous.text += first.text;
-      previous.key += first.normalized;
-      previous.end = first.end;
-      nextIndex = from + 1;
+  tokens.forEach((token, index) => {
+    if (index < nextIndex) return;
+    if (previous && completesWord(previous, token)) {
+      previous.text += token.text;
+      previous.key += token.normalized;
+      previous.end = token.end;
       return;
     }
-    terms.push(term ?? createTerm(first, classifyUnlistedToken(first, lexicon)));
+    const match = matchPhrase(tokens, token, index, lexicon);
+    previous = match?.term ?? createTerm(token, classifyUnlistedToken(token, lexicon));
+    terms.push(previous);
+    nextIndex = match?.to ?? index + 1;
   });
   return terms;
 }

@@ -1,4 +1,4 @@
-import { createTags, removeVerbTags, type Tags } from '../lexicon/tags';
+import { addTag, createTags, removeVerbTags, type Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { isAdjective, isDeterminer, isEdible, isNoun } from './predicates';
 import {
@@ -122,7 +122,9 @@ export function resolveVerbs(terms: Term[], syntax: Syntax): Term[] {
   return terms.map((term, index) => {
     const { tags } = term;
     if (tags.unknown && isUnlistedVerb(terms, index, syntax)) {
-      return updateTerm(term, { tags: syntax.hasFinalInfinitives ? FINAL_VERB : VERB });
+      return updateTerm(term, {
+        tags: addTag(syntax.hasFinalInfinitives ? FINAL_VERB : VERB, 'inferredVerb'),
+      });
     }
     if (!tags.verb) return term;
     if (!isUsedAsVerb(terms, index, syntax))

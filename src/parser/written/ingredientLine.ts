@@ -62,7 +62,9 @@ function readLeadingAmount(terms: Term[]): Amount & { to: number } {
 }
 
 function endsName(tags: Tags): boolean {
-  return tags.amount || tags.remark || tags.for || tags.approximation || tags.subordinator;
+  return (
+    tags.with || tags.amount || tags.remark || tags.for || tags.approximation || tags.subordinator
+  );
 }
 
 /** Returns the end of the name that starts at `from`: the first comma or note after a noun. */
@@ -70,7 +72,8 @@ function findWrittenNameEnd(terms: Term[], from: number, lexicon: Lexicon): numb
   let hasNoun = false;
   for (let index = from; index < terms.length; index += 1) {
     const { tags, text } = getTerm(terms, index);
-    const isAlternative = tags.or && isEdible(getTags(terms, index - 1));
+    const isAlternative =
+      tags.or && (isEdible(getTags(terms, index - 1)) || getTags(terms, index + 1).amount);
     const isNote = findTrailingNotesEnd(terms, index, lexicon.syntax) > index;
     if (hasNoun && (',;:–—-'.includes(text) || endsName(tags) || isAlternative || isNote))
       return index;
@@ -100,6 +103,7 @@ function parseTerms(terms: Term[], lexicon: Lexicon): ParsedIngredient {
         (isNoteWord(tags) ||
           tags.and ||
           tags.or ||
+          tags.additional ||
           tags.punctuation ||
           tags.amount ||
           tags.setting ||

@@ -66,6 +66,7 @@ export const grammar: LexiconSource['grammar'] = {
   titleCue: `rezept, mache, mach, machen, macht, koche, koch, kochen, backe, back, backen, gibt's,
     gibts, gibt es, ist, sind, zeige, zeig, erkläre, erklär, verrate, sag, diktiere, heißt, heute,
     wolltest, kommt, gehört, geht's um, nächstes`,
+  shapingCue: `formen, forme, formst, formt, ergibt`,
   listCue: `zutaten, die zutaten sind, brauchst, braucht, brauchen, brauche, brauch, benötigst,
     benötigt, benötigen, benötige, man nehme`,
   methodCue: `zubereitung, anleitung, schritte, schritt, so geht's`,

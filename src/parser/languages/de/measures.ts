@@ -5,7 +5,7 @@ export const measures: Measures = {
     fünf/fuenf 5, sechs 6, sieben 7, acht 8, neun 9, zehn 10, elf 11, zwölf/zwoelf 12, dreizehn 13,
     vierzehn 14, fünfzehn/fuenfzehn 15, sechzehn 16, siebzehn 17, achtzehn 18, neunzehn 19,
     zwanzig 20, dreißig 30, vierzig 40, fünfzig/fuenfzig 50, sechzig 60, siebzig 70, achtzig 80,
-    neunzig 90, hundert 100, tausend 1000, anderthalb 1.5, eineinhalb 1.5`,
+    neunzig 90, hundert 100, tausend 1000, anderthalb 1.5, eineinhalb 1.5, dreissig 30`,
   fractions: `halb/halbe/halben/halber/halbes/halbem/einhalb 2, drittel 3, viertel 4, fünftel 5,
     achtel 8, zehntel 10`,
   multipliers: `dutzend 12`,

@@ -45,7 +45,7 @@ export const nouns: LexiconSource['nouns'] = {
     lebkuchen, stern, taler, ecke, kugel, bällchen, küchle, küchlein, chüechli, wähe, guetzli,
     leckerli, magronen, fondue, raclette, capuns, beuschel, tascherl, datschi, reindling, sterz,
     liptauer, sulz, sülze, spieß, wrap, burger, bowl, brownie, cookie, crumble, parfait, sorbet,
-    chutney, schorle, grog, shake`,
+    chutney, schorle, grog, shake, bagel, bratling`,
   equipment: `topf, pfanne, bräter, reindl, wok, ofen, rohr, herd, grill, mikrowelle, fritteuse,
     hitze, flamme, kühlschrank, gefrierfach, schüssel, form, förmchen, blech, rost, gitter, teller,
     glas, flasche, mixer, pürierstab, maschine, rührgerät, schneebesen, gabel, messer, kochlöffel,

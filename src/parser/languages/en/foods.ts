@@ -122,7 +122,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `oil,
       olive/vegetable/sunflower/canola/rapeseed/sesame/coconut/peanut/groundnut/mustard/avocado/corn/grapeseed/walnut/truffle/chilli/chili/cooking/gingelly oil,
       butter, ghee, lard, margarine, shortening, vegetable shortening, suet, copha, cooking spray,
-      duck/goose/bacon fat, beef dripping, dripping, rice bran oil, crisco, dalda`,
+      duck/goose/bacon fat, beef dripping, dripping, rice bran oil, crisco, dalda,
+      toasted sesame oil`,
   },
   pulses: {
     hypernyms: `bean, lentil, dal, dhal, pulse`,
@@ -174,7 +175,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       cream of tartar, custard powder, yeast, nutritional yeast, sourdough starter, gelatin,
       gelatine, agar, pectin, xanthan gum, citric acid, eno, food coloring/colouring/color/colour,
       vanilla, vanilla bean/pod, almond extract/essence, rosewater, rose/kewra water,
-      orange blossom water, sprinkles, marshmallow, marzipan, fondant, cake mix`,
+      orange blossom water, sprinkles, marshmallow, marzipan, fondant, cake mix, starter, levain`,
   },
   sweeteners: {
     hypernyms: ``,

@@ -122,7 +122,7 @@ export const adjectives: LexiconSource['adjectives'] = {
     lukewarm, hot, boiling, boiled, hard boiled, cooked, uncooked, toasted, blanched, drained,
     rinsed, washed, scrubbed, cleaned, soaked, thawed, defrosted, deveined, shelled, skinned, boned,
     separated, squeezed, juiced, zested, puréed, pounded, bruised, bashed, picked, strained,
-    dissolved, room temperature`,
+    dissolved, room temperature, freshly/fresh/finely/coarsely ground, hard cooked`,
 };
 
 export const verbs: Verbs = {
@@ -152,7 +152,8 @@ export const verbs: Verbs = {
   conjugation: {},
   irregularForms: ``,
   phrases: `deep/shallow/pan/air fry, pressure/slow cook, dry roast, blind bake, top and tail,
-    lid on, lid off, in go/goes, in with`,
+    lid on, lid off, in go/goes, in with, cut/stamp out, shape/form/roll/divide into,
+    shape/form/roll/divide it into`,
   prefixes: `re, pre`,
   suffixes: ``,
 };

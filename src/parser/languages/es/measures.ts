@@ -57,7 +57,7 @@ export const measures: Measures = {
     head: `cabeza`,
     slice: `rebanada, loncha, rodaja, lonja, feta, tajada`,
     stick: `barra, barrita, raja, rajita, palo, vara, varita, astilla, palito`,
-    sheet: `hoja, hojita, lámina, placa, plancha`,
+    sheet: `hoja, hojita, lámina, placas`,
     cube: `cubo, cubito, pastilla`,
     piece: `trozo, trocito, pedazo, pedacito, pieza`,
   },

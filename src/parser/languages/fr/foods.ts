@@ -53,8 +53,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `poisson, fruits de mer`,
     members: `poisson, aiglefin, anchois, bar, cabillaud, calamar, calmar, colin, crabe, crevette,
       daurade, dorade, encornet, gambas, hareng, homard, huître, langoustine, lieu noir/jaune,
-      lotte, maquereau, merlan, merlu, morue, moules, palourde, pétoncle, poulpe, rouget,
-      saint jacques, noix de saint jacques, sardine, saumon, seiche, sole, thon, truite`,
+      lotte, maquereau, merlan, merlu, morue, palourde, pétoncle, poulpe, rouget, saint jacques,
+      noix de saint jacques, sardine, saumon, seiche, sole, thon, truite, moules de bouchot`,
   },
   eggs: {
     hypernyms: `jaunes, blancs`,
@@ -63,7 +63,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   dairy: {
     hypernyms: ``,
     members: `lait, lait de coco, lait concentré/condensé/évaporé, babeurre, chantilly, crème,
-      crème glacée/sure/fouettée, faisselle, glace, yaourt, yogourt`,
+      crème glacée/sure/fouettée, faisselle, glace, yaourt, yogourt, demi crème`,
   },
   cheese: {
     hypernyms: `fromage`,

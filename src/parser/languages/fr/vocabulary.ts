@@ -25,7 +25,7 @@ export const nouns: LexiconSource['nouns'] = {
   foodPart: `feuille, graine, grain, fleur, poudre, purée, coulis, concentré, extrait, essence,
     arôme, flocon, pépite, copeau, cerneau, pulpe, chair, cœur, filet, pavé, dos, darne, escalope,
     cuisse, haut de cuisse, pilon, aile, aiguillette, poitrine, épaule, côte, côtelette, jarret,
-    joue, foie, queue, os, boule, rouleau, carré, tablette`,
+    joue, foie, queue, os, boule, rouleau, carré, tablette, moules`,
   extract: `jus, zeste, écorce`,
   seasoning: `sel, poivre, huile, sucre, beurre, persil`,
   water: `eau, eau de cuisson`,

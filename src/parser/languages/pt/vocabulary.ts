@@ -70,7 +70,7 @@ export const adjectives: LexiconSource['adjectives'] = {
     carolino, agulha, arbóreo, basmati, carioca, fradinho, frade, cereja, siciliano, palha, frito,
     assado, do reino, em pó/grão/pau/calda/conserva/lata/flocos, com fermento/gás, ao leite,
     de garrafa, de forma, calabresa, granulado, concentrado, encarnado, rocha, coalho, minas,
-    sem fermento, sem sal/sabor/açúcar`,
+    sem fermento, sem sal/sabor/açúcar, completo`,
   size: `grande, médio, pequeno, pequenino, bom, boa, belo, generoso, cheio, raso, fino, fininho,
     miúdo, miudinho`,
   preparation: `picado, picadinho, cortado, fatiado, laminado, ralado, descascado, pelado, amassado,

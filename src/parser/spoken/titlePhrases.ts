@@ -1,0 +1,98 @@
+import type { Tags } from '../lexicon/tags';
+import type { Syntax } from '../lexicon/types';
+import { isAdjective, isEdible, isNoun } from '../terms/predicates';
+import {
+  getTags,
+  getTerm,
+  hasTerm,
+  isCapitalized,
+  skipBackward,
+  skipForward,
+  type Term,
+  type TermRange,
+} from '../terms/term';
+
+const MAX_TITLE_TERM_COUNT = 12;
+
+export function isTitleWord(tags: Tags): boolean {
+  if (tags.amount || tags.aside || tags.listCue || tags.titleCue || tags.discourse) return false;
+  return isNoun(tags) || isAdjective(tags) || tags.unknown || tags.unit || tags.timeUnit;
+}
+
+/** Returns the end of the words that link two parts of a title at `from`: "and", "à la". */
+function findLinkEnd(terms: Term[], from: number): number {
+  const tags = getTags(terms, from);
+  if (tags.and) return from + 1;
+  if (!(tags.preposition || tags.quantifier) || tags.for) return from;
+  return getTags(terms, from + 1).definite && !tags.definite ? from + 2 : from + 1;
+}
+
+/** Whether the word at `index`, with no link before it, is the first word after the title. */
+function startsNewPhrase(terms: Term[], index: number, syntax: Syntax): boolean {
+  const term = getTerm(terms, index);
+  const { tags } = term;
+  const previous = getTags(terms, index - 1);
+  const next = getTags(terms, index + 1);
+  if (syntax.hasCompoundNouns) {
+    return isNoun(previous) && !next.punctuation && (tags.food || !isCapitalized(term));
+  }
+  if (syntax.headPosition === 'last') {
+    const isComplete = previous.dish && !previous.food && !previous.variety;
+    return isComplete && tags.food && !tags.dish && (next.amount || next.food);
+  }
+  if (tags.food) {
+    // In "farine 250 grammes lait", the food has an amount after it.
+    const amountIndex = skipForward(terms, index + 1, isAdjective);
+    return getTerm(terms, amountIndex).unit !== null && !getTags(terms, amountIndex + 1).of;
+  }
+  if (!tags.unknown) return tags.dish && !tags.variety && previous.unknown;
+  // One unlisted word is an adjective. A run of them that ends no sentence is a remark.
+  const runTo = skipForward(terms, index, (other) => other.unknown);
+  return !isCapitalized(term) && runTo - index > 1 && !getTags(terms, runTo).punctuation;
+}
+
+/** Returns the parts of the noun phrase at `from`, without their links: "soupe", "oignon". */
+function findPhraseParts(terms: Term[], from: number, syntax: Syntax): TermRange[] {
+  let part = { from, to: from + 1 };
+  const parts = [part];
+  while (part.to - from < MAX_TITLE_TERM_COUNT) {
+    const index = findLinkEnd(terms, part.to);
+    const { tags, separator } = getTerm(terms, index);
+    const isLinked = index > part.to;
+    const isNameWord = isTitleWord(tags) && (isLinked || !startsNewPhrase(terms, index, syntax));
+    if (separator !== '-' && !isNameWord) break;
+    if (isLinked && separator !== '-') parts.push((part = { from: index, to: index }));
+    part.to = index + 1;
+  }
+  return parts;
+}
+
+/** Whether `part` says where, when or whence, rather than what the dish is: "in the hostel". */
+function isCircumstance(terms: Term[], part: TermRange, previous: TermRange): boolean {
+  const link = getTags(terms, previous.to);
+  if (hasTerm(terms, part, (tags) => isEdible(tags) || tags.dish || tags.product)) return false;
+  if (getTerm(terms, part.to).text === '.' && !link.into) return false;
+  const isKind =
+    link.of || link.kindLink || link.quantifier || link.rangeLink || link.with || link.and;
+  const followsFood = hasTerm(terms, previous, (tags) => isNoun(tags) || isAdjective(tags));
+  const isSecondQualifier = !followsFood && getTags(terms, previous.from - 1).preposition;
+  return !isKind || (isSecondQualifier && !isCapitalized(getTerm(terms, part.from)));
+}
+
+/** Returns the noun phrase that starts at `from`, without the words around the name of a dish. */
+export function findTitlePhrase(terms: Term[], from: number, syntax: Syntax): TermRange {
+  const parts = findPhraseParts(terms, from, syntax);
+  const firstNoun = parts.find((part) => hasTerm(terms, part, isNoun));
+  // In "fond of kedgeree", the name starts at the dish.
+  const startsLater = firstNoun && hasTerm(terms, firstNoun, (tags) => tags.dish && !tags.food);
+  const phrase = { from: startsLater ? firstNoun.from : from, to: from + 1 };
+  let previous: TermRange | undefined;
+  for (const part of parts) {
+    if (previous && part.from > phrase.from && isCircumstance(terms, part, previous)) break;
+    phrase.to = part.to;
+    previous = part;
+  }
+  if (syntax.headPosition === 'first') return phrase;
+  const nounTo = skipBackward(terms, phrase.to, (tags) => isAdjective(tags) && !isNoun(tags));
+  return { from: phrase.from, to: Math.max(phrase.from + 1, nounTo) };
+}
