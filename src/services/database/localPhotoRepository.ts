@@ -96,6 +96,10 @@ export function markAttachmentFailed(
   );
 }
 
+export function clearUploadFailures(executor: SqlExecutor): Promise<void> {
+  return executor.executeStatement('UPDATE local_photos SET failure_reason = NULL');
+}
+
 /** Deletes the rows whose recipe was deleted or has another photo, once that change has synced. */
 export function deleteObsoleteLocalPhotos(executor: SqlExecutor): Promise<void> {
   return executor.executeStatement(

@@ -18,21 +18,19 @@ interface UploadContext {
   photoDirectory: FileDirectory;
 }
 
-interface UploadOptions {
-  includesRejected: boolean;
+interface UploadListener {
   /** Called when a photo is on the server and the mutation that attaches it is in the outbox. */
   onUpload: () => void;
   onFailure: () => void;
 }
 
-/** Uploads the queued photos one at a time. Throws at the first transient failure. */
+/** Uploads the queued photos, except rejected ones, in turn. Throws at the first transient failure. */
 export async function uploadPhotos(
   context: UploadContext,
-  { includesRejected, onUpload, onFailure }: UploadOptions
+  { onUpload, onFailure }: UploadListener
 ): Promise<void> {
   const uploads = (await listReadyUploads(context.database)).filter(
-    ({ failureReason }) =>
-      includesRejected || failureReason === null || isTransientReason(failureReason)
+    ({ failureReason }) => failureReason === null || isTransientReason(failureReason)
   );
   for (const upload of uploads) {
     try {

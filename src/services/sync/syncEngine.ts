@@ -1,5 +1,6 @@
 import type { ChangePage } from '../../types/sync';
 import type { SqlExecutor } from '../database/database';
+import { clearUploadFailures } from '../database/localPhotoRepository';
 import { loadSetting, saveSetting } from '../database/settingsRepository';
 import type { FileDirectory } from '../device/fileStorage';
 import { uploadPhotos } from '../photos/uploadPhotos';
@@ -32,8 +33,7 @@ export function createSyncEngine(
   const { database } = context;
   const recordLoop = createRetryLoop(runSyncCycle);
   const photoLoop = createRetryLoop(runUploadCycle);
-  let shouldResendMutations = false;
-  let shouldResendPhotos = false;
+  let shouldResendRejected = false;
   let lastAccessKey: string | null = null;
 
   const reportChange = (): void => void listener.onChange();
@@ -50,8 +50,8 @@ export function createSyncEngine(
   }
 
   async function pushAndPull(): Promise<void> {
-    const includesRejected = shouldResendMutations;
-    shouldResendMutations = false;
+    const includesRejected = shouldResendRejected;
+    shouldResendRejected = false;
     await pushMutations(context, { includesRejected, onChange: reportChange });
 
     const accessKey = getAccessKey(await pullChanges(context, reportChange));
@@ -65,12 +65,12 @@ export function createSyncEngine(
     }
   }
 
-  async function runUploadCycle(): Promise<void> {
-    const includesRejected = shouldResendPhotos;
-    shouldResendPhotos = false;
-    await uploadPhotos(context, {
-      includesRejected,
-      onUpload: recordLoop.runTask,
+  function runUploadCycle(): Promise<void> {
+    return uploadPhotos(context, {
+      onUpload() {
+        reportChange();
+        void recordLoop.runTask();
+      },
       onFailure: reportChange,
     });
   }
@@ -83,10 +83,11 @@ export function createSyncEngine(
       return result;
     },
     syncRecords: recordLoop.runTask,
-    retryRejected() {
-      shouldResendMutations = true;
-      shouldResendPhotos = true;
-      return recordLoop.runTask();
+    async retryRejected() {
+      await clearUploadFailures(database);
+      reportChange();
+      shouldResendRejected = true;
+      await recordLoop.runTask();
     },
     stop() {
       recordLoop.stop();
