@@ -28,52 +28,51 @@ export function getBaseForm({ key, tags }: Term, lexicon: Lexicon): string {
 }
 
 export function identifyFood(nameTerms: Term[], lexicon: Lexicon): FoodIdentity {
-  const words: string[] = [];
-  const coreWords: string[] = [];
-  let groups: readonly string[] = [];
+  const { headPosition, hasCompoundNouns } = lexicon.syntax;
+  const identity: FoodIdentity = { words: [], coreWords: [], groups: [], hypernymGroups: [] };
+  let knownTermCount = 0;
   for (const term of nameTerms) {
-    const { tags } = term;
-    if (!isEdible(tags) && (tags.preposition || tags.punctuation)) continue;
-    const termWords = getBaseForm(term, lexicon).split(' ');
-    words.push(...termWords);
-
-    if ((tags.food || tags.water) && !tags.extract) {
-      coreWords.push(
-        ...(tags.foodPart && lexicon.syntax.hasCompoundNouns ? termWords.slice(0, 1) : termWords)
-      );
-    }
-    const isHead = lexicon.syntax.headPosition === 'last' || groups.length === 0;
-    if (isHead && term.groups.length > 0) groups = term.groups;
+    const { tags, key, groups } = term;
+    if (tags.preposition || tags.punctuation) continue;
+    const isCore = (tags.food || tags.water) && !tags.extract;
+    getBaseForm(term, lexicon)
+      .split(' ')
+      .forEach((word, index) => {
+        identity.words.push(word);
+        const isCompoundPart = index > 0 && tags.foodPart && hasCompoundNouns;
+        if (isCore && !isCompoundPart) identity.coreWords.push(word);
+      });
+    const isHead = headPosition === 'last' || identity.groups.length === 0;
+    if (isHead && groups.length > 0) identity.groups = groups;
+    if (tags.unknown) continue;
+    knownTermCount += 1;
+    identity.hypernymGroups = (knownTermCount === 1 && lexicon.groupsByHypernym.get(key)) || [];
   }
-  const knownKeys = nameTerms.filter(({ tags }) => !tags.unknown).map(({ key }) => key);
-  return {
-    words,
-    coreWords,
-    groups,
-    hypernymGroups: lexicon.groupsByHypernym.get(knownKeys.join(' ')) ?? [],
-  };
+  return identity;
 }
 
-/** Whether `word` is `other` or, where nouns join into one word, its first or last component. */
-function isWordOf(word: string, other: string, lexicon: Lexicon): boolean {
-  if (word === other) return true;
-  if (!lexicon.syntax.hasCompoundNouns) return false;
-  return (
-    other.endsWith(word) || (word.length > MIN_STEM_LENGTH && other.startsWith(word.slice(0, -1)))
-  );
+/** Whether `word` is the last component of `compound`, or its first without the final letter. */
+function isComponent(word: string, compound: string): boolean {
+  if (compound.length <= word.length) return compound === word;
+  const canBeFirst = word.length > MIN_STEM_LENGTH && word[0] === compound[0];
+  return compound.endsWith(word) || (canBeFirst && compound.startsWith(word.slice(0, -1)));
 }
 
-function containsWords(container: string[], words: string[], lexicon: Lexicon): boolean {
-  return (
-    words.length > 0 &&
-    words.every((word) => container.some((other) => isWordOf(word, other, lexicon)))
-  );
+function containsWords(container: string[], words: string[], { syntax }: Lexicon): boolean {
+  for (const word of words) {
+    const isContained = syntax.hasCompoundNouns
+      ? container.some((compound) => isComponent(word, compound))
+      : container.includes(word);
+    if (!isContained) return false;
+  }
+  return words.length > 0;
 }
 
 function sharesGroup(first: readonly string[], second: readonly string[]): boolean {
-  return first.some((group) => second.includes(group));
+  return first.length > 0 && first.some((group) => second.includes(group));
 }
 
+/** Whether one name can be a diminutive of the other: "batatas" and "batatinhas". */
 function sharesStem({ words: [word = ''] }: FoodIdentity, { words }: FoodIdentity): boolean {
   return words.some((other) => other.startsWith(word.slice(0, DIMINUTIVE_STEM_LENGTH)));
 }
@@ -96,18 +95,12 @@ export function rankMatch(name: FoodIdentity, ingredient: FoodIdentity, lexicon:
   const isShortened = containsWords(ingredient.words, name.words, lexicon);
   if (isShortened && containsWords(name.words, ingredient.words, lexicon)) return MATCH.exact;
   const isRelated = isShortened || containsWords(ingredient.words, name.coreWords, lexicon);
-  const isSameKind =
-    name.groups.length === 0 ||
-    ingredient.groups.length === 0 ||
-    sharesGroup(name.groups, ingredient.groups);
-  if (isRelated && isSameKind) return MATCH.partial;
-  // "batatas" and "batatinhas"
-  const isDiminutive = sharesGroup(name.groups, ingredient.groups) && sharesStem(name, ingredient);
-
+  const isSameGroup = sharesGroup(name.groups, ingredient.groups);
+  const isUngrouped = ingredient.groups.length === 0;
+  if (isRelated && (isSameGroup || isUngrouped || name.groups.length === 0)) return MATCH.partial;
   if (sharesGroup(name.hypernymGroups, ingredient.groups)) return MATCH.hypernym;
-  if (isRelated || isDiminutive) return MATCH.sharedWord;
-  const isUnlistedMember = name.hypernymGroups.length > 0 && ingredient.groups.length === 0;
-  return isUnlistedMember || sharesGroup(name.groups, ingredient.groups)
+  if (isRelated || (isSameGroup && sharesStem(name, ingredient))) return MATCH.sharedWord;
+  return isSameGroup || (isUngrouped && name.hypernymGroups.length > 0)
     ? MATCH.sameGroup
     : MATCH.none;
 }

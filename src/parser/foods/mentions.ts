@@ -24,6 +24,10 @@ export interface Mention extends TermRange, ParsedIngredient {
   isDefinite: boolean;
 }
 
+export function hasQuantity(mention: Mention): boolean {
+  return mention.quantity !== null;
+}
+
 function isNameLink(tags: Tags): boolean {
   return tags.of || tags.definite || tags.additional || tags.distributive;
 }
@@ -146,7 +150,8 @@ function findAlternativeEnd(terms: Term[], from: number, syntax: Syntax): number
 /** Matches the mention that starts at `from`, with the notes and the alternative after it. */
 export function matchMention(terms: Term[], from: number, syntax: Syntax): Mention | null {
   const tags = getTags(terms, from);
-  if (!tags.amount && !tags.unknown && !isEdible(tags) && !isAdjective(tags)) return null;
+  const isUnlistedModifier = tags.unknown && syntax.headPosition === 'last';
+  if (!tags.amount && !isUnlistedModifier && !isEdible(tags) && !isAdjective(tags)) return null;
   const mention = matchExtract(terms, from, syntax) ?? matchNounPhrase(terms, from, syntax);
   if (!mention) return null;
   const to = findAlternativeEnd(

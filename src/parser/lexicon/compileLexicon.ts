@@ -1,7 +1,6 @@
 import { removeAccents } from '../text';
 import { addTag, NO_TAGS, type Tag } from './tags';
 import type {
-  InflectionRules,
   Lexicon,
   LexiconEntry,
   LexiconSource,
@@ -10,7 +9,13 @@ import type {
   Verbs,
   WordList,
 } from './types';
-import { expandWordList, inflectPhrase, inflectWord, splitPhrase } from './wordLists';
+import {
+  createInflector,
+  expandWordList,
+  inflectPhrase,
+  splitPhrase,
+  type Inflector,
+} from './wordLists';
 
 const SECONDS_PER_TIME_UNIT = { second: 1, minute: 60, hour: 3600, day: 86_400 };
 const PREPOSITION_TAGS: Tag[] = ['of', 'for', 'with', 'into'];
@@ -34,11 +39,12 @@ class PhraseIndex {
   readonly words = new Set<string>();
 
   /** Adds every form of every phrase of `list`, and returns their entries. */
-  addList(list: WordList, tag: Tag, rules: InflectionRules = {}): LexiconEntry[] {
+  addList(list: WordList, tag: Tag, inflectWord?: Inflector): LexiconEntry[] {
     return expandWordList(list).flatMap((phrase) => {
       const words = splitPhrase(phrase);
       const key = removeAccents(words.join(' '));
-      const inflected = inflectPhrase(words, rules).map((form) => this.addPhrase(form, key, tag));
+      const forms = inflectWord ? inflectPhrase(words, inflectWord) : [];
+      const inflected = forms.map((form) => this.addPhrase(form, key, tag));
       for (const entry of inflected) entry.tags = addTag(entry.tags, 'plural');
       return [this.addPhrase(words, key, tag), ...inflected];
     });
@@ -62,7 +68,7 @@ class PhraseIndex {
 }
 
 /** Adds the number words and units of `source`, and returns those that compound numbers use. */
-function addMeasures(index: PhraseIndex, source: LexiconSource): string[] {
+function addMeasures(index: PhraseIndex, source: LexiconSource, inflectNoun: Inflector): string[] {
   const { cardinals, fractions, multipliers, gramMultiples, timeUnits, units } = source.measures;
   const morphemes = expandWordList([source.grammar.and, timeUnits.hour, units.l, units.lb].join());
   const numberLists = {
@@ -86,14 +92,14 @@ function addMeasures(index: PhraseIndex, source: LexiconSource): string[] {
     for (const entry of index.addList(list, 'timeUnit')) entry.value = SECONDS_PER_TIME_UNIT[name];
   }
   for (const [unit, list] of listEntries(units)) {
-    for (const entry of index.addList(list, 'unit', source.nounInflection)) entry.unit = unit;
+    for (const entry of index.addList(list, 'unit', inflectNoun)) entry.unit = unit;
   }
   return morphemes;
 }
 
 function indexVerbs(verbs: Verbs): VerbIndex {
   const infinitives = new Set(expandWordList(verbs.infinitives));
-  const regularForms = [...infinitives].flatMap((verb) => inflectWord(verb, verbs.conjugation));
+  const regularForms = [...infinitives].flatMap(createInflector(verbs.conjugation));
   const forms = new Map<string, boolean>();
   for (const form of [...regularForms, ...expandWordList(verbs.irregularForms), ...infinitives]) {
     forms.set(form, infinitives.has(form)).set(removeAccents(form), infinitives.has(form));
@@ -116,21 +122,22 @@ function indexSpellings(words: Set<string>, verbs: VerbIndex): Map<string, strin
 
 /** Builds the look-up tables for `source`. */
 export function compileLexicon(source: LexiconSource): Lexicon {
-  const { nounInflection, adjectiveInflection } = source;
+  const inflectNoun = createInflector(source.nounInflection);
+  const inflectAdjective = createInflector(source.adjectiveInflection);
   const index = new PhraseIndex();
 
   const groupsByHypernym = new Map<string, string[]>();
   for (const [name, { members, hypernyms }] of Object.entries(source.foodGroups)) {
-    for (const entry of index.addList(members, 'food', nounInflection)) {
+    for (const entry of index.addList(members, 'food', inflectNoun)) {
       if (!entry.groups.includes(name)) entry.groups = [...entry.groups, name];
     }
-    for (const { key } of index.addList(hypernyms, 'hypernym', nounInflection)) {
+    for (const { key } of index.addList(hypernyms, 'hypernym', inflectNoun)) {
       appendValue(groupsByHypernym, key, name);
     }
   }
-  for (const [tag, list] of listEntries(source.nouns)) index.addList(list, tag, nounInflection);
+  for (const [tag, list] of listEntries(source.nouns)) index.addList(list, tag, inflectNoun);
   for (const [tag, list] of listEntries(source.adjectives)) {
-    index.addList(list, tag, adjectiveInflection);
+    index.addList(list, tag, inflectAdjective);
   }
   for (const [tag, list] of listEntries(source.grammar)) {
     index.addList(list, tag);
@@ -138,11 +145,11 @@ export function compileLexicon(source: LexiconSource): Lexicon {
   }
   index.addList(source.verbs.phrases, 'verb');
   const numberMorphemes = new Map<string, string[]>();
-  for (const morpheme of sortLongestFirst(addMeasures(index, source))) {
+  for (const morpheme of sortLongestFirst(addMeasures(index, source, inflectNoun))) {
     appendValue(numberMorphemes, morpheme.charAt(0), morpheme);
   }
   const verbs = indexVerbs(source.verbs);
-  const nounEndings = Object.entries(nounInflection)
+  const nounEndings = Object.entries(source.nounInflection)
     .flat(2)
     .filter((ending) => ending !== '' && ending.length <= MAX_NOUN_ENDING_LENGTH);
   return {

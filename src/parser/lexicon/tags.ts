@@ -155,13 +155,20 @@ const DERIVED_TAGS = {
   setting: false,
 };
 
-export const NO_TAGS = { ...GRAMMAR_TAGS, ...NOUN_TAGS, ...ADJECTIVE_TAGS, ...DERIVED_TAGS };
+const ALL_TAGS = { ...GRAMMAR_TAGS, ...NOUN_TAGS, ...ADJECTIVE_TAGS, ...DERIVED_TAGS };
 
 export type GrammarTag = keyof typeof GRAMMAR_TAGS;
 export type NounTag = keyof typeof NOUN_TAGS;
 export type AdjectiveTag = keyof typeof ADJECTIVE_TAGS;
-export type Tags = Readonly<typeof NO_TAGS>;
+export type Tags = Readonly<typeof ALL_TAGS>;
 export type Tag = keyof Tags;
+
+/** Every `Tags` object comes from here, so all have one hidden class and reads stay fast. */
+function copyTags(tags: Tags, changes: Partial<Tags>): Tags {
+  return Object.assign({ ...ALL_TAGS }, tags, changes);
+}
+
+export const NO_TAGS = copyTags(ALL_TAGS, {});
 
 const supersetCache = new Map<Tags, Map<Tag, Tags>>();
 
@@ -175,7 +182,7 @@ export function addTag(tags: Tags, tag: Tag): Tags {
   }
   let superset = supersets.get(tag);
   if (!superset) {
-    superset = { ...tags, [tag]: true };
+    superset = copyTags(tags, { [tag]: true });
     supersets.set(tag, superset);
   }
   return superset;
@@ -188,7 +195,7 @@ export function createTags(...tags: Tag[]): Tags {
 const nonVerbCache = new Map<Tags, Tags>();
 
 export function removeVerbTags(tags: Tags): Tags {
-  const result = nonVerbCache.get(tags) ?? { ...tags, verb: false, finalVerb: false };
+  const result = nonVerbCache.get(tags) ?? copyTags(tags, { verb: false, finalVerb: false });
   nonVerbCache.set(tags, result);
   return result;
 }

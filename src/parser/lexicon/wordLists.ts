@@ -1,11 +1,18 @@
 import type { InflectionRules, WordList } from './types';
 
+export type Inflector = (word: string) => string[];
+
 /** Returns every way to take one item from each list of `choices`. */
 function combineChoices(choices: string[][]): string[][] {
-  return choices.reduce<string[][]>(
-    (prefixes, items) => prefixes.flatMap((prefix) => items.map((item) => [...prefix, item])),
-    [[]]
-  );
+  let combinations: string[][] = [[]];
+  for (const items of choices) {
+    const prefixes = combinations;
+    combinations = [];
+    for (const prefix of prefixes) {
+      for (const item of items) combinations.push(prefix.concat(item));
+    }
+  }
+  return combinations;
 }
 
 /** Returns the entries of `list`, with its alternatives expanded. */
@@ -23,19 +30,23 @@ export function splitPhrase(phrase: string): string[] {
   return phrase.match(/[^\s'.-]+'?|\./g) ?? [];
 }
 
-/** Returns the inflected forms of `word`, without `word` itself. */
-export function inflectWord(word: string, rules: InflectionRules): string[] {
-  for (let stemLength = 0; stemLength <= word.length; stemLength += 1) {
-    const endings = rules[word.slice(stemLength)];
-    if (endings) return endings.map((ending) => word.slice(0, stemLength) + ending);
-  }
-  return [];
+/** Returns a function that lists the inflected forms of a word, without the word itself. */
+export function createInflector(rules: InflectionRules): Inflector {
+  const sortedRules = Object.entries(rules).sort(
+    ([first], [second]) => second.length - first.length
+  );
+  return (word) => {
+    const [ending = '', replacements = []] =
+      sortedRules.find((rule) => word.endsWith(rule[0])) ?? [];
+    const stem = word.slice(0, word.length - ending.length);
+    return replacements.map((replacement) => stem + replacement);
+  };
 }
 
 /** Returns the forms of a phrase with its first word, its last word or both inflected. */
-export function inflectPhrase(words: string[], rules: InflectionRules): string[][] {
+export function inflectPhrase(words: string[], inflectWord: Inflector): string[][] {
   const choices = words.map((word, index) =>
-    index === 0 || index === words.length - 1 ? [word, ...inflectWord(word, rules)] : [word]
+    index === 0 || index === words.length - 1 ? [word, ...inflectWord(word)] : [word]
   );
   return combineChoices(choices).slice(1);
 }

@@ -12,6 +12,10 @@ function isVerbLead(tags: Tags): boolean {
   return !tags.verb && (tags.subject || tags.preverb || isClauseLink(tags));
 }
 
+function canBeInObject(tags: Tags): boolean {
+  return !tags.verb && !tags.punctuation && !tags.duration && !tags.preposition;
+}
+
 /** Returns the start of the words that lead up to the term at `index`: "and then you just". */
 function findLeadStart(terms: Term[], index: number): number {
   let from = skipBackward(terms, index, isVerbLead);
@@ -29,19 +33,18 @@ function findVerbClauseStart(terms: Term[], index: number): number | null {
   const hasSubject = hasTerm(terms, { from, to: index }, (tags) => tags.subject);
   if (previous.subordinator || previous.condition || previous.or) return null;
   if (hasSubject) return from;
-  const governor = getTags(
-    terms,
-    skipBackward(
-      terms,
-      from,
-      (tags) => !tags.verb && !tags.punctuation && !tags.duration && !tags.preposition
-    ) - 1
-  );
+  // "let the dough rest"
+  const governor = getTags(terms, skipBackward(terms, from, canBeInObject) - 1);
   const isComplement =
     (previous.verb && from === index) ||
     governor.causative ||
     (previous.preposition && !previous.object);
   return isComplement ? null : from;
+}
+
+function canStartClause(tags: Tags): boolean {
+  const isCue = tags.reminder || tags.untimedCue || tags.listCue || tags.methodCue || tags.aside;
+  return isCue || tags.verb || tags.sentenceEnd || tags.sequence || tags.condition;
 }
 
 /** Returns where a clause starts because of the term at `index`, or null. */
@@ -54,14 +57,19 @@ function findClauseStart(terms: Term[], index: number, syntax: Syntax): number |
   if (tags.listCue || tags.methodCue) {
     return previous.definite || previous.variety ? null : findLeadStart(terms, index);
   }
-  if (tags.aside) return findLeadStart(terms, skipBackward(terms, index, isDeterminer));
+  if (tags.aside) {
+    const from = findLeadStart(terms, skipBackward(terms, index, isDeterminer));
+    const before = getTags(terms, from - 1);
+    const isGoverned = (before.preposition && !before.object) || (before.verb && !before.finalVerb);
+    if (isGoverned) return null;
+    return before.subordinator ? from - 1 : from;
+  }
   if (tags.sequence) {
     const followsFiniteVerb = syntax.hasFinalInfinitives && (previous.subject || previous.object);
     const isMidClause =
       next.subordinator || next.sentenceEnd || (followsFiniteVerb && !next.amount && !next.verb);
     return isMidClause ? null : skipBackward(terms, index, isClauseLink);
   }
-  if (!tags.verb) return null;
   const isFinal = tags.finalVerb && !next.subject && (!previous.subject || previous.object);
   if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
   return findVerbClauseStart(terms, index);
@@ -81,9 +89,9 @@ export function findClauseStarts(terms: Term[], syntax: Syntax): number[] {
   const starts = [0];
   let lastStart = 0;
   let timerIndex = -1;
-  for (let index = 0; index < terms.length; index += 1) {
-    let start = findClauseStart(terms, index, syntax);
-    if (isTimer(terms, index)) {
+  for (const [index, { tags }] of terms.entries()) {
+    let start = canStartClause(tags) ? findClauseStart(terms, index, syntax) : null;
+    if (tags.duration && isTimer(terms, index)) {
       if (timerIndex >= lastStart) start = findTimerSplit(terms, timerIndex, index);
       timerIndex = index;
     }

@@ -1,10 +1,10 @@
-import type { Mention } from '../foods/mentions';
+import { hasQuantity, type Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { isConnective, isDeterminer, isMeasure, isNoun } from '../terms/predicates';
 import { getTags, getTerm, hasTerm, type Term, type TermRange } from '../terms/term';
 import { findClauseStarts } from './boundaries';
-import { isTimer } from './timers';
+import { findTimerSeconds } from './timers';
 
 /**
  * - `list`: names ingredients and gives no instruction.
@@ -28,28 +28,26 @@ function isContent(tags: Tags): boolean {
   return !isConnective(tags) && !tags.methodCue && !tags.correction;
 }
 
-function hasQuantity(mention: Mention): boolean {
-  return mention.quantity !== null;
+function isInstructionVerb(tags: Tags): boolean {
+  return tags.verb && !tags.listCue;
+}
+
+function classifyUntimedClause(terms: Term[], range: TermRange, mentions: Mention[]): ClauseKind {
+  // "My mum adds…" is an aside, and "add as much as my mum did" is not.
+  const first = terms
+    .slice(range.from, range.to)
+    .find(({ tags }) => tags.aside || (isInstructionVerb(tags) && !tags.titleCue));
+  if (first?.tags.aside && !mentions.some(hasQuantity)) return 'aside';
+  if (hasTerm(terms, range, isInstructionVerb)) return 'action';
+  return hasTerm(terms, range, (tags) => isContent(tags) && !tags.object && !tags.subject)
+    ? 'fragment'
+    : 'empty';
 }
 
 function createClause(terms: Term[], range: TermRange, mentions: Mention[]): Clause {
-  const { from, to } = range;
-  let timerSeconds: number | null = null;
-  for (let index = from; index < to; index += 1) {
-    if (isTimer(terms, index)) timerSeconds ??= getTerm(terms, index).value;
-  }
-  const isAction =
-    timerSeconds !== null || hasTerm(terms, range, (tags) => tags.verb && !tags.listCue);
-  let kind: ClauseKind = isAction ? 'action' : 'fragment';
-  if (
-    !isAction &&
-    !hasTerm(terms, range, (tags) => isContent(tags) && !tags.object && !tags.subject)
-  )
-    kind = 'empty';
-  else if (timerSeconds === null && !mentions.some(hasQuantity)) {
-    if (hasTerm(terms, range, (tags) => tags.aside)) kind = 'aside';
-  }
-  return { from, to, kind, mentions, timerSeconds };
+  const timerSeconds = findTimerSeconds(terms, range);
+  const kind = timerSeconds === null ? classifyUntimedClause(terms, range, mentions) : 'action';
+  return { from: range.from, to: range.to, kind, mentions, timerSeconds };
 }
 
 /** Whether `gap`, between two foods, has only links or a heading such as "for the sauce". */
@@ -84,13 +82,8 @@ function splitLeadingList(terms: Term[], clause: Clause, followsList: boolean): 
   const isLongEnough = listLength >= (isCued ? 1 : MIN_UNCUED_LIST_LENGTH);
   const hasOwnObject = listLength < clause.mentions.length || isCued;
   const startsSentence = followsList && getTags(terms, clause.from - 1).sentenceEnd;
-  if (
-    !isLongEnough ||
-    !hasOwnObject ||
-    startsSentence ||
-    hasTerm(terms, list, (tags) => tags.verb && !tags.listCue)
-  )
-    return [clause];
+  const isList = isLongEnough && hasOwnObject && !startsSentence;
+  if (!isList || hasTerm(terms, list, isInstructionVerb)) return [clause];
   return [
     createClause(terms, list, clause.mentions.slice(0, listLength)),
     createClause(terms, { from: list.to, to: clause.to }, clause.mentions.slice(listLength)),
@@ -118,8 +111,8 @@ function classifyOpeningFragment(terms: Term[], clause: Clause): ClauseKind {
   const isCued = hasTerm(terms, clause, (tags) => tags.listCue);
   if (isCued || mentions.length >= MIN_UNCUED_LIST_LENGTH) return 'list';
   if (hasUtensil) return 'fragment';
-  if (mentions.length > 0)
-    return mentions.every(({ isDefinite }) => isDefinite) ? 'fragment' : 'list';
+  if (mentions.some(({ isDefinite }) => !isDefinite)) return 'list';
+  if (mentions.length > 0) return 'fragment';
   const isHeading =
     hasTerm(terms, clause, (tags) => tags.for) && hasTerm(terms, clause, (tags) => tags.product);
   if (isHeading) return 'list';

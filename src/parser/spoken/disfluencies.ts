@@ -13,23 +13,31 @@ import {
 /** The most words between a retraction and the new value: "no, that's too much, half a cup". */
 const MAX_EXPLANATION_LENGTH = 6;
 
+/** A discourse marker is a filler only between commas: "and, like, two eggs". */
+function isFiller(terms: Term[], index: number, tags: Tags): boolean {
+  if (!tags.discourse || tags.correction || tags.sequence) return tags.filler;
+  return (
+    tags.filler || (getTags(terms, index - 1).punctuation && isPause(getTags(terms, index + 1)))
+  );
+}
+
 /** Removes each filler with the commas that set it off. */
 export function removeFillers(terms: Term[]): Term[] {
   const result: Term[] = [];
-  for (let index = 0; index < terms.length; index += 1) {
-    const term = getTerm(terms, index);
-    const previous = getTags(result, result.length - 1);
-    const next = getTags(terms, index + 1);
-    const isSetOff = term.tags.discourse && previous.punctuation && isPause(next);
-    if (!term.tags.filler && (!isSetOff || term.tags.correction || term.tags.sequence)) {
-      result.push(term);
-      continue;
+  let followsFiller = false;
+  terms.forEach((term, index) => {
+    const isClosingComma = followsFiller && isPause(term.tags);
+    followsFiller = isFiller(terms, index, term.tags);
+    if (!followsFiller) {
+      if (!isClosingComma) result.push(term);
+      return;
     }
-    if (isPause(next)) index += 1;
     const before = getTags(result, result.length - 2);
-    const interruptsPhrase = before.preposition || before.and || before.sequence || before.amount;
-    if (isPause(previous) && (interruptsPhrase || next.sentenceEnd)) result.pop();
-  }
+    const interruptsPhrase =
+      before.preposition || before.and || before.sequence || before.amount || before.verb;
+    const isNeedless = interruptsPhrase || getTags(terms, index + 1).sentenceEnd;
+    if (isNeedless && isPause(getTags(result, result.length - 1))) result.pop();
+  });
   return result;
 }
 

@@ -32,7 +32,7 @@ function isCueLink(tags: Tags): boolean {
 /** Matches "serves 4", "for four people" or, before any ingredient, "for four". */
 function matchServings(terms: Term[], index: number, isOpening: boolean): MetadataMatch | null {
   const { tags, unit, value } = getTerm(terms, index);
-  if (!tags.amount || unit !== null || value === null || value < 1) return null;
+  if (unit !== null || value === null || value < 1) return null;
   const cue = getTags(terms, skipBackward(terms, index, isCueLink) - 1);
   const nounIndex = skipForward(terms, index + 1, isAdjective);
   const noun = getTags(terms, nounIndex);
@@ -54,8 +54,8 @@ function matchServings(terms: Term[], index: number, isOpening: boolean): Metada
 
 /** Matches "prep time is 10 minutes" or "20 minutes of cooking time". */
 function matchTime(terms: Term[], index: number, previousTo: number): MetadataMatch | null {
-  const { tags, value } = getTerm(terms, index);
-  if (!tags.duration || value === null) return null;
+  const { value } = getTerm(terms, index);
+  if (value === null) return null;
   const indexBefore = skipBackward(terms, index, isCueLink) - 1;
   const indexAfter = skipForward(terms, index + 1, (other) => other.preposition);
   for (const cueIndex of [indexBefore, indexAfter]) {
@@ -83,7 +83,9 @@ export function extractMetadata(terms: Term[]): { metadata: RecipeMetadata; term
   let previousTo = 0;
   for (let index = 0; index < terms.length; index += 1) {
     const term = getTerm(terms, index);
-    const match = matchServings(terms, index, isOpening) ?? matchTime(terms, index, previousTo);
+    let match: MetadataMatch | null = null;
+    if (term.tags.amount) match = matchServings(terms, index, isOpening);
+    if (term.tags.duration) match = matchTime(terms, index, previousTo);
     if (!match || metadata[match.field] !== null) {
       isOpening &&= term.unit === null || !term.tags.amount;
       remaining.push(term);

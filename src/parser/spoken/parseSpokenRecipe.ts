@@ -5,6 +5,7 @@ import { readTerms } from '../terms/readTerms';
 import { getTerm, hasTerm, joinTerms, type Term, type TermRange } from '../terms/term';
 import { capitalizeText } from '../text';
 import type { RecipeDraft, Span } from '../types';
+import { selectCandidates } from './candidates';
 import { findClauses } from './clauses';
 import { applyCorrections, removeFillers } from './disfluencies';
 import { collectIngredients } from './ingredients';
@@ -19,29 +20,44 @@ function getSpan(terms: Term[], { from, to }: TermRange): Span {
   return { start: getTerm(terms, from).start, end };
 }
 
+/** Returns `terms` without the announcement of the title and any small talk before it. */
+function removeOpening(
+  terms: Term[],
+  announcement: TermRange
+): { body: Term[]; unusedSpans: Span[] } {
+  const preamble = { from: 0, to: announcement.from };
+  const body = terms.slice(announcement.to);
+  const hasVerb = hasTerm(terms, preamble, (tags) => tags.verb && !tags.titleCue);
+  const hasMeasure = terms
+    .slice(0, preamble.to)
+    .some(
+      ({ tags, unit }) =>
+        (tags.amount && unit !== null) || (hasVerb && (tags.duration || tags.equipment))
+    );
+  if (hasMeasure) return { body: [...terms.slice(0, preamble.to), ...body], unusedSpans: [] };
+  const isAnecdote = hasTerm(terms, preamble, (tags) => tags.aside || tags.food);
+  return { body, unusedSpans: isAnecdote || hasVerb ? [getSpan(terms, preamble)] : [] };
+}
+
 /** Parses running text, with or without punctuation. */
 export function parseSpokenRecipe(text: string, lexicon: Lexicon): RecipeDraft {
   const { syntax } = lexicon;
   const fluentTerms = applyCorrections(removeFillers(readTerms(text, lexicon)));
   const { metadata, terms } = extractMetadata(fluentTerms);
-  const title = findTitle(terms, syntax) ?? { from: 0, to: 0, bodyFrom: 0 };
+  const title = findTitle(terms, syntax);
   const titleTerms = terms.slice(title.from, title.to);
-  const body = terms.slice(title.bodyFrom);
+  const { body, unusedSpans } = removeOpening(terms, title.announcement);
   const mentions = attachTrailingAmounts(body, findMentions(body, syntax));
   const clauses = findClauses(body, mentions, syntax);
-  const { ingredients, overflow } = collectIngredients(body, clauses, titleTerms, lexicon);
-
+  const candidates = selectCandidates(body, clauses, titleTerms);
+  const { ingredients, overflow } = collectIngredients(body, candidates, lexicon);
   const unusedRanges = [...clauses.filter(({ kind }) => kind === 'aside'), ...overflow];
-  const unusedSpans = unusedRanges.map((range) => getSpan(body, range));
-  const leadIn = { from: 0, to: Math.min(title.from, title.bodyFrom) };
-  if (hasTerm(terms, leadIn, (tags) => tags.aside || tags.food))
-    unusedSpans.push(getSpan(terms, leadIn));
   return {
     title: capitalizeText(joinTerms(titleTerms)),
     ...metadata,
     tags: [],
     ingredients,
     steps: buildSteps(body, clauses),
-    unusedSpans,
+    unusedSpans: [...unusedSpans, ...unusedRanges.map((range) => getSpan(body, range))],
   };
 }

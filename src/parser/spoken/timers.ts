@@ -1,6 +1,13 @@
 import { LIMITS } from '../../utils/limits';
 import type { Tags } from '../lexicon/tags';
-import { getTags, getTerm, skipBackward, skipForward, type Term } from '../terms/term';
+import {
+  getTags,
+  getTerm,
+  skipBackward,
+  skipForward,
+  type Term,
+  type TermRange,
+} from '../terms/term';
 
 /** The most terms between a duration and an untimed cue after it: "15 minutes in total". */
 const MAX_TRAILING_CUE_DISTANCE = 1;
@@ -35,7 +42,10 @@ export function isTimer(terms: Term[], index: number): boolean {
   return !hasTrailingCue || next.duration || next.setting || next.settingNoun;
 }
 
-/** Returns the first timer in `terms` in seconds, or null. */
-export function findTimerSeconds(terms: Term[]): number | null {
-  return terms.find((_term, index) => isTimer(terms, index))?.value ?? null;
+/** Returns the seconds of the first timer in `range`, which defaults to all of `terms`, or null. */
+export function findTimerSeconds(terms: Term[], range?: TermRange): number | null {
+  for (let index = range?.from ?? 0; index < (range?.to ?? terms.length); index += 1) {
+    if (isTimer(terms, index)) return getTerm(terms, index).value;
+  }
+  return null;
 }

@@ -1,6 +1,13 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isAdjective, isConnective, isDeterminer, isEdible, isMeasure } from '../terms/predicates';
+import {
+  isAdjective,
+  isConnective,
+  isDeterminer,
+  isEdible,
+  isMeasure,
+  isNoun,
+} from '../terms/predicates';
 import {
   getTags,
   getTerm,
@@ -14,8 +21,8 @@ import {
 import { findTitlePhrase, isTitleWord } from './titlePhrases';
 
 interface Title extends TermRange {
-  /** Where the ingredients and the method start. */
-  bodyFrom: number;
+  /** The title with its lead-in, which is no part of the ingredients or the method. */
+  announcement: TermRange;
 }
 
 /** The dish is named within this many terms of the start. */
@@ -28,6 +35,13 @@ const MIN_WEIGHTS = {
   verb: WEIGHTS.foodWord + WEIGHTS.cue,
   amount: WEIGHTS.dishWord + WEIGHTS.cue,
 };
+
+const NO_TITLE: Title = { from: 0, to: 0, announcement: { from: 0, to: 0 } };
+
+function isLeadInWord(tags: Tags): boolean {
+  if (tags.titleCue || tags.indefinite || tags.correction) return true;
+  return !(tags.sentenceEnd || tags.verb || isMeasure(tags) || isNoun(tags));
+}
 
 function isOpeningWord(tags: Tags): boolean {
   return (
@@ -122,12 +136,12 @@ function matchHeadline(terms: Term[]): TermRange | null {
     : null;
 }
 
-/** Finds the name of the dish in the opening words, or returns null if the cook named none. */
-export function findTitle(terms: Term[], syntax: Syntax): Title | null {
+/** Finds the name of the dish in the opening words, or an empty range if there is none. */
+export function findTitle(terms: Term[], syntax: Syntax): Title {
   const headline = matchHeadline(terms);
-  if (headline) return { ...headline, bodyFrom: headline.to };
+  if (headline) return { ...headline, announcement: headline };
   const firstWordIndex = skipForward(terms, 0, isOpeningWord);
-  let title: Title | null = null;
+  let title = NO_TITLE;
   let bestWeight = 0;
   let minWeight = MIN_WEIGHTS.nothing;
   for (let index = 0; index < Math.min(terms.length, MAX_OPENING_LENGTH); index += 1) {
@@ -141,9 +155,10 @@ export function findTitle(terms: Term[], syntax: Syntax): Title | null {
     const phrase = findTitlePhrase(terms, index, syntax);
     const weight = weighPhrase(terms, phrase, index === firstWordIndex);
     if (weight > bestWeight && weight >= minWeight) {
-      const isInBody =
-        minWeight === MIN_WEIGHTS.amount || (previous.amount && weight <= WEIGHTS.foodWord);
-      title = { ...phrase, bodyFrom: isInBody ? 0 : phrase.to };
+      // In "I had a cauliflower", the title is an ingredient too.
+      const isIngredient = previous.amount && weight <= WEIGHTS.foodWord;
+      const announcement = { from: skipBackward(terms, index, isLeadInWord), to: phrase.to };
+      title = { ...phrase, announcement: isIngredient ? NO_TITLE.announcement : announcement };
       bestWeight = weight;
     }
     index = phrase.to - 1;

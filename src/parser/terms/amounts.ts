@@ -9,7 +9,7 @@ import {
   hasTerm,
   joinTerms,
   mergeTerms,
-  replaceMatches,
+  replaceMeasures,
   skipBackward,
   skipForward,
   type Term,
@@ -120,9 +120,9 @@ function matchSizedContainer(terms: Term[], from: number): TermMatch | null {
 
 /** Classifies each remaining number as a setting or as an amount, and merges it with its unit. */
 export function mergeAmounts(terms: Term[]): Term[] {
-  const merged = replaceMatches(
+  const merged = replaceMeasures(
     terms,
     (source, index) => matchSetting(source, index) ?? matchAmount(source, index)
   );
-  return replaceMatches(merged, matchSizedContainer);
+  return replaceMeasures(merged, matchSizedContainer);
 }

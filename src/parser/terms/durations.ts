@@ -5,7 +5,7 @@ import {
   getTags,
   getTerm,
   mergeTerms,
-  replaceMatches,
+  replaceMeasures,
   skipBackward,
   skipForward,
   type Term,
@@ -118,5 +118,5 @@ function matchDuration(terms: Term[], from: number): TermMatch | null {
 
 /** Merges each duration into one term whose value is its lower bound in seconds. */
 export function mergeDurations(terms: Term[]): Term[] {
-  return replaceMatches(terms, matchDuration);
+  return replaceMeasures(terms, matchDuration);
 }

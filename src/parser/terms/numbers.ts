@@ -4,7 +4,7 @@ import {
   getTerm,
   joinTerms,
   mergeTerms,
-  replaceMatches,
+  replaceMeasures,
   type Term,
   type TermMatch,
 } from './term';
@@ -149,7 +149,7 @@ function matchNumber(terms: Term[], from: number): TermMatch | null {
 
 /** Merges each number expression into one term. A range keeps its text in `note`. */
 export function mergeNumbers(terms: Term[]): Term[] {
-  return replaceMatches(terms, matchNumber);
+  return replaceMeasures(terms, matchNumber);
 }
 
 /** Matches "and a half" after a unit, unless it starts another amount: "and half a lemon". */

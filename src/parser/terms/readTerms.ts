@@ -13,11 +13,8 @@ export function readWords(text: string, lexicon: Lexicon): Term[] {
   return tagTokens(splitCompounds(tokenizeText(text), lexicon), lexicon);
 }
 
-/** Merges the numbers, durations and amounts of `words`, and resolves ambiguous verbs. */
-export function analyzeWords(words: Term[], lexicon: Lexicon): Term[] {
-  return resolveVerbs(mergeAmounts(mergeDurations(mergeNumbers(words))), lexicon.syntax);
-}
-
+/** Returns the words of `text` with measures merged and ambiguous verbs resolved. */
 export function readTerms(text: string, lexicon: Lexicon): Term[] {
-  return analyzeWords(readWords(text, lexicon), lexicon);
+  const words = readWords(text, lexicon);
+  return resolveVerbs(mergeAmounts(mergeDurations(mergeNumbers(words))), lexicon.syntax);
 }

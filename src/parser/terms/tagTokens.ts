@@ -84,7 +84,7 @@ function createTerm(token: Token, { key, tags, value, unit, groups }: LexiconEnt
 }
 
 function findChild(node: PhraseNode, word: string, lexicon: Lexicon): PhraseNode | undefined {
-  return node.children?.get(word) ?? node.children?.get(lexicon.spellings.get(word) ?? '');
+  return node.children?.get(lexicon.spellings.get(word) ?? word);
 }
 
 /** Matches the longest phrase of `lexicon` that starts at the token `first`, at `from`. */

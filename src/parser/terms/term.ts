@@ -113,15 +113,18 @@ export function mergeTerms(terms: Term[], range: TermRange, fields: Partial<Term
   return { term, to: range.to };
 }
 
-/** Scans `terms` from left to right, and replaces each range that `matchAt` recognizes. */
-export function replaceMatches(
+/** Tries `matchAt` at each number or unit of `terms`, and replaces each range that it matches. */
+export function replaceMeasures(
   terms: Term[],
   matchAt: (terms: Term[], index: number) => TermMatch | null
 ): Term[] {
   const result: Term[] = [];
   for (let index = 0; index < terms.length;) {
-    const match = matchAt(terms, index);
-    result.push(match ? match.term : getTerm(terms, index));
+    const term = getTerm(terms, index);
+    const { tags, value } = term;
+    const canMatch = value !== null || tags.unit || tags.clockTime || tags.decimalLink;
+    const match = canMatch ? matchAt(terms, index) : null;
+    result.push(match ? match.term : term);
     index = match ? match.to : index + 1;
   }
   return result;

@@ -1,0 +1,82 @@
+import type { Mention } from '../foods/mentions';
+import type { Tags } from '../lexicon/tags';
+import { isDeterminer, isEdible } from '../terms/predicates';
+import { getTags, getTerm, skipBackward, type Term } from '../terms/term';
+import type { Clause } from './clauses';
+
+/** A mention of something that the cook must have, which may repeat an earlier one. */
+export interface Candidate {
+  mention: Mention;
+  /** The mention is in a list of ingredients, not in the method. */
+  isListed: boolean;
+}
+
+const MAX_DEPENDENT_CLAUSE_LEAD = 2;
+const MIN_LIST_LENGTH = 3;
+
+function isNounLead(tags: Tags): boolean {
+  return isDeterminer(tags) || tags.of || tags.approximation;
+}
+
+function isWithinPhrase(tags: Tags): boolean {
+  const isLink = tags.subordinator || tags.and || tags.with || tags.sequence;
+  return !(isLink || tags.punctuation || tags.verb || tags.food);
+}
+
+/** Whether `mention` describes a result: "until it turns into caramel". */
+function isInDependentClause(terms: Term[], mention: Mention): boolean {
+  const from = skipBackward(terms, mention.from, isWithinPhrase);
+  return mention.from - from <= MAX_DEPENDENT_CLAUSE_LEAD && getTags(terms, from - 1).subordinator;
+}
+
+/** Whether `mention` is something that the recipe makes: "the sauce", "a caramel". */
+function isProduct(terms: Term[], { nameTerms, quantity, isDefinite, to }: Mention): boolean {
+  if (!isDefinite && quantity === null) return false;
+  const next = getTags(terms, to);
+  return (next.product && !next.food) || nameTerms.every(({ tags }) => tags.product || !tags.food);
+}
+
+/** Whether "a" before `term` counts something to buy: "a chayote", "ein Lorbeerblatt". */
+function isCountable({ tags, groups }: Term): boolean {
+  return tags.unknown || (tags.foodPart && (groups.length > 0 || !tags.product));
+}
+
+function isRequiredFood(terms: Term[], { mention, isListed }: Candidate): boolean {
+  const { nameTerms, quantity, unit, isDefinite, from, to } = mention;
+  const isWater = nameTerms.some(({ tags }) => tags.water);
+  if (unit !== null) return quantity !== null || !isWater;
+  const lead = getTags(terms, skipBackward(terms, from, isNounLead) - 1);
+  const next = getTags(terms, to);
+  if ((lead.shapingCue && !lead.equipment) || (next.shapingCue && next.finalVerb)) return false;
+  if (quantity !== null && !getTags(terms, from).indefinite) return true;
+  if (isWater || lead.negation || (lead.for && isDefinite)) return false;
+  if (quantity !== null && (isListed || nameTerms.some(isCountable))) return true;
+  if (!nameTerms.some(({ tags }) => tags.food)) return false;
+  return isListed || !(isProduct(terms, mention) || isInDependentClause(terms, mention));
+}
+
+/** Returns the mentions in `clauses` that can be ingredients. */
+export function selectCandidates(
+  terms: Term[],
+  clauses: Clause[],
+  titleTerms: Term[]
+): Candidate[] {
+  const candidates: Candidate[] = [];
+  const productKeys = new Set(titleTerms.filter(({ tags }) => tags.product).map(({ key }) => key));
+  for (const { kind, mentions } of clauses) {
+    if (kind === 'aside') continue;
+    const isListed = kind === 'list';
+    const followsList = !isListed && candidates[MIN_LIST_LENGTH - 1]?.isListed;
+    for (const mention of mentions) {
+      const { nameTerms, quantity, unit } = mention;
+      // After a list, a count of an unlisted noun is a count of portions: "roll 2 strands".
+      if (followsList && unit === null && !nameTerms.some(({ tags }) => isEdible(tags))) continue;
+      const { key, tags } = getTerm(nameTerms, 0);
+      const isProductName = tags.product && nameTerms.length === 1;
+      if (isProductName && quantity === null && productKeys.has(key)) continue;
+      if (isRequiredFood(terms, { mention, isListed })) candidates.push({ mention, isListed });
+      else if (isProductName) productKeys.add(key);
+    }
+  }
+  return candidates;
+}
