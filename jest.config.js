@@ -10,6 +10,10 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro also bundles the source. The prebuilt files use an outdated JSX transform.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpNativeMocks.ts'],
     testMatch: ['**/*.test.tsx', '**/services/device/**/*.test.ts'],
   };

@@ -1,5 +1,11 @@
 import which from 'which';
 
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const API_PORT = process.env.API_PORT ?? '8100';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8181';
 
@@ -22,7 +28,7 @@ function getTestDatabaseUrl(): string {
 
 /** Returns undefined if no Chromium is installed, which makes Playwright use its own build. */
 export function findChromium(): string | undefined {
-  const installedPaths = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(
+  const installedPaths = CHROMIUM_COMMANDS.flatMap(
     (command) => which.sync(command, { nothrow: true }) ?? []
   );
   return process.env.CHROMIUM_PATH ?? installedPaths[0];
