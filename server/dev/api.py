@@ -11,8 +11,6 @@ def main() -> None:
         f"--bind=0.0.0.0:{Environment().api_port}",
         # Open WebSockets would otherwise delay the exit by 30 seconds.
         "--graceful-timeout=1",
-        # Its default path would be shared between stacks.
-        "--no-control-socket",
         *sys.argv[1:],
     ]
     # gevent has to patch a fresh interpreter, before psycopg and ssl are imported.

@@ -53,11 +53,11 @@ def test_operation_notifies_exactly_the_affected_users(
     with open_session() as session:
         rows = session.execute(select(AuthSession.id, User.handle).join(User))
         handles_by_room = {str(session_id): handle for session_id, handle in rows}
-    emit = Mock()
-    monkeypatch.setattr(app.extensions["socketio"], "emit", emit)
+    socketio = Mock()
+    monkeypatch.setitem(app.extensions, "socketio", socketio)
     method, path = request_line.format(**users).split()
 
     client.open(path, method=method, json=body)
 
-    rooms = [room for call in emit.call_args_list for room in call.kwargs["to"]]
+    rooms = [room for call in socketio.method_calls for room in call.kwargs["to"]]
     assert {handles_by_room[room] for room in rooms} == expected_handles

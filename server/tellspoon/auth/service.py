@@ -65,7 +65,7 @@ def revoke_apple_authorization(refresh_token: str) -> None:
     except BrokerError:
         try:
             get_apple_client().revoke_refresh_token(refresh_token)
-        except requests.RequestException as error:
+        except (ApiError, requests.RequestException) as error:
             current_app.logger.error("Revoking an Apple refresh token failed: %s", error)
 
 

@@ -180,3 +180,16 @@ def test_removing_a_friend_ends_the_friendship_for_both(ada, ben, factory, sign_
     sign_in(ben).delete(f"/friends/{ada.id}")
 
     assert (get_handles(ada), get_handles(ben)) == ({}, {})
+
+
+def test_request_that_races_the_addressees_deletion_leaves_nothing(ada, ben, sign_in, get_handles):
+    ada_client, ben_client = sign_in(ada), sign_in(ben)
+    requests = [
+        lambda: ada_client.post("/friends/requests", json={"handle": ben.handle}),
+        lambda: ben_client.delete("/me"),
+    ]
+
+    status_codes = run_concurrently(lambda send_request: send_request().status_code, requests)
+
+    assert status_codes in ([200, 204], [404, 204])
+    assert get_handles(ada) == {}
