@@ -74,12 +74,17 @@ function mergeSpans(spans: Span[]): Span[] {
   return merged;
 }
 
+/** Makes all of `source` one step if `draft` has neither ingredients nor steps. */
+export function keepUnparsedText(draft: RecipeDraft, source: string): RecipeDraft {
+  const text = source.trim();
+  if (draft.ingredients.length > 0 || draft.steps.length > 0 || text === '') return draft;
+  return { ...draft, steps: [{ text, timerSeconds: null }], unusedSpans: [] };
+}
+
 /** Fills the fields that `draft` lacks, and brings every field within the product limits. */
 export function finalizeRecipe(draft: RecipeDraft, source: string, labels: Labels): ParsedRecipe {
-  const text = source.trim();
-  const isUnparsed = draft.ingredients.length === 0 && draft.steps.length === 0 && text !== '';
   const ingredients = draft.ingredients.slice(0, LIMITS.ingredientCount).map(limitIngredient);
-  const steps = limitSteps(isUnparsed ? [{ text, timerSeconds: null }] : draft.steps);
+  const steps = limitSteps(draft.steps);
   const title = draft.title.trim() || createDefaultTitle(ingredients, steps, labels);
   const tags = draft.tags.filter(Boolean).map((tag) => truncateText(tag, LIMITS.tagLength));
   return {
@@ -90,7 +95,7 @@ export function finalizeRecipe(draft: RecipeDraft, source: string, labels: Label
     tags: [...new Set(tags)].slice(0, LIMITS.tagCount),
     ingredients,
     steps,
-    unusedSpans: isUnparsed ? [] : mergeSpans(draft.unusedSpans),
+    unusedSpans: mergeSpans(draft.unusedSpans),
     clockTimeSpans: Array.from(source.matchAll(CLOCK_TIME), (match) => ({
       start: match.index,
       end: match.index + match[0].length,

@@ -1,5 +1,5 @@
 import { parseFallbackRecipe } from './fallback/parseFallbackRecipe';
-import { finalizeRecipe, limitIngredient } from './finalizeRecipe';
+import { finalizeRecipe, keepUnparsedText, limitIngredient } from './finalizeRecipe';
 import { getLexicon, isFullyParsedLanguage, UNDETERMINED_LANGUAGE } from './languages';
 import { parseSpokenRecipe } from './spoken/parseSpokenRecipe';
 import { findTimerSeconds } from './spoken/timers';
@@ -24,16 +24,19 @@ export function parseTranscript(transcript: string, language: string): ParsedRec
   const parseRunningText = isFullyParsedLanguage(language)
     ? parseSpokenRecipe
     : parseFallbackRecipe;
-  const draft = parseWrittenRecipe(transcript, lexicon) ?? parseRunningText(transcript, lexicon);
+  const draft =
+    parseWrittenRecipe(transcript, lexicon) ??
+    keepUnparsedText(parseRunningText(transcript, lexicon), transcript);
   return finalizeRecipe(draft, transcript, lexicon.labels);
 }
 
 /** Parses one written ingredient, such as "2 large lemons, juiced". A blank line has no name. */
 export function parseIngredientLine(line: string, language: string): ParsedIngredient {
-  const text = splitLines(line)
+  const lexicon = getLexicon(language);
+  const text = splitLines(line, lexicon)
     .map((item) => item.text)
     .join(' ');
-  return limitIngredient(readIngredientLine(text, getLexicon(language)));
+  return limitIngredient(readIngredientLine(text, lexicon));
 }
 
 /** Returns the first duration in `stepText` that a cook would time, in seconds, or null. */

@@ -13,7 +13,11 @@ export function capitalizeText(text: string): string {
 
 /** Joins the non-empty `notes` with commas, or returns null if there are none. */
 export function joinNotes(...notes: (string | null | undefined)[]): string | null {
-  return notes.filter(Boolean).join(', ') || null;
+  let joined: string | null = null;
+  for (const note of notes) {
+    if (note) joined = joined ? `${joined}, ${note}` : note;
+  }
+  return joined;
 }
 
 /** Splits `text` into chunks of at most `maxLength` code points, at sentence or word boundaries. */

@@ -41,15 +41,3 @@ export const isPortionUnit = createUnitPredicate([...PLANT_UNIT_IDS, ...SHAPE_UN
 export function isUnitId(unit: string | null): unit is UnitId {
   return UNIT_IDS.some((unitId) => unitId === unit);
 }
-
-/** One word can name two units: French "branche" is a stalk of celery but a sprig of thyme. */
-const UNITS_BY_FOOD_GROUP: Partial<Record<UnitId, Record<string, UnitId>>> = {
-  sprig: { spices: 'stick', vegetables: 'stalk' },
-  stalk: { spices: 'stick', herbs: 'sprig' },
-  glass: { vegetables: 'jar', fruit: 'jar', mushrooms: 'jar' },
-};
-
-/** Returns the unit that `unit` means for a food in `foodGroups`. */
-export function refineUnit(unit: UnitId | null, foodGroups: string[]): UnitId | null {
-  return (unit && UNITS_BY_FOOD_GROUP[unit]?.[foodGroups[0] ?? '']) ?? unit;
-}

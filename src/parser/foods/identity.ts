@@ -104,3 +104,21 @@ export function rankMatch(name: FoodIdentity, ingredient: FoodIdentity, lexicon:
     ? MATCH.sameGroup
     : MATCH.none;
 }
+
+/** Returns the first of `items` that `name` matches best, if it matches any. */
+export function findBestMatch<Item extends { identity: FoodIdentity }>(
+  name: FoodIdentity,
+  items: Item[],
+  lexicon: Lexicon
+): { item: Item | null; rank: number } {
+  let item: Item | null = null;
+  let rank: number = MATCH.none;
+  for (const other of items) {
+    const otherRank = rankMatch(name, other.identity, lexicon);
+    if (otherRank <= rank) continue;
+    item = other;
+    rank = otherRank;
+    if (rank === MATCH.exact) break;
+  }
+  return { item, rank };
+}

@@ -5,6 +5,7 @@ import {
   getTags,
   getTerm,
   hasTerm,
+  isCapitalized,
   joinTerms,
   skipBackward,
   skipForward,
@@ -13,7 +14,8 @@ import {
 } from '../terms/term';
 import { joinNotes } from '../text';
 import type { ParsedIngredient } from '../types';
-import { isPortionUnit, refineUnit } from '../units';
+import { isExactUnit, isPortionUnit } from '../units';
+import { refineUnit } from './foodUnits';
 import { findNameEnd } from './names';
 import { findKindEnd, findTrailingNotesEnd, separateNoteWords } from './notes';
 
@@ -55,12 +57,19 @@ function canCountUnknownFood(terms: Term[], index: number): boolean {
   );
 }
 
-function isFoodName(terms: Term[], name: TermRange, amount: Term | null, from: number): boolean {
-  if (!amount) return hasTerm(terms, name, isEdible);
-  if (amount.unit) return true;
+/** Whether the words in `name` are a food, given the amount at `from` if there is one. */
+function isFoodName(terms: Term[], name: TermRange, from: number, syntax: Syntax): boolean {
+  const { tags, value, unit } = getTerm(terms, from);
+  if (!tags.amount || value === null) return hasTerm(terms, name, isEdible);
+  if (unit) {
+    if (isExactUnit(unit) || hasTerm(terms, name, isEdible)) return true;
+    // Unlisted words after "un verre" or "9 Stück" are a food only in the form of a noun.
+    if (syntax.hasCompoundNouns) return isCapitalized(getTerm(terms, name.to - 1));
+    return syntax.headPosition === 'last' || getTags(terms, from + 1).of;
+  }
+  if (hasTerm(terms, name, (word) => word.food || (isEdible(word) && !word.shape))) return true;
   const next = getTags(terms, name.to);
-  if (hasTerm(terms, name, (tags) => tags.food || (isEdible(tags) && !tags.shape))) return true;
-  const isUnknown = !hasTerm(terms, name, (tags) => tags.product || tags.dish || tags.shape);
+  const isUnknown = !hasTerm(terms, name, (word) => word.product || word.dish || word.shape);
   return isUnknown && !next.equipment && !next.shape && canCountUnknownFood(terms, from);
 }
 
@@ -89,7 +98,7 @@ function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention |
       syntax
     ),
   };
-  if (name.to === nameFrom || !isFoodName(terms, name, amount, from)) return null;
+  if (name.to === nameFrom || !isFoodName(terms, name, from, syntax)) return null;
   const hasArticle = hasTerm(terms, { from: from + 1, to: nameFrom }, (tags) => tags.definite);
   // In "at 180 the chicken", the number does not count the food.
   if (hasArticle && !getTags(terms, portion.to).of) return null;
@@ -100,14 +109,12 @@ function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention |
     syntax.headPosition === 'last' &&
     next.tags.unit &&
     isPortionUnit(next.unit);
+  const unit = hasTrailingUnit ? next.unit : (amount?.unit ?? null);
   return {
     from,
     to: hasTrailingUnit ? name.to + 1 : name.to,
     quantity: amount?.value ?? null,
-    unit: refineUnit(
-      hasTrailingUnit ? next.unit : (amount?.unit ?? null),
-      nameTerms.some(({ tags }) => tags.extract) ? [] : nameTerms.flatMap(({ groups }) => groups)
-    ),
+    unit: unit && refineUnit(unit, nameTerms),
     name: joinTerms(nameTerms),
     note: joinNotes(amount?.note, joinTerms(terms, portion), joinTerms(noteTerms)),
     nameTerms,
@@ -178,8 +185,12 @@ function resolveEllipsis(terms: Term[], mention: Mention, previous: Mention, syn
   // "the butter, sugar and eggs"
   mention.isDefinite ||= previous.isDefinite && syntax.headPosition === 'last';
   // "a teaspoon each of cumin and coriander"
+  const isInherited = !hasTerm(terms, previous, (tags) => tags.amount);
   const around = { from: previous.from - 1, to: previous.from + 2 };
-  if (previous.quantity !== null && hasTerm(terms, around, (tags) => tags.distributive)) {
+  if (
+    previous.quantity !== null &&
+    (isInherited || hasTerm(terms, around, (tags) => tags.distributive))
+  ) {
     mention.quantity = previous.quantity;
     mention.unit = previous.unit;
   }

@@ -44,7 +44,10 @@ function continuesName(terms: Term[], index: number, hasAmount: boolean, syntax:
 function isNamePart(terms: Term[], index: number): boolean {
   const next = getTags(terms, index + 1);
   const hasObject = (next.definite || next.object) && !next.preposition;
-  return isCapitalized(getTerm(terms, index)) || !(hasObject || next.unknown);
+  return (
+    isCapitalized(getTerm(terms, index)) ||
+    !(hasObject || (next.unknown && getTags(terms, index + 2).unknown))
+  );
 }
 
 /** Matches modifiers, then nouns: "extra virgin olive oil". */
@@ -93,7 +96,9 @@ function matchHeadFirstName(
 ): number {
   const headIndex = skipForward(terms, from, (tags) => isModifier(tags) && !tags.dish);
   const head = getTags(terms, headIndex);
-  if (!canBeHead(head) || (head.unknown && !hasAmount)) return from;
+  // "plat de côtes"
+  const isCut = head.equipment && getTags(terms, from - 1).of && getTags(terms, headIndex + 1).of;
+  if (!(canBeHead(head) || isCut) || (head.unknown && !hasAmount)) return from;
   let to = headIndex + 1;
   while (to - from < MAX_NAME_TERM_COUNT) {
     const tags = getTags(terms, to);
@@ -101,7 +106,7 @@ function matchHeadFirstName(
     const isUnlistedModifier =
       (tags.unknown || (tags.dish && !tags.food && hasAmount)) && isNamePart(terms, to);
     const isComplement =
-      canBeHead(next) &&
+      (canBeHead(next) || (next.equipment && hasAmount)) &&
       !(next.unit && next.product) &&
       !(next.seasoning && getTags(terms, from - 1).definite);
     if (getTerm(terms, to).separator === '-') to += 1;

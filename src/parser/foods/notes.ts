@@ -21,6 +21,8 @@ function findNoteEnd(terms: Term[], from: number, syntax: Syntax): number {
   if (!isDescription) return syntax.headPosition === 'first' ? findShapeEnd(terms, from) : from;
   const next = getTags(terms, to);
   const describesNextFood = (isEdible(next) && !next.seasoning) || next.variety || next.equipment;
+  // "die Butter heiß werden lassen"
+  if (syntax.hasFinalInfinitives && (next.common || next.finalVerb)) return from;
   return syntax.headPosition === 'last' && describesNextFood ? from : findShapeEnd(terms, to);
 }
 

@@ -31,10 +31,14 @@ function findAmountChains(terms: Term[], mentions: Mention[]): boolean[] {
   for (const [index, mention] of [...mentions.entries()].reverse()) {
     const amountIndex = findAmountAfter(terms, mention);
     if (amountIndex === null) continue;
-    startsChain[index] =
-      mentions[index + 1]?.from === amountIndex
-        ? !getTags(terms, amountIndex + 1).of && startsChain[index + 1] === true
-        : isFreeAmount(terms, amountIndex);
+    const next = mentions[index + 1];
+    if (next?.from !== amountIndex) {
+      startsChain[index] = isFreeAmount(terms, amountIndex);
+    } else if (!getTags(terms, amountIndex + 1).of) {
+      const isNextFood = next.nameTerms.some(({ tags }) => tags.food || tags.water);
+      const followsAmount = mention.quantity !== null && mentions[index - 1]?.to === mention.from;
+      startsChain[index] = startsChain[index + 1] === true || (!isNextFood && followsAmount);
+    }
   }
   return startsChain;
 }
@@ -51,7 +55,8 @@ export function attachTrailingAmounts(terms: Term[], mentions: Mention[]): Menti
     const amountIndex = findAmountAfter(terms, mention);
     if (amountIndex === null) return mention;
     const { value, unit, note } = getTerm(terms, amountIndex);
-    const opensList = getTags(terms, skipBackward(terms, mention.from, isPause) - 1).listCue;
+    const leadFrom = skipBackward(terms, mention.from, (tags) => tags.punctuation);
+    const opensList = getTags(terms, leadFrom - 1).listCue && amountIndex === mention.to;
     const continuesPattern =
       (lostAmount || (opensList && unit !== null)) && !getTags(terms, amountIndex + 1).of;
     // "150 of ham, 150 grams" repeats the number to add its unit.

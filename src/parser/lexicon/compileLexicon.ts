@@ -18,7 +18,13 @@ import {
 } from './wordLists';
 
 const SECONDS_PER_TIME_UNIT = { second: 1, minute: 60, hour: 3600, day: 86_400 };
-const PREPOSITION_TAGS: Tag[] = ['of', 'for', 'with', 'into'];
+const IMPLIED_TAGS: Partial<Record<Tag, Tag>> = {
+  of: 'preposition',
+  for: 'preposition',
+  with: 'preposition',
+  into: 'preposition',
+  causative: 'verb',
+};
 const MAX_NOUN_ENDING_LENGTH = 3;
 
 function listEntries<Key extends string>(lists: Partial<Record<Key, WordList>>): [Key, WordList][] {
@@ -141,7 +147,8 @@ export function compileLexicon(source: LexiconSource): Lexicon {
   }
   for (const [tag, list] of listEntries(source.grammar)) {
     index.addList(list, tag);
-    if (PREPOSITION_TAGS.includes(tag)) index.addList(list, 'preposition');
+    const impliedTag = IMPLIED_TAGS[tag];
+    if (impliedTag) index.addList(list, impliedTag);
   }
   index.addList(source.verbs.phrases, 'verb');
   const numberMorphemes = new Map<string, string[]>();
@@ -158,6 +165,7 @@ export function compileLexicon(source: LexiconSource): Lexicon {
     phrases: index.root,
     spellings: indexSpellings(index.words, verbs),
     verbs,
+    unitSymbols: new Map(Object.entries(source.measures.unitSymbols ?? {})),
     numberMorphemes,
     nounEndings: sortLongestFirst(nounEndings.map(removeAccents)),
 

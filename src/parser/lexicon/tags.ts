@@ -54,6 +54,8 @@ const GRAMMAR_TAGS = {
   listCue: false,
   /** Starts the method: directions. */
   methodCue: false,
+  /** Precedes the number of a written step. */
+  stepLabel: false,
   /** Heads a written section that holds neither ingredients nor steps: notes, nutrition. */
   notesCue: false,
   /** Precedes a number of servings: serves. */
@@ -138,6 +140,8 @@ const DERIVED_TAGS = {
   unknown: false,
   punctuation: false,
   sentenceEnd: false,
+  /** Stands in place of a phrase that gave the servings or a time. */
+  metadata: false,
   digits: false,
   clockTime: false,
   cardinal: false,
@@ -165,7 +169,7 @@ export type Tag = keyof Tags;
 
 /** Every `Tags` object comes from here, so all have one hidden class and reads stay fast. */
 function copyTags(tags: Tags, changes: Partial<Tags>): Tags {
-  return Object.assign({ ...ALL_TAGS }, tags, changes);
+  return Object.fromEntries(Object.entries({ ...tags, ...changes })) as Tags;
 }
 
 export const NO_TAGS = copyTags(ALL_TAGS, {});

@@ -27,6 +27,8 @@ export interface Syntax {
   hasFinalInfinitives: boolean;
   /** An unlisted word with this ending is an adverb. */
   adverbEnding: string | null;
+  /** A verb form with this ending continues the clause before it: "removiendo". */
+  gerundEnding: string | null;
 }
 
 export interface Measures {
@@ -40,6 +42,8 @@ export interface Measures {
   timeUnits: Record<'second' | 'minute' | 'hour' | 'day', WordList>;
   /** Singular forms. */
   units: Partial<Record<UnitId, WordList>>;
+  /** Case-sensitive letters that are units only in a written line: "T" and "t". */
+  unitSymbols?: Record<string, UnitId>;
 }
 
 export interface Verbs {
@@ -120,6 +124,7 @@ export interface Lexicon {
   /** Maps a word typed without accents to its listed spelling. */
   spellings: Map<string, string>;
   verbs: VerbIndex;
+  unitSymbols: Map<string, UnitId>;
   /** The words that a compound number can consist of, by first letter, longest first. */
   numberMorphemes: Map<string, string[]>;
   /** The endings of singular and plural nouns, without accents, longest first. */

@@ -43,7 +43,12 @@ function findVerbClauseStart(terms: Term[], index: number): number | null {
 }
 
 function canStartClause(tags: Tags): boolean {
-  const isCue = tags.reminder || tags.untimedCue || tags.listCue || tags.methodCue || tags.aside;
+  const isCue =
+    tags.reminder ||
+    tags.untimedCue ||
+    tags.listCue ||
+    tags.methodCue ||
+    (tags.aside && !tags.setting);
   return isCue || tags.verb || tags.sentenceEnd || tags.sequence || tags.condition;
 }
 
@@ -72,7 +77,8 @@ function findClauseStart(terms: Term[], index: number, syntax: Syntax): number |
   }
   const isFinal = tags.finalVerb && !next.subject && (!previous.subject || previous.object);
   if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
-  return findVerbClauseStart(terms, index);
+  const isGerund = syntax.gerundEnding && getTerm(terms, index).key.endsWith(syntax.gerundEnding);
+  return isGerund && !previous.preverb ? null : findVerbClauseStart(terms, index);
 }
 
 /** Returns where to divide two timers that share a clause: at a link, or after the first. */

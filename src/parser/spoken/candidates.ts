@@ -2,7 +2,7 @@ import type { Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import { isDeterminer, isEdible } from '../terms/predicates';
 import { getTags, getTerm, skipBackward, type Term } from '../terms/term';
-import type { Clause } from './clauses';
+import { MIN_LIST_LENGTH, type Clause } from './clauseKinds';
 
 /** A mention of something that the cook must have, which may repeat an earlier one. */
 export interface Candidate {
@@ -12,7 +12,6 @@ export interface Candidate {
 }
 
 const MAX_DEPENDENT_CLAUSE_LEAD = 2;
-const MIN_LIST_LENGTH = 3;
 
 function isNounLead(tags: Tags): boolean {
   return isDeterminer(tags) || tags.of || tags.approximation;
@@ -20,7 +19,7 @@ function isNounLead(tags: Tags): boolean {
 
 function isWithinPhrase(tags: Tags): boolean {
   const isLink = tags.subordinator || tags.and || tags.with || tags.sequence;
-  return !(isLink || tags.punctuation || tags.verb || tags.food);
+  return !(isLink || tags.punctuation || (tags.verb && !tags.common) || tags.food);
 }
 
 /** Whether `mention` describes a result: "until it turns into caramel". */
@@ -51,7 +50,7 @@ function isRequiredFood(terms: Term[], { mention, isListed }: Candidate): boolea
   if (quantity !== null && !getTags(terms, from).indefinite) return true;
   if (isWater || lead.negation || (lead.for && isDefinite)) return false;
   if (quantity !== null && (isListed || nameTerms.some(isCountable))) return true;
-  if (!nameTerms.some(({ tags }) => tags.food)) return false;
+  if (!nameTerms.some(({ tags }) => tags.food || (isListed && tags.unknown))) return false;
   return isListed || !(isProduct(terms, mention) || isInDependentClause(terms, mention));
 }
 

@@ -1,54 +1,17 @@
 import { hasQuantity, type Mention } from '../foods/mentions';
-import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isConnective, isDeterminer, isMeasure, isNoun } from '../terms/predicates';
+import { isDeterminer } from '../terms/predicates';
 import { getTags, getTerm, hasTerm, type Term, type TermRange } from '../terms/term';
 import { findClauseStarts } from './boundaries';
-import { findTimerSeconds } from './timers';
-
-/**
- * - `list`: names ingredients and gives no instruction.
- * - `action`: an instruction with a verb or a timer.
- * - `fragment`: part of the method without a known verb: "in a large bowl", "then two eggs".
- * - `aside`: not about the recipe.
- * - `empty`: only links and cues.
- */
-type ClauseKind = 'list' | 'action' | 'fragment' | 'aside' | 'empty';
-
-export interface Clause extends TermRange {
-  kind: ClauseKind;
-  mentions: Mention[];
-  timerSeconds: number | null;
-}
-
-/** Without a cue, fewer foods than this before a final verb are its objects, not a list. */
-const MIN_UNCUED_LIST_LENGTH = 3;
-
-function isContent(tags: Tags): boolean {
-  return !isConnective(tags) && !tags.methodCue && !tags.correction;
-}
-
-function isInstructionVerb(tags: Tags): boolean {
-  return tags.verb && !tags.listCue;
-}
-
-function classifyUntimedClause(terms: Term[], range: TermRange, mentions: Mention[]): ClauseKind {
-  // "My mum adds…" is an aside, and "add as much as my mum did" is not.
-  const first = terms
-    .slice(range.from, range.to)
-    .find(({ tags }) => tags.aside || (isInstructionVerb(tags) && !tags.titleCue));
-  if (first?.tags.aside && !mentions.some(hasQuantity)) return 'aside';
-  if (hasTerm(terms, range, isInstructionVerb)) return 'action';
-  return hasTerm(terms, range, (tags) => isContent(tags) && !tags.object && !tags.subject)
-    ? 'fragment'
-    : 'empty';
-}
-
-function createClause(terms: Term[], range: TermRange, mentions: Mention[]): Clause {
-  const timerSeconds = findTimerSeconds(terms, range);
-  const kind = timerSeconds === null ? classifyUntimedClause(terms, range, mentions) : 'action';
-  return { from: range.from, to: range.to, kind, mentions, timerSeconds };
-}
+import {
+  classifyMethodClause,
+  classifyOpeningClause,
+  createClause,
+  isContent,
+  isInstructionVerb,
+  MIN_LIST_LENGTH,
+  type Clause,
+} from './clauseKinds';
 
 /** Whether `gap`, between two foods, has only links or a heading such as "for the sauce". */
 function isListGap(terms: Term[], gap: TermRange): boolean {
@@ -79,7 +42,7 @@ function splitLeadingList(terms: Term[], clause: Clause, followsList: boolean): 
   }
   const list = { from: clause.from, to: Math.min(listTo, clause.to) };
   const isCued = followsList || hasTerm(terms, list, (tags) => tags.listCue);
-  const isLongEnough = listLength >= (isCued ? 1 : MIN_UNCUED_LIST_LENGTH);
+  const isLongEnough = listLength >= (isCued ? 1 : MIN_LIST_LENGTH);
   const hasOwnObject = listLength < clause.mentions.length || isCued;
   const startsSentence = followsList && getTags(terms, clause.from - 1).sentenceEnd;
   const isList = isLongEnough && hasOwnObject && !startsSentence;
@@ -100,27 +63,6 @@ function splitListTail(terms: Term[], clause: Clause): Clause[] {
   return startsMethod ? [{ ...clause, to: tail.from }, createClause(terms, tail, [])] : [clause];
 }
 
-/** Classifies a clause without a verb that comes before the method. */
-function classifyOpeningFragment(terms: Term[], clause: Clause): ClauseKind {
-  const { mentions } = clause;
-  const hasUtensil = hasTerm(
-    terms,
-    clause,
-    (tags) => (tags.equipment && !tags.unit) || tags.setting
-  );
-  const isCued = hasTerm(terms, clause, (tags) => tags.listCue);
-  if (isCued || mentions.length >= MIN_UNCUED_LIST_LENGTH) return 'list';
-  if (hasUtensil) return 'fragment';
-  if (mentions.some(({ isDefinite }) => !isDefinite)) return 'list';
-  if (mentions.length > 0) return 'fragment';
-  const isHeading =
-    hasTerm(terms, clause, (tags) => tags.for) && hasTerm(terms, clause, (tags) => tags.product);
-  if (isHeading) return 'list';
-  return hasTerm(terms, clause, (tags) => tags.unknown || isNoun(tags) || isMeasure(tags))
-    ? 'aside'
-    : 'empty';
-}
-
 /** Divides `terms` into clauses, and decides which are the list, the method and asides. */
 export function findClauses(terms: Term[], mentions: Mention[], syntax: Syntax): Clause[] {
   const starts = findClauseStarts(terms, syntax);
@@ -138,11 +80,9 @@ export function findClauses(terms: Term[], mentions: Mention[], syntax: Syntax):
       parts = splitLeadingList(terms, whole, clauses.at(-1)?.kind === 'list');
     }
     for (const clause of parts) {
-      if (clause.kind === 'fragment' && !isInMethod) {
-        clause.kind = classifyOpeningFragment(terms, clause);
-      } else if (clause.kind === 'fragment' && clause.mentions.some(hasQuantity)) {
-        if (hasTerm(terms, clause, (tags) => tags.listCue)) clause.kind = 'list';
-      }
+      clause.kind = isInMethod
+        ? classifyMethodClause(terms, clause)
+        : classifyOpeningClause(terms, clause);
       // "Preheat the oven" can come before the list.
       const handlesFood = mentionIndex > 0 || clause.timerSeconds !== null;
       isInMethod ||= clause.kind === 'action' && handlesFood;

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../utils/limits';
-import { identifyFood, MATCH, rankMatch, type FoodIdentity } from '../foods/identity';
+import { findBestMatch, identifyFood, MATCH, type FoodIdentity } from '../foods/identity';
 import type { Mention } from '../foods/mentions';
 import type { Lexicon } from '../lexicon/types';
 import { getTags, getTerm, type Term } from '../terms/term';
@@ -19,16 +19,6 @@ function reusesAmount(mention: Mention, row: Row, isListed: boolean): boolean {
   return mention.isDefinite || (row.isListed && (isSameAmount || !isWater));
 }
 
-function findBestRow(rows: Row[], identity: FoodIdentity, lexicon: Lexicon): [Row | null, number] {
-  let best: [Row | null, number] = [null, MATCH.none];
-  for (const row of rows) {
-    const rank = rankMatch(identity, row.identity, lexicon);
-    if (rank === MATCH.exact) return [row, rank];
-    if (rank > best[1]) best = [row, rank];
-  }
-  return best;
-}
-
 /** Returns the weakest match with `row` at which a food without a quantity refers back to it. */
 function getMinReferenceRank({ mention, identity, isListed }: Row, row: Row): number {
   if (isListed) return MATCH.exact;
@@ -39,7 +29,7 @@ function getMinReferenceRank({ mention, identity, isListed }: Row, row: Row): nu
 
 function addCandidate(rows: Row[], { mention, isListed }: Candidate, lexicon: Lexicon): void {
   const identity = identifyFood(mention.nameTerms, lexicon);
-  const [row, rank] = findBestRow(rows, identity, lexicon);
+  const { item: row, rank } = findBestMatch(identity, rows, lexicon);
   const newRow = { mention, identity, isListed };
   if (!row) {
     rows.push(newRow);

@@ -17,7 +17,7 @@ interface MetadataMatch extends TermRange {
   value: number;
 }
 
-const SENTENCE_END = createTags('punctuation', 'sentenceEnd');
+const METADATA = createTags('metadata', 'punctuation', 'sentenceEnd');
 
 /** A word that can lead up to a serving count or a time: "and it's enough for". */
 function isLeadIn(tags: Tags): boolean {
@@ -72,7 +72,17 @@ function matchTime(terms: Term[], index: number, previousTo: number): MetadataMa
       to: Math.max(index, cueIndex) + 1,
     };
   }
-  return null;
+  // "10 minutes to prep and 30 minutes to cook"
+  const followsPrepTime =
+    getTags(terms, previousTo - 1).prepTimeCue &&
+    skipBackward(terms, index, isLeadIn) <= previousTo;
+  if (!followsPrepTime || indexAfter === index + 1) return null;
+  return {
+    field: 'cookMin',
+    value: Math.round(value / 60),
+    from: previousTo,
+    to: Math.min(indexAfter + 1, terms.length),
+  };
 }
 
 /** Reads the servings and the prep and cook times, and replaces each phrase with a sentence end. */
@@ -96,7 +106,7 @@ export function extractMetadata(terms: Term[]): { metadata: RecipeMetadata; term
     const { end } = getTerm(terms, match.to - 1);
     remaining.length -= index - from;
     remaining.push(
-      updateTerm(getTerm(terms, from), { tags: SENTENCE_END, text: '.', separator: '', end })
+      updateTerm(getTerm(terms, from), { tags: METADATA, text: '.', separator: '', end })
     );
     previousTo = match.to;
     index = match.to - 1;

@@ -2,22 +2,28 @@ import { findMentions } from '../foods/mentions';
 import { attachTrailingAmounts } from '../foods/trailingAmounts';
 import type { Lexicon } from '../lexicon/types';
 import { readTerms } from '../terms/readTerms';
-import { getTerm, hasTerm, joinTerms, type Term, type TermRange } from '../terms/term';
+import { getTerm, hasTerm, joinTerms, skipForward, type Term, type TermRange } from '../terms/term';
 import { capitalizeText } from '../text';
 import type { RecipeDraft, Span } from '../types';
 import { selectCandidates } from './candidates';
 import { findClauses } from './clauses';
 import { applyCorrections, removeFillers } from './disfluencies';
 import { collectIngredients } from './ingredients';
+import { resolveListGaps } from './listGaps';
 import { extractMetadata } from './metadata';
 import { buildSteps } from './steps';
 import { findTitle } from './title';
 
 function getSpan(terms: Term[], { from, to }: TermRange): Span {
-  const rangeTerms = terms.slice(from, to);
+  const rangeTerms = terms
+    .slice(
+      skipForward(terms, from, (tags) => tags.punctuation),
+      to
+    )
+    .filter(({ tags }) => !tags.metadata);
   // A correction moves a later term forward, so the last term does not always end last.
   const end = rangeTerms.reduce((maximum, term) => Math.max(maximum, term.end), 0);
-  return { start: getTerm(terms, from).start, end };
+  return { start: getTerm(rangeTerms, 0).start, end };
 }
 
 /** Returns `terms` without the announcement of the title and any small talk before it. */
@@ -48,10 +54,14 @@ export function parseSpokenRecipe(text: string, lexicon: Lexicon): RecipeDraft {
   const titleTerms = terms.slice(title.from, title.to);
   const { body, unusedSpans } = removeOpening(terms, title.announcement);
   const mentions = attachTrailingAmounts(body, findMentions(body, syntax));
-  const clauses = findClauses(body, mentions, syntax);
+  const { clauses, unusedGaps } = resolveListGaps(body, findClauses(body, mentions, syntax));
   const candidates = selectCandidates(body, clauses, titleTerms);
   const { ingredients, overflow } = collectIngredients(body, candidates, lexicon);
-  const unusedRanges = [...clauses.filter(({ kind }) => kind === 'aside'), ...overflow];
+  const unusedRanges = [
+    ...clauses.filter(({ kind }) => kind === 'aside'),
+    ...unusedGaps,
+    ...overflow,
+  ];
   return {
     title: capitalizeText(joinTerms(titleTerms)),
     ...metadata,

@@ -11,7 +11,7 @@ import {
   type TermRange,
 } from '../terms/term';
 import { capitalizeText } from '../text';
-import type { Clause } from './clauses';
+import type { Clause } from './clauseKinds';
 
 /** A term that a step does not start with: "and", "okay", "sorry". */
 export function isLeadingPadding(tags: Tags): boolean {
@@ -34,7 +34,10 @@ function formatClause(terms: Term[], { from, to }: TermRange, mentions: Mention[
   let partFrom = from;
   mentions.forEach((mention, index) => {
     const next = mentions[index + 1];
-    const isAdjacent = next && skipBackward(terms, next.from, isArticle) === mention.to;
+    const isAdjacent =
+      next &&
+      !getTags(terms, next.from).preposition &&
+      skipBackward(terms, next.from, isArticle) === mention.to;
     if (!isAdjacent || mention.to <= partFrom || mention.to >= to) return;
     text += `${joinTerms(terms, { from: partFrom, to: mention.to })}, `;
     partFrom = mention.to;
@@ -57,7 +60,8 @@ export function formatStepText(terms: Term[], clauses: Clause[]): string {
     const from = skipForward(terms, clause.from, isLeadingPadding);
     const to = skipBackward(terms, clause.to, isTrailingPadding);
     if (from >= to) continue;
-    const content = formatClause(terms, { from, to }, clause.mentions);
+    const isPunctuated = getTags(terms, clause.to - 1).punctuation;
+    const content = formatClause(terms, { from, to }, isPunctuated ? [] : clause.mentions);
     const link = terms.slice(clause.from, from).find(({ tags }) => tags.and);
     if (!previous) text = capitalizeText(content);
     else if (getTags(terms, clause.from - 1).sentenceEnd) text += `. ${capitalizeText(content)}`;

@@ -1,7 +1,7 @@
-import { isPause } from '../terms/predicates';
+import { isNoun, isPause } from '../terms/predicates';
 import { getTags, hasTerm, skipForward, type Term } from '../terms/term';
 import type { ParsedStep } from '../types';
-import type { Clause } from './clauses';
+import type { Clause } from './clauseKinds';
 import { formatStepText, isLeadingPadding } from './stepText';
 
 interface StepGroup {
@@ -57,6 +57,11 @@ function startsStep(
     const leadsAction = next?.kind === 'action' && !getTags(terms, clause.to - 1).sentenceEnd;
     return STEP_LENGTHS[boundaryKind] === 0 && (leadsAction || impliesAction(terms, clause));
   }
+  // A duration alone belongs to the instruction before it.
+  if (
+    !hasTerm(terms, clause, (tags) => tags.verb || tags.unknown || tags.preposition || isNoun(tags))
+  )
+    return false;
   const timerWeight = clause.timerSeconds === null ? 0 : TIMER_WEIGHT;
   return group.termCount + clause.to - clause.from + timerWeight > STEP_LENGTHS[boundaryKind];
 }

@@ -9,6 +9,8 @@ import {
   type TermRange,
 } from '../terms/term';
 
+/** "A second" is an ordinal or a figure of speech. */
+const MIN_TIMER_SECONDS = 2;
 /** The most terms between a duration and an untimed cue after it: "15 minutes in total". */
 const MAX_TRAILING_CUE_DISTANCE = 1;
 
@@ -24,7 +26,11 @@ function isWithinClause(tags: Tags): boolean {
 /** Whether the term at `index` is a duration that a cook would time. */
 export function isTimer(terms: Term[], index: number): boolean {
   const { tags, value } = getTerm(terms, index);
-  if (!tags.duration || value === null || !(value >= 1 && value <= LIMITS.timerSeconds))
+  if (
+    !tags.duration ||
+    value === null ||
+    !(value >= MIN_TIMER_SECONDS && value <= LIMITS.timerSeconds)
+  )
     return false;
   const lead = getTags(terms, skipBackward(terms, index, isDurationLead) - 1);
   if (lead.intervalCue || lead.or) return false;

@@ -136,6 +136,19 @@ function matchHeadline(terms: Term[]): TermRange | null {
     : null;
 }
 
+/** Matches a first sentence that names no dish and gives no instruction: "Grandma's special". */
+function matchFirstSentence(terms: Term[]): Title {
+  const from = skipForward(terms, 0, (tags) => isConnective(tags) || tags.titleCue);
+  const to = skipForward(
+    terms,
+    from,
+    (tags) => tags.aside || (canBeInHeadline(tags) && !tags.verb && !tags.preposition)
+  );
+  const next = getTerm(terms, to);
+  const isComplete = next.text === '.' || next.tags.listCue;
+  return to > from && isComplete ? { from, to, announcement: { from: 0, to } } : NO_TITLE;
+}
+
 /** Finds the name of the dish in the opening words, or an empty range if there is none. */
 export function findTitle(terms: Term[], syntax: Syntax): Title {
   const headline = matchHeadline(terms);
@@ -163,5 +176,5 @@ export function findTitle(terms: Term[], syntax: Syntax): Title {
     }
     index = phrase.to - 1;
   }
-  return title;
+  return title === NO_TITLE ? matchFirstSentence(terms) : title;
 }

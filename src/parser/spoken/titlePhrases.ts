@@ -71,6 +71,7 @@ function findPhraseParts(terms: Term[], from: number, syntax: Syntax): TermRange
 function isCircumstance(terms: Term[], part: TermRange, previous: TermRange): boolean {
   const link = getTags(terms, previous.to);
   if (hasTerm(terms, part, (tags) => isEdible(tags) || tags.dish || tags.product)) return false;
+  if (link.into && part.from > previous.to + 1) return true;
   if (getTerm(terms, part.to).text === '.' && !link.into) return false;
   const isKind =
     link.of || link.kindLink || link.quantifier || link.rangeLink || link.with || link.and;

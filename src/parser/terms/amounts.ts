@@ -23,8 +23,10 @@ const SETTING = createTags('setting');
 function matchSetting(terms: Term[], from: number): TermMatch | null {
   const { number, indefinite } = getTags(terms, from);
   if (!number) return null;
-  if (getTags(terms, from + 1).settingNoun) {
-    return mergeTerms(terms, { from, to: from + 2 }, { tags: SETTING });
+  const noun = getTags(terms, from + 1);
+  if (noun.settingNoun) {
+    const tags = noun.aside ? addTag(SETTING, 'aside') : SETTING;
+    return mergeTerms(terms, { from, to: from + 2 }, { tags });
   }
   if (getTags(terms, from + 1).dimensionLink && getTags(terms, from + 2).number) {
     const next = getTerm(terms, from + 3);
@@ -58,6 +60,14 @@ function matchBareUnit(terms: Term[], from: number): TermMatch | null {
   return match;
 }
 
+/** Whether the number at `index` follows a bulb that has no amount yet: "garlic, five cloves". */
+function followsBareBulb(terms: Term[], index: number): boolean {
+  const foodIndex = skipBackward(terms, index, isPause) - 1;
+  const lead = getTags(terms, foodIndex - 1);
+  const hasAmount = lead.number || lead.of || lead.unit || isAdjective(lead);
+  return !hasAmount && getTerm(terms, foodIndex).groups.includes('alliums');
+}
+
 /** Matches "3", "2 heaped tablespoons", "3/4 of a cup" or "a cup and a half". */
 function matchAmount(terms: Term[], from: number): TermMatch | null {
   const number = getTerm(terms, from);
@@ -69,13 +79,9 @@ function matchAmount(terms: Term[], from: number): TermMatch | null {
   // In "2 cloves and a bay leaf", the unit is the food.
   const isFood =
     tags.food && !next.of && !getTags(terms, skipForward(terms, unitIndex + 1, isAdjective)).food;
-  // In "garlic, five cloves", it is a unit again.
-  const foodIndex = skipBackward(terms, from, isPause) - 1;
-  const followsBareBulb =
-    getTerm(terms, foodIndex).groups.includes('alliums') &&
-    !hasTerm(terms, { from: foodIndex - 2, to: foodIndex }, (other) => other.of || other.variety) &&
-    !getTags(terms, foodIndex - 1).number;
-  if (!tags.unit || (isFood && !followsBareBulb)) {
+  // "2 T-bone steaks"
+  const isWordPart = getTerm(terms, unitIndex + 1).separator === '-';
+  if (!tags.unit || isWordPart || (isFood && !followsBareBulb(terms, from))) {
     return mergeTerms(terms, { from, to: from + 1 }, { tags: addTag(number.tags, 'amount') });
   }
   const count = number.value ?? 0;
@@ -112,9 +118,9 @@ function matchSizedContainer(terms: Term[], from: number): TermMatch | null {
     return mergeTerms(terms, { from, to: sizeIndex + 1 }, fields);
   }
   const unitIndex = getTerm(terms, sizeIndex + 1).text === ')' ? sizeIndex + 2 : sizeIndex + 1;
-  const { tags, unit } = getTerm(terms, unitIndex);
+  const { unit, value } = getTerm(terms, unitIndex);
   const isSized = isPortionUnit(unit) ? hasCount : isContainerUnit(unit) && size.tags.amount;
-  if (!tags.unit || !isSized || (hasCount && count.unit)) return null;
+  if (value !== null || !isSized || (hasCount && count.unit)) return null;
   return mergeTerms(terms, { from, to: unitIndex + 1 }, { ...fields, unit });
 }
 

@@ -7,7 +7,7 @@ const MAX_COMPOUND_LENGTH = 48;
 const MIN_COMPONENT_LENGTH = 3;
 const MAX_UNSPACED_UNIT_LENGTH = 7;
 const UNSPACED_SCRIPT = /^[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
-const INHERITED_TAGS: Tag[] = ['food', 'product', 'dish', 'equipment', 'shape', 'water'];
+const INHERITED_TAGS: Tag[] = ['food', 'product', 'dish', 'equipment', 'shape', 'water', 'extract'];
 
 function findWordEntry(word: string, lexicon: Lexicon): LexiconEntry | null {
   return lexicon.phrases.children?.get(word)?.entry ?? null;

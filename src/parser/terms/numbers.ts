@@ -41,6 +41,9 @@ function matchInteger(terms: Term[], from: number): NumberMatch | null {
     const { tags, separator } = getTerm(terms, index);
     if (!tags.cardinal || (isLinked && getTags(terms, index + 1).fraction)) break;
     const next = getValue(terms, index);
+    // In "per dieci trecento grammi", "tre" belongs to the hundreds after it.
+    const after = getTerm(terms, index + 1);
+    if (value < 100 && separator === ' ' && after.separator === '' && after.value === 100) break;
     const factor = value % 1000;
     const isSpelled = !getTags(terms, to - 1).digits && (!tags.digits || value >= 100);
     const isArticle =
@@ -86,7 +89,9 @@ function matchMixedNumber(terms: Term[], from: number): NumberMatch | null {
   if (denominator && denominator.value > integer.value) {
     return { value: integer.value / denominator.value, to: denominator.to };
   }
-  const fractionIndex = link.and ? integer.to + 1 : integer.to;
+  // "1-1/2" is a mixed number, not a range.
+  const isHyphenated = link.rangeLink && link.punctuation;
+  const fractionIndex = link.and || isHyphenated ? integer.to + 1 : integer.to;
   const { tags, separator } = getTerm(terms, fractionIndex);
   // In "at 350 three quarters of an hour", the fraction is a separate number.
   const takesFraction = link.and || separator === '' || (tags.digits && integer.value < 100);

@@ -83,8 +83,15 @@ function createTerm(token: Token, { key, tags, value, unit, groups }: LexiconEnt
   return { start, end, text, separator, key, tags, value, unit, groups, note: null };
 }
 
-function findChild(node: PhraseNode, word: string, lexicon: Lexicon): PhraseNode | undefined {
-  return node.children?.get(lexicon.spellings.get(word) ?? word);
+function findChild(
+  { children }: PhraseNode,
+  word: string,
+  lexicon: Lexicon
+): PhraseNode | undefined {
+  const child = children?.get(word);
+  if (child || !children) return child;
+  const accented = lexicon.spellings.get(word);
+  return accented === undefined ? undefined : children.get(accented);
 }
 
 /** Matches the longest phrase of `lexicon` that starts at the token `first`, at `from`. */

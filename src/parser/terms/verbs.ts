@@ -1,6 +1,6 @@
 import { addTag, createTags, removeVerbTags, type Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isAdjective, isDeterminer, isEdible, isNoun } from './predicates';
+import { isAdjective, isDeterminer, isEdible, isMeasure, isNoun } from './predicates';
 import {
   getTags,
   getTerm,
@@ -53,6 +53,17 @@ function isFoodUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean
   return object.equipment || (isOpening && object.of && !getTags(terms, index).seasoning);
 }
 
+/** Decides for an adjective that is also a verb, where no noun follows: "roast for an hour". */
+function isAdjectiveUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
+  const previous = getTags(terms, index - 1);
+  const next = getTags(terms, index + 1);
+  if (previous.manner || (previous.and && isAdjective(getTags(terms, index - 2)))) return false;
+  if (next.amount && !isNoun(previous)) return true;
+  const hasMeasure = next.preposition && isMeasure(getTags(terms, index + 2)) && !next.into;
+  if (hasMeasure && syntax.headPosition === 'last') return true;
+  return previous.sentenceEnd || previous.sequence || previous.and;
+}
+
 /** Decides between "brown the beef" and "brown onions", or "mix well" and "soup mix". */
 function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
   const term = getTerm(terms, index);
@@ -60,6 +71,7 @@ function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
   const previous = getTags(terms, index - 1);
   const next = getTags(terms, index + 1);
   if (tags.indefinite || tags.preposition) return false;
+  if (index === 0 && tags.dish && next.sentenceEnd) return false;
   if (syntax.hasCompoundNouns && !previous.sentenceEnd) {
     return !isCapitalized(term) && !(isAdjective(tags) && isNoun(next));
   }
@@ -69,14 +81,15 @@ function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
   if (!hasNominalMeaning(tags)) return true;
   if (term.separator === '-' || previous.of || previous.titleCue) return false;
   if (previous.preposition && !previous.object) return false;
+  // "Zest and juice two lemons"
+  if (tags.extract && next.and && getTags(terms, index + 2).extract) {
+    const object = getTags(terms, index + 3);
+    return object.amount || object.definite;
+  }
   if (tags.food) return isFoodUsedAsVerb(terms, index, syntax);
   if (previous.preverb || (!next.preposition && (next.object || next.definite))) return true;
   if (next.of || (isAdjective(tags) && isNoun(next))) return false;
-  if (isAdjective(tags)) {
-    const isSecondAdjective = previous.and && isAdjective(getTags(terms, index - 2));
-    if (next.amount && !isNoun(previous)) return !isSecondAdjective;
-    return previous.sentenceEnd || previous.sequence || (previous.and && !isSecondAdjective);
-  }
+  if (isAdjective(tags)) return isAdjectiveUsedAsVerb(terms, index, syntax);
   const extendsName = isEdible(tags) || tags.unit || tags.dish;
   if (next.duration || (next.for && !getTags(terms, index + 2).amount) || !extendsName)
     return !previous.into;

@@ -1,13 +1,13 @@
 import { LIMITS } from '../../utils/limits';
 import { matchMention } from '../foods/mentions';
 import { findTrailingNotesEnd, separateNoteWords } from '../foods/notes';
-import type { Tags } from '../lexicon/tags';
+import { createTags, type Tags } from '../lexicon/tags';
 import type { Lexicon } from '../lexicon/types';
 import { mergeAmounts } from '../terms/amounts';
 import { mergeNumbers } from '../terms/numbers';
 import { isAdjective, isEdible, isNoteWord } from '../terms/predicates';
 import { readWords } from '../terms/readTerms';
-import { getTags, getTerm, joinTerms, skipForward, type Term } from '../terms/term';
+import { getTags, getTerm, joinTerms, skipForward, updateTerm, type Term } from '../terms/term';
 import { joinNotes } from '../text';
 import type { ParsedIngredient } from '../types';
 import { isPortionUnit } from '../units';
@@ -16,28 +16,32 @@ type Amount = Omit<ParsedIngredient, 'name'>;
 
 /** `2 ladles “stock” (hot)`: the name is verbatim, and the text before it is the amount. */
 const QUOTED_NAME_LINE = /^([^“(]*)“(.+?)”(?: \((.*)\))?$/;
+const MAX_PLURAL_ENDING_LENGTH = 2;
 const NO_AMOUNT: Amount = { quantity: null, unit: null, note: null };
 
-function readLineTerms(text: string, lexicon: Lexicon): Term[] {
-  return mergeAmounts(mergeNumbers(readWords(text, lexicon)));
+/** Separates the `words` of `line` that are in parentheses from the others. */
+function extractParentheses(line: string, words: Term[]): { words: Term[]; notes: string[] } {
+  const outerWords: Term[] = [];
+  const notes: string[] = [];
+  const openIndices: number[] = [];
+  for (const word of words) {
+    if (word.text === '(') openIndices.push(outerWords.length);
+    const openIndex = word.text === ')' ? openIndices.pop() : undefined;
+    if (openIndex === undefined || openIndices.length > 0) {
+      outerWords.push(word);
+      continue;
+    }
+    const opening = getTerm(outerWords.splice(openIndex), 0);
+    const note = line.slice(opening.end, word.start).trim();
+    // "Ei(er)" has a plural ending, not a note.
+    if (opening.separator !== '' || note.length > MAX_PLURAL_ENDING_LENGTH) notes.push(note);
+  }
+  return { words: outerWords, notes };
 }
 
-/** Separates the text in parentheses from the rest of `line`. */
-function extractParentheses(line: string): { text: string; notes: string[] } {
-  const notes: string[] = [];
-  let text = '';
-  let depth = 0;
-  let start = 0;
-  for (let index = 0; index < line.length; index += 1) {
-    if (line[index] === '(' && (depth += 1) === 1) {
-      text += line.slice(start, index).trimEnd();
-      start = index;
-    } else if (line[index] === ')' && depth > 0 && (depth -= 1) === 0) {
-      notes.push(line.slice(start + 1, index).trim());
-      start = index + 1;
-    }
-  }
-  return { text: text + line.slice(start), notes };
+function resolveUnitSymbol(term: Term, lexicon: Lexicon): Term {
+  const unit = lexicon.unitSymbols.get(term.text);
+  return unit ? updateTerm(term, { tags: createTags('unit'), unit }) : term;
 }
 
 /** Reads the amount at the start of `terms`, and returns it with the index after it. */
@@ -49,7 +53,11 @@ function readLeadingAmount(terms: Term[]): Amount & { to: number } {
       !tags.amount && (tags.approximation || tags.quantifier || tags.size || tags.punctuation)
   );
   const { tags, value, unit, note } = getTerm(terms, index);
-  const isBareUnit = tags.unit && !tags.food && index + 1 < terms.length;
+  const isBareUnit =
+    tags.unit &&
+    !tags.food &&
+    index + 1 < terms.length &&
+    getTerm(terms, index + 1).separator !== '-';
   if (!tags.amount && !isBareUnit)
     return { ...NO_AMOUNT, to: skipForward(terms, 0, (other) => other.quantifier) };
   const to = skipForward(
@@ -83,33 +91,25 @@ function findWrittenNameEnd(terms: Term[], from: number, lexicon: Lexicon): numb
   return terms.length;
 }
 
-function parseTerms(terms: Term[], lexicon: Lexicon): ParsedIngredient {
-  const extractIndex = skipForward(terms, 0, (tags) => tags.definite || isNoteWord(tags));
-  const extract =
-    getTags(terms, extractIndex).extract && matchMention(terms, extractIndex, lexicon.syntax);
-  if (extract && extract.quantity !== null) {
-    const { quantity, unit, name, note, to } = extract;
-    const rest = { from: skipForward(terms, to, (tags) => tags.punctuation), to: terms.length };
-    return { quantity, unit, name, note: joinNotes(note, joinTerms(terms, rest)) };
-  }
+/** Reads "Juice of 1 lemon", or returns null if `terms` have another form. */
+function readExtractLine(terms: Term[], lexicon: Lexicon): ParsedIngredient | null {
+  const index = skipForward(terms, 0, (tags) => tags.definite || isNoteWord(tags));
+  const mention = getTags(terms, index).extract && matchMention(terms, index, lexicon.syntax);
+  if (!mention || mention.quantity === null) return null;
+  const { quantity, unit, name, note, to } = mention;
+  const rest = terms.slice(skipForward(terms, to, (tags) => tags.punctuation));
+  return { quantity, unit, name, note: joinNotes(note, joinTerms(rest)) };
+}
+
+/** A term between the amount and the name that belongs in the note: "plus 1 tbsp", "chopped". */
+function isNamePrefix(tags: Tags): boolean {
+  const isLink = tags.and || tags.or || tags.of || tags.additional || tags.punctuation;
+  return !isEdible(tags) && (isLink || isNoteWord(tags) || tags.amount || tags.setting);
+}
+
+function readPlainLine(terms: Term[], lexicon: Lexicon): ParsedIngredient {
   let amount = readLeadingAmount(terms);
-  const prefix = {
-    from: amount.to,
-    to: skipForward(
-      terms,
-      amount.to,
-      (tags) =>
-        !isEdible(tags) &&
-        (isNoteWord(tags) ||
-          tags.and ||
-          tags.or ||
-          tags.additional ||
-          tags.punctuation ||
-          tags.amount ||
-          tags.setting ||
-          tags.of)
-    ),
-  };
+  const prefix = { from: amount.to, to: skipForward(terms, amount.to, isNamePrefix) };
   if (getTerm(terms, prefix.to).separator === '-') prefix.to = Math.max(prefix.from, prefix.to - 1);
   const nameTo = findWrittenNameEnd(terms, prefix.to, lexicon);
   const { nameTerms, noteTerms } = separateNoteWords(terms, { from: prefix.to, to: nameTo });
@@ -119,11 +119,8 @@ function parseTerms(terms: Term[], lexicon: Lexicon): ParsedIngredient {
     rest = rest.slice(amount.to);
   }
   const last = getTerm(nameTerms, nameTerms.length - 1);
-  const hasTrailingUnit =
-    amount.quantity !== null &&
-    amount.unit === null &&
-    nameTerms.length > 1 &&
-    isPortionUnit(last.unit);
+  const isCount = amount.quantity !== null && amount.unit === null;
+  const hasTrailingUnit = isCount && nameTerms.length > 1 && isPortionUnit(last.unit);
   return {
     quantity: amount.quantity,
     unit: hasTrailingUnit ? last.unit : amount.unit,
@@ -154,8 +151,9 @@ export function readIngredientLine(line: string, lexicon: Lexicon): ParsedIngred
     const isUnit = Array.from(amount.unit ?? '').length <= LIMITS.unitLength;
     if (isUnit) return { ...amount, name: quotedName, note: quotedNote ?? null };
   }
-  const { text, notes } = extractParentheses(line);
-  const ingredient = parseTerms(readLineTerms(text, lexicon), lexicon);
+  const { words, notes } = extractParentheses(line, readWords(line, lexicon));
+  const terms = mergeAmounts(mergeNumbers(words).map((term) => resolveUnitSymbol(term, lexicon)));
+  const ingredient = readExtractLine(terms, lexicon) ?? readPlainLine(terms, lexicon);
   if (ingredient.name === '') return { ...NO_AMOUNT, name: line };
   return { ...ingredient, note: joinNotes(ingredient.note, ...notes) };
 }

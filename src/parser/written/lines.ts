@@ -1,34 +1,46 @@
+import type { Lexicon } from '../lexicon/types';
+import { readWords } from '../terms/readTerms';
 import type { Span } from '../types';
 
 export interface Line extends Span {
   /** The line without its marker and its surrounding white space. */
   text: string;
+  /** `text` with its marker. */
+  fullText: string;
   marker: 'bullet' | 'number' | 'heading' | null;
   isIndented: boolean;
 }
 
 const MARKERS = [
-  ['number', /^(?:\p{L}+ )?\d{1,3} ?(?:[.):]|º[.)]?)(?:\s+|$|(?=\p{Lu}))/u],
+  ['number', /^(?:(\p{L}+) )?\d{1,3} ?(?:[.):]|º[.)]?|[-–](?= \p{Lu}))(?:\s+|$|(?=\p{Lu}))/u],
   ['heading', /^#{1,6}\s+/],
   ['bullet', /^(?:[-*+–—]\s+(?:\[[ x]?\]\s*)?|[•·▪▢□◦‣●○☐✓✔]\s*|-(?=[\p{L}\d]))/u],
 ] as const;
 const MARKDOWN_EMPHASIS = /\*\*|__/g;
 
-function createLine(rawText: string, offset: number): Line {
+function createLine(rawText: string, offset: number, lexicon: Lexicon): Line {
   const trimmed = rawText.trim();
   const indent = rawText.length - rawText.trimStart().length;
   const span = { start: offset + indent, end: offset + indent + trimmed.length };
   const text = trimmed.replace(MARKDOWN_EMPHASIS, '');
   for (const [marker, pattern] of MARKERS) {
     const match = pattern.exec(text);
-    if (match) return { ...span, text: text.slice(match[0].length), marker, isIndented: false };
+    // "Step 2:" is a marker, and "Serves 2." is not.
+    if (!match || (match[1] && !readWords(match[1], lexicon)[0]?.tags.stepLabel)) continue;
+    return {
+      ...span,
+      fullText: text,
+      text: text.slice(match[0].length),
+      marker,
+      isIndented: false,
+    };
   }
-  return { ...span, text, marker: null, isIndented: indent > 0 };
+  return { ...span, fullText: text, text, marker: null, isIndented: indent > 0 };
 }
 
 /** Returns the lines of `source` that have any text. */
-export function splitLines(source: string): Line[] {
+export function splitLines(source: string, lexicon: Lexicon): Line[] {
   return Array.from(source.matchAll(/[^\r\n]+/g), (match) =>
-    createLine(match[0], match.index)
+    createLine(match[0], match.index, lexicon)
   ).filter(({ text }) => text !== '');
 }

@@ -3,10 +3,11 @@ import type { Lexicon } from '../lexicon/types';
 import { parseSpokenRecipe } from '../spoken/parseSpokenRecipe';
 import { findTimerSeconds, isTimer } from '../spoken/timers';
 import { readTerms } from '../terms/readTerms';
-import type { ParsedStep, RecipeDraft } from '../types';
+import { joinNotes } from '../text';
+import type { ParsedIngredient, ParsedStep, RecipeDraft } from '../types';
 import { readIngredientLine } from './ingredientLine';
 import { splitLines, type Line } from './lines';
-import { findSections } from './sections';
+import { findSections, type IngredientLine } from './sections';
 import { splitAtTimers, splitSentences } from './sentences';
 import { readMarkedStep } from './timerMarks';
 
@@ -31,6 +32,16 @@ function joinContinuationLines(lines: Line[]): Line[] {
   return items;
 }
 
+function readIngredients(
+  { text, component, isInlineList }: IngredientLine,
+  lexicon: Lexicon
+): ParsedIngredient[] {
+  const ingredients = isInlineList ? parseSpokenRecipe(text, lexicon).ingredients : [];
+  if (ingredients.length > 0) return ingredients;
+  const ingredient = readIngredientLine(text, lexicon);
+  return [{ ...ingredient, note: joinNotes(ingredient.note, component) }];
+}
+
 /** Reads a list item as one step, and a paragraph or an item with two timers as several. */
 export function readSteps(text: string, isListItem: boolean, lexicon: Lexicon): ParsedStep[] {
   const markedStep = readMarkedStep(text);
@@ -44,15 +55,20 @@ export function readSteps(text: string, isListItem: boolean, lexicon: Lexicon): 
 /** Parses a recipe that is laid out in lines, or returns null if `text` is running text. */
 export function parseWrittenRecipe(text: string, lexicon: Lexicon): RecipeDraft | null {
   if (!/[\r\n]/.test(text)) return null;
-  const { title, metadata, tags, hasLayout, ...lines } = findSections(splitLines(text), lexicon);
+  const { title, metadata, tags, hasLayout, ...lines } = findSections(
+    splitLines(text, lexicon),
+    lexicon
+  );
   if (!hasLayout && lines.ingredients.length < MIN_UNMARKED_INGREDIENT_COUNT) return null;
+  if (lines.ingredients.length + lines.steps.length === 0 && !lines.hasIngredientsHeading)
+    return null;
   const steps = joinContinuationLines(lines.steps).flatMap((line) =>
     readSteps(line.text, line.marker !== null, lexicon)
   );
   const overflow = lines.ingredients.splice(LIMITS.ingredientCount);
   const ingredients =
     lines.ingredients.length > 0 || lines.hasIngredientsHeading
-      ? lines.ingredients.map((line) => readIngredientLine(line.text, lexicon))
+      ? lines.ingredients.flatMap((line) => readIngredients(line, lexicon))
       : parseSpokenRecipe(steps.map((step) => step.text).join('\n'), lexicon).ingredients;
   const unusedSpans = [...lines.unused, ...overflow].map(({ start, end }) => ({ start, end }));
   return { title, ...metadata, tags, ingredients, steps, unusedSpans };

@@ -9,8 +9,18 @@ import type { Line } from './lines';
 
 type Section = 'ingredients' | 'steps' | 'unused';
 
-export interface WrittenSections extends Record<Section, Line[]> {
+export interface IngredientLine extends Line {
+  /** The subheading above the line: "For the sauce". */
+  component: string | null;
+  /** The line holds a whole list: "Ingredients: 2 eggs, salt". */
+  isInlineList: boolean;
+}
+
+interface WrittenSections {
   title: string;
+  ingredients: IngredientLine[];
+  steps: Line[];
+  unused: Line[];
   metadata: RecipeMetadata;
   tags: string[];
   /** Whether a heading, a list or a field shows that the text is laid out as a recipe. */
@@ -39,7 +49,7 @@ function readHeading(line: Line, words: Term[]): Section | null {
   if (first.listCue && (line.text.endsWith(':') || !hasTag(words, (tags) => tags.food)))
     return 'ingredients';
   if (words.length > 2) return null;
-  if (first.methodCue) return 'steps';
+  if (first.methodCue || (first.stepLabel && getTags(words, 1).digits)) return 'steps';
   return first.notesCue ? 'unused' : null;
 }
 
@@ -58,6 +68,7 @@ function inferSection(line: Line, words: Term[], sections: WrittenSections): Sec
   const isShort = words.length <= MAX_UNQUANTIFIED_WORD_COUNT;
   const endsSentence = /[.!。]$/.test(line.text);
   const first = getTags(words, 0);
+  if (first.listCue) return 'ingredients';
   if (first.amount && !first.indefinite && !(isSentence && (hasSteps || endsSentence)))
     return 'ingredients';
   if (isSentence || line.marker === 'number' || hasSteps) return 'steps';
@@ -98,8 +109,8 @@ function readFields(
   return true;
 }
 
-function isTitleLine(line: Line, words: Term[], hasHeadings: boolean): boolean {
-  if (line.marker === 'heading' || hasHeadings) return true;
+function isTitleLine(line: Line, words: Term[]): boolean {
+  if (line.marker === 'heading') return true;
   const first = words[0];
   const isIngredient = first?.tags.amount && (first.unit !== null || first.tags.digits);
   return line.marker === null && !isIngredient && words.length <= MAX_TITLE_WORD_COUNT;
@@ -113,7 +124,8 @@ export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
     return { line, terms, words, heading: readHeading(line, words) };
   });
   const hasHeadings = rows.some(({ heading }) => heading !== null);
-  const hasIngredientsHeading = rows.some(({ heading }) => heading === 'ingredients');
+  const hasLaterIngredientsHeading = rows.slice(1).some(({ heading }) => heading === 'ingredients');
+  const hasIngredientsHeading = hasLaterIngredientsHeading || rows[0]?.heading === 'ingredients';
   const sections: WrittenSections = {
     title: '',
     metadata: { servings: null, prepMin: null, cookMin: null },
@@ -125,9 +137,10 @@ export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
     hasLayout: hasHeadings || lines.some(({ marker }) => marker !== null),
   };
   let section: Section | null = null;
+  let componentLine: Line | null = null;
   for (const [index, { line, terms, words, heading }] of rows.entries()) {
-    if (index === 0 && !heading && isTitleLine(line, words, hasIngredientsHeading)) {
-      sections.title = line.text;
+    if (index === 0 && (hasLaterIngredientsHeading || (!heading && isTitleLine(line, words)))) {
+      sections.title = line.marker === 'heading' ? line.text : line.fullText;
       continue;
     }
     const isListItem = section !== null && (line.marker !== null || line.isIndented) && !heading;
@@ -137,8 +150,25 @@ export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
       heading ?? (section === 'ingredients' && startsMethod(line, words) ? 'steps' : section);
     if (heading || hasFields) continue;
     const isIntroduction = section === null && hasIngredientsHeading;
-    const isUnused = isIntroduction || (isSubheading(line, words) && !line.isIndented);
-    sections[isUnused ? 'unused' : (section ?? inferSection(line, words, sections))].push(line);
+    if (!isIntroduction && section !== 'steps' && isSubheading(line, words)) {
+      componentLine = line;
+      sections.unused.push(line);
+      continue;
+    }
+    const lineSection = isIntroduction
+      ? 'unused'
+      : (section ?? inferSection(line, words, sections));
+    if (lineSection !== 'ingredients') {
+      sections[lineSection].push(line);
+      continue;
+    }
+    if (componentLine && sections.unused.at(-1) === componentLine) sections.unused.pop();
+    const component = componentLine?.text.replace(/ ?:$/, '') ?? null;
+    sections.ingredients.push({
+      ...line,
+      component,
+      isInlineList: getTags(words, 0).listCue && line.marker === null,
+    });
   }
   return sections;
 }

@@ -1,6 +1,7 @@
 import { isTimer } from '../spoken/timers';
 import { isPause } from '../terms/predicates';
 import { getTags, getTerm, type Term } from '../terms/term';
+import { capitalizeText } from '../text';
 import type { ParsedStep } from '../types';
 
 /** Whether a sentence ends at `index`. A full stop before a small letter ends an abbreviation. */
@@ -23,7 +24,11 @@ export function splitSentences(terms: Term[]): Term[][] {
   return sentences.filter((sentence) => sentence.some(({ tags }) => !tags.punctuation));
 }
 
-/** Turns a sentence of `source` into one step for each of its timers, with the text unchanged. */
+function createStep(text: string, timerSeconds: number | null): ParsedStep {
+  return { text: capitalizeText(text.trim()), timerSeconds };
+}
+
+/** Turns a sentence of `source` into one step for each of its timers, with its words unchanged. */
 export function splitAtTimers(source: string, sentence: Term[]): ParsedStep[] {
   const steps: ParsedStep[] = [];
   let { start } = getTerm(sentence, 0);
@@ -34,12 +39,12 @@ export function splitAtTimers(source: string, sentence: Term[]): ParsedStep[] {
     if (!isTimer(sentence, index)) return;
     if (timerSeconds !== null) {
       const end = Math.min(splitOffset, term.start);
-      steps.push({ text: source.slice(start, end).trim(), timerSeconds });
+      steps.push(createStep(source.slice(start, end), timerSeconds));
       start = end;
     }
     timerSeconds = term.value;
     splitOffset = term.end;
   });
   const { end } = getTerm(sentence, sentence.length - 1);
-  return [...steps, { text: source.slice(start, end).trim(), timerSeconds }];
+  return [...steps, createStep(source.slice(start, end), timerSeconds)];
 }

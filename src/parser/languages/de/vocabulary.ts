@@ -62,14 +62,17 @@ export const adjectives: LexiconSource['adjectives'] = {
     säuerlich, scharf, mittelscharf, edelsüß, rosenscharf, mild, tiefgekühlt, tiefgefroren,
     gefroren, tk, bio, unbehandelt, eingelegt, passiert, stückig, gemischt, mager, durchwachsen,
     festkochend, mehligkochend, mehlig, speckig, vorwiegend, griffig, glattes, glattem, glatte,
-    neutral, griechisch, italienisch, wiener, gefüllt, gebraten, gebacken, überbacken, gekörnt`,
+    neutral, griechisch, italienisch, wiener, gefüllt, gebraten, gebacken, überbacken, gekörnt,
+    kernig, körnig, zart, bitter, fettarm, vegan, vegetarisch, türkisch, schwäbisch, bayrisch,
+    bayerisch, steirisch, ungarisch, französisch, nativ, kaltgepresst, ungesüßt, kandiert, flach,
+    schwer`,
   size: `groß, klein, mittelgroß, mittler, dick, dünn, gehäuft, gestrichen, gut, kräftig,
     ordentlich, knapp, schön, daumengroß, fein, grob, ganze, ganzen, ganzes`,
   preparation: `gehackt, gewürfelt, geschnitten, kleingeschnitten, feingehackt, gerieben,
     abgerieben, geraspelt, gehobelt, geschält, gepresst, ausgepresst, zerdrückt, zerbröselt,
     entkernt, entsteint, halbiert, geviertelt, verquirlt, geschlagen, geschmolzen, zerlassen,
     flüssig, weich, zimmerwarm, gesiebt, gekocht, hartgekocht, geröstet, abgetropft, gewaschen,
-    geputzt, eingeweicht, ausgekratzt, kalt, eiskalt, lauwarm, warm, heiß, kochend`,
+    geputzt, eingeweicht, ausgekratzt, kalt, eiskalt, lauwarm, warm, heiß, kochend, siedend`,
 };
 
 export const verbs: Verbs = {
@@ -90,8 +93,10 @@ export const verbs: Verbs = {
     weichen, wenden, werfen, wickeln, würfeln, würzen, zerkleinern, ziehen, zuckern, zupfen, färben,
     halten, stopfen, flechten, wuzeln, fischen, laufen, wringen, paprizieren, giessen, rädeln,
     spicken, ritzen, schnetzeln, raffeln, reißen, wiegen, kaufen, pochieren, gratinieren, bepinseln,
-    zerlassen, spritzen, tunken, marmorieren, runden, hüllen, blubbern, schnibbeln, brutzeln,
-    zerstoßen, sprudeln, schwellen, spießen`,
+    zerlassen, spritzen, tunken, marmorieren, hüllen, blubbern, schnibbeln, brutzeln, zerstoßen,
+    sprudeln, schwellen, spießen, abrunden, leeren, rieseln, bohren, baden, tränken, zünden,
+    filetieren, entgräten, entstielen, klären, legieren, mehlieren, montieren, parieren, plattieren,
+    schleifen, sautieren, tranchieren, wallen, walken`,
   conjugation: {
     en: ['e', 'st', 't', ''],
     ten: ['te', 'test', 'tet'],

@@ -57,6 +57,7 @@ export const measures: Measures = {
     cube: `cube`,
     piece: `piece, pc, chunk`,
   },
+  unitSymbols: { T: 'tbsp', t: 'tsp', C: 'cup', c: 'cup' },
 };
 
 export const labels: Labels = {

@@ -9,12 +9,15 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       espárrago, espinaca, flor de calabaza, grelo, guisante, hinojo, jícama, jitomate, judía verde,
       lechuga, lombarda, maíz, morrón, nabo, nopal, nopalito, papa, papita, patata, pepino,
       pimiento, piquillo, rábano, remolacha, repollo, rúcula, tirabeque, tomate, tomatillo,
-      tomatito, verdolaga, yuca, zanahoria, zapallo, zapallito`,
+      tomatito, verdolaga, yuca, zanahoria, zapallo, zapallito, mazorca, achicoria, borraja,
+      tagarnina, arracacha, auyama, ahuyama, ayote, malanga, ñame, olluco, quelite, huauzontle,
+      romerito, chilacayote, palmito, vainita, chaucha, alcaucil, betarraga, rabanito,
+      col de bruselas, kale`,
   },
   alliums: {
     hypernyms: `verdura`,
     members: `ajo, ajito, ajete, cebolla, cebolleta, cebollita, chalota, echalote, jengibre, poro,
-      puerro`,
+      puerro, kion, verdeo`,
   },
   chillies: {
     hypernyms: `chile`,
@@ -31,7 +34,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       durazno, frambuesa, fresa, fresón, frutilla, frutos rojos, granada, guayaba, higo, jamaica,
       kiwi, lima, limón, limoncito, mamey, mandarina, mango, manzana, maracuyá, melocotón, melón,
       membrillo, mora, naranja, orejón, papaya, pasa, pasita, pera, piña, plátano, pomelo, sandía,
-      tamarindo, tejocote, toronja, uva, uva/ciruela pasa, zarzamora`,
+      tamarindo, tejocote, toronja, uva, uva/ciruela pasa, zarzamora, caqui, chirimoya, níspero,
+      nectarina, paraguayo, damasco, ananá, guanábana, lulo, lúcuma, zapote, grosella, breva,
+      guineo`,
   },
   herbs: {
     hypernyms: `hierba`,
@@ -45,7 +50,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `especia, condimento`,
     members: `sal, pimienta, achiote, anís, azafrán, canela, cardamomo, clavo, clavo de olor,
       colorante, comino, cúrcuma, curry, matalahúva, nuez moscada, páprika, pimentón, tajín,
-      vainilla, ajo/cebolla/chile en polvo`,
+      vainilla, ajo/cebolla/chile en polvo, sazón, ajedrea, alcaravea, enebro, ras el hanout`,
   },
   meat: {
     hypernyms: `carne`,
@@ -55,7 +60,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       lomo, longaniza, maciza, morcilla, morcillo, paletilla, panceta, pato, pavo, pechuga, pollo,
       puerco, rabo, res, salchicha, salchichón, sobrasada, solomillo, ternera, tocino, peceto,
       matambre, asado de tira, nalga, bife, osobuco, redondo de ternera, secreto ibérico, espinazo,
-      pernil, mondongo`,
+      pernil, mondongo, espaldilla, cochinillo, lechazo, lechón, chancho, chivo, tocineta, fuet,
+      mortadela, morro, oreja, manitas, lengua, molleja, riñón, entraña, entrecot, chuletón, perdiz,
+      venado, suadero`,
   },
   seafood: {
     hypernyms: `pescado, marisco`,
@@ -63,7 +70,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       caballa, calamar, camarón, cangrejo, cazón, chipirón, cigala, corvina, gamba, gambón,
       huachinango, jaiba, langosta, langostino, lenguado, lubina, mejillón, merluza, mero, mojarra,
       ostión, pulpo, rape, robalo, salmón, sardina, sepia, surimi, tilapia, trucha, vieira, macha,
-      choro, navaja, congrio`,
+      choro, navaja, congrio, albacora, pargo, cabracho, rodaballo, jurel, salmonete, pescadilla,
+      emperador, pez espada, choco, centollo, bogavante, nécora, carabinero, zamburiña, ostra, gula,
+      charal`,
   },
   eggs: {
     hypernyms: `yema, clara`,
@@ -77,7 +86,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   cheese: {
     hypernyms: `queso`,
     members: `queso, queso crema, quesito, quesillo, cheddar, cotija, emmental, feta, gouda,
-      mascarpone, mozzarella, panela, parmesano, requesón, ricota, roquefort`,
+      mascarpone, mozzarella, panela, parmesano, requesón, ricota, roquefort, provolone, muzzarella,
+      gruyer, gruyère, cabrales, idiazábal, asadero, chihuahua, oaxaca, manchego, brie, burrata`,
   },
   fats: {
     hypernyms: `grasa`,
@@ -86,11 +96,12 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   pulses: {
     hypernyms: `legumbre`,
     members: `alubia, fabe, frijol, frijolito, garbanzo, garrofón, haba, habichuela, judía, judión,
-      lenteja, poroto, soja, soya, tofu`,
+      lenteja, poroto, soja, soya, tofu, gandul, caraota, pallar, alverja`,
   },
   grains: {
     hypernyms: ``,
-    members: `arroz, amaranto, avena, cebada, cuscús, granola, quinoa, sémola, trigo`,
+    members: `arroz, amaranto, avena, cebada, cuscús, granola, quinoa, sémola, trigo, quinua,
+      bulgur, mijo, polenta, tapioca, gofio, mote`,
   },
   pasta: {
     hypernyms: `pasta`,
@@ -100,7 +111,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `pan`,
     members: `pan, baguette, bolillo, telera, picatoste, tortilla, tostada, totopo, nachos, galleta,
       bizcocho, soleta, hojaldre, oblea, masa quebrada/brisa/filo, regañás, calado, arepa,
-      marraqueta`,
+      marraqueta, galletita, chapata, hogaza`,
   },
   crumbs: {
     hypernyms: ``,
@@ -119,7 +130,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   nuts: {
     hypernyms: `frutos secos`,
     members: `ajonjolí, almendra, anacardo, avellana, cacahuate, cacahuete, castaña, chía,
-      frutos secos, linaza, maní, nuez, pepita, piñón, pipa, pistache, pistacho, sésamo`,
+      frutos secos, linaza, maní, nuez, pepita, piñón, pipa, pistache, pistacho, sésamo, pecana`,
   },
   condiments: {
     hypernyms: `salsa`,
@@ -134,6 +145,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   drinks: {
     hypernyms: `vino, licor`,
     members: `vino, brandy, café, cava, cerveza, coñac, gaseosa, ginebra, hielo, jerez, licor,
-      mezcal, moscatel, oporto, refresco, rompope, ron, sidra, té, tequila, vermut, whisky`,
+      mezcal, moscatel, oporto, refresco, rompope, ron, sidra, té, tequila, vermut, whisky,
+      aguardiente, pisco, orujo, txakoli, anisete, cointreau, vodka, champán, tónica, soda`,
   },
 };

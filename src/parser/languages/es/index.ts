@@ -11,6 +11,7 @@ export const spanish: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: 'mente',
+    gerundEnding: 'ndo',
   },
   grammar,
   nouns,

@@ -8,7 +8,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       concombre, courge, courgette, cresson, endive, épinard, fenouil, haricot vert, laitue, mâche,
       maïs, mesclun, navet, oseille, panais, patate, petit pois, poivron, pomme de terre,
       potimarron, potiron, pousse, radis, roquette, rutabaga, salade, salsifis, tomate,
-      tomate cerise, topinambour`,
+      tomate cerise, topinambour, bette, cardon, crosne, chou de bruxelles, chou rave, kale,
+      romanesco, pâtisson, scarole, batavia, romaine, sucrine, pissenlit, pourpier, patate douce,
+      igname, manioc, christophine, gombo, pois gourmand, cœur de palmier, tête de violon`,
   },
   alliums: {
     hypernyms: `légume`,
@@ -24,7 +26,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       clémentine, coing, datte, figue, fraise, framboise, fruit rouge/confit, fruit de la passion,
       grenade, griotte, groseille, kiwi, lime, mandarine, mangue, melon, mirabelle, myrtille,
       nectarine, noix de coco, orange, pamplemousse, pastèque, pêche, poire, pomme, prune, pruneau,
-      quetsche, raisin, rhubarbe`,
+      quetsche, raisin, rhubarbe, airelle, bergamote, brugnon, kaki, kumquat, litchi, papaye,
+      goyave, reine claude, mûres sauvages, camerise, plantain`,
   },
   herbs: {
     hypernyms: `herbe, aromate`,
@@ -37,7 +40,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `sel, gros sel, fleur de sel, poivre, poivre du moulin, anis, badiane, baie, cannelle,
       cardamome, cari, cayenne, clou de girofle, girofle, cumin, curcuma, curry, genièvre, muscade,
       noix de muscade, paprika, piment, piment de la jamaïque, quatre/cinq épices, ras el hanout,
-      safran, vanille, gousse de vanille`,
+      safran, vanille, gousse de vanille, sumac, zaatar, fenugrec, macis, carvi, fève tonka`,
   },
   meat: {
     hypernyms: `viande, volaille`,
@@ -47,14 +50,18 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       jambon, lapin, lard, lardon, macreuse, magret, merguez, mouton, os à moelle, paleron,
       pancetta, pintade, poitrine fumée, porc, poule, poulet, blanc de poulet/dinde, rôti, saucisse,
       saucisson, steak, veau, volaille, haché de bœuf/porc/veau, collier, tendron, jambonneau,
-      travers, onglet, rumsteck, faux filet, boulette`,
+      travers, onglet, rumsteck, faux filet, boulette, chapon, orignal, chevreuil, sanglier, cerf,
+      lièvre, faisan, oie, pigeon, coquelet, gîte, plat de côtes, rognon, ris de veau, andouillette,
+      diot, morteau, coppa, bresaola, pepperoni, rillettes, confit de canard, palette`,
   },
   seafood: {
     hypernyms: `poisson, fruits de mer`,
     members: `poisson, aiglefin, anchois, bar, cabillaud, calamar, calmar, colin, crabe, crevette,
       daurade, dorade, encornet, gambas, hareng, homard, huître, langoustine, lieu noir/jaune,
       lotte, maquereau, merlan, merlu, morue, palourde, pétoncle, poulpe, rouget, saint jacques,
-      noix de saint jacques, sardine, saumon, seiche, sole, thon, truite, moules de bouchot`,
+      noix de saint jacques, sardine, saumon, seiche, sole, thon, truite, moules de bouchot,
+      églefin, haddock, flétan, turbot, raie, brochet, sandre, perche, omble, doré jaune, espadon,
+      écrevisse, bulot, coque, praire, tourteau, surimi, tarama`,
   },
   eggs: {
     hypernyms: `jaunes, blancs`,
@@ -63,17 +70,18 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   dairy: {
     hypernyms: ``,
     members: `lait, lait de coco, lait concentré/condensé/évaporé, babeurre, chantilly, crème,
-      crème glacée/sure/fouettée, faisselle, glace, yaourt, yogourt, demi crème`,
+      crème glacée/sure/fouettée, faisselle, glace, yaourt, yogourt, demi crème, double crème`,
   },
   cheese: {
     hypernyms: `fromage`,
     members: `fromage, beaufort, bleu, brie, camembert, cantal, cheddar, chèvre, comté, emmental,
       feta, gruyère, maroilles, mascarpone, mozzarella, munster, parmesan, raclette, reblochon,
-      ricotta, roquefort, tomme`,
+      ricotta, roquefort, tomme, vacherin, tome, morbier, mimolette, abondance, saint nectaire,
+      mont d'or, époisses, gorgonzola, burrata, crottin, brousse, boursin, petit suisse`,
   },
   fats: {
     hypernyms: `matière grasse`,
-    members: `beurre, huile, huile d'olive, graisse, margarine, saindoux`,
+    members: `beurre, huile, huile d'olive, graisse, margarine, saindoux, smen, ghee, shortening`,
   },
   pulses: {
     hypernyms: ``,
@@ -93,7 +101,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   bread: {
     hypernyms: `pain, biscuit`,
     members: `pain, pain de mie, pain d'épices, baguette, biscotte, biscuit, biscuit à la cuillère,
-      boudoir, brioche, chapelure, craquelin, croûton, spéculoos, tortilla, brick`,
+      boudoir, brioche, chapelure, craquelin, croûton, spéculoos, tortilla, brick, naan, pita,
+      nachos, bagel, blini, gressin, petit beurre, meringue`,
   },
   pastry: {
     hypernyms: ``,
@@ -129,6 +138,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `vin, alcool`,
     members: `vin, armagnac, bière, café, calvados, champagne, cidre, cognac, cointreau, glaçon,
       grand marnier, kirsch, liqueur, madère, muscadet, pastis, porto, rhum, riesling, thé, vodka,
-      whisky, eau gazeuse/pétillante`,
+      whisky, eau gazeuse/pétillante, beaujolais, bourgogne, chasselas, pinot, sauternes, vermouth,
+      amaretto, marsala, eau de vie`,
   },
 };

@@ -11,6 +11,7 @@ export const generic: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: null,
+    gerundEnding: null,
   },
   grammar: {
     of: `の, 的, من`,

@@ -7,7 +7,10 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       cardo, carota, catalogna, cavolfiore, cavolo, cavoletto, cetriolo, cicoria, cima di rapa,
       fagiolino, finocchio, fiore di zucca, friarielli, indivia, insalata, lattuga, mais, melanzana,
       patata, peperone, pisello, pisellino, puntarelle, radicchio, rapa, ravanello, rucola, scarola,
-      sedano, spinacio, spinacino, topinambur, valeriana, verza, zucca, zucchina, zucchino`,
+      sedano, spinacio, spinacino, topinambur, valeriana, verza, zucca, zucchina, zucchino, agretti,
+      barba di frate, cavolo nero/cappuccio, cavolini di bruxelles, cime di rapa, erbette,
+      borragine, ortica, tarassaco, songino, misticanza, taccola, friggitello, peperoncino verde,
+      sedano rapa, pastinaca, germoglio, lampascione`,
   },
   tomatoes: {
     hypernyms: `pomodoro`,
@@ -26,7 +29,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `albicocca, amarena, ananas, anguria, arancia, banana, cachi, canditi, cedro, ciliegia,
       cocco, dattero, fico, fragola, frutta, frutti di bosco, kiwi, lampone, lime, limone,
       mandarino, mango, mela, melagrana, melograno, melone, mirtillo, mora, pera, pesca, pompelmo,
-      prugna, susina, uva, uva passa, uvetta`,
+      prugna, susina, uva, uva passa, uvetta, visciola, nespola, ribes, gelso, cotogna, bergamotto,
+      clementina, cocomero, nettarina, papaya, zuccata`,
   },
   herbs: {
     hypernyms: `erba, aromi, erbe aromatiche`,
@@ -46,7 +50,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       cinghiale, coniglio, controfiletto, cotechino, faraona, fegatino, fesa, gallina, girello,
       guanciale, lardo, lonza, macinato, magatello, maiale, manzo, mortadella, nduja, ossobuco,
       ossibuchi, pancetta, pollo, prosciutto, salame, salsiccia, speck, tacchino, trippa, vitello,
-      würstel`,
+      würstel, muscolo, luganiga, luganega, cappone, capretto, pecora, castrato, lepre, cervo,
+      quaglia, piccione, oca, lombo, arista, capocollo, culatello, soppressata, zampone, scamone,
+      cappello del prete, lampredotto, cotenna`,
   },
   seafood: {
     hypernyms: `pesce, frutti di mare, mollusco`,
@@ -54,7 +60,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       capasanta, capesante, cernia, cozza, frutti di mare, gambero, gamberetto, gamberone,
       mazzancolla, merluzzo, moscardino, nasello, orata, platessa, polpo, salmone, sarda, sardina,
       scampo, seppia, sgombro, sogliola, spigola, stoccafisso, tonno, totano, triglia, trota,
-      vongola`,
+      vongola, coregone, capitone, anguilla, arsella, tellina, canocchia, granchio, aragosta,
+      riccio, ricciola, dentice, rombo, scorfano, gallinella, rana pescatrice, coda di rospo,
+      palombo, persico, luccio, colatura`,
   },
   eggs: {
     hypernyms: `tuorlo, albume`,
@@ -70,7 +78,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       feta, fiordilatte, fior di latte, fontina, gorgonzola, grana, mascarpone, mozzarella,
       parmigiano, pecorino, provola, provolone, ricotta, robiola, scamorza, stracchino,
       stracciatella, taleggio, montasio, castelmagno, toma, bitto, primo sale, sbrinz, formaggella,
-      quartirolo, squacquerone`,
+      quartirolo, squacquerone, groviera, casera, formaggio spalmabile, brie, cheddar, philadelphia,
+      tomino, puzzone, cacio, cacioricotta`,
   },
   fats: {
     hypernyms: ``,
@@ -78,7 +87,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   pulses: {
     hypernyms: `legume, fagiolo`,
-    members: `borlotti, cannellini, cece, cicerchia, fagiolo, fava, lenticchia, soia, tofu`,
+    members: `borlotti, cannellini, cece, cicerchia, fagiolo, fava, lenticchia, soia, tofu, edamame,
+      lupino, seitan, tempeh`,
   },
   grains: {
     hypernyms: ``,
@@ -91,12 +101,15 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       fettuccine, fregola, fusilli, gnocchi, linguine, maccheroni, mezze maniche/penne, orecchiette,
       paccheri, pappardelle, pastina, penne, pennette, pici, pizzoccheri, ravioli, rigatoni,
       spaghetti, spaghettoni, tagliatelle, tagliolini, tonnarelli, tortellini, tortiglioni,
-      trenette, trofie, tubetti, vermicelli, ziti`,
+      trenette, trofie, tubetti, vermicelli, ziti, anelletti, calamarata, casarecce, cavatelli,
+      garganelli, gramigna, maltagliati, mafalde, scialatielli, sedanini, strozzapreti, stelline,
+      capellini, mezze maniche, cappelletti`,
   },
   bread: {
     hypernyms: `pane, biscotto`,
     members: `pane, amaretto, biscotto, crostino, grissino, mollica, pancarré, panino,
-      pan di spagna, piadina, savoiardo, pasta sfoglia/frolla/brisée/fillo, sfoglia, meringa`,
+      pan di spagna, piadina, savoiardo, pasta sfoglia/frolla/brisée/fillo, sfoglia, meringa, ostia,
+      fetta biscottata, cracker, frollino, pavesini, frisella, cornflakes`,
   },
   crumbs: {
     hypernyms: ``,
@@ -111,7 +124,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   sweeteners: {
     hypernyms: ``,
     members: `zucchero, zucchero a velo, confettura, marmellata, miele, sciroppo, cacao, cioccolato,
-      gocce di cioccolato, nutella`,
+      gocce di cioccolato, nutella, confettini, codette, zuccherini, marzapane, glucosio, melassa`,
   },
   nuts: {
     hypernyms: `frutta secca`,
@@ -121,7 +134,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `salsa`,
     members: `aceto, besciamella, cappero, cetriolino, concentrato di pomodoro, ketchup, maionese,
       oliva, pesto, ragù, salsa di soia/pomodoro, senape, sottaceti, tabasco,
-      sugo di pomodoro/carne`,
+      sugo di pomodoro/carne, tahina, tahini, vincotto, mostarda, rafano, salsa worcester`,
   },
   stock: {
     hypernyms: `brodo`,
@@ -131,6 +144,6 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `vino, liquore`,
     members: `vino, alchermes, alcol, alcool, aperol, birra, brandy, caffè, campari, cognac,
       ghiaccio, gin, grappa, limoncello, liquore, marsala, prosecco, rum, spumante, tè, vermut,
-      vin santo, vodka, merlot, barolo, chianti, lambrusco, seltz, acqua tonica`,
+      vin santo, vodka, merlot, barolo, chianti, lambrusco, seltz, acqua tonica, soda water`,
   },
 };

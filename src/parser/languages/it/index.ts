@@ -11,6 +11,7 @@ export const italian: LexiconSource = {
     hasCompoundNumbers: true,
     hasFinalInfinitives: false,
     adverbEnding: 'mente',
+    gerundEnding: null,
   },
   grammar,
   nouns,

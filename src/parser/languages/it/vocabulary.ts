@@ -62,7 +62,7 @@ export const nouns: LexiconSource['nouns'] = {
   shape: `pezzo, pezzetto, pezzettino, cubetto, dadino, tocchetto, bocconcino, fetta, fettina,
     rondella, listarella, striscia, strisciolina, spicchio, anello, lamella, scaglia, bastoncino,
     cimetta, julienne, pallina, palla, disco, strato, buco, fontana, neve, fiocchetto, filoncino,
-    filone, salsicciotto, rotolino, cilindro, quadrato, rettangolo, porzione, taglio`,
+    filone, salsicciotto, rotolino, cilindro, quadrato, rettangolo, porzione`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {
@@ -73,7 +73,8 @@ export const adjectives: LexiconSource['adjectives'] = {
     novello, raffermo, casereccio, biologico, non trattato, balsamico, greco, romano, reggiano,
     padano, ramato, taggiasco, rimacinato, perlato, carnaroli, arborio, basmati, manitoba, 00,
     sfoglia, in polvere/grani/scatola, sott'olio, sott'aceto, sotto sale, per dolci, da cucina,
-    al latte, all'uovo`,
+    al latte, all'uovo, frizzante, forte, granulare, spalmabile, toscano, siciliano, napoletano,
+    ligure, pugliese, calabrese, sardo, vegano, verace, lungo, corto, tondo`,
   size: `grande, grosso, piccolo, medio, bel, bello, bei, bell', buon, buono, abbondante, generoso,
     colmo, raso, scarso, sottile, fine`,
   preparation: `tritato, tagliato, affettato, grattugiato, sbucciato, schiacciato, pestato,
@@ -107,7 +108,10 @@ export const verbs: Verbs = {
     rimestare, freddare, appoggiare, fermare, compattare, crescere, biscottare, sfilettare,
     picchiettare, bucare, ripiegare, appiattire, allargare, massaggiare, legare, spruzzare,
     rimuovere, frantumare, ultimare, pigliare, ritagliare, pizzicare, colorire, scoperchiare,
-    ritirare`,
+    ritirare, accomodare, affogare, affumicare, aromatizzare, brasare, caramellare, centrifugare,
+    congelare, diliscare, disossare, glassare, incordare, intingere, lardellare, nappare, pirlare,
+    rotolare, sabbiare, scongelare, schiumare, sfilacciare, sformare, sgrassare, smontare, spezzare,
+    tornire`,
   conjugation: {
     are: ['a', 'i', 'o', 'iamo', 'ate', 'ano', 'ar'],
     iare: ['ia', 'i', 'io', 'iamo', 'iate', 'iano', 'iar'],
@@ -119,7 +123,7 @@ export const verbs: Verbs = {
   irregularForms: `fare, far, fai, fate, faccio, facciamo, fa, fanno, fallo, falla, falli, falle,
     cuocere, cuocer, cuoci, cuoce, cuocio, cuociamo, cuocete, cuociono, disporre, disponi, dispongo,
     disponiamo, disponete, ridurre, riduci, riducete, spengo, tieni, tengo, riempio, parto, componi,
-    componete`,
+    componete, andare`,
   phrases: ``,
   prefixes: ``,
   suffixes: `lo, la, li, le, ci, vi, ne, gli`,

@@ -8,7 +8,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       courgette, curgete, couve, couve flor, ervilha, escarola, espargo, espinafre, grelo, inhame,
       jiló, macaxeira, mandioca, mandioquinha, maxixe, milho, moranga, nabiça, nabo, palmito,
       pepino, pimentão, pimento, quiabo, rabanete, repolho, rúcula, salsão, tomate, tomatinho,
-      vagem, feijão verde, chicória, jambu, taioba, almeirão, ora pro nóbis, pequi`,
+      vagem, feijão verde, chicória, jambu, taioba, almeirão, ora pro nóbis, pequi, cabotiá, espiga,
+      seleta, cará, bertalha, beldroega, couve de bruxelas, endívia, funcho, aspargos, broto,
+      rebento, cherovia, batata doce/baroa`,
   },
   alliums: {
     hypernyms: `legume`,
@@ -23,13 +25,16 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `abacaxi, açaí, acerola, alperce, ameixa, amora, ananás, banana, caju, cereja, coco,
       coco ralado, damasco, figo, framboesa, fruta, frutos vermelhos, goiaba, kiwi, laranja, lima,
       limão, maçã, mamão, manga, maracujá, marmelo, melancia, melão, mirtilo, morango, passas,
-      uva passa, pera, pêra, pêssego, sultana, tâmara, tangerina, uva`,
+      uva passa, pera, pêra, pêssego, sultana, tâmara, tangerina, uva, cupuaçu, graviola,
+      jabuticaba, jaca, pitanga, cajá, umbu, caqui, dióspiro, nêspera, romã, toranja, mexerica,
+      bergamota, ginja, carambola, chila, gila`,
   },
   herbs: {
     hypernyms: `erva`,
     members: `alecrim, cebolinha, cebolinho, cheiro verde, coentro, endro, ervas finas/aromáticas,
       estragão, hortelã, louro, manjericão, manjerona, orégano, orégão, poejo, salsa, salsinha,
-      sálvia, tomilho, folha/folhinha de louro/manjericão/hortelã/sálvia`,
+      sálvia, tomilho, folha/folhinha de louro/manjericão/hortelã/sálvia, segurelha,
+      capim santo/limão, erva cidreira, lúcia lima`,
   },
   spices: {
     hypernyms: `especiaria, tempero`,
@@ -49,7 +54,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       costelinha, coxão mole/duro, entrecosto, entremeada, farinheira, febra, fiambre, filé mignon,
       fraldinha, frango, galinha, linguiça, lombo, maminha, morcela, mortadela, músculo, novilho,
       paio, patinho, pato, pernil, peru, picanha, porco, presunto, rabada, salame, salsicha,
-      torresmo, toucinho, vaca, vitela`,
+      torresmo, toucinho, vaca, vitela, cabra, leitão, codorna, codorniz, perdiz, javali, tender,
+      chester, orelha, chispe, pé de porco, bucho, moela, cupim, lagarto, jabá, carne seca,
+      carne de sol, salpicão de porco, chambão, rojão, secretos`,
   },
   seafood: {
     hypernyms: `peixe, marisco`,
@@ -57,7 +64,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       caranguejo, carapau, cavala, choco, corvina, gamba, lagosta, linguado, lula, merluza,
       mexilhão, pescada, polvo, raia, robalo, salmão, sardinha, siri, tamboril, tilápia, truta,
       douradas, faneca, garoupa, cherne, safio, pargo, pintado, tambaqui, pirarucu, sapateira,
-      lagostim`,
+      lagostim, lingueirão, conquilha, lapa, percebe, ostra, vieira, sururu, pota, espadarte,
+      peixe espada, robalinho, tainha, traíra, surubim, tucunaré`,
   },
   eggs: {
     hypernyms: `gema, clara`,
@@ -88,7 +96,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   grains: {
     hypernyms: ``,
     members: `arroz, aveia, canjica, cuscuz, flocão, granola, quinoa, sagu, sêmola, tapioca, goma,
-      trigo, farofa, funge, angu, polenta, pirão`,
+      trigo, farofa, funge, angu, polenta, pirão, centeio, cevada, canjiquinha, quirera, xerém,
+      painço, bulgur`,
   },
   pasta: {
     hypernyms: `massa, macarrão`,
@@ -98,7 +107,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   bread: {
     hypernyms: `pão`,
     members: `pão, pãozinho, baguete, biscoito, bolacha, broa, carcaça, torrada, tosta,
-      massa folhada/quebrada`,
+      massa folhada/quebrada, cacete, papo seco, bisnaguinha, tortilha, suspiro,
+      palitos de champanhe`,
   },
   crumbs: {
     hypernyms: ``,
@@ -107,7 +117,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   baking: {
     hypernyms: ``,
     members: `farinha, amido, bicarbonato, corante, fécula, fermento, fubá, gelatina, maisena,
-      maizena, polvilho`,
+      maizena, polvilho, levedura, cremor de tártaro, emulsificante, goma xantana, massa mãe`,
   },
   sweeteners: {
     hypernyms: ``,
@@ -124,7 +134,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `molho`,
     members: `alcaparra, azeitona, bechamel, catchup, ketchup, maionese, massa de pimentão,
       molho inglês/branco, molho de tomate/soja/pimenta, extrato/polpa de tomate, mostarda, picles,
-      pickles, shoyu, vinagre`,
+      pickles, shoyu, vinagre, tucupi, tahine, missô, molho shoyu/barbecue, pesto`,
   },
   stock: {
     hypernyms: ``,
@@ -133,6 +143,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   drinks: {
     hypernyms: `vinho`,
     members: `vinho, vinho do porto, aguardente, brandy, cachaça, café, cerveja, chá, conhaque,
-      espumante, gelo, guaraná, licor, moscatel, pinga, rum, vodca, whisky`,
+      espumante, gelo, guaraná, licor, moscatel, pinga, rum, vodca, whisky,
+      bebida de amêndoa/aveia/soja/arroz, champanhe, vinho da madeira, martini, gim, refrigerante`,
   },
 };

@@ -11,6 +11,7 @@ export const portuguese: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: 'mente',
+    gerundEnding: 'ndo',
   },
   grammar,
   nouns,

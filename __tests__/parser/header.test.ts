@@ -1,0 +1,49 @@
+import { parseTranscript } from '../../src/parser';
+
+describe('title', () => {
+  it.each([
+    ['Pancakes. Two cups flour.', 'Pancakes'],
+    ["okay so today I'm making leek and potato soup melt a knob of butter", 'Leek and potato soup'],
+    ['This is my recipe for cottage pie, and it serves five. Brown the mince.', 'Cottage pie'],
+    ['erm so flapjacks my mum made these you melt 6 oz of butter', 'Flapjacks'],
+    ['zorble blatt you need two eggs', 'Zorble blatt'],
+    ['Roast chicken. Rub a chicken with salt.', 'Roast chicken'],
+    ["Grandma's Sunday special. Take two eggs.", "Grandma's Sunday special"],
+  ])('of "%s" is "%s"', (transcript, expected) => {
+    expect(parseTranscript(transcript, 'en').title).toBe(expected);
+  });
+
+  it('names the first ingredients when the cook names no dish', () => {
+    expect(parseTranscript('Fry 2 eggs with 3 tomatoes.', 'en').title).toBe('Eggs and tomatoes');
+  });
+
+  it('is a label in the language of an empty transcript', () => {
+    expect(parseTranscript('', 'fr-FR').title).toBe('Recette sans titre');
+  });
+});
+
+describe('servings', () => {
+  it.each([
+    ['Soup for two. Boil a leek.', 2],
+    ['Soup. Boil a leek. That feeds six people.', 6],
+    ['soup serves four 6 leeks', 4],
+    ['Soup. Serves 4 to 6.', 4],
+    ['Rolls. Divide the dough into 4 portions.', null],
+    ['Soup for 500 people.', null],
+  ])('of "%s" is %s', (transcript, expected) => {
+    expect(parseTranscript(transcript, 'en').servings).toBe(expected);
+  });
+});
+
+describe('prep and cook times', () => {
+  it.each([
+    'Prep time 10 minutes, cook time half an hour.',
+    'It takes 10 minutes to prep and 30 minutes to cook.',
+  ])('come from "%s" and start no timer', (sentence) => {
+    expect(parseTranscript(`Soup. ${sentence} Boil a leek.`, 'en')).toMatchObject({
+      prepMin: 10,
+      cookMin: 30,
+      steps: [{ text: 'Boil a leek.', timerSeconds: null }],
+    });
+  });
+});

@@ -1,0 +1,101 @@
+import { hasQuantity, type Mention } from '../foods/mentions';
+import type { Tags } from '../lexicon/tags';
+import { isConnective, isMeasure, isNoun } from '../terms/predicates';
+import { getTags, hasTerm, type TagPredicate, type Term, type TermRange } from '../terms/term';
+import { findTimerSeconds } from './timers';
+
+/**
+ * - `list`: names ingredients and gives no instruction.
+ * - `action`: an instruction with a verb or a timer.
+ * - `fragment`: part of the method without a known verb: "in a large bowl", "then two eggs".
+ * - `aside`: not about the recipe.
+ * - `empty`: only links and cues.
+ */
+type ClauseKind = 'list' | 'action' | 'fragment' | 'aside' | 'empty';
+
+export interface Clause extends TermRange {
+  kind: ClauseKind;
+  mentions: Mention[];
+  timerSeconds: number | null;
+}
+
+/** Without a cue, fewer foods than this in a row can be the objects of a verb. */
+export const MIN_LIST_LENGTH = 3;
+
+export function isContent(tags: Tags): boolean {
+  return !isConnective(tags) && !tags.methodCue && !tags.correction;
+}
+
+export function isInstructionVerb(tags: Tags): boolean {
+  return tags.verb && !tags.listCue;
+}
+
+/** "Make" and inferred verbs occur in anecdotes as often as in instructions. */
+function isCookingVerb(tags: Tags): boolean {
+  return isInstructionVerb(tags) && !tags.titleCue && !tags.inferredVerb;
+}
+
+/** "My mum adds…" is an aside, and "add as much as my mum did" is not. */
+function startsWithAside(terms: Term[], { from, to }: TermRange): boolean {
+  const first = terms
+    .slice(from, to)
+    .find(({ tags }) => tags.aside || tags.untimedCue || isCookingVerb(tags));
+  return first?.tags.aside ?? false;
+}
+
+function classifyUntimedClause(terms: Term[], range: TermRange, mentions: Mention[]): ClauseKind {
+  if (startsWithAside(terms, range) && !mentions.some(hasQuantity)) return 'aside';
+  if (hasTerm(terms, range, isInstructionVerb)) return 'action';
+  const hasContent = hasTerm(
+    terms,
+    range,
+    (tags) => isContent(tags) && !tags.object && !tags.subject
+  );
+  return hasContent ? 'fragment' : 'empty';
+}
+
+/** Creates the clause for `range`, with the kind that its own words imply. */
+export function createClause(terms: Term[], range: TermRange, mentions: Mention[]): Clause {
+  const timerSeconds = findTimerSeconds(terms, range);
+  const kind = timerSeconds === null ? classifyUntimedClause(terms, range, mentions) : 'action';
+  return { from: range.from, to: range.to, kind, mentions, timerSeconds };
+}
+
+/** Refines the kind of a clause that comes before the method. */
+export function classifyOpeningClause(terms: Term[], clause: Clause): ClauseKind {
+  const { kind, mentions, timerSeconds } = clause;
+  if (kind === 'aside' || kind === 'empty' || kind === 'list' || timerSeconds !== null) return kind;
+  const hasWord = (predicate: TagPredicate): boolean => hasTerm(terms, clause, predicate);
+  const isCued = hasWord((tags) => tags.listCue);
+  const isLong = mentions.length >= MIN_LIST_LENGTH;
+  if (isCued && isLong && mentions.some(hasQuantity)) return 'list';
+  if (
+    kind === 'action' &&
+    (mentions.length > 0 || hasWord((tags) => isCookingVerb(tags) || tags.product || tags.object))
+  ) {
+    return kind;
+  }
+  if (isCued || isLong) return 'list';
+  if (hasWord((tags) => tags.equipment && !tags.unit)) return kind;
+  const isHeading = hasWord((tags) => tags.for) && hasWord((tags) => tags.product || tags.hypernym);
+  // In "spiralize 2 courgettes", the word before the only food is a verb that the lexicon lacks.
+  const lead = { from: clause.from, to: mentions[0]?.from ?? clause.from };
+  const isBare = !hasTerm(terms, lead, (tags) => tags.unknown || tags.shape);
+  if (isHeading || (isBare && mentions.some(({ isDefinite }) => !isDefinite))) return 'list';
+  if (mentions.length > 0) return kind;
+  return hasWord((tags) => tags.unknown || tags.verb || isNoun(tags) || isMeasure(tags))
+    ? 'aside'
+    : 'empty';
+}
+
+/** Refines the kind of a clause that comes after the first instruction. */
+export function classifyMethodClause(terms: Term[], clause: Clause): ClauseKind {
+  const { kind, mentions, from, to } = clause;
+  if (kind !== 'fragment') return kind;
+  if (mentions.length === 0) {
+    const adjoinsMetadata = getTags(terms, from - 1).metadata || getTags(terms, to - 1).metadata;
+    return adjoinsMetadata && !hasTerm(terms, clause, isMeasure) ? 'aside' : kind;
+  }
+  const isCued = hasTerm(terms, clause, (tags) => tags.listCue);
+  return isCued && mentions.some(hasQuantity) ? 'list' : kind;
+}
