@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { RecipeContent } from '../../src/types/recipe';
 import { buildRecipeContent } from '../../__tests__/support/factories';
+import type { RecipeContent } from '../../src/types/recipe';
 import { createAccount, type TestAccount } from './accounts';
 import { test as baseTest } from './fixtures';
 import { uploadRecipe } from './recipes';

@@ -7,7 +7,7 @@ import { Card, Icon, Text } from '../ui';
 import { TimerBarRow } from './TimerBarRow';
 import { usePermissionWarning } from './usePermissionWarning';
 
-const MAX_WINDOW_HEIGHT_RATIO = 0.22;
+const MAX_WINDOW_HEIGHT_RATIO = 0.26;
 
 /** Shows the timer that ends next. */
 export function TimerBar(): ReactElement | null {
