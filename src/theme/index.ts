@@ -1,5 +1,5 @@
-export { drawingColors, type ColorName, type Tints } from './colors';
+export { drawingColors, type ColorName } from './colors';
 export { MIN_TOUCH_SIZE, radius, spacing } from './layout';
-export { fontFamilies, MAX_FONT_SCALE, textStyles, type TextVariant } from './typography';
+export { MAX_FONT_SCALE, textStyles, type TextVariant } from './typography';
 export { createThemedStyles, useColors, useTints } from './useColors';
 export { useFontsReady } from './useFontsReady';

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { insertNotice } from '../../../src/services/database/noticeRepository';
 import { loadRecipe } from '../../../src/services/database/recipeRepository';
-import { createRecipe } from '../../../src/services/recipes/recipeActions';
+import { createRecipe, updateRecipe } from '../../../src/services/recipes/recipeActions';
 import {
   buildChangePage,
   buildHouseholdSummary,
@@ -128,5 +128,21 @@ describe('a rejected recipe', () => {
     await pressButton('Discard');
 
     expect(screen.queryAllByText('Focaccia')).toHaveLength(expectedCount);
+  });
+});
+
+describe('a failed photo upload', () => {
+  it.each([
+    ['Cookbook', '/', 'Photo not uploaded'],
+    ['Recipe', `/recipe/${recipe.id}`, 'Photo not uploaded'],
+    ['Sync', '/sync', '1 photo not uploaded'],
+  ])('is reported on %s', async (_screenName, url, expectedText) => {
+    const { api, session } = await renderApp({ url, recipes: [recipe] });
+    api.stub('get', '/changes', buildChangePage());
+    const photoUri = 'data:image/jpeg;base64,/9j/2Q==';
+
+    await act(() => updateRecipe(session, { baseRecipe: recipe, content: recipe, photoUri }));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });

@@ -8,12 +8,7 @@ import { Skeleton, SkeletonGroup } from '../ui';
 import { RecipeCard } from './RecipeCard';
 
 type ListPropName =
-  | 'ListHeaderComponent'
-  | 'ListEmptyComponent'
-  | 'ListFooterComponent'
-  | 'onEndReached'
-  | 'onRefresh'
-  | 'refreshing';
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached' | 'onRefresh' | 'refreshing';
 
 interface RecipeGridProps<Item>
   extends Pick<FlatListProps<Item>, ListPropName>, Pick<ImageProps, 'cachePolicy'> {

@@ -1,18 +1,10 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import {
-  createContext,
-  useContext,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
@@ -29,7 +21,6 @@ interface ScreenProps {
   isScrollable?: boolean;
   isAccessoryHidden?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function Screen({
@@ -39,7 +30,6 @@ export function Screen({
   isScrollable = true,
   isAccessoryHidden = false,
   contentStyle,
-  scrollRef,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -60,7 +50,6 @@ export function Screen({
         {header}
         {isScrollable ? (
           <KeyboardAwareScrollView
-            ref={scrollRef}
             bottomOffset={bottomBarHeight + FOCUSED_INPUT_MARGIN}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}

@@ -36,6 +36,7 @@ export function SegmentedControl<Value>({
                 variant="label"
                 color={isSelected ? 'onInk' : 'ink'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
               >
                 {option.label}

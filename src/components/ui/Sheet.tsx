@@ -23,6 +23,12 @@ export interface SheetProps {
 export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
   // A link or a notification can push another screen while the sheet is open.
   const isScreenFocused = useIsFocused();
+
+  // This runs before the portal mounts `children`, so an `autoFocus` input among them keeps focus.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isOpen || !isScreenFocused) return null;
   return (
     <Portal>
@@ -36,10 +42,6 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   useSheetRegistration();
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

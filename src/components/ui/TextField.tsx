@@ -7,22 +7,17 @@ import { Text } from './Text';
 
 export interface TextFieldProps extends BaseInputProps {
   label: string;
-  /** Keeps `label` as the accessible name only. */
-  isLabelHidden?: boolean;
   hint?: string;
   error?: string;
   prefix?: string;
-  suffix?: string;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
 export function TextField({
   label,
-  isLabelHidden = false,
   hint,
   error,
   prefix,
-  suffix,
   containerStyle,
   onFocus,
   onBlur,
@@ -32,11 +27,9 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.container, containerStyle]}>
-      {!isLabelHidden && (
-        <Text aria-hidden variant="label">
-          {label}
-        </Text>
-      )}
+      <Text aria-hidden variant="label">
+        {label}
+      </Text>
       <View style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {prefix ? <Text color="secondary">{prefix}</Text> : null}
         <BaseInput
@@ -51,7 +44,6 @@ export function TextField({
           }}
           {...inputProps}
         />
-        {suffix ? <Text color="secondary">{suffix}</Text> : null}
       </View>
       <FieldError message={error} />
       {hint && !error ? (

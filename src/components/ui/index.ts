@@ -28,7 +28,7 @@ export { SheetProvider } from './SheetProvider';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
-export { Text, type TextProps } from './Text';
+export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
