@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsPaid, useReachedLimit } from '../../hooks/useEntitlements';
 import { useQuotaUsage } from '../../hooks/useRecipes';
+import { useSyncStatus } from '../../hooks/useSync';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';
@@ -11,7 +12,8 @@ export function RecipeQuotaCounter(): ReactElement | null {
   const isPaid = useIsPaid();
   const reachedLimit = useReachedLimit('add');
   const { data: usage } = useQuotaUsage();
-  if (isPaid || !usage) return null;
+  const { hasSynced } = useSyncStatus();
+  if (isPaid || !usage || !hasSynced) return null;
   return (
     <Touchable
       aria-label={`${usage.recipeCount} of ${LIMITS.freeRecipeCount} free recipes`}

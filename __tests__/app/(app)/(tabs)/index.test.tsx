@@ -159,6 +159,12 @@ describe('the header', () => {
     expect(screen.queryByText('0/20')).toBeNull();
   });
 
+  it('has no counter before the first pull completes', async () => {
+    await renderApp({ prepare: ({ database }) => saveSetting(database, 'hasSynced', false) });
+
+    expect(screen.queryByText('0/20')).toBeNull();
+  });
+
   it('links to Sync while a change is pending', async () => {
     const { session } = await renderApp();
     await saveRecipe(session, 'Focaccia');
