@@ -14,3 +14,9 @@ worker_connections = 2000
 
 # psycopg blocks the whole worker if it is imported before gevent patches the standard library.
 preload_app = False
+
+# Longer than the idle timeout of clients and load balancers, so that they close a connection first.
+keepalive = 75
+
+# The control socket has one default path per user, which several instances on a host would share.
+control_socket_disable = True

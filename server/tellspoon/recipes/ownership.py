@@ -10,7 +10,7 @@ from tellspoon.photos.models import Photo
 from tellspoon.plans.models import PlanEntry
 from tellspoon.recipes.models import Recipe
 from tellspoon.records import delete_records
-from tellspoon.scopes import Caller, assign_revisions, group_ids_by_scope, lock_caller, lock_scopes
+from tellspoon.scopes import Caller, assign_revisions, group_ids_by_scope, load_caller, lock_scopes
 from tellspoon.shopping.models import ShoppingItem
 
 _SYNCED_MODELS = (PlanEntry, ShoppingItem, Recipe)
@@ -20,21 +20,15 @@ def lock_user_records(user_id: UUID) -> Caller:
     """Lock every scope that the deletion of a user, or of their household, can affect.
 
     Besides the scopes of `lock_caller`, these are the user's former households, and the former
-    members who left recipes in the current one.
+    members who left recipes in the current one. Call this before any write: it may roll back.
     """
-    current_household_id = select(HouseholdMember.household_id).filter_by(user_id=user_id)
-    recipe_owner_ids = session.scalars(
-        select(Recipe.owner_id).distinct().where(Recipe.household_id.in_(current_household_id))
-    )
-    lock_scopes(
-        household_ids=union(
-            current_household_id,
-            select(Recipe.household_id).where(_has_photo_of(user_id)),
-            *(select(model.household_id).filter_by(owner_id=user_id) for model in _SYNCED_MODELS),
-        ),
-        user_ids=[user_id, *recipe_owner_ids],
-    )
-    return lock_caller(user_id)
+    while True:
+        household_ids, user_ids = _find_affected_scope_ids(user_id)
+        lock_scopes(household_ids=household_ids, user_ids=user_ids)
+        if _find_affected_scope_ids(user_id) == (household_ids, user_ids):
+            return load_caller(user_id)
+        # The scopes changed during the wait. Locking the new ones now would break the lock order.
+        session.rollback()
 
 
 def return_household_recipes(household_id: UUID) -> None:
@@ -64,6 +58,22 @@ def purge_user_records(user_id: UUID) -> None:
         .where(_has_photo_of(user_id), Recipe.owner_id != user_id)
         .values(photo_key=None)
     )
+
+
+def _find_affected_scope_ids(user_id: UUID) -> tuple[set[UUID], set[UUID]]:
+    """Return the household ids and the user ids that `lock_user_records` locks."""
+    current_household_id = select(HouseholdMember.household_id).filter_by(user_id=user_id)
+    household_ids = session.scalars(
+        union(
+            current_household_id,
+            select(Recipe.household_id).where(_has_photo_of(user_id)),
+            *(select(model.household_id).filter_by(owner_id=user_id) for model in _SYNCED_MODELS),
+        )
+    )
+    recipe_owner_ids = session.scalars(
+        select(Recipe.owner_id).distinct().where(Recipe.household_id.in_(current_household_id))
+    )
+    return set(filter(None, household_ids)), {user_id, *recipe_owner_ids}
 
 
 def _has_photo_of(user_id: UUID) -> ColumnElement[bool]:

@@ -1,3 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Event
+
+from tellspoon.households.models import Household
+from tellspoon.recipes import ownership
+from tellspoon.scopes import lock_scopes
 from tests.concurrency import run_concurrently
 from tests.device import get_ids
 from tests.responses import get_error
@@ -99,3 +105,32 @@ def test_household_deletion_loses_no_concurrently_saved_recipe(
     saved = [response.json["recipe"] for response in creations if response.status_code != 403]
     assert deletion.status_code == 204
     assert get_ids(device.pull_page()["recipes"]) == get_ids(saved)
+
+
+def test_account_deletion_keeps_the_lock_order_if_the_user_joins_meanwhile(
+    factory, device, paid_device, open_session, monkeypatch
+):
+    household_locked, user_locked = Event(), Event()
+
+    def join_then_lock_in_order():
+        household = factory.create_household(paid_device.user, device.user)
+        with open_session() as session:
+            session.get(Household, household.id, with_for_update=True)
+            household_locked.set()
+            user_locked.wait(timeout=10)
+            lock_scopes(household_ids=[household.id])
+
+    def lock_after_the_join(**scope_ids):
+        monkeypatch.undo()
+        futures.append(executor.submit(join_then_lock_in_order))
+        household_locked.wait(timeout=10)
+        lock_scopes(**scope_ids)
+        user_locked.set()
+
+    futures = []
+    monkeypatch.setattr(ownership, "lock_scopes", lock_after_the_join)
+
+    with ThreadPoolExecutor(1) as executor:
+        response = device.client.delete("/me")
+
+    assert (response.status_code, futures[0].exception()) == (204, None)
