@@ -15,6 +15,8 @@ describe('amounts', () => {
     ['2 garlic cloves', '2 clove garlic'],
     ['2 cloves', '2 cloves'],
     ['2 to 3 tbsp oil', '2 tbsp oil (2 to 3 tbsp)'],
+    ['a spoonful or two of honey', '1 tbsp honey (or two)'],
+    ['2 lbs of chuck', '2 lb chuck'],
     ['a 400g tin of tomatoes', '1 can tomatoes (400g)'],
     ['the juice of half a lemon', '0.5 lemon (juice)'],
     ['2 large onions, finely chopped', '2 onions (large, finely chopped)'],
@@ -44,6 +46,21 @@ describe('amounts', () => {
     expect(listIngredients('Mix 200 grams of flour and 100 of sugar.')).toEqual([
       '200 g flour',
       '100 g sugar',
+    ]);
+  });
+
+  it('reads a large number after kilograms as grams', () => {
+    expect(listIngredients('Mix a kilo of flour and 200 of sugar.')).toEqual([
+      '1 kg flour',
+      '200 g sugar',
+    ]);
+  });
+
+  it('reads an unlisted word between the items of a list as a food', () => {
+    expect(listIngredients('Stew. You need 2 eggs, zorble and salt.')).toEqual([
+      '2 eggs',
+      'zorble',
+      'salt',
     ]);
   });
 

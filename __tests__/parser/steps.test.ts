@@ -49,6 +49,10 @@ describe('steps', () => {
     ]);
   });
 
+  it('times only the first of two alternative durations', () => {
+    expect(listTimers('Cook on low for 8 hours, or on high for 4 hours.')).toEqual([28_800]);
+  });
+
   it('times only the corrected duration', () => {
     expect(listTimers('Boil for ten minutes, no, twelve.')).toEqual([720]);
   });

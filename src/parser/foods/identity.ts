@@ -1,5 +1,4 @@
 import type { Lexicon } from '../lexicon/types';
-import { isEdible } from '../terms/predicates';
 import type { Term } from '../terms/term';
 
 /** What decides whether two names mean the same food. */

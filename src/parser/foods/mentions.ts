@@ -15,7 +15,7 @@ import {
 import { joinNotes } from '../text';
 import type { ParsedIngredient } from '../types';
 import { isExactUnit, isPortionUnit } from '../units';
-import { refineUnit } from './foodUnits';
+import { inferOmittedUnit, refineUnit } from './foodUnits';
 import { findNameEnd } from './names';
 import { findKindEnd, findTrailingNotesEnd, separateNoteWords } from './notes';
 
@@ -177,7 +177,9 @@ function resolveEllipsis(terms: Term[], mention: Mention, previous: Mention, syn
   if (mention.quantity !== null) {
     // "500 gramos de harina y 200 de azúcar"
     const omitsUnit = getTags(terms, mention.from).cardinal && getTags(terms, mention.from + 1).of;
-    if (omitsUnit && !mention.isDefinite) mention.unit ??= previous.unit;
+    if (omitsUnit && !mention.isDefinite) {
+      mention.unit ??= inferOmittedUnit(mention.quantity, previous.unit);
+    }
     return;
   }
   if (previous.to !== skipBackward(terms, mention.from, (tags) => isPause(tags) || tags.and))

@@ -77,8 +77,7 @@ const GRAMMAR_TAGS = {
   approximation: false,
   /** Stands between a number and its unit: more, extra. */
   additional: false,
-  /** Means "one more" before a time unit. */
-  another: false,
+
   /** Applies one amount to several foods: each. */
   distributive: false,
   /** Joins the bounds of a range: to. */

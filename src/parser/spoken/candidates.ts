@@ -43,8 +43,9 @@ function isCountable({ tags, groups }: Term): boolean {
 function isRequiredFood(terms: Term[], { mention, isListed }: Candidate): boolean {
   const { nameTerms, quantity, unit, isDefinite, from, to } = mention;
   const isWater = nameTerms.some(({ tags }) => tags.water);
-  if (unit !== null) return quantity !== null || !isWater;
   const lead = getTags(terms, skipBackward(terms, from, isNounLead) - 1);
+  if (lead.negation && nameTerms.every(({ tags }) => tags.unknown)) return false;
+  if (unit !== null) return quantity !== null || !isWater;
   const next = getTags(terms, to);
   if ((lead.shapingCue && !lead.equipment) || (next.shapingCue && next.finalVerb)) return false;
   if (quantity !== null && !getTags(terms, from).indefinite) return true;

@@ -69,14 +69,12 @@ export function classifyOpeningClause(terms: Term[], clause: Clause): ClauseKind
   const isCued = hasWord((tags) => tags.listCue);
   const isLong = mentions.length >= MIN_LIST_LENGTH;
   if (isCued && isLong && mentions.some(hasQuantity)) return 'list';
-  if (
-    kind === 'action' &&
-    (mentions.length > 0 || hasWord((tags) => isCookingVerb(tags) || tags.product || tags.object))
-  ) {
-    return kind;
-  }
-  if (isCued || isLong) return 'list';
-  if (hasWord((tags) => tags.equipment && !tags.unit)) return kind;
+  const isCommand = !hasWord((tags) => tags.subject || tags.preverb || tags.titleCue);
+  const isCooking = mentions.length > 0 || hasWord((tags) => isCookingVerb(tags) || tags.product);
+  if (kind === 'action' && (isCommand || isCooking)) return kind;
+  const hasUtensil = hasWord((tags) => tags.equipment && !tags.unit);
+  if (isCued || (isLong && !(hasUtensil && hasWord((tags) => tags.with)))) return 'list';
+  if (hasUtensil) return kind;
   const isHeading = hasWord((tags) => tags.for) && hasWord((tags) => tags.product || tags.hypernym);
   // In "spiralize 2 courgettes", the word before the only food is a verb that the lexicon lacks.
   const lead = { from: clause.from, to: mentions[0]?.from ?? clause.from };
@@ -94,7 +92,9 @@ export function classifyMethodClause(terms: Term[], clause: Clause): ClauseKind 
   if (kind !== 'fragment') return kind;
   if (mentions.length === 0) {
     const adjoinsMetadata = getTags(terms, from - 1).metadata || getTags(terms, to - 1).metadata;
-    return adjoinsMetadata && !hasTerm(terms, clause, isMeasure) ? 'aside' : kind;
+    return adjoinsMetadata && !hasTerm(terms, clause, (tags) => isMeasure(tags) || tags.equipment)
+      ? 'aside'
+      : kind;
   }
   const isCued = hasTerm(terms, clause, (tags) => tags.listCue);
   return isCued && mentions.some(hasQuantity) ? 'list' : kind;

@@ -23,29 +23,47 @@ function isWithinClause(tags: Tags): boolean {
   return !tags.untimedCue && !tags.verb && !tags.sentenceEnd && !tags.sequence;
 }
 
-/** Whether the term at `index` is a duration that a cook would time. */
-export function isTimer(terms: Term[], index: number): boolean {
-  const { tags, value } = getTerm(terms, index);
-  if (
-    !tags.duration ||
-    value === null ||
-    !(value >= MIN_TIMER_SECONDS && value <= LIMITS.timerSeconds)
-  )
-    return false;
-  const lead = getTags(terms, skipBackward(terms, index, isDurationLead) - 1);
-  if (lead.intervalCue || lead.or) return false;
-  if (getTags(terms, skipBackward(terms, index, isWithinClause) - 1).untimedCue) return false;
+function isTimeOrSetting(tags: Tags): boolean {
+  return tags.duration || tags.setting || tags.settingNoun;
+}
+
+/** Whether a cue marks the duration at `index` as a storage time or a total time. */
+function hasUntimedCue(terms: Term[], index: number): boolean {
+  if (getTags(terms, skipBackward(terms, index, isWithinClause) - 1).untimedCue) return true;
   const cueIndex = skipForward(terms, index + 1, isWithinClause);
-  const hasTrailingCue =
-    getTags(terms, cueIndex).untimedCue && cueIndex - index - 1 <= MAX_TRAILING_CUE_DISTANCE;
+  const isNear = cueIndex - index - 1 <= MAX_TRAILING_CUE_DISTANCE;
+  if (!isNear || !getTags(terms, cueIndex).untimedCue) return false;
   // In "boil 10 minutes keeps for a week", the cue governs the next duration.
   const nextIndex = skipForward(
     terms,
     cueIndex + 1,
-    (other) => isWithinClause(other) && !other.duration && !other.setting && !other.settingNoun
+    (tags) => isWithinClause(tags) && !isTimeOrSetting(tags)
   );
-  const next = getTags(terms, nextIndex);
-  return !hasTrailingCue || next.duration || next.setting || next.settingNoun;
+  return !isTimeOrSetting(getTags(terms, nextIndex));
+}
+
+/** Whether the duration at `index` replaces the one before it: "8 hours, or on high for 4 hours". */
+function isAlternative(terms: Term[], index: number): boolean {
+  const linkIndex =
+    skipBackward(
+      terms,
+      index,
+      (tags) => isWithinClause(tags) && !tags.or && !tags.and && !tags.duration
+    ) - 1;
+  const previousIndex =
+    skipBackward(terms, linkIndex, (tags) => isWithinClause(tags) && !tags.duration) - 1;
+  return getTags(terms, linkIndex).or && getTags(terms, previousIndex).duration;
+}
+
+/** Whether the term at `index` is a duration that a cook would time. */
+export function isTimer(terms: Term[], index: number): boolean {
+  const { tags, value } = getTerm(terms, index);
+  if (!tags.duration || value === null) return false;
+  const isInRange = value >= MIN_TIMER_SECONDS && value <= LIMITS.timerSeconds;
+  const lead = getTags(terms, skipBackward(terms, index, isDurationLead) - 1);
+  return (
+    isInRange && !lead.intervalCue && !isAlternative(terms, index) && !hasUntimedCue(terms, index)
+  );
 }
 
 /** Returns the seconds of the first timer in `range`, which defaults to all of `terms`, or null. */

@@ -80,6 +80,7 @@ function weighPhrase(terms: Term[], phrase: TermRange, isFirst: boolean): number
   const previous = getTags(terms, phrase.from - 1);
   const next = getTags(terms, phrase.to);
   const isCued = hasCue(terms, phrase.from) || (next.titleCue && next.finalVerb);
+  if (previous.with && !isCued && next.finalVerb) return 0;
   let weight = previous.punctuation && next.punctuation ? WEIGHTS.setOff : 0;
   if (hasTerm(terms, phrase, (tags) => tags.dish)) {
     weight += WEIGHTS.dishWord;

@@ -1,12 +1,11 @@
 import { addTag, createTags } from '../lexicon/tags';
 import { joinNotes } from '../text';
 import { isContainerUnit, isExactUnit, isPortionUnit } from '../units';
-import { matchTrailingFraction } from './numbers';
+import { findUpperCountEnd, matchTrailingFraction } from './numbers';
 import { isAdjective, isNoteWord, isPause } from './predicates';
 import {
   getTags,
   getTerm,
-  hasTerm,
   joinTerms,
   mergeTerms,
   replaceMeasures,
@@ -87,8 +86,12 @@ function matchAmount(terms: Term[], from: number): TermMatch | null {
   const count = number.value ?? 0;
   const fraction = count < 10 ? matchTrailingFraction(terms, unitIndex + 1) : null;
   const unitTo = fraction?.to ?? unitIndex + 1;
-  // A size can also follow the unit: "una cucharada rasa de harina".
-  const sizeTo = skipForward(terms, unitTo, (other) => other.size || other.manner);
+  // A note can also follow the unit: "a spoonful or two of", "una cucharada rasa de".
+  const sizeTo = skipForward(
+    terms,
+    findUpperCountEnd(terms, unitTo, count),
+    (other) => other.size || other.manner
+  );
   const range = { from, to: getTags(terms, sizeTo).of ? sizeTo : unitTo };
   const rangeNote = number.note && `${number.note} ${getTerm(terms, unitIndex).text}`;
   return mergeTerms(terms, range, {

@@ -36,7 +36,7 @@ function findComponents(token: Token, followsDigits: boolean, lexicon: Lexicon):
   const word = token.normalized;
   const isUnspaced = followsDigits && UNSPACED_SCRIPT.test(word);
   const canBeNumber = lexicon.syntax.hasCompoundNumbers && word.length <= MAX_COMPOUND_LENGTH;
-  if (!(isUnspaced || canBeNumber) || findWordEntry(word, lexicon)) return null;
+  if (!(isUnspaced || canBeNumber) || lexicon.phrases.children?.has(word)) return null;
   return isUnspaced ? splitLeadingUnit(word, lexicon) : splitNumberWord(word, lexicon);
 }
 

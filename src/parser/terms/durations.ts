@@ -1,5 +1,5 @@
 import { createTags } from '../lexicon/tags';
-import { matchTrailingFraction } from './numbers';
+import { findUpperCountEnd, matchTrailingFraction } from './numbers';
 import { isAdjective, isEdible } from './predicates';
 import {
   getTags,
@@ -40,11 +40,13 @@ function matchComponent(terms: Term[], from: number): DurationMatch | null {
   if (fraction && !getTags(terms, fraction.to).food) {
     return { seconds: (count + fraction.value) * unitSeconds, unitSeconds, to: fraction.to };
   }
-  const previous = getTags(terms, from - 1);
-  // A bare unit is a duration only in "another minute".
-  if (!first.tags.number && !previous.another) return null;
+  if (!first.tags.number) return null;
 
-  return { seconds: count * unitSeconds, unitSeconds, to: unitIndex + 1 };
+  return {
+    seconds: count * unitSeconds,
+    unitSeconds,
+    to: findUpperCountEnd(terms, unitIndex + 1, count),
+  };
 }
 
 /** Whether the number at `index` ends "1h30", "an hour fifteen" or "une minute trente". */

@@ -157,6 +157,13 @@ export function mergeNumbers(terms: Term[]): Term[] {
   return replaceMeasures(terms, matchNumber);
 }
 
+/** Returns the end of "or two" at `from`, after a unit, or `from` if it is not there. */
+export function findUpperCountEnd(terms: Term[], from: number, count: number): number {
+  const next = getTags(terms, from + 2);
+  const isUpperCount = getTags(terms, from).or && getTerm(terms, from + 1).value === count + 1;
+  return isUpperCount && !next.timeUnit && (!next.unit || next.verb) ? from + 2 : from;
+}
+
 /** Matches "and a half" after a unit, unless it starts another amount: "and half a lemon". */
 export function matchTrailingFraction(terms: Term[], from: number): NumberMatch | null {
   const { tags, value } = getTerm(terms, from + 1);

@@ -1,6 +1,14 @@
 import { addTag, createTags, removeVerbTags, type Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isAdjective, isDeterminer, isEdible, isMeasure, isNoun } from './predicates';
+import {
+  isAdjective,
+  isConnective,
+  isDeterminer,
+  isEdible,
+  isMeasure,
+  isNoun,
+  isPause,
+} from './predicates';
 import {
   getTags,
   getTerm,
@@ -11,6 +19,7 @@ import {
   type Term,
 } from './term';
 
+const UNKNOWN = createTags('unknown');
 const VERB = createTags('verb');
 const FINAL_VERB = createTags('verb', 'finalVerb');
 
@@ -20,6 +29,10 @@ function hasNominalMeaning(tags: Tags): boolean {
 
 function isClauseStart(previous: Tags): boolean {
   return previous.punctuation || previous.and || previous.sequence || previous.methodCue;
+}
+
+function startsObject(tags: Tags): boolean {
+  return !tags.preposition && (tags.object || tags.definite || tags.amount);
 }
 
 /** Whether an article or an amount makes the word at `index` a noun: "the top", "2 g butter". */
@@ -38,7 +51,7 @@ function isFoodUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean
   const previous = getTags(terms, index - 1);
   const next = getTags(terms, index + 1);
   if (!next.amount) {
-    const hasObject = (next.object || next.definite) && !next.preposition;
+    const hasObject = startsObject(next);
     if (syntax.headPosition === 'last') return hasObject;
     return (
       isClauseStart(previous) && (hasObject || (next.with && !getTags(terms, index).seasoning))
@@ -70,10 +83,15 @@ function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
   const { tags } = term;
   const previous = getTags(terms, index - 1);
   const next = getTags(terms, index + 1);
-  if (tags.indefinite || tags.preposition) return false;
-  if (index === 0 && tags.dish && next.sentenceEnd) return false;
+  if (tags.indefinite || tags.preposition || (tags.correction && isPause(next))) return false;
+  // "Mousse au chocolat" opens with a title, and "Roast the peppers" does not.
+  const opensText = tags.dish && skipBackward(terms, index, isConnective) === 0;
+  if (opensText && !startsObject(next) && !next.duration && !getTags(terms, index + 2).duration) {
+    return false;
+  }
   if (syntax.hasCompoundNouns && !previous.sentenceEnd) {
-    return !isCapitalized(term) && !(isAdjective(tags) && isNoun(next));
+    const precedesNoun = isNoun(next) || next.servingsNoun || (tags.amount && isAdjective(next));
+    return !isCapitalized(term) && !((isAdjective(tags) || tags.amount) && precedesNoun);
   }
   const subjectIndex = skipBackward(terms, index, (other) => other.preverb && !other.subject) - 1;
   if (getTags(terms, subjectIndex).subject) return true;
@@ -87,7 +105,7 @@ function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
     return object.amount || object.definite;
   }
   if (tags.food) return isFoodUsedAsVerb(terms, index, syntax);
-  if (previous.preverb || (!next.preposition && (next.object || next.definite))) return true;
+  if (previous.preverb || (startsObject(next) && !next.amount)) return true;
   if (next.of || (isAdjective(tags) && isNoun(next))) return false;
   if (isAdjective(tags)) return isAdjectiveUsedAsVerb(terms, index, syntax);
   const extendsName = isEdible(tags) || tags.unit || tags.dish;
@@ -140,6 +158,9 @@ export function resolveVerbs(terms: Term[], syntax: Syntax): Term[] {
       });
     }
     if (!tags.verb) return term;
+    // "2 pounds of chuck"
+    const isMeasured = getTags(terms, index - 1).of && getTerm(terms, index - 2).unit !== null;
+    if (isMeasured && !hasNominalMeaning(tags)) return updateTerm(term, { tags: UNKNOWN });
     if (!isUsedAsVerb(terms, index, syntax))
       return updateTerm(term, { tags: removeVerbTags(tags) });
     return hasNominalMeaning(tags)

@@ -107,13 +107,13 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: ``,
     members: `mehl, backpulver, gelatine, germ, hefe, maizena, natron, sahnesteif, sauerteig,
       soßenbinder, stärke, tortenguss, vanille, zitronensäure, pottasche, hirschhornsalz, agar agar,
-      pektin, krokant, schrot, kleie, lauge, malz`,
+      pektin, krokant, schrot, kleie, lauge, malz, vanillezucker, vanillinzucker`,
   },
   sweeteners: {
     hypernyms: ``,
-    members: `zucker, puderzucker, staubzucker, vanillezucker, dicksaft, gelee, honig, kandis,
-      konfitüre, marmelade, marzipan, powidl, sirup, kakao, kuvertüre, nougat, schokolade, apfelmus,
-      kompott, röster`,
+    members: `zucker, puderzucker, staubzucker, dicksaft, gelee, honig, kandis, konfitüre,
+      marmelade, marzipan, powidl, sirup, kakao, kuvertüre, nougat, schokolade, apfelmus, kompott,
+      röster`,
   },
   nuts: {
     hypernyms: `nuss`,

@@ -96,7 +96,7 @@ export const verbs: Verbs = {
     zerlassen, spritzen, tunken, marmorieren, hüllen, blubbern, schnibbeln, brutzeln, zerstoßen,
     sprudeln, schwellen, spießen, abrunden, leeren, rieseln, bohren, baden, tränken, zünden,
     filetieren, entgräten, entstielen, klären, legieren, mehlieren, montieren, parieren, plattieren,
-    schleifen, sautieren, tranchieren, wallen, walken`,
+    schleifen, sautieren, tranchieren, wallen, walken, sieben`,
   conjugation: {
     en: ['e', 'st', 't', ''],
     ten: ['te', 'test', 'tet'],

@@ -4,7 +4,7 @@ export const measures: Measures = {
   cardinals: `zero/nought/naught 0, one/a/an 1, two 2, three 3, four 4, five 5, six 6, seven 7,
     eight 8, nine 9, ten 10, eleven 11, twelve 12, thirteen 13, fourteen 14, fifteen 15, sixteen 16,
     seventeen 17, eighteen 18, nineteen 19, twenty 20, thirty 30, forty 40, fifty 50, sixty 60,
-    seventy 70, eighty 80, ninety 90, hundred 100, thousand 1000`,
+    seventy 70, eighty 80, ninety 90, hundred 100, thousand 1000, another 1`,
   fractions: `half/halves 2, third/thirds 3, quarter/quarters/fourth/fourths 4, fifth/fifths 5,
     sixth/sixths 6, eighth/eighths 8, tenth/tenths 10, sixteenth/sixteenths 16`,
   multipliers: `couple/pair 2, dozen/dozens 12`,

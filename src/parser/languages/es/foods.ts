@@ -101,7 +101,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   grains: {
     hypernyms: ``,
     members: `arroz, amaranto, avena, cebada, cuscús, granola, quinoa, sémola, trigo, quinua,
-      bulgur, mijo, polenta, tapioca, gofio, mote`,
+      bulgur, polenta, tapioca, gofio, mote`,
   },
   pasta: {
     hypernyms: `pasta`,

@@ -3,7 +3,7 @@ import type { LexiconSource } from '../../lexicon/types';
 export const grammar: LexiconSource['grammar'] = {
   definite: `el, la, los, las, del, al, mi, mis, tu, tus, su, sus, nuestro, nuestra, ese, esa, esos,
     esas, este, esta, estos, estas, el resto de/del`,
-  indefinite: `un, una`,
+  indefinite: `un, una, otro, otra`,
   quantifier: `unos, unas, un poco/poquito/poquitín/pelín/toque, poco, poca, poquito, poquita,
     algo de, algunos, algunas, unos cuantos, unas cuantas, bastante, abundante, mucho, mucha,
     muchos, muchas, harto, harta, tantito, tantita, suficiente, varios, varias,
@@ -102,7 +102,6 @@ export const grammar: LexiconSource['grammar'] = {
   approximation: `unos, unas, como, aproximadamente, más o menos, al menos, por lo menos,
     como mínimo, mínimo, alrededor de, cerca de, casi, otros, otras, más/menos de`,
   additional: `otro, otra, otros, otras, más`,
-  another: `otro, otra`,
   rangeLink: `a`,
   dimensionLink: `por, x, ×`,
   decimalLink: `coma, punto`,

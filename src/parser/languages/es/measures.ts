@@ -9,7 +9,7 @@ export const measures: Measures = {
     ochenta 80, noventa 90, cien/ciento/cientos 100, doscientos/doscientas 200,
     trescientos/trescientas 300, cuatrocientos/cuatrocientas 400, quinientos/quinientas 500,
     seiscientos/seiscientas 600, setecientos/setecientas 700, ochocientos/ochocientas 800,
-    novecientos/novecientas 900, mil 1000`,
+    novecientos/novecientas 900, mil 1000, otro/otra 1`,
   fractions: `medio/media/medios/mitad 2, la mitad 2, tercio/tercios 3, cuarto/cuartos/cuartito 4,
     quinto/quintos 5, sexto/sextos 6, octavo/octavos 8, décimo/décimos 10`,
   multipliers: `par 2, decena/decenas 10, docena/docenas 12`,

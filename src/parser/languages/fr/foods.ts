@@ -111,7 +111,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   baking: {
     hypernyms: ``,
     members: `farine, agar agar, bicarbonate, colorant, fécule, gélatine, levain, levure, maïzena,
-      pectine, poudre à pâte/lever, fleur d'oranger, eau de fleur d'oranger, eau de rose`,
+      pectine, poudre à pâte/lever, fleur d'oranger, eau de fleur d'oranger, eau de rose,
+      sucre vanillé`,
   },
   sweeteners: {
     hypernyms: `sucre`,

@@ -61,7 +61,7 @@ export const grammar: LexiconSource['grammar'] = {
     tata, matante, oncle, sœur, frère, cousin, cousine, fils, fille, enfants, mari, femme, chum,
     copain, copine, voisin, voisine, chien, chat, était, étais, avait, avais, faisait, disait,
     appris, acheté, payé, coûte, coûté, euros, dollars, piastres, hier, téléphone, de ma/mon, vend,
-    coloc, colocs, mangé, petites filles, petits enfants, ans`,
+    coloc, colocs, petites filles, petits enfants, ans`,
   titleCue: `recette, faire, fais, fait, préparer, prépare, préparons, cuisiner, cuisine, c'est,
     voici, montre, présente, donne, explique, propose, partage, dicte, raconte, appelle,
     aujourd'hui, soir, demandé, préparait, faisait, faisons, dicter, montrer, donner, expliquer,

@@ -109,7 +109,7 @@ export const verbs: Verbs = {
     bouler, dégazer, alterner, amener, souder, tracer, cacher, tomber, dessécher, durcir, balancer,
     claquer, chiqueter, clarifier, contiser, décanter, dénerver, désosser, écailler, écosser,
     effeuiller, évider, fleurer, grigner, larder, luter, monder, mousser, pointer, rentrer, singer,
-    surveiller, vanner, vérifier`,
+    surveiller, vanner, vérifier, manger`,
   conjugation: {
     er: ['e', 'es', 'ez', 'ons'],
     ger: ['ge', 'ges', 'gez', 'geons'],

@@ -7,7 +7,7 @@ export const measures: Measures = {
     trinta 30, quarenta 40, cinquenta/cinqüenta 50, sessenta 60, setenta 70, oitenta 80, noventa 90,
     cem/cento 100, duzentos/duzentas 200, trezentos/trezentas 300, quatrocentos/quatrocentas 400,
     quinhentos/quinhentas 500, seiscentos/seiscentas 600, setecentos/setecentas 700,
-    oitocentos/oitocentas 800, novecentos/novecentas 900, mil 1000, cincoenta 50`,
+    oitocentos/oitocentas 800, novecentos/novecentas 900, mil 1000, cincoenta 50, outro/outra 1`,
   fractions: `meio/meia/metade 2, terço/terços 3, quarto/quartos 4, quinto/quintos 5,
     oitavo/oitavos 8, décimo/décimos 10`,
   multipliers: `par 2, dezena/dezenas 10, dúzia/dúzias 12`,

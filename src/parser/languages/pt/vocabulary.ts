@@ -101,8 +101,7 @@ export const verbs: Verbs = {
     queimar, comprar, pingar, riscar, abanar, devolver, moer, socar, acomodar, amarrar, enformar,
     panar, abrandar, aumentar, diminuir, remover, descartar, enxaguar, alternar, aguardar, macerar,
     espetar, repartir, firmar, aloirar, amanhar, arranjar, caramelar, debulhar, desossar, escalfar,
-    esmigalhar, espumar, flambar, lascar, macetar, pelar, raspar, rectificar, rolar, tender,
-    trinchar`,
+    esmigalhar, espumar, flambar, lascar, macetar, pelar, raspar, rectificar, rolar, trinchar`,
   conjugation: {
     ar: ['a', 'as', 'o', 'amos', 'am', 'e', 'em', 'ando', 'á'],
     car: ['ca', 'cas', 'co', 'camos', 'cam', 'que', 'quem', 'cando', 'cá'],

@@ -1,0 +1,145 @@
+import type { Tags } from '../lexicon/tags';
+import type { Lexicon } from '../lexicon/types';
+import { isAdjective, isEdible, isMeasure, isPause } from '../terms/predicates';
+import { readWords } from '../terms/readTerms';
+import {
+  getTags,
+  getTerm,
+  hasTerm,
+  skipBackward,
+  skipForward,
+  updateTerm,
+  type Term,
+} from '../terms/term';
+
+/** The most words between a retraction and the new value: "no, that's too much, half a cup". */
+const MAX_EXPLANATION_LENGTH = 6;
+
+function isCorrectionPadding(tags: Tags): boolean {
+  return tags.correction || tags.punctuation || tags.discourse || tags.or;
+}
+
+function isNameWord(tags: Tags): boolean {
+  if (tags.amount) return false;
+  return isEdible(tags) || isAdjective(tags) || tags.of || tags.unknown || tags.servingsNoun;
+}
+
+function isExplanationWord(tags: Tags): boolean {
+  return !isMeasure(tags) && !isEdible(tags) && !tags.reminder && !tags.sequence && !tags.and;
+}
+
+function listFoodKeys(terms: Term[]): string[] {
+  return terms.filter(({ tags }) => isEdible(tags)).flatMap(({ key }) => key.split(' '));
+}
+
+/** Returns `replacement` in place of `retracted`: "ten minutes, no, twelve" is twelve minutes. */
+function replaceMeasure(retracted: Term, replacement: Term, lexicon: Lexicon): Term {
+  const { separator, tags, text } = retracted;
+  const isBareNumber = replacement.tags.amount && replacement.unit === null;
+  const unitWord =
+    isBareNumber &&
+    readWords(text, lexicon).find(
+      (word) => word.tags.unit || word.tags.timeUnit || word.tags.settingNoun
+    );
+  if (!unitWord) return updateTerm(replacement, { separator });
+  return updateTerm(replacement, {
+    separator,
+    tags,
+    unit: unitWord.unit,
+    text: `${replacement.text} ${unitWord.text}`,
+    value: (replacement.value ?? 0) * (unitWord.value ?? 1),
+  });
+}
+
+/** Returns the index of the measure that follows the retraction at `index`, or null. */
+function findReplacement(terms: Term[], index: number, followsName: boolean): number | null {
+  const from = skipForward(terms, index, isCorrectionPadding);
+  const to = skipForward(terms, from, isExplanationWord);
+  // In "one cup, no, use two cups", the verb restates; after a whole name it starts a new step.
+  const isNewClause = hasTerm(
+    terms,
+    { from, to },
+    (tags) => tags.sentenceEnd || (tags.verb && followsName)
+  );
+  return isMeasure(getTags(terms, to)) && to - from <= MAX_EXPLANATION_LENGTH && !isNewClause
+    ? to
+    : null;
+}
+
+/** Whether `newName` is a shorter form of `oldName`: "2 red onions, no, 3 onions". */
+function isShortenedName(newName: Term[], oldName: Term[]): boolean {
+  const oldKeys = listFoodKeys(oldName);
+  const newKeys = listFoodKeys(newName);
+  const isShorter = newName.length < oldName.length || newKeys.length < oldKeys.length;
+  return isShorter && newKeys.length > 0 && newKeys.every((key) => oldKeys.includes(key));
+}
+
+/**
+ * Applies "two eggs, no sorry, three" to the end of `result`, where the retraction is at `index` of
+ * `terms`. Returns the index at which to continue, or null if no measure is corrected.
+ */
+function correctMeasure(
+  result: Term[],
+  terms: Term[],
+  index: number,
+  lexicon: Lexicon
+): number | null {
+  const nameTo = skipBackward(result, result.length, isCorrectionPadding);
+  const nameFrom = skipBackward(result, nameTo, isNameWord);
+  const retracted = getTerm(result, nameFrom - 1);
+  const oldName = result.slice(nameFrom, nameTo);
+  const measureIndex = findReplacement(terms, index, oldName.length > 0);
+  if (!isMeasure(retracted.tags) || measureIndex === null) return null;
+  const replacement = getTerm(terms, measureIndex);
+  const isOtherKind = replacement.tags.duration
+    ? oldName.length > 0
+    : retracted.tags.duration && replacement.unit !== null;
+  if (isOtherKind) return null;
+  const newName = terms.slice(measureIndex + 1, skipForward(terms, measureIndex + 1, isNameWord));
+  const isRepeated = isShortenedName(newName, oldName);
+  const hasNewName = listFoodKeys(newName).length > 0 && !isRepeated;
+  result[nameFrom - 1] = replaceMeasure(retracted, replacement, lexicon);
+  // In "two eggs no three salt and pepper", the seasoning is the next item.
+  const isNextItem = replacement.unit === null && getTags(newName, 0).seasoning;
+  result.length = hasNewName && !isNextItem ? nameFrom : nameTo;
+  return measureIndex + 1 + (isRepeated ? newName.length : 0);
+}
+
+/** Applies "parsley, no sorry, coriander", like `correctMeasure`. */
+function correctFood(result: Term[], terms: Term[], index: number): number | null {
+  const nameTo = skipBackward(result, result.length, isPause);
+  const paddingTo = skipForward(terms, index, (tags) => tags.correction || isPause(tags));
+  const foodIndex = skipForward(terms, paddingTo, (tags) => tags.of || tags.definite);
+  // A single "no" before a food is a negation: "pepper, no salt".
+  const isNegation = paddingTo === index + 1 && getTags(terms, index).negation;
+  const joinsFoods = getTags(result, nameTo - 1).food && getTags(terms, foodIndex).food;
+  if (isNegation || !joinsFoods) return null;
+  result.length = nameTo - 1;
+  return foodIndex;
+}
+
+/** Whether the word at `index` retracts. "Wait 5 minutes" and Portuguese "no forno" do not. */
+function isRetraction(terms: Term[], index: number): boolean {
+  const tags = getTags(terms, index);
+  if (!tags.correction) return false;
+  const next = getTags(terms, index + 1);
+  const previous = getTags(terms, skipBackward(terms, index, isPause) - 1);
+  if (next.correction || next.punctuation) return true;
+  if (previous.amount && !tags.negation && !next.duration) return true;
+  // "three, no it's four"
+  const isRestated = next.titleCue && next.common && getTags(terms, index + 2).amount;
+  return !tags.verb && (isMeasure(next) || isRestated || !(tags.negation || tags.preverb));
+}
+
+/** Keeps only the corrected value of each self-correction. */
+export function applyCorrections(terms: Term[], lexicon: Lexicon): Term[] {
+  const result: Term[] = [];
+  for (let index = 0; index < terms.length;) {
+    const nextIndex = isRetraction(terms, index)
+      ? (correctMeasure(result, terms, index, lexicon) ?? correctFood(result, terms, index))
+      : null;
+    if (nextIndex === null) result.push(getTerm(terms, index));
+    index = nextIndex ?? index + 1;
+  }
+  return result;
+}
