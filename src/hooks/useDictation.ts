@@ -1,3 +1,4 @@
+import * as Haptics from 'expo-haptics';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
@@ -94,6 +95,7 @@ export function useDictation({ initialText, language, onTextChange }: DictationO
         volume.set(0);
         setIsRecording(false);
         setFailure(endFailure);
+        if (endFailure) void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
       },
     });
   }

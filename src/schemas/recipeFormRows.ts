@@ -26,6 +26,7 @@ export interface StepRow {
   initial: ParsedStep;
 }
 
+const SENTENCE_END_PATTERN = /[.!。]\s*$/;
 const BLANK_INGREDIENT: ParsedIngredient = { quantity: null, unit: null, name: '', note: null };
 
 export function createIngredientRow(
@@ -57,7 +58,7 @@ export function parseIngredientRow(line: string, language: string): IngredientRo
   const ingredient =
     line.length > LIMITS.ingredientNoteLength
       ? { ...BLANK_INGREDIENT, name: line }
-      : parseIngredientLine(line, language);
+      : parseIngredientLine(line.replace(SENTENCE_END_PATTERN, ''), language);
   return createIngredientRow(ingredient, language);
 }
 

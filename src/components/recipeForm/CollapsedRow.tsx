@@ -29,6 +29,9 @@ interface RowAction {
   perform: () => void;
 }
 
+/** A swipe that starts on the handle within this delay scrolls the list. */
+const HANDLE_DELAY_MS = 100;
+
 /** Reads its values without subscribing, because they change only while the editor replaces it. */
 export function CollapsedRow({
   position,
@@ -78,7 +81,13 @@ export function CollapsedRow({
         )}
         <FieldErrors names={getRowFieldPaths(position)} />
       </Touchable>
-      <Touchable aria-hidden testID="drag-handle" onPressIn={onDragStart} style={styles.handle}>
+      <Touchable
+        aria-hidden
+        testID="drag-handle"
+        delayLongPress={HANDLE_DELAY_MS}
+        onLongPress={onDragStart}
+        style={styles.handle}
+      >
         <Icon name="reorder-two-outline" color="secondary" />
       </Touchable>
     </View>

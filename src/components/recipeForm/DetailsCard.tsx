@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
-import { spacing, textStyles } from '../../theme';
+import { MAX_FONT_SCALE, spacing, textStyles } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { Card, Stepper, Text } from '../ui';
 import { FieldErrors } from './FieldErrors';
@@ -28,6 +28,7 @@ export function DetailsCard({ householdId, savedPhoto }: DetailsCardProps): Reac
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
           containerStyle={styles.column}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
           style={textStyles.title}
         />
         <PhotoField savedPhoto={savedPhoto} />
@@ -52,7 +53,7 @@ function ServingsField(): ReactElement {
     name: 'servings',
   }).field;
   return (
-    <View>
+    <View style={styles.servings}>
       <Text variant="caption" color="secondary">
         Servings
       </Text>
@@ -91,7 +92,8 @@ function MinutesField({
 const styles = StyleSheet.create({
   card: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'flex-end', columnGap: spacing.md },
-  wrappingRow: { flexWrap: 'wrap', rowGap: 12 },
+  wrappingRow: { flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 12 },
   column: { flex: 1 },
+  servings: { gap: spacing.xs },
   times: { minWidth: 150 },
 });

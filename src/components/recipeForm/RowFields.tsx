@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RowField } from '../../hooks/useRecipeRows';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
 import {
@@ -19,11 +19,14 @@ interface IngredientFieldsProps {
   onSubmit: () => void;
 }
 
+const MIN_FIELD_WIDTH = 56;
+
 export function IngredientFields({
   index,
   focusedField,
   onSubmit,
 }: IngredientFieldsProps): ReactElement {
+  const minWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const sharedProps = {
     autoCapitalize: 'none',
     returnKeyType: 'done',
@@ -46,7 +49,7 @@ export function IngredientFields({
           autoCorrect={false}
           selectTextOnFocus
           autoFocus={focusedField === 'quantityText'}
-          containerStyle={styles.narrowField}
+          containerStyle={[styles.narrowField, { minWidth }]}
         />
         <RuledField
           {...sharedProps}
@@ -55,14 +58,14 @@ export function IngredientFields({
           autoCorrect={false}
           selectTextOnFocus
           autoFocus={focusedField === 'unitText'}
-          containerStyle={styles.narrowField}
+          containerStyle={[styles.narrowField, { minWidth }]}
         />
         <RuledField
           {...sharedProps}
           name={`ingredients.${index}.note`}
           label="Note"
           autoFocus={focusedField === 'note'}
-          containerStyle={styles.wideField}
+          containerStyle={[styles.wideField, { minWidth }]}
         />
       </View>
     </>
@@ -130,7 +133,7 @@ export function StepFields({ index, language }: { index: number; language: strin
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
   narrowField: { flex: 2 },
   wideField: { flex: 3 },
   // The maximum keeps the caret above the keyboard on a small screen.

@@ -29,7 +29,7 @@ interface RowListProps {
 
 const SEPARATOR_ITEM: RowListItem = { key: 'separator', position: null };
 /** Greater than the scroll view's threshold, so that a swipe scrolls unless a row is held. */
-const DRAG_ACTIVATION_DISTANCE = 15;
+const DRAG_ACTIVATION_DISTANCE = 11;
 
 /** Both sections share one virtualized list, so that a row can be dragged from one to the other. */
 export function RowList({ header, language, rows, scroller }: RowListProps): ReactElement {

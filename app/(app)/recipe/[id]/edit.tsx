@@ -31,7 +31,7 @@ export default function EditRecipeRoute(): ReactElement {
 function EditRecipeScreen({ baseRecipe }: { baseRecipe: LocalRecipe }): ReactElement {
   const { id, householdId, language, transcript } = baseRecipe;
   const { mutateAsync: updateRecipe } = useUpdateRecipe();
-  const savedPhoto = usePhotoSource(baseRecipe, 'thumbnail');
+  const savedPhoto = usePhotoSource(useRecipe(id).data ?? { photoKey: null }, 'thumbnail');
   const [initialValues] = useState(() => createFormValues(baseRecipe, language));
 
   function closeForm(): void {
