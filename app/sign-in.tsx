@@ -7,17 +7,18 @@ export default function SignInScreen(): ReactElement {
   const expiredSessionEmail = useSessionStore((state) =>
     state.status === 'expired' ? state.account?.user.email : null
   );
-  const [email, setEmail] = useState(expiredSessionEmail ?? '');
+  const [enteredEmail, setEnteredEmail] = useState<string>();
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const email = enteredEmail ?? expiredSessionEmail ?? '';
 
   function showCodeStep(recipientEmail: string): void {
-    setEmail(recipientEmail);
+    setEnteredEmail(recipientEmail);
     setIsCodeSent(true);
   }
 
   return isCodeSent ? (
     <CodeStep email={email} onBack={() => setIsCodeSent(false)} />
   ) : (
-    <EmailStep defaultEmail={email} onCodeSent={showCodeStep} />
+    <EmailStep key={email} defaultEmail={email} onCodeSent={showCodeStep} />
   );
 }

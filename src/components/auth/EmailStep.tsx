@@ -6,8 +6,9 @@ import { useSessionStore } from '../../stores/sessionStore';
 import { spacing } from '../../theme';
 import { SingleFieldForm } from '../account/SingleFieldForm';
 import { LegalLinks } from '../legal/LegalLinks';
-import { Banner, Screen, Text, Wordmark } from '../ui';
+import { Screen, Text, Wordmark } from '../ui';
 import { AppleButton } from './AppleButton';
+import { ExpiredSessionBanner } from './ExpiredSessionBanner';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** In a shorter window the illustration would push the sign-in buttons off the screen. */
@@ -44,17 +45,11 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps): ReactEl
           </Text>
         </View>
       </View>
-      {hasSessionExpired && (
-        <Banner
-          tone="warning"
-          title="Please sign in again"
-          message="Your session has ended. Everything on this phone is kept, and syncs once you are back in the same account."
-        />
-      )}
+      {hasSessionExpired && <ExpiredSessionBanner />}
       <SingleFieldForm
         label="E-mail address"
         placeholder="you@example.com"
-        hint="New here? This also creates your account."
+        hint={hasSessionExpired ? undefined : 'New here? This also creates your account.'}
         defaultValue={defaultEmail}
         schema={emailSchema}
         inputMode="email"

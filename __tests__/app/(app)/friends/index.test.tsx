@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Switch } from 'react-native';
 import { buildFriendList, buildProfile } from '../../../support/accountFactories';
 import { buildUser } from '../../../support/factories';
 import { pressButton } from '../../../support/pressElement';
@@ -19,8 +20,13 @@ async function searchHandle(text: string) {
   await pressButton('Find');
 }
 
+/** Testing Library does not recognize the host component of Android's switch. */
+function getSharingSwitch() {
+  return screen.UNSAFE_getByType(Switch);
+}
+
 async function enableSharing() {
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(getSharingSwitch(), 'valueChange', true);
   await flushAsyncWork();
 }
 
@@ -121,7 +127,7 @@ describe('Share my cookbook', () => {
 
     await enableSharing();
 
-    expect(screen.getByRole('switch')).toBeChecked();
+    expect(getSharingSwitch().props.value).toBe(true);
   });
 
   it('switches back when the request fails', async () => {
@@ -129,7 +135,7 @@ describe('Share my cookbook', () => {
 
     await enableSharing();
 
-    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(getSharingSwitch().props.value).toBe(false);
     expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
   });
 });
