@@ -68,7 +68,10 @@ function containsWords(container: string[], words: string[], { syntax }: Lexicon
 }
 
 function sharesGroup(first: readonly string[], second: readonly string[]): boolean {
-  return first.length > 0 && first.some((group) => second.includes(group));
+  for (const group of first) {
+    if (second.includes(group)) return true;
+  }
+  return false;
 }
 
 /** Whether one name can be a diminutive of the other: "batatas" and "batatinhas". */

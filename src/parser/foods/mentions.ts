@@ -156,9 +156,6 @@ function findAlternativeEnd(terms: Term[], from: number, syntax: Syntax): number
 
 /** Matches the mention that starts at `from`, with the notes and the alternative after it. */
 export function matchMention(terms: Term[], from: number, syntax: Syntax): Mention | null {
-  const tags = getTags(terms, from);
-  const isUnlistedModifier = tags.unknown && syntax.headPosition === 'last';
-  if (!tags.amount && !isUnlistedModifier && !isEdible(tags) && !isAdjective(tags)) return null;
   const mention = matchExtract(terms, from, syntax) ?? matchNounPhrase(terms, from, syntax);
   if (!mention) return null;
   const to = findAlternativeEnd(
@@ -198,15 +195,22 @@ function resolveEllipsis(terms: Term[], mention: Mention, previous: Mention, syn
   }
 }
 
+function canStartMention(tags: Tags, syntax: Syntax): boolean {
+  if (tags.unknown) return syntax.headPosition === 'last';
+  return tags.amount || isEdible(tags) || isAdjective(tags);
+}
+
+/** Returns every mention of a food in `terms`, in order. */
 export function findMentions(terms: Term[], syntax: Syntax): Mention[] {
   const mentions: Mention[] = [];
-  for (let index = 0; index < terms.length; index += 1) {
+  let previous: Mention | undefined;
+  terms.forEach(({ tags }, index) => {
+    if (index < (previous?.to ?? 0) || !canStartMention(tags, syntax)) return;
     const mention = matchMention(terms, index, syntax);
-    if (!mention) continue;
-    const previous = mentions.at(-1);
+    if (!mention) return;
     if (previous) resolveEllipsis(terms, mention, previous, syntax);
     mentions.push(mention);
-    index = mention.to - 1;
-  }
+    previous = mention;
+  });
   return mentions;
 }

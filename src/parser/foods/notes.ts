@@ -1,6 +1,6 @@
 import type { Syntax } from '../lexicon/types';
 import { isAdjective, isDeterminer, isEdible, isNoteWord, isPause } from '../terms/predicates';
-import { getTags, getTerm, skipForward, type Term, type TermRange } from '../terms/term';
+import { getTags, getTerm, hasTerm, skipForward, type Term, type TermRange } from '../terms/term';
 
 const MAX_TRAILING_NOTE_COUNT = 4;
 
@@ -17,7 +17,7 @@ function findShapeEnd(terms: Term[], from: number): number {
 function findNoteEnd(terms: Term[], from: number, syntax: Syntax): number {
   if (getTags(terms, from).remark) return from + 1;
   const to = skipForward(terms, from, (tags) => isNoteWord(tags) && !tags.food);
-  const isDescription = terms.slice(from, to).some(({ tags }) => !tags.manner);
+  const isDescription = hasTerm(terms, { from, to }, (tags) => !tags.manner);
   if (!isDescription) return syntax.headPosition === 'first' ? findShapeEnd(terms, from) : from;
   const next = getTags(terms, to);
   const describesNextFood = (isEdible(next) && !next.seasoning) || next.variety || next.equipment;

@@ -117,13 +117,13 @@ function indexVerbs(verbs: Verbs): VerbIndex {
   };
 }
 
-function indexSpellings(words: Set<string>, verbs: VerbIndex): Map<string, string> {
-  const spellings = new Map<string, string>();
-  for (const word of words) {
+/** Lets each word be typed without its accents, unless that spelling is another word. */
+function addUnaccentedSpellings(node: PhraseNode, isWord: (spelling: string) => boolean): void {
+  for (const [word, child] of [...(node.children ?? [])]) {
     const unaccented = removeAccents(word);
-    if (!words.has(unaccented) && !verbs.forms.has(unaccented)) spellings.set(unaccented, word);
+    if (!isWord(unaccented)) node.children?.set(unaccented, child);
+    addUnaccentedSpellings(child, isWord);
   }
-  return spellings;
 }
 
 /** Builds the look-up tables for `source`. */
@@ -156,6 +156,7 @@ export function compileLexicon(source: LexiconSource): Lexicon {
     appendValue(numberMorphemes, morpheme.charAt(0), morpheme);
   }
   const verbs = indexVerbs(source.verbs);
+  addUnaccentedSpellings(index.root, (word) => index.words.has(word) || verbs.forms.has(word));
   const nounEndings = Object.entries(source.nounInflection)
     .flat(2)
     .filter((ending) => ending !== '' && ending.length <= MAX_NOUN_ENDING_LENGTH);
@@ -163,7 +164,7 @@ export function compileLexicon(source: LexiconSource): Lexicon {
     syntax: source.syntax,
     labels: source.labels,
     phrases: index.root,
-    spellings: indexSpellings(index.words, verbs),
+
     verbs,
     unitSymbols: new Map(Object.entries(source.measures.unitSymbols ?? {})),
     numberMorphemes,

@@ -121,8 +121,7 @@ export interface Lexicon {
   syntax: Syntax;
   labels: Labels;
   phrases: PhraseNode;
-  /** Maps a word typed without accents to its listed spelling. */
-  spellings: Map<string, string>;
+
   verbs: VerbIndex;
   unitSymbols: Map<string, UnitId>;
   /** The words that a compound number can consist of, by first letter, longest first. */

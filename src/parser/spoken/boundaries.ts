@@ -95,15 +95,15 @@ export function findClauseStarts(terms: Term[], syntax: Syntax): number[] {
   const starts = [0];
   let lastStart = 0;
   let timerIndex = -1;
-  for (const [index, { tags }] of terms.entries()) {
+  terms.forEach(({ tags }, index) => {
     let start = canStartClause(tags) ? findClauseStart(terms, index, syntax) : null;
     if (tags.duration && isTimer(terms, index)) {
       if (timerIndex >= lastStart) start = findTimerSplit(terms, timerIndex, index);
       timerIndex = index;
     }
-    if (start === null || start <= lastStart || start >= terms.length) continue;
+    if (start === null || start <= lastStart || start >= terms.length) return;
     starts.push(start);
     lastStart = start;
-  }
+  });
   return starts;
 }

@@ -118,10 +118,10 @@ function correctFood(result: Term[], terms: Term[], index: number): number | nul
   return foodIndex;
 }
 
-/** Whether the word at `index` retracts. "Wait 5 minutes" and Portuguese "no forno" do not. */
+/** Whether the marker at `index` retracts. "Wait 5 minutes" and Portuguese "no forno" do not. */
 function isRetraction(terms: Term[], index: number): boolean {
   const tags = getTags(terms, index);
-  if (!tags.correction) return false;
+
   const next = getTags(terms, index + 1);
   const previous = getTags(terms, skipBackward(terms, index, isPause) - 1);
   if (next.correction || next.punctuation) return true;
@@ -134,12 +134,13 @@ function isRetraction(terms: Term[], index: number): boolean {
 /** Keeps only the corrected value of each self-correction. */
 export function applyCorrections(terms: Term[], lexicon: Lexicon): Term[] {
   const result: Term[] = [];
-  for (let index = 0; index < terms.length;) {
-    const nextIndex = isRetraction(terms, index)
-      ? (correctMeasure(result, terms, index, lexicon) ?? correctFood(result, terms, index))
-      : null;
-    if (nextIndex === null) result.push(getTerm(terms, index));
-    index = nextIndex ?? index + 1;
-  }
+  let resumeIndex = 0;
+  terms.forEach((term, index) => {
+    if (index >= resumeIndex && term.tags.correction && isRetraction(terms, index)) {
+      resumeIndex =
+        correctMeasure(result, terms, index, lexicon) ?? correctFood(result, terms, index) ?? index;
+    }
+    if (index >= resumeIndex) result.push(term);
+  });
   return result;
 }

@@ -29,7 +29,12 @@ function getMinReferenceRank({ mention, identity, isListed }: Row, row: Row): nu
 
 function addCandidate(rows: Row[], { mention, isListed }: Candidate, lexicon: Lexicon): void {
   const identity = identifyFood(mention.nameTerms, lexicon);
-  const { item: row, rank } = findBestMatch(identity, rows, lexicon);
+  // An item of a list with its own quantity can only complete a row that has none.
+  const isListedAmount = isListed && mention.quantity !== null;
+  const earlierRows = isListedAmount
+    ? rows.filter((other) => other.mention.quantity === null)
+    : rows;
+  const { item: row, rank } = findBestMatch(identity, earlierRows, lexicon);
   const newRow = { mention, identity, isListed };
   if (!row) {
     rows.push(newRow);

@@ -68,8 +68,9 @@ export function isTimer(terms: Term[], index: number): boolean {
 
 /** Returns the seconds of the first timer in `range`, which defaults to all of `terms`, or null. */
 export function findTimerSeconds(terms: Term[], range?: TermRange): number | null {
-  for (let index = range?.from ?? 0; index < (range?.to ?? terms.length); index += 1) {
-    if (isTimer(terms, index)) return getTerm(terms, index).value;
-  }
-  return null;
+  const from = range?.from ?? 0;
+  const timer = terms
+    .slice(from, range?.to)
+    .find(({ tags }, offset) => tags.duration && isTimer(terms, from + offset));
+  return timer?.value ?? null;
 }

@@ -15,6 +15,7 @@ import {
 const MAX_TITLE_TERM_COUNT = 12;
 
 export function isTitleWord(tags: Tags): boolean {
+  if (tags.dish) return true;
   if (tags.amount || tags.aside || tags.listCue || tags.titleCue || tags.discourse) return false;
   return isNoun(tags) || isAdjective(tags) || tags.unknown || tags.unit || tags.timeUnit;
 }

@@ -135,6 +135,14 @@ function matchUpperBound(terms: Term[], from: number, lower: NumberMatch): Numbe
   return isClose && !isSize && !isServingCount && !getTags(terms, from).indefinite ? upper : null;
 }
 
+function canContinueNumber(tags: Tags): boolean {
+  const isLink =
+    tags.and || tags.or || tags.of || tags.rangeLink || tags.decimalLink || tags.fractionLink;
+  return (
+    isLink || tags.cardinal || tags.fraction || tags.multiplier || tags.size || tags.punctuation
+  );
+}
+
 function matchNumber(terms: Term[], from: number): TermMatch | null {
   const first = getTags(terms, from);
   const previous = getTags(terms, from - 1);
@@ -142,9 +150,12 @@ function matchNumber(terms: Term[], from: number): TermMatch | null {
   const isBareDecimal =
     first.decimalLink && (previous.punctuation || previous.and || previous.verb);
   if (!first.cardinal && !first.fraction && !first.multiplier && !isBareDecimal) return null;
-  const lower = matchBound(terms, from);
+  const isSingleWord = !isBareDecimal && !canContinueNumber(getTags(terms, from + 1));
+  const lower = isSingleWord
+    ? { value: getValue(terms, from), to: from + 1 }
+    : matchBound(terms, from);
   if (!lower) return null;
-  const upper = matchUpperBound(terms, from, lower);
+  const upper = isSingleWord ? null : matchUpperBound(terms, from, lower);
   const range = { from, to: (upper ?? lower).to };
   // A single word keeps its other meanings: "a" is an article, and "quarter" is a verb.
   const tags = range.to === from + 1 ? addTag(first, 'number') : NUMBER;

@@ -83,17 +83,6 @@ function createTerm(token: Token, { key, tags, value, unit, groups }: LexiconEnt
   return { start, end, text, separator, key, tags, value, unit, groups, note: null };
 }
 
-function findChild(
-  { children }: PhraseNode,
-  word: string,
-  lexicon: Lexicon
-): PhraseNode | undefined {
-  const child = children?.get(word);
-  if (child || !children) return child;
-  const accented = lexicon.spellings.get(word);
-  return accented === undefined ? undefined : children.get(accented);
-}
-
 /** Matches the longest phrase of `lexicon` that starts at the token `first`, at `from`. */
 function matchPhrase(
   tokens: Token[],
@@ -105,7 +94,7 @@ function matchPhrase(
   let node: PhraseNode | undefined = lexicon.phrases;
   let text = '';
   for (let index = from, token = tokens[index]; token; index += 1, token = tokens[index]) {
-    node = findChild(node, token.normalized, lexicon);
+    node = node.children?.get(token.normalized);
     if (!node) break;
     text += index === from ? token.text : token.separator + token.text;
     if (!node.entry) continue;

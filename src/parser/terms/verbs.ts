@@ -91,7 +91,12 @@ function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
   }
   if (syntax.hasCompoundNouns && !previous.sentenceEnd) {
     const precedesNoun = isNoun(next) || next.servingsNoun || (tags.amount && isAdjective(next));
-    return !isCapitalized(term) && !((isAdjective(tags) || tags.amount) && precedesNoun);
+    const isMeasuredFood = tags.food && previous.amount;
+    return (
+      !isCapitalized(term) &&
+      !isMeasuredFood &&
+      !((isAdjective(tags) || tags.amount) && precedesNoun)
+    );
   }
   const subjectIndex = skipBackward(terms, index, (other) => other.preverb && !other.subject) - 1;
   if (getTags(terms, subjectIndex).subject) return true;

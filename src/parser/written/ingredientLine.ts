@@ -15,7 +15,10 @@ import { isPortionUnit } from '../units';
 type Amount = Omit<ParsedIngredient, 'name'>;
 
 /** `2 ladles “stock” (hot)`: the name is verbatim, and the text before it is the amount. */
-const QUOTED_NAME_LINE = /^([^“(]*)“(.+?)”(?: \((.*)\))?$/;
+const QUOTED_NAME_LINE = new RegExp(
+  `^([^“(]*)“(\\S.{0,${LIMITS.ingredientNameLength}}?)”(?: \\((.*)\\))?$`,
+  'u'
+);
 const MAX_PLURAL_ENDING_LENGTH = 2;
 const NO_AMOUNT: Amount = { quantity: null, unit: null, note: null };
 

@@ -8,7 +8,7 @@ export interface Line extends Span {
   /** `text` with its marker. */
   fullText: string;
   marker: 'bullet' | 'number' | 'heading' | null;
-  isIndented: boolean;
+  indent: number;
 }
 
 const MARKERS = [
@@ -32,10 +32,10 @@ function createLine(rawText: string, offset: number, lexicon: Lexicon): Line {
       fullText: text,
       text: text.slice(match[0].length),
       marker,
-      isIndented: false,
+      indent,
     };
   }
-  return { ...span, fullText: text, text, marker: null, isIndented: indent > 0 };
+  return { ...span, fullText: text, text, marker: null, indent };
 }
 
 /** Returns the lines of `source` that have any text. */
@@ -43,4 +43,9 @@ export function splitLines(source: string, lexicon: Lexicon): Line[] {
   return Array.from(source.matchAll(/[^\r\n]+/g), (match) =>
     createLine(match[0], match.index, lexicon)
   ).filter(({ text }) => text !== '');
+}
+
+/** Whether `line` is indented under the numbered item `parent`. */
+export function isNestedLine(line: Line, parent: Line | undefined): boolean {
+  return parent?.marker === 'number' && line.indent > parent.indent + 1;
 }

@@ -6,7 +6,7 @@ import { readTerms } from '../terms/readTerms';
 import { joinNotes } from '../text';
 import type { ParsedIngredient, ParsedStep, RecipeDraft } from '../types';
 import { readIngredientLine } from './ingredientLine';
-import { splitLines, type Line } from './lines';
+import { isNestedLine, splitLines, type Line } from './lines';
 import { findSections, type IngredientLine } from './sections';
 import { splitAtTimers, splitSentences } from './sentences';
 import { readMarkedStep } from './timerMarks';
@@ -18,13 +18,13 @@ function joinContinuationLines(lines: Line[]): Line[] {
   const items: Line[] = [];
   for (const line of lines) {
     const previous = items.at(-1);
-    const isNested = line.isIndented && previous?.marker === 'number';
+    const isNested = isNestedLine(line, previous);
     const isWrapped =
       /^[\p{Ll}\d]/u.test(line.text) &&
       /^\p{Lu}/u.test(previous?.text ?? '') &&
       !'.!?'.includes(previous?.text.at(-1) ?? '');
-    if (previous && line.marker === null && (isNested || isWrapped)) {
-      previous.text += (isNested ? '\n' : ' ') + line.text;
+    if (previous && (isNested || (isWrapped && line.marker === null))) {
+      previous.text += (isNested ? '\n' : ' ') + line.fullText;
     } else {
       items.push({ ...line });
     }

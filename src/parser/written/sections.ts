@@ -5,7 +5,7 @@ import { isEdible } from '../terms/predicates';
 import { readTerms } from '../terms/readTerms';
 import { getTags, type Term } from '../terms/term';
 import type { RecipeMetadata } from '../types';
-import type { Line } from './lines';
+import { isNestedLine, type Line } from './lines';
 
 type Section = 'ingredients' | 'steps' | 'unused';
 
@@ -118,10 +118,11 @@ function isTitleLine(line: Line, words: Term[]): boolean {
 
 /** Assigns each of `lines` to the title, a field, the ingredients or the steps. */
 export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
-  const rows = lines.map((line) => {
+  const rows = lines.map((line, index) => {
     const terms = readTerms(line.text, lexicon);
     const words = terms.filter(isWord);
-    return { line, terms, words, heading: readHeading(line, words) };
+    const isContinuation = isNestedLine(line, lines[index - 1]);
+    return { line, terms, words, heading: isContinuation ? null : readHeading(line, words) };
   });
   const hasHeadings = rows.some(({ heading }) => heading !== null);
   const hasLaterIngredientsHeading = rows.slice(1).some(({ heading }) => heading === 'ingredients');
@@ -143,7 +144,7 @@ export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
       sections.title = line.marker === 'heading' ? line.text : line.fullText;
       continue;
     }
-    const isListItem = section !== null && (line.marker !== null || line.isIndented) && !heading;
+    const isListItem = section !== null && (line.marker !== null || line.indent > 0) && !heading;
     const hasFields = !isListItem && readFields(line, terms, sections, lexicon);
     sections.hasLayout ||= hasFields;
     section =
