@@ -10,6 +10,7 @@ import { readIngredientLine, readUnit } from './written/ingredientLine';
 import { splitLines } from './written/lines';
 import { parseWrittenRecipe } from './written/parseWrittenRecipe';
 
+export { getFoodGroup, isTapWater } from './foods/foodGroup';
 export { findStepIngredients, getFoodKey } from './foods/matching';
 export { formatAmount, formatQuantity, formatUnit } from './format/amounts';
 export { formatIngredientLine, formatRecipeText } from './format/recipeText';
@@ -17,6 +18,7 @@ export { getRecognitionHints, isFullyParsedLanguage } from './languages';
 export { detectLanguage } from './languages/detectLanguage';
 export type { ParsedIngredient, ParsedRecipe, ParsedStep, Span } from './types';
 export { UNIT_IDS, type UnitId } from './units';
+export { splitItemList } from './written/itemList';
 
 /** Turns dictated or written text in `language` (a BCP 47 tag) into a card. Never throws. */
 export function parseTranscript(transcript: string, language: string): ParsedRecipe {

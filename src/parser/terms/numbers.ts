@@ -1,4 +1,4 @@
-import { addTag, createTags } from '../lexicon/tags';
+import { addTag, createTags, type Tags } from '../lexicon/tags';
 import {
   getTags,
   getTerm,
