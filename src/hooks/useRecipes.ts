@@ -13,8 +13,9 @@ import {
   type RecipePage,
   type RecipePageCursor,
 } from '../services/database/recipeRepository';
-import { loadQuotaUsage, type QuotaUsage } from '../services/recipes/quotaUsage';
+import { loadQuotaUsage } from '../services/recipes/quotaUsage';
 import type { LocalRecipe, RecipeSummary } from '../types/recipe';
+import type { QuotaUsage } from '../utils/entitlements';
 import { useSession } from './useSession';
 import { getSyncedQueryKey, useSyncedQuery } from './useSyncedData';
 

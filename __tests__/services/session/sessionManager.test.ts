@@ -126,6 +126,15 @@ describe('after a 401', () => {
     expect(snapshot.syncStatus).toMatchObject({ pendingCount: 2 });
   });
 
+  it('finds the account again after a restart', async () => {
+    const { listener, manager, expireSessionWithChanges } = setUpManager();
+    await expireSessionWithChanges();
+
+    await manager.restoreSession();
+
+    expect(listener.onStart.mock.calls[1][1].syncStatus).toMatchObject({ pendingCount: 2 });
+  });
+
   it('shows another user none of the data', async () => {
     const { signIn, expireSessionWithChanges } = setUpManager();
     await expireSessionWithChanges();

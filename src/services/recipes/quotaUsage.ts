@@ -1,11 +1,7 @@
+import type { QuotaUsage } from '../../utils/entitlements';
 import { loadAccount } from '../database/accountRepository';
 import type { Database } from '../database/database';
 import { countPendingDictations, countPersonalRecipes } from '../database/recipeRepository';
-
-export interface QuotaUsage {
-  recipeCount: number;
-  dictationCount: number;
-}
 
 /** Both counts include the changes that have not synced. */
 export function loadQuotaUsage(database: Database): Promise<QuotaUsage> {

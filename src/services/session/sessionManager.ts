@@ -119,14 +119,11 @@ export function createSessionManager(
     expiredSession = null;
   }
 
+  /** Keeps the credentials, so that after a restart the data can still be resumed or deleted. */
   async function expireSession(session: Session): Promise<void> {
     if (session === activeSession) {
       expiredSession = session;
-      await Promise.all([
-        closeSession(),
-        listener.onEnd('expired'),
-        credentialStorage.deleteCredentials(),
-      ]);
+      await Promise.all([closeSession(), listener.onEnd('expired')]);
     }
   }
 
