@@ -133,10 +133,7 @@ describe('self-corrections', () => {
     expect(listIngredients(`Add ${phrase}.`)).toEqual([expected]);
   });
 
-  it('keeps both foods when the apology introduces a forgotten one', () => {
-    expect(listIngredients('Add 2 eggs. Sorry, I forgot, one onion.')).toEqual([
-      '2 eggs',
-      '1 onion',
-    ]);
+  it.each(['Sorry, I forgot,', 'Hang on,'])('keeps both foods around "%s"', (phrase) => {
+    expect(listIngredients(`Add 2 eggs. ${phrase} one onion.`)).toEqual(['2 eggs', '1 onion']);
   });
 });

@@ -1,6 +1,6 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isEdible, isNoteWord } from '../terms/predicates';
+import { isEdible, isNoteWord, startsObject } from '../terms/predicates';
 import { getTags, getTerm, isCapitalized, skipForward, type Term } from '../terms/term';
 
 const MAX_NAME_TERM_COUNT = 8;
@@ -40,13 +40,13 @@ function continuesName(terms: Term[], index: number, hasAmount: boolean, syntax:
   );
 }
 
-/** Whether the unlisted word at `index` belongs to a name, rather than being a verb. */
+/** Whether the unlisted word at `index` belongs to a name, rather than starting a clause. */
 function isNamePart(terms: Term[], index: number): boolean {
   const next = getTags(terms, index + 1);
-  const hasObject = (next.definite || next.object) && !next.preposition;
+  const afterNext = getTags(terms, index + 2);
+  const hasObject = startsObject(next) && !next.amount && !afterNext.verb;
   return (
-    isCapitalized(getTerm(terms, index)) ||
-    !(hasObject || (next.unknown && getTags(terms, index + 2).unknown))
+    isCapitalized(getTerm(terms, index)) || !(hasObject || (next.unknown && afterNext.unknown))
   );
 }
 

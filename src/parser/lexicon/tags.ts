@@ -42,6 +42,8 @@ const GRAMMAR_TAGS = {
   discourse: false,
   /** Retracts what was just said: no, sorry, I mean. */
   correction: false,
+  /** A `correction` that can also introduce a forgotten food: sorry, wait. */
+  hesitation: false,
   /** Adds something out of order: I forgot. */
   reminder: false,
   /** Marks an anecdote: grandma, years, dollars. */

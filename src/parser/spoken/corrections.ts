@@ -66,6 +66,11 @@ function findReplacement(terms: Term[], index: number, followsName: boolean): nu
     : null;
 }
 
+function isOtherFood(newName: Term[], oldName: Term[]): boolean {
+  const oldKeys = listFoodKeys(oldName);
+  return oldKeys.length > 0 && !listFoodKeys(newName).some((key) => oldKeys.includes(key));
+}
+
 /** Whether `newName` is a shorter form of `oldName`: "2 red onions, no, 3 onions". */
 function isShortenedName(newName: Term[], oldName: Term[]): boolean {
   const oldKeys = listFoodKeys(oldName);
@@ -98,6 +103,9 @@ function correctMeasure(
   const newName = terms.slice(measureIndex + 1, skipForward(terms, measureIndex + 1, isNameWord));
   const isRepeated = isShortenedName(newName, oldName);
   const hasNewName = listFoodKeys(newName).length > 0 && !isRepeated;
+  const padding = { from: index, to: measureIndex };
+  const isFirm = hasTerm(terms, padding, (tags) => tags.correction && !tags.hesitation);
+  if (hasNewName && !isFirm && isOtherFood(newName, oldName)) return null;
   result[nameFrom - 1] = replaceMeasure(retracted, replacement, lexicon);
   // In "two eggs no three salt and pepper", the seasoning is the next item.
   const isNextItem = replacement.unit === null && getTags(newName, 0).seasoning;

@@ -117,7 +117,8 @@ function canBeInHeadline(tags: Tags): boolean {
     tags.punctuation ||
     tags.subject ||
     tags.subordinator ||
-    tags.for
+    tags.for ||
+    (tags.into && !tags.kindLink)
   );
 }
 

@@ -23,7 +23,7 @@ export function isTitleWord(tags: Tags): boolean {
 /** Returns the end of the words that link two parts of a title at `from`: "and", "à la". */
 function findLinkEnd(terms: Term[], from: number): number {
   const tags = getTags(terms, from);
-  if (tags.and) return from + 1;
+  if (tags.and) return getTags(terms, from + 1).kindLink ? findLinkEnd(terms, from + 1) : from + 1;
   if (!(tags.preposition || tags.quantifier) || tags.for) return from;
   return getTags(terms, from + 1).definite && !tags.definite ? from + 2 : from + 1;
 }

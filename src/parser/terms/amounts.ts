@@ -16,6 +16,8 @@ import {
 } from './term';
 
 const AMOUNT = createTags('amount');
+/** The food groups that are sold in cuts. */
+const CUT_GROUPS = ['meat', 'seafood'];
 const SETTING = createTags('setting');
 
 /** Matches "180 degrees", "gas mark 4", "9 by 13" or "3 times". */
@@ -56,6 +58,11 @@ function matchBareUnit(terms: Term[], from: number): TermMatch | null {
   if (!isAmount || previous.into || tags.product || tags.foodPart) return null;
   const match = mergeTerms(terms, { from, to: from + 1 }, { tags: AMOUNT });
   match.term.value = null;
+  // "A few drops" has no number to scale, so it is a note.
+  if (previous.quantifier) {
+    match.term.unit = null;
+    match.term.note = joinTerms(terms, { from: from - 1, to: from + 1 });
+  }
   return match;
 }
 
@@ -67,6 +74,24 @@ function followsBareBulb(terms: Term[], index: number): boolean {
   return !hasAmount && getTerm(terms, foodIndex).groups.includes('alliums');
 }
 
+/** Whether the unit word at `unitIndex`, after the number at `index`, is part of the food's name. */
+function isUnitInName(terms: Term[], index: number, unitIndex: number): boolean {
+  const tags = getTags(terms, unitIndex);
+  const next = getTerm(terms, unitIndex + 1);
+  // "2 T-bone steaks"
+  if (next.separator === '-') return true;
+  // "4 filets de poulet", but "un filet d'huile"
+  if (next.tags.of) {
+    return (
+      tags.foodPart &&
+      getTerm(terms, unitIndex + 2).groups.some((group) => CUT_GROUPS.includes(group))
+    );
+  }
+  // "2 cloves and a bay leaf"
+  const hasFood = getTags(terms, skipForward(terms, unitIndex + 1, isAdjective)).food;
+  return tags.food && !hasFood && !followsBareBulb(terms, index);
+}
+
 /** Matches "3", "2 heaped tablespoons", "3/4 of a cup" or "a cup and a half". */
 function matchAmount(terms: Term[], from: number): TermMatch | null {
   const number = getTerm(terms, from);
@@ -74,13 +99,7 @@ function matchAmount(terms: Term[], from: number): TermMatch | null {
   const sizeIndex = skipForward(terms, from + 1, (tags) => tags.of || tags.additional);
   const unitIndex = skipForward(terms, sizeIndex, (tags) => isNoteWord(tags) && !tags.unit);
   const { tags, unit, value: unitFactor } = getTerm(terms, unitIndex);
-  const next = getTags(terms, unitIndex + 1);
-  // In "2 cloves and a bay leaf", the unit is the food.
-  const isFood =
-    tags.food && !next.of && !getTags(terms, skipForward(terms, unitIndex + 1, isAdjective)).food;
-  // "2 T-bone steaks"
-  const isWordPart = getTerm(terms, unitIndex + 1).separator === '-';
-  if (!tags.unit || isWordPart || (isFood && !followsBareBulb(terms, from))) {
+  if (!tags.unit || isUnitInName(terms, from, unitIndex)) {
     return mergeTerms(terms, { from, to: from + 1 }, { tags: addTag(number.tags, 'amount') });
   }
   const count = number.value ?? 0;

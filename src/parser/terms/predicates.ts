@@ -35,3 +35,13 @@ export function isConnective(tags: Tags): boolean {
 export function isMeasure(tags: Tags): boolean {
   return tags.amount || tags.duration || tags.setting;
 }
+
+/** A term after which a new clause can start. */
+export function endsClause(tags: Tags): boolean {
+  return tags.punctuation || tags.and || tags.sequence || tags.methodCue;
+}
+
+/** A term that can start the direct object of a verb. */
+export function startsObject(tags: Tags): boolean {
+  return !tags.preposition && (tags.object || tags.definite || tags.amount);
+}

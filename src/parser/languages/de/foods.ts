@@ -42,7 +42,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `gewürz`,
     members: `salz, pfeffer, anis, curry, garam masala, kardamom, kümmel, kreuzkümmel, kurkuma,
       muskat, muskatnuss, nelke, paprikapulver, piment, safran, vanille, wacholder, wacholderbeere,
-      zimt, kala namak, macis, sumach, bockshornklee, tonkabohne`,
+      zimt, kala namak, macis, sumach, bockshornklee, tonkabohne, ras el hanout`,
   },
   meat: {
     hypernyms: `fleisch`,
@@ -70,7 +70,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   dairy: {
     hypernyms: ``,
     members: `milch, buttermilch, kokosmilch, crème/creme fraîche, joghurt, jogurt, kefir, obers,
-      quark, rahm, sahne, schmand, skyr, topfen, eis`,
+      quark, rahm, sahne, schmand, skyr, topfen, vanilleeis, speiseeis, eiscreme`,
   },
   cheese: {
     hypernyms: `käse`,
@@ -92,7 +92,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       haferflocke, hirse, polenta, quinoa, rollgerste`,
   },
   pasta: {
-    hypernyms: `nudel, pasta`,
+    hypernyms: `nudel, pasta, teigwaren`,
     members: `nudel, pasta, fleckerl, fusilli, gnocchi, hörnchen, makkaroni, penne, rigatoni,
       spaghetti, spätzle, tagliatelle, tortellini, knödel, klöße, klößen, pommes`,
   },

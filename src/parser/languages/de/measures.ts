@@ -24,7 +24,7 @@ export const measures: Measures = {
     lb: `lb, pfund`,
     ml: `ml, milliliter`,
     cl: `cl, zentiliter`,
-    dl: `dl, deziliter`,
+    dl: `dl, deziliter, dezi`,
     l: `l, liter`,
     tsp: `tl, teelöffel, kaffeelöffel`,
     tbsp: `el, esslöffel, eßlöffel, löffel, suppenlöffel`,

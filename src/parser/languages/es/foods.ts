@@ -44,7 +44,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       yerbabuena, hierba, hierbas provenzales/aromáticas/finas, hierbas de olor, hoja santa, laurel,
       mejorana, menta, orégano, perejil, romero, salvia, tomillo,
       hoja/hojita de laurel/albahaca/menta/hierbabuena/salvia/epazote, culantro, huacatay, guasca,
-      pápalo`,
+      pápalo, provenzal`,
   },
   spices: {
     hypernyms: `especia, condimento`,
@@ -85,9 +85,10 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   cheese: {
     hypernyms: `queso`,
-    members: `queso, queso crema, quesito, quesillo, cheddar, cotija, emmental, feta, gouda,
-      mascarpone, mozzarella, panela, parmesano, requesón, ricota, roquefort, provolone, muzzarella,
-      gruyer, gruyère, cabrales, idiazábal, asadero, chihuahua, oaxaca, manchego, brie, burrata`,
+    members: `queso, queso crema, quesito, quesillo, cheddar, cotija, emmental, gouda, mascarpone,
+      mozzarella, panela, parmesano, requesón, ricota, roquefort, provolone, muzzarella, gruyer,
+      gruyère, cabrales, idiazábal, asadero, chihuahua, oaxaca, manchego, brie, burrata,
+      queso feta`,
   },
   fats: {
     hypernyms: `grasa`,

@@ -68,7 +68,7 @@ export const nouns: LexiconSource['nouns'] = {
   shape: `trozo, trocito, pedazo, pedacito, cubo, cubito, dado, dadito, cuadro, cuadrito, taquito,
     rodaja, rebanada, lámina, tira, tirita, aro, gajo, juliana, brunoise, bastón, mitades, bola,
     bolita, disco, capa, parte, hueco, hervor, vuelta, palito, tapita, cuadradito, bollo, bollito,
-    porción, montoncito, pluma, media luna, rueda`,
+    porción, montoncito, pluma, media luna, rueda, cortes`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {

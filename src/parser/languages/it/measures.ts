@@ -52,7 +52,7 @@ export const measures: Measures = {
     sprig: `rametto, ciuffo, ciuffetto`,
     stalk: `gambo, costa`,
     head: `testa, cespo`,
-    slice: `fetta, fettina`,
+    slice: `fetta`,
     stick: `stecca, bastoncino`,
     sheet: `foglio`,
     cube: `cubetto`,

@@ -24,7 +24,7 @@ export const adjectiveInflection: InflectionRules = {
 export const nouns: LexiconSource['nouns'] = {
   foodPart: `foglia, fogliolina, seme, chicco, bacca, baccello, fiore, cuore, polpa, purea,
     concentrato, estratto, essenza, aroma, fiocco, scaglia, granella, filetto, trancio, petto,
-    coscia, sovracoscia, ala, spalla, costina, fegato, rotolo, panetto, mestolo, crosta`,
+    coscia, sovracoscia, ala, spalla, costina, fegato, rotolo, panetto, mestolo, crosta, fettina`,
   extract: `succo, scorza, buccia, scorzetta`,
   seasoning: `sale, pepe, olio, zucchero, burro, prezzemolo`,
   water: `acqua, acqua di cottura, liquido`,

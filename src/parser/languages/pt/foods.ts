@@ -34,7 +34,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `alecrim, cebolinha, cebolinho, cheiro verde, coentro, endro, ervas finas/aromáticas,
       estragão, hortelã, louro, manjericão, manjerona, orégano, orégão, poejo, salsa, salsinha,
       sálvia, tomilho, folha/folhinha de louro/manjericão/hortelã/sálvia, segurelha,
-      capim santo/limão, erva cidreira, lúcia lima`,
+      capim santo/limão, erva cidreira, lúcia lima, tempero verde`,
   },
   spices: {
     hypernyms: `especiaria, tempero`,
@@ -134,7 +134,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `molho`,
     members: `alcaparra, azeitona, bechamel, catchup, ketchup, maionese, massa de pimentão,
       molho inglês/branco, molho de tomate/soja/pimenta, extrato/polpa de tomate, mostarda, picles,
-      pickles, shoyu, vinagre, tucupi, tahine, missô, molho shoyu/barbecue, pesto`,
+      pickles, shoyu, vinagre, tucupi, tahine, missô, molho shoyu/barbecue, pesto,
+      molho tártaro/rosé`,
   },
   stock: {
     hypernyms: ``,
@@ -143,7 +144,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   drinks: {
     hypernyms: `vinho`,
     members: `vinho, vinho do porto, aguardente, brandy, cachaça, café, cerveja, chá, conhaque,
-      espumante, gelo, guaraná, licor, moscatel, pinga, rum, vodca, whisky,
+      espumante, gelo, guaraná, licor, moscatel, rum, vodca, whisky,
       bebida de amêndoa/aveia/soja/arroz, champanhe, vinho da madeira, martini, gim, refrigerante`,
   },
 };

@@ -1,0 +1,114 @@
+import type { Tags } from '../lexicon/tags';
+import type { Syntax } from '../lexicon/types';
+import {
+  endsClause,
+  isAdjective,
+  isConnective,
+  isDeterminer,
+  isEdible,
+  isMeasure,
+  isNoun,
+  isPause,
+  startsObject,
+} from './predicates';
+import { getTags, getTerm, isCapitalized, skipBackward, skipForward, type Term } from './term';
+
+/** A word that the lexicon lists as a verb, with its neighbours. */
+interface VerbContext {
+  terms: Term[];
+  index: number;
+  tags: Tags;
+  previous: Tags;
+  next: Tags;
+  syntax: Syntax;
+}
+
+export function hasNominalMeaning(tags: Tags): boolean {
+  return isNoun(tags) || isAdjective(tags) || tags.unit || tags.amount;
+}
+
+/** "Mousse au chocolat" opens with a title, and "Roast the peppers" does not. */
+function opensTitle({ terms, index, tags, next }: VerbContext): boolean {
+  if (!tags.dish || skipBackward(terms, index, isConnective) > 0) return false;
+  return !startsObject(next) && !next.duration && !getTags(terms, index + 2).duration;
+}
+
+/** "you just brown", "on sale" */
+function followsSubject({ terms, index }: VerbContext): boolean {
+  const from = skipBackward(terms, index, (tags) => tags.preverb && !tags.subject);
+  return getTags(terms, from - 1).subject;
+}
+
+/** "the top", "2 g butter" */
+function followsDeterminer({ terms, index, tags }: VerbContext): boolean {
+  const determiner = getTags(terms, skipBackward(terms, index, isAdjective) - 1);
+  if (hasNominalMeaning(tags)) return isDeterminer(determiner) || determiner.amount;
+  // Spanish "la" and English "that" are also pronouns.
+  return isDeterminer(determiner) && !determiner.preverb && !determiner.object;
+}
+
+/** Decides in a language that capitalizes its nouns: "Würfel" and "würfel". */
+function isLowerCaseVerb({ terms, index, tags, previous, next }: VerbContext): boolean {
+  if (isCapitalized(getTerm(terms, index)) || (tags.food && previous.amount)) return false;
+  if (tags.amount) return !isNoun(next) && !isAdjective(next) && !next.servingsNoun;
+  return !(isAdjective(tags) && isNoun(next));
+}
+
+/** Decides between "butter a dish" and "sugar butter a pinch of salt". */
+function isFoodUsedAsVerb({ terms, index, tags, previous, next, syntax }: VerbContext): boolean {
+  const isHeadLast = syntax.headPosition === 'last';
+  // A cook toasts and wraps far more often than buying toast or a wrap.
+  if (isHeadLast && tags.product) return startsObject(next) || next.preposition;
+  if (!next.amount) {
+    if (isHeadLast) return startsObject(next);
+    return endsClause(previous) && (startsObject(next) || (next.with && !tags.seasoning));
+  }
+  const objectIndex = skipForward(terms, index + 2, (other) => isAdjective(other) || other.setting);
+  const object = getTags(terms, objectIndex);
+  const isOpening = isHeadLast ? previous.sentenceEnd : endsClause(previous);
+  return object.equipment || (isOpening && object.of && !tags.seasoning);
+}
+
+/** Decides between "roast for an hour" and "roast peppers" or "serve warm". */
+function isAdjectiveUsedAsVerb({ terms, index, previous, next, syntax }: VerbContext): boolean {
+  const isSecondAdjective = previous.and && isAdjective(getTags(terms, index - 2));
+  if (isNoun(next) || previous.manner || isSecondAdjective) return false;
+  if (next.amount && !isNoun(previous)) return true;
+  const hasMeasure = next.preposition && !next.into && isMeasure(getTags(terms, index + 2));
+  if (hasMeasure && syntax.headPosition === 'last') return true;
+  return previous.sentenceEnd || previous.sequence || previous.and;
+}
+
+/** Decides between "eggs mix for a minute" and "soup mix". */
+function isNounUsedAsVerb({ terms, index, tags, previous, next }: VerbContext): boolean {
+  const isTimed = next.duration || (next.for && !getTags(terms, index + 2).amount);
+  const canEndName = isEdible(tags) || tags.unit || tags.dish;
+  if (isTimed || !canEndName) return !previous.into;
+  if (tags.unit && !isEdible(tags) && !tags.dish && next.preposition && !next.with) return true;
+  const followsName = isEdible(previous) || previous.unknown || (previous.dish && tags.foodPart);
+  return !followsName && !previous.into;
+}
+
+/** Decides whether the listed verb at `index` is used as a verb there. */
+export function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
+  const { tags, separator } = getTerm(terms, index);
+  const previous = getTags(terms, index - 1);
+  const next = getTags(terms, index + 1);
+  const context = { terms, index, tags, previous, next, syntax };
+  const isFunctionWord = tags.indefinite || tags.preposition || (tags.correction && isPause(next));
+  if (isFunctionWord || opensTitle(context)) return false;
+  if (syntax.hasCompoundNouns && !previous.sentenceEnd) return isLowerCaseVerb(context);
+  if (followsSubject(context)) return true;
+  if (followsDeterminer(context)) return false;
+  if (!hasNominalMeaning(tags)) return true;
+  const isGoverned = previous.of || previous.titleCue || (previous.preposition && !previous.object);
+  if (separator === '-' || isGoverned) return false;
+  // "Zest and juice two lemons"
+  if (tags.extract && next.and && getTags(terms, index + 2).extract) {
+    return startsObject(getTags(terms, index + 3));
+  }
+  if (tags.food) return isFoodUsedAsVerb(context);
+  if (previous.preverb || (startsObject(next) && !next.amount)) return true;
+  if (next.of) return false;
+  return isAdjective(tags) ? isAdjectiveUsedAsVerb(context) : isNounUsedAsVerb(context);
+}
