@@ -58,9 +58,10 @@ function createIngredient(terms: Term[], mention: Mention, lexicon: Lexicon): Pa
     getTags(terms, from - 1).sentenceEnd && getTerm(terms, from) === nameTerms[0];
   const keepsCase =
     !startsSentence || lexicon.syntax.hasCompoundNouns || getTags(terms, from).unknown;
+  // "Good pinch of salt" omits its article; "a few drops" has no quantity.
+  const omitsArticle = unit !== null && !getTags(terms, from - 1).quantifier;
   return {
-    // "Good pinch of salt" omits its article.
-    quantity: quantity ?? (unit === null ? null : 1),
+    quantity: quantity ?? (omitsArticle ? 1 : null),
     unit,
     name: keepsCase ? name : name.charAt(0).toLowerCase() + name.slice(1),
     note,

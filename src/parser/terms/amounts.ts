@@ -58,11 +58,6 @@ function matchBareUnit(terms: Term[], from: number): TermMatch | null {
   if (!isAmount || previous.into || tags.product || tags.foodPart) return null;
   const match = mergeTerms(terms, { from, to: from + 1 }, { tags: AMOUNT });
   match.term.value = null;
-  // "A few drops" has no number to scale, so it is a note.
-  if (previous.quantifier) {
-    match.term.unit = null;
-    match.term.note = joinTerms(terms, { from: from - 1, to: from + 1 });
-  }
   return match;
 }
 

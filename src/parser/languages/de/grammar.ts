@@ -83,7 +83,7 @@ export const grammar: LexiconSource['grammar'] = {
   untimedCue: `hält, hält sich, halten sich, haltbar, innerhalb, insgesamt, gesamtzeit,
     alles in allem, das ganze dauert, im voraus, auf dem tisch`,
   intervalCue: `alle, jede, letzten, nach den/diesen`,
-  settingCue: `stufe, gasstufe, größe, type, typ, nummer`,
+  settingCue: `stufe, gasstufe, type, typ, nummer`,
   settingNoun: `grad, cm, mm, zentimeter, zentimetern, millimeter, er, mal, woche, wochen, monat,
     monate, monaten, jahr, jahre, jahren, prozent, euro, watt, uhr`,
   approximation: `etwa, ungefähr, circa, zirka, ca, ca., rund, knapp, gut, so, mindestens,

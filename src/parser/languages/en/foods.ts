@@ -99,7 +99,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       pomfret, prawn, king/tiger prawn, rohu, salmon, sardine, scallop, shrimp, snapper, sole,
       squid, swordfish, tilapia, trout, tuna, whiting, mahi mahi, steelhead, grouper, perch, pike,
       walleye, turbot, bream, mullet, skate, john dory, coley, hoki, basa, seer fish, surmai, hilsa,
-      whitebait, cockle, whelk, langoustine, yabby, roe, caviar, lox, surimi, eel`,
+      whitebait, cockle, whelk, langoustine, yabby, roe, caviar, lox, surimi, eel, fish finger`,
   },
   eggs: {
     hypernyms: `yolk, white`,

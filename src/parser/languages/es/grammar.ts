@@ -60,7 +60,7 @@ export const grammar: LexiconSource['grammar'] = {
     buenas, ok, okay, sí, claro, y nada, pues nada, listo, órale, ándale, che, dale, qué onda/tal,
     apunta, anota, ojo, por cierto, mire, fíjese, mirá, po, pucha, güey, hombre,
     mi amor/vida/niña/reina, cariño, guapa, hija mía, compadre, parce, chamo, anda, vamos a ver,
-    escucha, escuchá, oigan, buenos días, buenas tardes/noches, bienvenidos, gente, familia`,
+    escucha, escuchá, oigan, buenos días, buenas tardes/noches, bienvenidos, gente, familia, obvio`,
   correction: `no, perdón, perdona, perdone, digo, quiero decir, mejor, mejor dicho, más bien,
     espera, espérame, espérate, miento, mentira, qué digo, me equivoqué, me he equivocado, corrijo,
     que sean, pará`,
