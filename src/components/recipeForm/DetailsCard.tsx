@@ -29,7 +29,7 @@ export function DetailsCard({ householdId, savedPhoto }: DetailsCardProps): Reac
           returnKeyType="done"
           containerStyle={styles.column}
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-          style={textStyles.title}
+          style={textStyles.heading}
         />
         <PhotoField savedPhoto={savedPhoto} />
       </View>

@@ -8,7 +8,7 @@ import { createThemedStyles, MAX_FONT_SCALE, radius, useColors } from '../../the
 import { showToast } from '../../utils/toast';
 import { ActionSheet, Icon, Text, Touchable, type SheetAction } from '../ui';
 
-const PHOTO_SIZE = 84;
+const PHOTO_SIZE = 76;
 
 export function PhotoField({ savedPhoto }: { savedPhoto: ImageSource | null }): ReactElement {
   const styles = useStyles();

@@ -31,12 +31,14 @@ export const photoPicker: PhotoPicker = {
   },
 };
 
-/** Encodes even a small JPEG again, because that removes its location data. */
 async function encodeResult({ assets }: ImagePicker.ImagePickerResult): Promise<string | null> {
-  if (!assets?.[0]) return null;
+  return assets?.[0] ? encodePhoto(assets[0].uri) : null;
+}
 
-  const context = ImageManipulator.manipulate(assets[0].uri);
-  // Unlike the asset's dimensions, those of the decoded image always reflect EXIF orientation.
+/** Encodes even a small JPEG again, because that removes its location data. */
+export async function encodePhoto(sourceUri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The dimensions of the decoded image reflect its EXIF orientation.
   const original = await context.renderAsync();
   const longerSide = original.width >= original.height ? 'width' : 'height';
   if (original[longerSide] > LIMITS.photoSidePixels) {
