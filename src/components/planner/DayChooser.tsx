@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useToday, useWeekEntries } from '../../hooks/usePlan';
+import type { CalendarDate, PlanDay, PlanWeek } from '../../types/plan';
+import { formatDate } from '../../utils/calendarDates';
+import { formatDishCount, groupEntriesByDay, isDayFull } from '../../utils/planDays';
+import { ListGroup, ListRow } from '../ui';
+import { WeekNavigator } from './WeekNavigator';
+
+interface DayChooserProps {
+  week: PlanWeek;
+  disabledDate?: CalendarDate;
+  onChangeStartDate: (startDate: CalendarDate) => void;
+  onChooseDate: (date: CalendarDate) => void;
+}
+
+/** The content of a sheet that asks for a day, in any week. */
+export function DayChooser({
+  week,
+  disabledDate,
+  onChangeStartDate,
+  onChooseDate,
+}: DayChooserProps): ReactElement {
+  const today = useToday();
+  const { data: entries = [] } = useWeekEntries(week);
+  return (
+    <View>
+      <WeekNavigator startDate={week.startDate} onChange={onChangeStartDate} />
+      <ListGroup>
+        {groupEntriesByDay(week.startDate, entries).map((day) => (
+          <ListRow
+            key={day.date}
+            label={day.date === today ? 'Today' : formatDate(day.date, 'weekdayAndDay')}
+            value={summarizeDishes(day)}
+            trailing={null}
+            isDisabled={day.date === disabledDate || isDayFull(day.entries)}
+            onPress={() => onChooseDate(day.date)}
+          />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+function summarizeDishes({ entries }: PlanDay): string | undefined {
+  if (isDayFull(entries)) return 'Full';
+  return entries.length > 1 ? formatDishCount(entries.length) : entries[0]?.recipe.title;
+}

@@ -1,0 +1,84 @@
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useToday } from '../../hooks/usePlan';
+import { spacing } from '../../theme';
+import type { PlanDay } from '../../types/plan';
+import { DayRow } from './DayRow';
+import { EmptyDay } from './EmptyDay';
+import { EntryCard } from './EntryCard';
+import { EntryOptions } from './EntryOptions';
+
+export interface DayListHandle {
+  scrollToDay: (dayIndex: number) => void;
+}
+
+interface DayListProps {
+  ref: Ref<DayListHandle>;
+  days: PlanDay[];
+  header: ReactNode;
+  isEditable: boolean;
+  onAddDish: (dayIndex: number) => void;
+}
+
+export function DayList({ ref, days, header, isEditable, onAddDish }: DayListProps): ReactElement {
+  const today = useToday();
+  const viewportRef = useRef<View>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const rowOffsets = useRef(new Map<number, number>());
+  const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
+  const selectedEntry = days.flatMap((day) => day.entries).find(({ id }) => id === selectedEntryId);
+
+  useImperativeHandle(ref, () => ({
+    scrollToDay: (dayIndex) =>
+      scrollViewRef.current?.scrollTo({ y: rowOffsets.current.get(dayIndex) }),
+  }));
+
+  return (
+    <View ref={viewportRef} style={styles.viewport}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {days.map((day, dayIndex) => (
+          <DayRow
+            key={day.date}
+            day={day}
+            isToday={day.date === today}
+            viewportRef={viewportRef}
+            onLayout={(event) => rowOffsets.current.set(dayIndex, event.nativeEvent.layout.y)}
+          >
+            {day.entries.map((entry) => (
+              <EntryCard
+                key={entry.id}
+                entry={entry}
+                isEditable={isEditable}
+                onOpenOptions={() => setSelectedEntryId(entry.id)}
+              />
+            ))}
+            {day.entries.length === 0 && (
+              <EmptyDay
+                date={day.date}
+                isEditable={isEditable}
+                onAddDish={() => onAddDish(dayIndex)}
+              />
+            )}
+          </DayRow>
+        ))}
+      </ScrollView>
+      {selectedEntry && (
+        <EntryOptions entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  content: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  header: { padding: spacing.sm },
+});

@@ -1,0 +1,55 @@
+import { Portal } from '@gorhom/portal';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { spacing } from '../../theme';
+import { formatDate } from '../../utils/calendarDates';
+import { DishCard } from './DishCard';
+import { isDropRefused, useDragStore, type Drag } from './dragState';
+
+const PREVIEW_WIDTH = 208;
+/** The card stays above the finger, which would otherwise cover its caption. */
+const FINGER_OFFSET = 88;
+
+/** The card that follows the finger during a drag. */
+export function DragPreview(): ReactElement | null {
+  const drag = useDragStore((state) => state.drag);
+  // The portal host fills the window, so its coordinates are those of the gesture.
+  return (
+    drag && (
+      <Portal>
+        <PreviewCard drag={drag} />
+      </Portal>
+    )
+  );
+}
+
+function PreviewCard({ drag: { recipe, point } }: { drag: Drag }): ReactElement {
+  const targetDay = useDragStore((state) => state.targetDay);
+  const isRefused = useDragStore(isDropRefused);
+  const minLeft = spacing.sm;
+  const maxLeft = useWindowDimensions().width - PREVIEW_WIDTH - spacing.sm;
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: clamp(point.get().x - PREVIEW_WIDTH / 2, minLeft, maxLeft) },
+      { translateY: point.get().y - FINGER_OFFSET },
+      { rotate: '-3deg' },
+    ],
+  }));
+
+  function getCaption(): string {
+    if (targetDay === null) return 'Drop it on a day';
+    const weekday = formatDate(targetDay.date, 'weekday');
+    return isRefused ? `${weekday} is full` : `Drop on ${weekday}`;
+  }
+
+  return (
+    <Animated.View aria-hidden style={[styles.preview, animatedStyle]}>
+      <DishCard recipe={recipe} caption={getCaption()} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { position: 'absolute', top: 0, left: 0, width: PREVIEW_WIDTH, pointerEvents: 'none' },
+});

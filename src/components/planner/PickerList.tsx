@@ -1,0 +1,84 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePlannableRecipes } from '../../hooks/usePlan';
+import { spacing } from '../../theme';
+import type { CalendarDate } from '../../types/plan';
+import type { RecipeSummary } from '../../types/recipe';
+import { openRecipeCreation } from '../../utils/navigation';
+import { Button, EmptyState, ErrorState, SearchField, Text } from '../ui';
+import { DishListSkeleton } from './DishListSkeleton';
+import { PickerRow } from './PickerRow';
+import { usePlanActions } from './usePlanActions';
+
+interface PickerListProps {
+  householdId: string | null;
+  selectedDate: CalendarDate;
+  bottomInset: number;
+}
+
+const PAGE_SIZE = 40;
+
+export function PickerList({
+  householdId,
+  selectedDate,
+  bottomInset,
+}: PickerListProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const trimmedQuery = query.trim();
+  const recipes = usePlannableRecipes(householdId, trimmedQuery, limit);
+  const { addEntry } = usePlanActions(householdId);
+
+  function renderEmptyState(): ReactElement {
+    if (recipes.isError) return <ErrorState onRetry={recipes.refetch} />;
+    if (recipes.isPending || recipes.isPlaceholderData) return <DishListSkeleton />;
+    if (trimmedQuery !== '') {
+      return (
+        <Text color="secondary" align="center">
+          No recipes match “{trimmedQuery}”. Try another word.
+        </Text>
+      );
+    }
+    return (
+      <EmptyState drawing="cookbook" title="No recipes to plan yet">
+        <Button
+          icon="mic-outline"
+          label="Add your first recipe"
+          onPress={() => openRecipeCreation('/dictate', householdId)}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label="Find a recipe" value={query} onChangeText={setQuery} />
+      </View>
+      <BottomSheetFlatList
+        data={recipes.data ?? []}
+        keyExtractor={(recipe: RecipeSummary) => recipe.id}
+        renderItem={({ item: recipe }: { item: RecipeSummary }) => (
+          <PickerRow
+            recipe={recipe}
+            selectedDate={selectedDate}
+            onAdd={(date) => addEntry(recipe, date)}
+          />
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        onEndReached={() => recipes.data?.length === limit && setLimit(limit + PAGE_SIZE)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        // Android would detach a dragged row that the resizing sheet clips, and cancel its gesture.
+        removeClippedSubviews={false}
+        contentContainerStyle={[styles.list, { paddingBottom: bottomInset + spacing.md }]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  list: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+});

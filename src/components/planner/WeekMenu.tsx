@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { useHouseholdSummary } from '../../hooks/useSession';
+import type { PlanEntryWithRecipe, PlanWeek } from '../../types/plan';
+import { formatWeekRange } from '../../utils/calendarDates';
+import { ActionSheet, IconButton, type SheetAction } from '../ui';
+import { usePlanActions } from './usePlanActions';
+
+interface WeekMenuProps {
+  week: PlanWeek;
+  entries: PlanEntryWithRecipe[];
+}
+
+export function WeekMenu({ week, entries }: WeekMenuProps): ReactElement {
+  const household = useHouseholdSummary();
+  const { clearWeek } = usePlanActions(week.householdId);
+  const { shareEntries } = usePlanActions(household?.id ?? null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isPersonal = week.householdId === null;
+
+  const shareAction: SheetAction = {
+    label: 'Share to household',
+    description: household
+      ? `Add these dishes to the plan of ${household.name}`
+      : 'Create or join a household first, in Menu',
+    icon: 'people-outline',
+    isDisabled: household === null || entries.length === 0,
+    onPress: () => shareEntries(entries),
+  };
+  const clearAction: SheetAction = {
+    label: 'Clear week',
+    description: isPersonal ? undefined : 'For everyone in your household',
+    icon: 'trash-outline',
+    isDestructive: true,
+    isDisabled: entries.length === 0,
+    onPress: () => clearWeek(week.startDate),
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Week actions"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ActionSheet
+        title={formatWeekRange(week.startDate)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        actions={isPersonal ? [shareAction, clearAction] : [clearAction]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useToday, useWeekEntries, useWeekSelection } from '../../hooks/usePlan';
+import { useNotices, useSyncStatus } from '../../hooks/useSync';
+import { spacing } from '../../theme';
+import { getDefaultDayIndex, groupEntriesByDay } from '../../utils/planDays';
+import { NoticeBanner } from '../sync/NoticeBanner';
+import { ErrorState, Screen, Text } from '../ui';
+import { DayList, type DayListHandle } from './DayList';
+import { DishListSkeleton } from './DishListSkeleton';
+import { DragPreview } from './DragPreview';
+import { PlannerActionBar } from './PlannerActionBar';
+import { PlannerHeader } from './PlannerHeader';
+import { PlanScopeSelector } from './PlanScopeSelector';
+import { ReadOnlyBanner } from './ReadOnlyBanner';
+import { RecipePicker } from './RecipePicker';
+import { WeekColumns } from './WeekColumns';
+import { WeekMenu } from './WeekMenu';
+import { WeekNavigator } from './WeekNavigator';
+
+export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactElement {
+  const today = useToday();
+  const { week, selectStartDate, selectScope } = useWeekSelection();
+  const { data: entries = [], isPending, isError, refetch } = useWeekEntries(week);
+  const { hasSynced, isOffline } = useSyncStatus();
+  const rollbackNotice = useNotices().data?.find((notice) => notice.kind === 'rolledBack');
+  const dayListRef = useRef<DayListHandle>(null);
+  const listAreaRef = useRef<View>(null);
+  const [listTop, setListTop] = useState(0);
+  // An index, unlike a date, stays valid when the week changes. Null closes the picker.
+  const [pickerDayIndex, setPickerDayIndex] = useState<number | null>(null);
+  const days = groupEntriesByDay(week.startDate, entries);
+  const pickerDay = isEditable && pickerDayIndex !== null ? days[pickerDayIndex] : undefined;
+
+  function handleColumnPress(dayIndex: number): void {
+    if (pickerDay || (isEditable && days[dayIndex]?.entries.length === 0)) {
+      setPickerDayIndex(dayIndex);
+    }
+    dayListRef.current?.scrollToDay(dayIndex);
+  }
+
+  function renderListHeader(): ReactElement | null {
+    if (!isEditable) return <ReadOnlyBanner />;
+    if (entries.length > 0) return null;
+    return (
+      <Text variant="label" align="center">
+        {hasSynced ? 'Drag dishes onto days.' : 'Your plan will load when you’re back online.'}
+      </Text>
+    );
+  }
+
+  function renderList(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (isPending || (!hasSynced && !isOffline))
+      return <DishListSkeleton style={styles.skeleton} />;
+    return (
+      <DayList
+        ref={dayListRef}
+        days={days}
+        header={renderListHeader()}
+        isEditable={isEditable}
+        onAddDish={setPickerDayIndex}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<PlannerHeader menu={isEditable && <WeekMenu week={week} entries={entries} />} />}
+      footer={
+        <View aria-hidden={pickerDay !== undefined}>
+          <PlannerActionBar
+            week={week}
+            entries={entries}
+            isEditable={isEditable}
+            onAddDishes={() => setPickerDayIndex(getDefaultDayIndex(days, today))}
+          />
+        </View>
+      }
+    >
+      <View style={styles.toolbar}>
+        <WeekNavigator startDate={week.startDate} onChange={selectStartDate} />
+        <PlanScopeSelector householdId={week.householdId} onChange={selectScope} />
+      </View>
+      <WeekColumns
+        days={days}
+        selectedDate={pickerDay?.date}
+        isEditable={isEditable}
+        onPressDay={handleColumnPress}
+      />
+      {rollbackNotice && (
+        <View style={styles.notice}>
+          <NoticeBanner notice={rollbackNotice} />
+        </View>
+      )}
+      <View
+        ref={listAreaRef}
+        aria-hidden={pickerDay !== undefined}
+        onLayout={() => listAreaRef.current?.measureInWindow((_left, top) => setListTop(top))}
+        style={styles.listArea}
+      >
+        {renderList()}
+      </View>
+      {pickerDay && (
+        <RecipePicker
+          householdId={week.householdId}
+          selectedDate={pickerDay.date}
+          top={listTop}
+          onClose={() => setPickerDayIndex(null)}
+        />
+      )}
+      <DragPreview />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+  },
+  notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  listArea: { flex: 1, overflow: 'hidden' },
+  skeleton: { padding: spacing.md },
+});

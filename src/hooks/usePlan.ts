@@ -1,0 +1,81 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import {
+  hasPlanEntries,
+  listPlannableRecipes,
+  listWeekEntries,
+} from '../services/database/planRepository';
+import { searchRecipes } from '../services/search/recipeSearch';
+import type { CalendarDate, PlanEntryWithRecipe, PlanWeek } from '../types/plan';
+import type { RecipeSummary } from '../types/recipe';
+import { getCalendarDate, getWeekStart } from '../utils/calendarDates';
+import { useClockValue } from './useClockValue';
+import { useIsPaid } from './useEntitlements';
+import { useHouseholdSummary, useSession } from './useSession';
+import { getSyncedQueryKey, useSyncedQuery } from './useSyncedData';
+
+interface WeekSelection {
+  week: PlanWeek;
+  selectStartDate: (startDate: CalendarDate) => void;
+  selectScope: (householdId: string | null) => void;
+}
+
+export function useToday(): CalendarDate {
+  return useClockValue(getCalendarDate);
+}
+
+/** A paid user can edit, and so can a member of someone else's household. */
+export function useCanEditPlan(): boolean {
+  const { userId } = useSession();
+  const household = useHouseholdSummary();
+  return useIsPaid() || (household !== null && household.ownerId !== userId);
+}
+
+/** Defaults to the current week, and to the household's plan while the user is a member. */
+export function useWeekSelection(): WeekSelection {
+  const household = useHouseholdSummary();
+  const currentStartDate = getWeekStart(useToday());
+  // Null follows the current week when a new one begins.
+  const [selectedStartDate, setSelectedStartDate] = useState<CalendarDate | null>(null);
+  const [isPersonal, setIsPersonal] = useState(false);
+  return {
+    week: {
+      householdId: isPersonal || household === null ? null : household.id,
+      startDate: selectedStartDate ?? currentStartDate,
+    },
+    selectStartDate: (date) => setSelectedStartDate(date === currentStartDate ? null : date),
+    selectScope: (householdId) => setIsPersonal(householdId === null),
+  };
+}
+
+/** The entries are ordered by date, then by position. */
+export function useWeekEntries(week: PlanWeek): UseQueryResult<PlanEntryWithRecipe[]> {
+  return useSyncedQuery(['planWeek', week], (database) => listWeekEntries(database, week));
+}
+
+export function useHasPlanEntries(): UseQueryResult<boolean> {
+  return useSyncedQuery(['hasPlanEntries'], hasPlanEntries);
+}
+
+/** Returns up to `limit` recipes of both cookbooks. An empty `query` matches all of them. */
+export function usePlannableRecipes(
+  householdId: string | null,
+  query: string,
+  limit: number
+): UseQueryResult<RecipeSummary[]> {
+  const { database } = useSession();
+
+  async function loadRecipes(): Promise<RecipeSummary[]> {
+    if (query === '') {
+      return listPlannableRecipes(database, householdId, limit);
+    }
+    const groups = await searchRecipes(database, query, limit);
+    return groups.flatMap(({ results }) => results.map(({ recipe }) => recipe)).slice(0, limit);
+  }
+
+  return useQuery({
+    queryKey: getSyncedQueryKey('plannableRecipes', householdId, query, limit),
+    queryFn: loadRecipes,
+    placeholderData: keepPreviousData,
+  });
+}

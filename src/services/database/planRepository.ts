@@ -1,0 +1,63 @@
+import type { CalendarDate, PlanEntryWithRecipe, PlanWeek } from '../../types/plan';
+import type { LocalRecipe } from '../../types/recipe';
+import { getWeekEnd } from '../../utils/calendarDates';
+import type { SqlExecutor } from './database';
+import { LOCAL_RECIPE_JSON } from './recipeRepository';
+import { countRows, queryJsonRows } from './recordRepository';
+
+export function listWeekEntries(
+  executor: SqlExecutor,
+  { householdId, startDate }: PlanWeek
+): Promise<PlanEntryWithRecipe[]> {
+  return listEntriesInRange(executor, householdId, startDate, getWeekEnd(startDate));
+}
+
+export function listDayEntries(
+  executor: SqlExecutor,
+  householdId: string | null,
+  date: CalendarDate
+): Promise<PlanEntryWithRecipe[]> {
+  return listEntriesInRange(executor, householdId, date, date);
+}
+
+/** The join omits the entries of a recipe whose deletion has not synced yet. */
+function listEntriesInRange(
+  executor: SqlExecutor,
+  householdId: string | null,
+  firstDate: CalendarDate,
+  lastDate: CalendarDate
+): Promise<PlanEntryWithRecipe[]> {
+  return queryJsonRows(
+    executor,
+    `SELECT json_set(entries.data, '$.recipe', ${LOCAL_RECIPE_JSON}) AS data
+     FROM plan_entries AS entries JOIN recipes ON recipes.id = entries.recipe_id
+     WHERE entries.household_id IS ? AND entries.date BETWEEN ? AND ?
+     ORDER BY entries.date, entries.data ->> 'position', entries.id`,
+    [householdId, firstDate, lastDate]
+  );
+}
+
+export async function hasPlanEntries(executor: SqlExecutor): Promise<boolean> {
+  return (await countRows(executor, 'SELECT 1 FROM plan_entries LIMIT 1')) > 0;
+}
+
+/**
+ * Lists the recipes of the plan's own cookbook and then those of the other, newest first. For a
+ * household's plan, it omits the personal recipes of which the household has a copy.
+ */
+export function listPlannableRecipes(
+  executor: SqlExecutor,
+  householdId: string | null,
+  limit: number
+): Promise<LocalRecipe[]> {
+  return queryJsonRows(
+    executor,
+    `SELECT ${LOCAL_RECIPE_JSON} AS data FROM recipes
+     WHERE id NOT IN (
+       SELECT data ->> 'copiedFromId' AS original_id FROM recipes
+       WHERE household_id = ?1 AND original_id IS NOT NULL
+     )
+     ORDER BY household_id IS ?1 DESC, created_at DESC, id DESC LIMIT ?2`,
+    [householdId, limit]
+  );
+}
