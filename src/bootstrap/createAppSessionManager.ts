@@ -16,6 +16,7 @@ export function createAppSessionManager(
   /** Clears what an account leaves outside its database and photo directory. */
   async function clearDeviceState(): Promise<void> {
     queryClient.removeQueries();
+    services.archiveFiles.deleteTemporaryFiles();
     await Promise.all([
       Image.clearMemoryCache(),
       Image.clearDiskCache(),
