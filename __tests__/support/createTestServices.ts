@@ -1,3 +1,4 @@
+import { createMemoryArchiveFiles } from '../../dev/standIns/archiveFiles';
 import { createStandIns } from '../../dev/standIns/createStandIns';
 import { createMemoryCredentialStorage } from '../../dev/standIns/credentialStorage';
 import { createMemoryFileStorage } from '../../dev/standIns/fileStorage';
@@ -9,6 +10,7 @@ export function createTestServices(sendRequest: typeof fetch) {
   return {
     ...createStandIns(sendRequest),
     apiUrl: 'http://localhost',
+    archiveFiles: createMemoryArchiveFiles(),
     shareSheet: { shareText: jest.fn(async () => undefined) },
     appleSignIn: { isAvailable: jest.fn(async () => false), requestCredential: jest.fn() },
     changeSocket: createFakeChangeSocket(),

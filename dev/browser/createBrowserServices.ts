@@ -2,6 +2,7 @@ import { appleSignIn } from '../../src/services/device/appleSignIn';
 import type { Services } from '../../src/services/services';
 import { createChangeSocket } from '../../src/services/sync/changeSocket';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
+import { browserArchiveFiles } from './archiveFiles';
 import { browserCredentialStorage } from './credentialStorage';
 import { browserDialogs, browserSystemSettings } from './dialogs';
 import { createBrowserFileStorage } from './fileStorage';
@@ -20,6 +21,7 @@ export function createBrowserServices(apiUrl: string): Services & StandIns {
   return {
     ...standIns,
     apiUrl,
+    archiveFiles: browserArchiveFiles,
     shareSheet: browserShareSheet,
     photoPicker: createBrowserPhotoPicker(standIns.photoPicker),
     appleSignIn,

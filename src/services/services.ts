@@ -1,6 +1,7 @@
 import type { SqlDriver } from './database/database';
 import type { Alarm } from './device/alarm';
 import type { AppleSignIn } from './device/appleSignIn';
+import type { ArchiveFiles } from './device/archiveFiles';
 import type { Billing } from './device/billing';
 import type { CredentialStorage } from './device/credentialStorage';
 import type { Dialogs } from './device/dialogs';
@@ -17,6 +18,7 @@ import type { ChangeSocket } from './sync/changeSocket';
 export interface Services {
   apiUrl: string;
   sendRequest: typeof fetch;
+  archiveFiles: ArchiveFiles;
   shareSheet: ShareSheet;
   alarm: Alarm;
   notificationScheduler: NotificationScheduler;

@@ -2,6 +2,7 @@ import type { Services } from '../services';
 import { createChangeSocket } from '../sync/changeSocket';
 import { alarm } from './alarm';
 import { appleSignIn } from './appleSignIn';
+import { archiveFiles } from './archiveFiles';
 import { unavailableBilling } from './billing';
 import { credentialStorage } from './credentialStorage';
 import { dialogs } from './dialogs';
@@ -18,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     sendRequest: fetch,
+    archiveFiles,
     shareSheet,
     alarm,
     notificationScheduler: createNotificationScheduler(),
