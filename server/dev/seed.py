@@ -19,6 +19,8 @@ from tellspoon.plans.service import apply_plan_mutation
 from tellspoon.recipes.models import RecipeSource
 from tellspoon.recipes.schemas import RecipeContent, RecipeInput, SaveRecipeMutation
 from tellspoon.recipes.service import save_recipe
+from tellspoon.shopping.schemas import ShoppingItemInput, ShoppingMutation
+from tellspoon.shopping.service import apply_shopping_mutation
 from tellspoon.users.models import Tier, User
 
 TIER_DURATIONS = {Tier.TRIAL: timedelta(days=14), Tier.PRO: timedelta(days=365)}
@@ -48,6 +50,17 @@ HOUSEHOLD_WEEK = [
     [],
 ]
 
+# Quantity, unit and name. The items have no recipe, so adding the sample week duplicates none.
+HOUSEHOLD_SHOPPING_ITEMS = [
+    (6, None, "bananas"),
+    (2, None, "lemons"),
+    (None, None, "sourdough bread"),
+    (2, "l", "milk"),
+    (12, None, "eggs"),
+    (250, "g", "coffee"),
+    (None, None, "dish soap"),
+]
+
 
 def seed_database() -> None:
     """Create the sample data, unless the database has users."""
@@ -67,6 +80,7 @@ def seed_database() -> None:
     recipe_ids = _save_cookbook("sam", sam) | _save_cookbook("household", sam, household.id)
     _plan_current_week(sam, None, PERSONAL_WEEK, recipe_ids)
     _plan_current_week(sam, household.id, HOUSEHOLD_WEEK, recipe_ids)
+    _fill_shopping_list(sam, household.id)
 
 
 def get_or_create_sample_user(handle: str) -> User:
@@ -151,3 +165,24 @@ def _plan_current_week(
         mutation_id=uuid4(), household_id=household_id, added=entries, moved=[], removed_ids=[]
     )
     apply_plan_mutation(user.id, mutation)
+
+
+def _fill_shopping_list(user: User, household_id: UUID) -> None:
+    items = [
+        ShoppingItemInput(
+            id=uuid4(),
+            quantity=quantity,
+            unit=unit,
+            name=name,
+            note=None,
+            language="en-US",
+            recipe_id=None,
+            recipe_title=None,
+            created_at=get_current_time(),
+        )
+        for quantity, unit, name in HOUSEHOLD_SHOPPING_ITEMS
+    ]
+    mutation = ShoppingMutation(
+        mutation_id=uuid4(), household_id=household_id, upserted=items, checked=[], removed_ids=[]
+    )
+    apply_shopping_mutation(user.id, mutation)

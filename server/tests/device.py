@@ -59,6 +59,7 @@ def build_shopping_item(**fields):
         "name": "flour",
         "quantity": 500,
         "unit": "g",
+        "note": None,
         "language": "en-US",
         "recipeId": None,
         "recipeTitle": None,

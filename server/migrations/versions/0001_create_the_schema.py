@@ -39,6 +39,7 @@ def upgrade() -> None:
         ),
         sa.Column("tier_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("dictation_count", sa.Integer(), nullable=False),
+        sa.Column("quota_charged_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
@@ -250,6 +251,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("quantity", sa.Double(), nullable=True),
         sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
         sa.Column("language", sa.Text(), nullable=False),
         sa.Column("recipe_id", sa.Uuid(), nullable=True),
         sa.Column("recipe_title", sa.Text(), nullable=True),
@@ -428,9 +430,62 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("recipe_id", "position", name=op.f("pk_steps")),
     )
+    op.create_table(
+        "suspended_plan_entries",
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("household_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("recipe_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["household_id"],
+            ["households.id"],
+            name=op.f("fk_suspended_plan_entries_household_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("fk_suspended_plan_entries_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipe_id"],
+            ["recipes.id"],
+            name=op.f("fk_suspended_plan_entries_recipe_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("scope_id", "id", name=op.f("pk_suspended_plan_entries")),
+    )
+    op.create_index(
+        op.f("ix_suspended_plan_entries_household_id"),
+        "suspended_plan_entries",
+        ["household_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_suspended_plan_entries_owner_id"),
+        "suspended_plan_entries",
+        ["owner_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_suspended_plan_entries_recipe_id"),
+        "suspended_plan_entries",
+        ["recipe_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_suspended_plan_entries_recipe_id"), table_name="suspended_plan_entries")
+    op.drop_index(op.f("ix_suspended_plan_entries_owner_id"), table_name="suspended_plan_entries")
+    op.drop_index(
+        op.f("ix_suspended_plan_entries_household_id"), table_name="suspended_plan_entries"
+    )
+    op.drop_table("suspended_plan_entries")
     op.drop_table("steps")
     op.drop_index(op.f("ix_recipe_conflicts_user_id"), table_name="recipe_conflicts")
     op.drop_table("recipe_conflicts")

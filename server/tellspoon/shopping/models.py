@@ -18,6 +18,7 @@ class ShoppingItem(SyncedRecord):
     name: Mapped[str]
     quantity: Mapped[float | None]
     unit: Mapped[str | None]
+    note: Mapped[str | None]
     language: Mapped[str]
     # No foreign key: an item stays on the list when its recipe is deleted.
     recipe_id: Mapped[UUID | None]

@@ -5,17 +5,15 @@ from pydantic import Field, StrictBool, StrictFloat
 
 from tellspoon import limits
 from tellspoon.mutations import Mutation
-from tellspoon.recipes.schemas import IngredientName, Title, Unit
+from tellspoon.recipes.schemas import IngredientSchema, Title
 from tellspoon.schemas import DeviceTime, IdentifiedSchema, LanguageTag, Schema, UniqueIds
 
 MAX_BATCH_LENGTH = 10_000
 MAX_SCALED_QUANTITY = limits.QUANTITY * limits.SERVINGS
 
 
-class ShoppingItemInput(IdentifiedSchema):
-    name: IngredientName
+class ShoppingItemInput(IngredientSchema):
     quantity: Annotated[StrictFloat, Field(ge=0, le=MAX_SCALED_QUANTITY)] | None
-    unit: Unit | None
     language: LanguageTag
     recipe_id: UUID | None
     recipe_title: Title | None

@@ -50,6 +50,7 @@ def _upsert_items(caller: Caller, scope: Scope, items: list[ShoppingItemInput]) 
                 "name": incoming.name,
                 "quantity": incoming.quantity,
                 "unit": incoming.unit,
+                "note": incoming.note,
                 "language": incoming.language,
                 "recipe_id": incoming.recipe_id,
                 "recipe_title": incoming.recipe_title,

@@ -51,6 +51,14 @@ def test_upsert_unchecks_an_item_only_if_more_may_be_needed(
     assert (stored["quantity"], stored["isChecked"]) == (quantity, expected_is_checked)
 
 
+def test_upsert_replaces_the_note(factory, device):
+    item = factory.create_shopping_item(device.user, note="plain")
+
+    response = device.change_shopping_list(upserted=[build_shopping_item(id=item.id, note="rye")])
+
+    assert response.json["items"][0]["note"] == "rye"
+
+
 def test_upsert_keeps_an_item_without_a_quantity_checked(factory, device):
     item = factory.create_shopping_item(device.user, is_checked=True)
 

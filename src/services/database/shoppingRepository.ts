@@ -1,0 +1,16 @@
+import type { ShoppingItem } from '../../types/shopping';
+import type { SqlExecutor } from './database';
+import { queryJsonRows } from './recordRepository';
+
+/** Lists the items of `householdId`, or the personal items if it is null, oldest first. */
+export function listShoppingItems(
+  executor: SqlExecutor,
+  householdId: string | null
+): Promise<ShoppingItem[]> {
+  return queryJsonRows(
+    executor,
+    `SELECT data FROM shopping_items WHERE household_id IS ?
+     ORDER BY unixepoch(data ->> 'createdAt', 'subsec'), id`,
+    [householdId]
+  );
+}
