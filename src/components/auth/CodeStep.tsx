@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useRequestSignInCode, useSignInWithCode } from '../../hooks/useSignIn';
 import { isRejection } from '../../services/api/apiError';
@@ -24,13 +24,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const error = signIn.error ?? codeRequest.error;
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackHandler(onBack);
 
   function handleCodeChange(newCode: string): void {
     setCode(newCode);

@@ -1,4 +1,3 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -6,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { SlideOutDown, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { createThemedStyles, MAX_FONT_SCALE, radius, spacing } from '../../theme';
+import { MAX_FONT_SCALE, spacing } from '../../theme';
 import type { CalendarDate } from '../../types/plan';
 import { formatDate } from '../../utils/calendarDates';
-import { Button, Text } from '../ui';
+import { BaseSheet, Button, Text } from '../ui';
 import { useDragStore } from './dragState';
 import { PickerList } from './PickerList';
 
@@ -35,7 +33,6 @@ export function RecipePicker(props: RecipePickerProps): ReactElement | null {
 }
 
 function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useSafeAreaFrame();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -45,7 +42,6 @@ function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerPr
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isDragging ? 0 : 1, { duration: 150 }),
   }));
-  useBackHandler(onClose);
 
   return (
     <Animated.View
@@ -56,19 +52,12 @@ function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerPr
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, fadeStyle]}
     >
-      <BottomSheet
-        // The default, true, merges the whole content into one element for VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
+      <BaseSheet
         snapPoints={[sheetHeight]}
         enableDynamicSizing={false}
         // The sheet's pan gesture would compete with the rows' drag gestures.
         enableContentPanningGesture={false}
-        enablePanDownToClose
         onClose={onClose}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
       >
         <View style={styles.header}>
           <View style={styles.title}>
@@ -90,26 +79,17 @@ function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerPr
           selectedDate={selectedDate}
           bottomInset={Math.max(insets.bottom, keyboardHeight)}
         />
-      </BottomSheet>
+      </BaseSheet>
     </Animated.View>
   );
 }
 
-const useStyles = createThemedStyles((colors) =>
-  StyleSheet.create({
-    background: {
-      borderWidth: 1,
-      borderRadius: radius.xl,
-      borderColor: colors.outline,
-      backgroundColor: colors.background,
-    },
-    handle: { width: 40, backgroundColor: colors.secondary },
-    header: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.md,
-    },
-    title: { flex: 1 },
-  })
-);
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  title: { flex: 1 },
+});

@@ -1,12 +1,13 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { BaseSheet } from './BaseSheet';
 import { IconButton } from './IconButton';
 import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
@@ -43,14 +44,6 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
   const keyboardHeight = useKeyboardState((state) => state.height);
   useSheetRegistration();
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
   return (
     <>
       <Animated.View
@@ -70,17 +63,7 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
-        <BottomSheet
-          // The default, true, merges the whole content into one element for VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          onClose={onClose}
-          topInset={insets.top + spacing.lg}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-        >
+        <BaseSheet onClose={onClose} topInset={insets.top + spacing.lg}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={styles.header}>
               <Text role="heading" variant="heading" align="center" style={styles.title}>
@@ -94,7 +77,7 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
               {children}
             </View>
           </BottomSheetScrollView>
-        </BottomSheet>
+        </BaseSheet>
       </Animated.View>
     </>
   );
@@ -103,13 +86,6 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
-    background: {
-      borderWidth: 1,
-      borderRadius: radius.xl,
-      borderColor: colors.outline,
-      backgroundColor: colors.background,
-    },
-    handle: { width: 40, backgroundColor: colors.secondary },
     header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
     title: { flex: 1, marginLeft: MIN_TOUCH_SIZE },
     content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },

@@ -4,6 +4,7 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner, type BannerAction } from './Banner';
 export { BaseInput, type BaseInputProps } from './BaseInput';
+export { BaseSheet } from './BaseSheet';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';

@@ -1,0 +1,39 @@
+import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { createThemedStyles, radius } from '../../theme';
+
+interface BaseSheetProps extends BottomSheetProps {
+  onClose: () => void;
+}
+
+/** A themed `BottomSheet` that closes on a downward pan and on Android's back action. */
+export function BaseSheet(props: BaseSheetProps): ReactElement {
+  const styles = useStyles();
+  useBackHandler(props.onClose);
+  return (
+    <BottomSheet
+      // The default, true, merges the whole content into one element for VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    background: {
+      borderWidth: 1,
+      borderRadius: radius.xl,
+      borderColor: colors.outline,
+      backgroundColor: colors.background,
+    },
+    handle: { width: 40, backgroundColor: colors.secondary },
+  })
+);
