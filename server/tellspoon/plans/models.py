@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tellspoon.database import Base
 from tellspoon.sync.models import RecordType, SyncedRecord
 
 
@@ -17,6 +18,24 @@ class PlanEntry(SyncedRecord):
 
     record_type = RecordType.PLAN_ENTRY
 
+    date: Mapped[datetime.date]
+    position: Mapped[int]
+    recipe_id: Mapped[UUID] = mapped_column(
+        ForeignKey("recipes.id", ondelete="CASCADE"), index=True
+    )
+
+
+class SuspendedPlanEntry(Base):
+    """A `PlanEntry` of a deleted recipe, kept until the recipe is restored or purged."""
+
+    __tablename__ = "suspended_plan_entries"
+
+    scope_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    household_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("households.id", ondelete="CASCADE"), index=True
+    )
     date: Mapped[datetime.date]
     position: Mapped[int]
     recipe_id: Mapped[UUID] = mapped_column(

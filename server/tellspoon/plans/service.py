@@ -10,6 +10,7 @@ from tellspoon.errors import ApiError, Reason
 from tellspoon.mutations import claim_mutation
 from tellspoon.plans.models import PlanEntry
 from tellspoon.plans.schemas import AddedPlanEntry, PlanMutation, PlanMutationResult
+from tellspoon.plans.suspension import discard_suspended_entries
 from tellspoon.recipes.models import Recipe
 from tellspoon.records import (
     build_new_rows,
@@ -32,6 +33,7 @@ def apply_plan_mutation(user_id: UUID, mutation: PlanMutation) -> PlanMutationRe
         _add_entries(caller, scope, mutation.added)
         update_records(PlanEntry, scope, mutation.moved)
         delete_records(PlanEntry, match_records(PlanEntry, scope, mutation.removed_ids))
+        discard_suspended_entries(scope, mutation.removed_ids)
         _require_day_limit(scope, {entry.date for entry in (*mutation.added, *mutation.moved)})
     ids = [entry.id for entry in (*mutation.added, *mutation.moved)] + mutation.removed_ids
     return PlanMutationResult(entries=load_readable_records(caller, PlanEntry, scope, ids))
