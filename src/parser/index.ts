@@ -16,8 +16,9 @@ export { formatAmount, formatQuantity, formatUnit } from './format/amounts';
 export { formatIngredientLine, formatRecipeText } from './format/recipeText';
 export { getRecognitionHints, isFullyParsedLanguage } from './languages';
 export { detectLanguage } from './languages/detectLanguage';
+export { capitalizeText, joinNotes, splitText } from './text';
 export type { ParsedIngredient, ParsedRecipe, ParsedStep, Span } from './types';
-export { UNIT_IDS, type UnitId } from './units';
+export { isContainerUnit, isMetricUnit, UNIT_IDS, type UnitId } from './units';
 export { splitItemList } from './written/itemList';
 
 /** Turns dictated or written text in `language` (a BCP 47 tag) into a card. Never throws. */
