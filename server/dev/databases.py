@@ -12,6 +12,10 @@ from sqlalchemy import make_url
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
 
 
+def replace_database_name(database_url: str, database_name: str) -> str:
+    return make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
+
+
 def create_database(database_url: str) -> None:
     """Create the database that `database_url` names, unless it exists."""
     with suppress(psycopg.errors.DuplicateDatabase):

@@ -40,7 +40,7 @@ def build_settings(environment: Environment) -> Settings:
         join_client_rate_limit=CLIENT_RATE_LIMIT,
         smtp_host="127.0.0.1",
         smtp_port=environment.smtp_port,
-        smtp_use_tls=False,
+        smtp_security="none",
         smtp_username=None,
         mail_sender="Tellspoon <hello@example.com>",
     )

@@ -1,5 +1,6 @@
 """Every rule of visibility, tier, quota and plan rights."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, exists, func, select
@@ -13,6 +14,9 @@ from tellspoon.households.models import HouseholdMember
 from tellspoon.recipes.models import Recipe, RecipeSource
 from tellspoon.scopes import Caller, Scope
 from tellspoon.users.models import Tier, User
+
+# While Undo is on offer, each of the user's devices can sync a recipe that was waiting for room.
+UNDO_EXCESS_COUNT = 5
 
 
 def get_tier(user: User) -> Tier:
@@ -90,22 +94,30 @@ def is_recipe_plannable(caller: Caller, plan_scope: Scope) -> ColumnElement[bool
     return Recipe.scope_id.in_([plan_scope.id] if plan_scope.is_household else caller.scope_ids)
 
 
-def require_creation_quota(user: User, scope: Scope, source: RecipeSource) -> None:
-    """Check the free tier's limits for a new recipe. Requires the lock of `user`."""
-    has_dictations_left = user.dictation_count < limits.FREE_DICTATION_COUNT or is_paid(user)
-    if source == RecipeSource.DICTATED and not has_dictations_left:
-        raise ApiError(
-            403, Reason.QUOTA, f"The free tier allows {limits.FREE_DICTATION_COUNT} dictations."
-        )
+def charge_creation_quota(user: User, scope: Scope, source: RecipeSource) -> None:
+    """Apply the free tier's limits to a new recipe. Requires the lock of `user`."""
+    if source == RecipeSource.DICTATED:
+        _charge_dictation_quota(user)
     is_copy_to_household = scope.is_household and source == RecipeSource.COPIED
     if not is_copy_to_household:
-        _require_recipe_quota(user)
+        _charge_recipe_quota(user, limits.FREE_RECIPE_COUNT)
 
 
-def require_restoration_quota(user: User, scope: Scope) -> None:
-    """Check the free tier's limit for restoring a deleted recipe. Requires the lock of `user`."""
+def charge_restoration_quota(user: User, scope: Scope) -> None:
+    """Apply the free tier's limit to a restored recipe. Requires the lock of `user`."""
     if not scope.is_household:
-        _require_recipe_quota(user)
+        _charge_recipe_quota(user, limits.FREE_RECIPE_COUNT)
+
+
+def charge_undo_quota(user: User, scope: Scope, deleted_at: datetime) -> None:
+    """Apply the free tier's limit to the Undo of a deletion. Requires the lock of `user`.
+
+    Undo is free, at any recipe count, unless the quota has admitted another recipe since
+    `deleted_at`. Even then it may exceed the limit, but only by `UNDO_EXCESS_COUNT`.
+    """
+    is_replaced = user.quota_charged_at is not None and user.quota_charged_at >= deleted_at
+    if is_replaced and not scope.is_household:
+        _charge_recipe_quota(user, limits.FREE_RECIPE_COUNT + UNDO_EXCESS_COUNT)
 
 
 def count_personal_recipes(user_id: UUID) -> int:
@@ -114,8 +126,19 @@ def count_personal_recipes(user_id: UUID) -> int:
     ).scalar_one()
 
 
-def _require_recipe_quota(user: User) -> None:
-    if not is_paid(user) and count_personal_recipes(user.id) >= limits.FREE_RECIPE_COUNT:
+def _charge_dictation_quota(user: User) -> None:
+    if not is_paid(user) and user.dictation_count >= limits.FREE_DICTATION_COUNT:
+        raise ApiError(
+            403, Reason.QUOTA, f"The free tier allows {limits.FREE_DICTATION_COUNT} dictations."
+        )
+    user.dictation_count += 1
+
+
+def _charge_recipe_quota(user: User, max_recipe_count: int) -> None:
+    if is_paid(user):
+        return
+    if count_personal_recipes(user.id) >= max_recipe_count:
         raise ApiError(
             403, Reason.QUOTA, f"The free tier allows {limits.FREE_RECIPE_COUNT} recipes."
         )
+    user.quota_charged_at = get_current_time()

@@ -15,6 +15,7 @@ from tellspoon.friends import routes as friend_routes
 from tellspoon.households import routes as household_routes
 from tellspoon.jobs import init_celery
 from tellspoon.json_provider import JsonProvider
+from tellspoon.logs import init_logs
 from tellspoon.mail import init_mail
 from tellspoon.photos import routes as photo_routes
 from tellspoon.plans import routes as plan_routes
@@ -60,12 +61,13 @@ def create_app(
         docs_path=None,
         static_folder=None,  # type: ignore[arg-type]  # APIFlask's annotation omits Flask's None.
     )
-    app.config.update(SECRET_KEY=settings.secret_key, MAX_CONTENT_LENGTH=limits.JSON_BODY_BYTES)
+    app.config["MAX_CONTENT_LENGTH"] = limits.JSON_BODY_BYTES
     app.json = JsonProvider(app)
     app.extensions["settings"] = settings
     app.extensions["receipt_verifier"] = receipt_verifier
     app.extensions["apple_client"] = apple_client or create_apple_client(settings)
 
+    init_logs(app)
     init_error_handlers(app)
     init_database(app, settings)
     init_redis(app, settings)

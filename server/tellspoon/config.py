@@ -29,7 +29,7 @@ class Settings(DatabaseSettings):
 
     smtp_host: str
     smtp_port: int = 587
-    smtp_use_tls: bool = True
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str

@@ -6,13 +6,16 @@ from datetime import datetime
 from enum import StrEnum
 from typing import cast
 
-from flask import Flask, Response, current_app, g
+from flask import Flask, Response, current_app, g, request
 from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 from werkzeug.local import LocalProxy
 
 from tellspoon.config import Settings
+
+# The timeout releases the scope locks of a host that became unreachable during a transaction.
+CONNECTION_OPTIONS = "-c timezone=UTC -c idle_in_transaction_session_timeout=60s"
 
 
 class Base(DeclarativeBase):
@@ -87,10 +90,17 @@ def init_database(app: Flask, settings: Settings) -> None:
         json_deserializer=from_json,
         # Statement parameters hold transcripts and addresses, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": 5, "options": CONNECTION_OPTIONS},
     )
+    app.before_request(_receive_json_body)
     app.after_request(_commit_request)
     app.teardown_appcontext(_close_session)
+
+
+def _receive_json_body() -> None:
+    """Read the body before the first query, so that slow clients cannot exhaust the pool."""
+    if request.is_json:
+        request.get_data()
 
 
 def _commit_request(response: Response) -> Response:

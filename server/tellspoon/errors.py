@@ -10,6 +10,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tellspoon.schemas import Schema
 
+TRANSIENT_DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
+
 
 class Reason(StrEnum):
     """The machine-readable cause of an error."""
@@ -79,7 +81,7 @@ _REASON_BY_STATUS_CODE = {
 }
 
 
-def build_error_response(status_code: int, body: ErrorResponse) -> Response:
+def _build_error_response(status_code: int, body: ErrorResponse) -> Response:
     response = jsonify(body.model_dump(mode="json"))
     response.status_code = status_code
     return response
@@ -88,12 +90,12 @@ def build_error_response(status_code: int, body: ErrorResponse) -> Response:
 def init_error_handlers(app: APIFlask) -> None:
     app.error_processor(_handle_http_error)
     app.register_error_handler(ApiError, _handle_api_error)
-    app.register_error_handler(OperationalError, _handle_database_error)
-    app.register_error_handler(PoolTimeoutError, _handle_database_error)
+    for error_type in TRANSIENT_DATABASE_ERRORS:
+        app.register_error_handler(error_type, _handle_database_error)
 
 
 def _handle_api_error(error: ApiError) -> Response:
-    return build_error_response(error.status_code, error.body)
+    return _build_error_response(error.status_code, error.body)
 
 
 def _handle_http_error(error: HTTPError) -> Response:
@@ -108,12 +110,14 @@ def _handle_http_error(error: HTTPError) -> Response:
             for path, messages in field_errors.items()
         },
     )
-    response = build_error_response(error.status_code, body)
+    response = _build_error_response(error.status_code, body)
     response.headers.update(error.headers)
     return response
 
 
 def _handle_database_error(error: Exception) -> Response:
-    current_app.logger.error("Database operation failed: %s", error)
+    # The later lines of PostgreSQL's message can quote a row.
+    summary, _, _ = str(error.__cause__ or error).partition("\n")
+    current_app.logger.error("Database operation failed: %s", summary)
     body = ErrorResponse(reason=Reason.SERVER_ERROR, message="The database is unavailable.")
-    return build_error_response(503, body)
+    return _build_error_response(503, body)

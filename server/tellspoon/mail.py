@@ -16,12 +16,22 @@ class _SmtpConnection(Connection):
 
     def configure_host(self) -> smtplib.SMTP:
         settings = get_settings()
-        host = smtplib.SMTP(settings.smtp_host, settings.smtp_port, timeout=SMTP_TIMEOUT_SECONDS)
-        if settings.smtp_use_tls:
-            host.starttls(context=ssl.create_default_context())
+        host = _connect_to_smtp_server(settings)
         if settings.smtp_username and settings.smtp_password:
             host.login(settings.smtp_username, settings.smtp_password.get_secret_value())
         return host
+
+
+def _connect_to_smtp_server(settings: Settings) -> smtplib.SMTP:
+    address = (settings.smtp_host, settings.smtp_port)
+    if settings.smtp_security == "tls":
+        return smtplib.SMTP_SSL(
+            *address, timeout=SMTP_TIMEOUT_SECONDS, context=ssl.create_default_context()
+        )
+    host = smtplib.SMTP(*address, timeout=SMTP_TIMEOUT_SECONDS)
+    if settings.smtp_security == "starttls":
+        host.starttls(context=ssl.create_default_context())
+    return host
 
 
 def init_mail(app: Flask, settings: Settings) -> None:

@@ -1,6 +1,5 @@
 """Fixtures. A run has its own database, Redis key prefix and photo directory."""
 
-import os
 from contextlib import contextmanager
 from threading import Thread
 from uuid import uuid4
@@ -8,10 +7,11 @@ from uuid import uuid4
 import pytest
 from aiosmtpd.controller import Controller
 from redis import Redis
-from sqlalchemy import make_url
 from werkzeug.serving import make_server
 
-from dev.databases import create_database, drop_database, upgrade_database
+from dev.databases import create_database, drop_database, replace_database_name, upgrade_database
+from dev.environment import Environment
+from dev.processes import find_free_port
 from tellspoon.app import create_app
 from tellspoon.auth.apple import AppleClient
 from tellspoon.clock import get_current_time
@@ -20,18 +20,17 @@ from tellspoon.database import Base, session, transaction
 from tests.apple_server import CREDENTIALS, AppleServer
 from tests.device import Device
 from tests.factories import Factory
-from tests.ports import find_free_port
 from tests.smtp_inbox import SmtpInbox
 
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     run_name = f"tellspoon_test_{uuid4().hex[:12]}"
-    server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost/postgres"))
+    environment = Environment()
     return Settings(
         secret_key=uuid4().hex,
-        database_url=server_url.set(database=run_name).render_as_string(hide_password=False),
-        redis_url=os.environ.get("REDIS_URL", "redis://localhost"),
+        database_url=replace_database_name(environment.database_url, run_name),
+        redis_url=environment.redis_url,
         redis_key_prefix=run_name,
         photo_directory=tmp_path_factory.mktemp("photos"),
         socket_async_mode="threading",
@@ -119,7 +118,7 @@ def inbox(settings, eager_tasks, monkeypatch):
     inbox = SmtpInbox()
     controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port())
     monkeypatch.setattr(settings, "smtp_port", controller.port)
-    monkeypatch.setattr(settings, "smtp_use_tls", False)
+    monkeypatch.setattr(settings, "smtp_security", "none")
     controller.start()
     yield inbox
     controller.stop()

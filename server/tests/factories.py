@@ -49,8 +49,11 @@ class Factory:
         defaults = {"name": "Home", "owner_id": owner.id, "invite_code": invite_code}
         household = self._insert(Household(**defaults | columns))
         for user in (owner, *members):
-            self._insert(HouseholdMember(user_id=user.id, household_id=household.id))
+            self.create_membership(user, household)
         return household
+
+    def create_membership(self, user, household):
+        return self._insert(HouseholdMember(user_id=user.id, household_id=household.id))
 
     def create_photo(self, owner):
         """Store a photo with its files, and return its key."""

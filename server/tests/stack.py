@@ -3,45 +3,40 @@
 import os
 import subprocess
 import sys
-import time
-from pathlib import Path
 
 import requests
 
-START_TIMEOUT_SECONDS = 60
-SERVER_DIRECTORY = Path(__file__).parents[1]
+from dev.processes import SERVER_DIRECTORY, TIMEOUT_SECONDS, wait_until
+
+READY_MESSAGES = ["Booting worker", " ready.", "Sign-in codes will appear here"]
 
 
 class Stack:
     def __init__(self, environment, log_path):
-        self.environment = environment
         self.log_path = log_path
+        self._environment = environment
         self._processes = []
 
-    def prepare(self, *arguments):
+    def prepare(self):
         """Run `dev.prepare` and return its exit code."""
-        return self._spawn("dev.prepare", *arguments).wait()
+        return self._start_process("dev.prepare").wait()
 
-    def start_api(self):
-        self._spawn("dev.api", "--workers=1", "--access-logfile=-")
-        self._wait_for_log("Booting worker")
-
-    def start_worker(self):
-        self._spawn("dev.worker", "--loglevel=INFO")
-        self._wait_for_log(" ready.")
-
-    def start_mail_sink(self):
-        self._spawn("dev.mail_sink")
-        self._wait_for_log("Sign-in codes will appear here")
+    def start(self):
+        self._start_process("dev.api", "--workers=1", "--access-logfile=-")
+        self._start_process("dev.worker", "--loglevel=INFO")
+        self._start_process("dev.mail_sink")
+        wait_until(lambda: all(text in self.log_path.read_text() for text in READY_MESSAGES))
 
     def send_request(self, method, path, body=None, token=None):
-        return requests.request(
+        response = requests.request(
             method,
-            f"http://127.0.0.1:{self.environment.api_port}{path}",
+            f"http://127.0.0.1:{self._environment.api_port}{path}",
             json=body,
             headers={"Authorization": f"Bearer {token}"} if token else {},
-            timeout=START_TIMEOUT_SECONDS,
+            timeout=TIMEOUT_SECONDS,
         )
+        response.raise_for_status()
+        return response
 
     def stop(self):
         for process in self._processes:
@@ -49,8 +44,8 @@ class Stack:
         for process in self._processes:
             process.wait()
 
-    def _spawn(self, module, *arguments):
-        variables = {name.upper(): str(value) for name, value in self.environment}
+    def _start_process(self, module, *arguments):
+        variables = {name.upper(): str(value) for name, value in self._environment}
         with self.log_path.open("a") as log:
             process = subprocess.Popen(
                 [sys.executable, "-m", module, *arguments],
@@ -61,9 +56,3 @@ class Stack:
             )
         self._processes.append(process)
         return process
-
-    def _wait_for_log(self, text):
-        deadline = time.monotonic() + START_TIMEOUT_SECONDS
-        while text not in (log := self.log_path.read_text()):
-            assert time.monotonic() < deadline, f"{text!r} is not in the log:\n{log}"
-            time.sleep(0.1)

@@ -4,12 +4,11 @@ import sys
 
 import pytest
 
+from dev.processes import SERVER_DIRECTORY, build_environment
 from tellspoon import openapi
 from tellspoon.recipes import service as recipe_service
-from tests.api_process import build_environment
 from tests.device import generate_id
 from tests.responses import get_error
-from tests.stack import SERVER_DIRECTORY
 
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])

@@ -16,7 +16,7 @@ from tellspoon.auth.codes import redeem_code
 from tellspoon.auth.delivery import wait_for_delivery
 from tellspoon.auth.models import AppleNonce
 from tellspoon.clock import get_current_time
-from tellspoon.database import session
+from tellspoon.database import commit, session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.users.models import User
 
@@ -49,6 +49,8 @@ def sign_in_with_apple(
 ) -> User:
     identity = get_apple_client().verify_identity_token(identity_token)
     _redeem_apple_nonce(identity.nonce)
+    # Returns the connection to the pool while Apple responds.
+    commit()
     refresh_token = _fetch_apple_refresh_token(authorization_code)
 
     user = _get_or_create_apple_user(identity)

@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tellspoon.billing.models import Subscription
 from tellspoon.billing.verifier import InvalidReceiptError, ReceiptVerifier, VerifiedReceipt
-from tellspoon.database import session
+from tellspoon.database import commit, session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.scopes import lock_caller, notify_caller
 from tellspoon.users.models import User
@@ -14,6 +14,8 @@ from tellspoon.users.models import User
 
 def redeem_receipt(user_id: UUID, receipt: str) -> User:
     """Record the subscription of `receipt`, and grant the tier of the user's last to expire."""
+    # Returns authentication's connection to the pool while the store responds.
+    commit()
     verified_receipt = _verify_receipt(receipt)
     caller = lock_caller(user_id)
     _save_subscription(user_id, verified_receipt)

@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import IO
 from uuid import UUID
 
+from flask import current_app
 from sqlalchemy import delete, exists, select
 
 from tellspoon.access import is_recipe_readable
@@ -25,13 +26,13 @@ def create_photo(owner_id: UUID, upload: IO[bytes]) -> UUID:
     return _store_photo(owner_id, encode_variants(upload))
 
 
-def copy_photo(key: UUID, owner_id: UUID) -> UUID:
-    """Give `owner_id` a photo of their own, which outlives the original. Return its key."""
-    original = session.get_one(Photo, key)
-    contents = {
-        variant: storage.get_photo_path(original.owner_id, key, variant).read_bytes()
-        for variant in Variant
-    }
+def copy_photo(key: UUID, owner_id: UUID) -> UUID | None:
+    """Give `owner_id` a copy that outlives the original. Return its key, or None without files."""
+    try:
+        contents = storage.read_photo_files(session.get_one(Photo, key).owner_id, key)
+    except FileNotFoundError:
+        current_app.logger.error("The files of photo %s are missing.", key)
+        return None
     return _store_photo(owner_id, contents)
 
 
@@ -54,7 +55,10 @@ def get_readable_photo_path(user_id: UUID, key: UUID, variant: Variant) -> Path:
         raise ApiError(404, Reason.NOT_FOUND, f"Photo {key} does not exist.")
     if not row.is_readable:
         raise ApiError(403, Reason.NOT_SHARED, f"Photo {key} is not shared with the caller.")
-    return storage.get_photo_path(row.owner_id, key, variant)
+    path = storage.get_photo_path(row.owner_id, key, variant)
+    if not path.exists():
+        raise ApiError(404, Reason.NOT_FOUND, f"The file of photo {key} is missing.")
+    return path
 
 
 def delete_unattached_photos() -> None:
@@ -75,6 +79,5 @@ def _store_photo(owner_id: UUID, contents: dict[Variant, bytes]) -> UUID:
     photo = Photo(owner_id=owner_id)
     session.add(photo)
     session.flush()
-    for variant, content in contents.items():
-        storage.write_photo_file(owner_id, photo.key, variant, content)
+    storage.write_photo_files(owner_id, photo.key, contents)
     return photo.key

@@ -7,6 +7,7 @@ from pathlib import Path
 from uuid import UUID
 
 from tellspoon.config import get_settings
+from tellspoon.threads import run_in_thread
 
 
 class Variant(StrEnum):
@@ -18,14 +19,13 @@ def get_photo_path(owner_id: UUID, key: UUID, variant: Variant) -> Path:
     return _get_owner_directory(owner_id) / f"{key}.{variant}.jpg"
 
 
-def write_photo_file(owner_id: UUID, key: UUID, variant: Variant, content: bytes) -> None:
-    path = get_photo_path(owner_id, key, variant)
-    path.parent.mkdir(parents=True, exist_ok=True)
-    with path.open("wb") as file:
-        file.write(content)
-        # The phone discards its copy once the upload is acknowledged.
-        file.flush()
-        os.fsync(file.fileno())
+def read_photo_files(owner_id: UUID, key: UUID) -> dict[Variant, bytes]:
+    return {variant: get_photo_path(owner_id, key, variant).read_bytes() for variant in Variant}
+
+
+def write_photo_files(owner_id: UUID, key: UUID, contents: dict[Variant, bytes]) -> None:
+    for variant, content in contents.items():
+        run_in_thread(_write_file, get_photo_path(owner_id, key, variant), content)
 
 
 def delete_photo_files(owner_id: UUID, key: UUID) -> None:
@@ -36,7 +36,16 @@ def delete_photo_files(owner_id: UUID, key: UUID) -> None:
 def delete_owner_directory(owner_id: UUID) -> None:
     directory = _get_owner_directory(owner_id)
     if directory.exists():
-        shutil.rmtree(directory)
+        run_in_thread(shutil.rmtree, directory)
+
+
+def _write_file(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.open("wb") as file:
+        file.write(content)
+        # A phone does not repeat an acknowledged upload.
+        file.flush()
+        os.fsync(file.fileno())
 
 
 def _get_owner_directory(owner_id: UUID) -> Path:

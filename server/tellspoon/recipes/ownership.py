@@ -19,8 +19,9 @@ _SYNCED_MODELS = (PlanEntry, ShoppingItem, Recipe)
 def lock_user_records(user_id: UUID) -> Caller:
     """Lock every scope that the deletion of a user, or of their household, can affect.
 
-    Besides the scopes of `lock_caller`, these are the user's former households, and the former
-    members who left recipes in the current one. Call this before any write: it may roll back.
+    Besides the scopes of `lock_caller`, these are the user's former households, the former members
+    who left recipes in the current one, and the owners of recipes with a photo by the user.
+    Call this before any write: it may roll back.
     """
     while True:
         household_ids, user_ids = _find_affected_scope_ids(user_id)
@@ -71,7 +72,10 @@ def _find_affected_scope_ids(user_id: UUID) -> tuple[set[UUID], set[UUID]]:
         )
     )
     recipe_owner_ids = session.scalars(
-        select(Recipe.owner_id).distinct().where(Recipe.household_id.in_(current_household_id))
+        union(
+            select(Recipe.owner_id).where(Recipe.household_id.in_(current_household_id)),
+            select(Recipe.owner_id).where(_has_photo_of(user_id)),
+        )
     )
     return set(filter(None, household_ids)), {user_id, *recipe_owner_ids}
 

@@ -2,16 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Executable,
-    Uuid,
-    bindparam,
-    case,
-    exists,
-    select,
-    tuple_,
-)
+from sqlalchemy import ColumnElement, Executable, Uuid, bindparam, case, exists, select, tuple_
 from sqlalchemy.orm import aliased
 
 from tellspoon import access
@@ -19,12 +10,7 @@ from tellspoon.database import session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.recipes.models import Ingredient, Recipe, Step
 from tellspoon.recipes.rows import select_rows_as_json
-from tellspoon.recipes.schemas import (
-    IngredientSchema,
-    RecipePage,
-    RecipeSchema,
-    StepSchema,
-)
+from tellspoon.recipes.schemas import IngredientSchema, RecipePage, RecipeSchema, StepSchema
 
 FRIEND_PAGE_SIZE = 50
 

@@ -46,7 +46,10 @@ def delete_recipe(recipe_id: UUID, mutation: RecipeMutation) -> RecipeMutationRe
 @blueprint.input(RecipeMutation, arg_name="mutation")
 @blueprint.output(RecipeMutationResult)
 def undo_recipe_deletion(recipe_id: UUID, mutation: RecipeMutation) -> RecipeMutationResult:
-    """Undo the deletion of a recipe, regardless of the quota."""
+    """Undo the deletion of a recipe, even above the free tier's limit.
+
+    Only if another recipe has used the freed quota does the cookbook stop at 25 recipes.
+    """
     return service.undo_recipe_deletion(get_current_user_id(), recipe_id, mutation)
 
 

@@ -10,15 +10,9 @@ from tellspoon.clock import get_current_time
 from tellspoon.database import session
 from tellspoon.mutations import Mutation, claim_mutation
 from tellspoon.photos.service import copy_photo, require_own_photo
-from tellspoon.plans.models import PlanEntry
+from tellspoon.plans.suspension import restore_entries, suspend_entries
 from tellspoon.recipes import conflicts
-from tellspoon.recipes.models import (
-    Ingredient,
-    Recipe,
-    RecipeConflict,
-    RecipeSource,
-    Step,
-)
+from tellspoon.recipes.models import Ingredient, Recipe, RecipeConflict, RecipeSource, Step
 from tellspoon.recipes.queries import RecipeNotFoundError, load_recipe
 from tellspoon.recipes.rows import delete_rows, insert_rows
 from tellspoon.recipes.schemas import (
@@ -28,7 +22,6 @@ from tellspoon.recipes.schemas import (
     RecipePhotoMutation,
     SaveRecipeMutation,
 )
-from tellspoon.records import delete_records
 from tellspoon.scopes import Caller, Scope, advance_revision, lock_caller
 from tellspoon.tombstones import clear_tombstones, find_removed_ids, write_tombstones
 
@@ -56,7 +49,7 @@ def save_recipe(
             _write_version(_create_recipe(caller, recipe_id, mutation.recipe), mutation, updated_at)
         elif conflicts.resolve_conflict(caller, recipe, mutation, updated_at):
             if recipe.deleted_at is not None:
-                access.require_restoration_quota(caller.user, _get_scope(recipe))
+                access.charge_restoration_quota(caller.user, _get_scope(recipe))
                 _mark_restored(recipe)
             delete_rows([recipe_id])
             _write_version(recipe, mutation, updated_at)
@@ -77,18 +70,20 @@ def delete_recipe(user_id: UUID, recipe_id: UUID, mutation: RecipeMutation) -> R
             recipe.deleted_at = get_current_time()
             _set_last_mutation(recipe, mutation, updated_at)
             write_tombstones(Recipe, _get_scope(recipe), [recipe_id])
-            delete_records(PlanEntry, PlanEntry.recipe_id == recipe_id)
+            suspend_entries(recipe_id)
     return _load_result(caller, recipe_id, mutation)
 
 
 def undo_recipe_deletion(
     user_id: UUID, recipe_id: UUID, mutation: RecipeMutation
 ) -> RecipeMutationResult:
-    """Restore the stored content of a deleted recipe, regardless of the quota."""
+    """Restore the stored content of a deleted recipe."""
     updated_at = conflicts.correct_updated_at(mutation)
     caller = lock_caller(user_id)
     if claim_mutation(user_id, mutation):
         recipe = _load_unpurged_recipe(caller, recipe_id)
+        if recipe.deleted_at is not None:
+            access.charge_undo_quota(caller.user, _get_scope(recipe), recipe.deleted_at)
         # With another base the device has not seen this content, so its next edit must conflict.
         if mutation.base_mutation_id == recipe.last_mutation_id:
             _set_last_mutation(recipe, mutation, updated_at)
@@ -141,9 +136,7 @@ def _create_recipe(caller: Caller, recipe_id: UUID, fields: RecipeInput) -> Reci
     # A tombstone without a row means that the recipe was deleted with its owner's account.
     if scope.is_household and find_removed_ids(Recipe, scope, [recipe_id]):
         raise RecipeNotFoundError(recipe_id)
-    access.require_creation_quota(user, scope, fields.source)
-    if fields.source == RecipeSource.DICTATED:
-        user.dictation_count += 1
+    access.charge_creation_quota(user, scope, fields.source)
     original_id = fields.copied_from_id if fields.source == RecipeSource.COPIED else None
     return Recipe(
         id=recipe_id,
@@ -165,6 +158,7 @@ def _copy_readable_photo(user_id: UUID, original_id: UUID) -> UUID | None:
 
 def _mark_restored(recipe: Recipe) -> None:
     clear_tombstones(Recipe, _get_scope(recipe), [recipe.id])
+    restore_entries(recipe)
     recipe.deleted_at = None
     recipe.is_purged = False
 

@@ -5,6 +5,7 @@ from sqlalchemy import delete, select, update
 
 from tellspoon.clock import get_current_time
 from tellspoon.database import session, transaction
+from tellspoon.plans.models import SuspendedPlanEntry
 from tellspoon.recipes.models import Recipe, RecipeConflict
 from tellspoon.recipes.rows import delete_rows
 
@@ -30,7 +31,8 @@ def _purge_batch() -> int:
             .with_for_update(skip_locked=True)
         ).all()
         delete_rows(recipe_ids)
-        session.execute(delete(RecipeConflict).where(RecipeConflict.recipe_id.in_(recipe_ids)))
+        for model in (RecipeConflict, SuspendedPlanEntry):
+            session.execute(delete(model).where(model.recipe_id.in_(recipe_ids)))
         session.execute(
             update(Recipe)
             .where(Recipe.id.in_(recipe_ids))

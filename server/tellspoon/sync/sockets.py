@@ -7,7 +7,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from tellspoon.auth.sessions import authenticate_token
 from tellspoon.config import Settings
 from tellspoon.database import transaction
-from tellspoon.errors import Reason
+from tellspoon.errors import TRANSIENT_DATABASE_ERRORS, Reason
 
 
 def init_sockets(app: Flask, settings: Settings) -> None:
@@ -26,10 +26,14 @@ def init_sockets(app: Flask, settings: Settings) -> None:
 
 def _authenticate_connection(auth: object) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
-    with transaction():
-        principal = (
-            authenticate_token(token) if isinstance(token, str) and token.isascii() else None
-        )
+    if not (isinstance(token, str) and token.isascii()):
+        raise SocketRefusedError(Reason.UNAUTHORIZED)
+    try:
+        with transaction():
+            principal = authenticate_token(token)
+    except TRANSIENT_DATABASE_ERRORS as error:
+        # Any other exception sends no response, and the client would never reconnect.
+        raise SocketRefusedError(Reason.SERVER_ERROR) from error
     if principal is None:
         raise SocketRefusedError(Reason.UNAUTHORIZED)
     join_room(str(principal.session_id))

@@ -29,6 +29,8 @@ class User(Base):
     tier: Mapped[Tier] = mapped_column(default=Tier.FREE)
     tier_expires_at: Mapped[datetime | None]
     dictation_count: Mapped[int] = mapped_column(default=0)
+    # The last time that the free tier's recipe limit admitted a recipe.
+    quota_charged_at: Mapped[datetime | None]
     # The last revision allocated in the user's personal scope.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -5,7 +5,7 @@ import pytest
 
 from tellspoon.clock import get_current_time
 from tellspoon.photos.tasks import purge_unattached_photos
-from tests.images import upload_photo
+from tests.images import find_photo_files, upload_photo
 from tests.responses import get_error
 
 
@@ -26,12 +26,15 @@ def friend_client(factory, owner, sign_in):
     return sign_in(friend)
 
 
-def count_files(settings, photo_key):
-    return len(list(settings.photo_directory.rglob(f"{photo_key}*")))
-
-
 def test_unknown_photo_is_not_found(owner, sign_in):
     assert get_error(sign_in(owner).get(f"/photos/{uuid4()}")) == (404, "not_found")
+
+
+def test_photo_whose_file_is_missing_is_not_found(owner, photo_key, sign_in, settings):
+    for path in find_photo_files(settings, photo_key):
+        path.unlink()
+
+    assert get_error(sign_in(owner).get(f"/photos/{photo_key}")) == (404, "not_found")
 
 
 def test_unattached_photo_is_not_shared_with_friends(friend_client, photo_key):
@@ -65,7 +68,7 @@ def test_job_purges_an_unattached_photo_after_30_days(
 
     purge_unattached_photos.delay()
 
-    assert count_files(settings, photo_key) == expected_file_count
+    assert len(find_photo_files(settings, photo_key)) == expected_file_count
 
 
 def test_job_keeps_an_attached_photo(
@@ -76,4 +79,4 @@ def test_job_keeps_an_attached_photo(
 
     purge_unattached_photos.delay()
 
-    assert count_files(settings, photo_key) == 2
+    assert len(find_photo_files(settings, photo_key)) == 2

@@ -1,9 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Event
 
+from sqlalchemy import select
+
 from tellspoon.households.models import Household
 from tellspoon.recipes import ownership
 from tellspoon.scopes import lock_scopes
+from tellspoon.users.models import User
 from tests.concurrency import run_concurrently
 from tests.device import get_ids
 from tests.responses import get_error
@@ -134,3 +137,16 @@ def test_account_deletion_keeps_the_lock_order_if_the_user_joins_meanwhile(
         response = device.client.delete("/me")
 
     assert (response.status_code, futures[0].exception()) == (204, None)
+
+
+def test_account_deletion_locks_the_owner_of_a_returned_recipe_that_has_the_users_photo(
+    factory, device, paid_device, open_session
+):
+    factory.create_recipe(paid_device.user, photo_key=factory.create_photo(device.user))
+
+    with open_session():
+        ownership.lock_user_records(device.user.id)
+        with open_session() as session:
+            unlocked_ids = session.scalars(select(User.id).with_for_update(skip_locked=True)).all()
+
+    assert unlocked_ids == []

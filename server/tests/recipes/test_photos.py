@@ -1,6 +1,7 @@
 import pytest
 
 from tests.device import generate_id
+from tests.images import find_photo_files
 from tests.responses import get_error
 
 
@@ -67,6 +68,16 @@ def test_copy_has_its_own_photo_that_outlives_the_original(factory, device, crea
 def test_copy_of_an_unreadable_recipe_has_no_photo(factory, device):
     stranger = factory.create_user(share_cookbook=True)
     original = factory.create_recipe(stranger, photo_key=factory.create_photo(stranger))
+
+    response = device.create_recipe(source="copied", copiedFromId=original.id)
+
+    assert response.json["recipe"]["photoKey"] is None
+
+
+def test_copy_is_saved_without_a_photo_whose_file_is_missing(factory, device, photo_key, settings):
+    original = factory.create_recipe(device.user, photo_key=photo_key)
+    for path in find_photo_files(settings, photo_key):
+        path.unlink()
 
     response = device.create_recipe(source="copied", copiedFromId=original.id)
 

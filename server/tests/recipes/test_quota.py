@@ -1,7 +1,9 @@
 from collections import Counter
+from datetime import timedelta
 
 import pytest
 
+from tellspoon.clock import get_current_time
 from tests.concurrency import run_concurrently
 from tests.device import build_envelope, generate_id
 from tests.responses import get_error
@@ -16,6 +18,14 @@ def full_cookbook(factory, device):
 
 def get_dictation_count(device):
     return device.pull_page()["user"]["dictationCount"]
+
+
+def replace_recipes(device, recipes):
+    """Delete `recipes` and create as many new ones. Return each recipe with its deletion."""
+    deletions = [(recipe, device.delete_recipe(recipe)) for recipe in recipes]
+    for _ in recipes:
+        device.create_recipe()
+    return deletions
 
 
 @pytest.mark.parametrize("source", SOURCES)
@@ -125,10 +135,54 @@ def test_restoration_checks_the_quota(device, full_cookbook):
     assert get_error(device.edit_recipe(full_cookbook[0])) == (403, "quota")
 
 
-def test_undo_ignores_the_quota(device, full_cookbook):
+def test_undo_works_although_another_recipe_was_added_meanwhile(device, full_cookbook):
     deletion = device.delete_recipe(full_cookbook[0])
     device.create_recipe()
 
     device.undo_deletion(full_cookbook[0], deletion)
 
     assert len(device.pull_page()["recipes"]) == 21
+
+
+def test_undo_works_for_a_lapsed_user_far_above_the_limit(factory, create_device):
+    device = create_device(factory.create_lapsed_user())
+    device.create_recipe()
+    recipe, *_ = factory.create_recipes(device.user, 33)
+
+    device.undo_deletion(recipe, device.delete_recipe(recipe))
+
+    assert len(device.pull_page()["recipes"]) == 34
+
+
+def test_queued_undo_works_after_the_cookbook_grew_and_the_tier_lapsed(
+    factory, create_device, advance_time
+):
+    expires_at = get_current_time() + timedelta(days=14)
+    device = create_device(factory.create_paid_user(tier_expires_at=expires_at))
+    recipe, *_ = factory.create_recipes(device.user, 33)
+    deletion = device.delete_recipe(recipe)
+    device.create_recipe()
+    advance_time(timedelta(days=20))
+
+    device.undo_deletion(recipe, deletion)
+
+    assert len(device.pull_page()["recipes"]) == 34
+
+
+def test_undoing_the_deletions_of_replaced_recipes_stops_at_25(device, full_cookbook):
+    deletions = replace_recipes(device, full_cookbook[:6])
+
+    responses = [device.undo_deletion(recipe, deletion) for recipe, deletion in deletions]
+
+    assert get_error(responses[-1]) == (403, "quota")
+    assert len(device.pull_page()["recipes"]) == 25
+
+
+def test_deleting_a_recipe_to_undo_an_older_deletion_does_not_pass_25(device, full_cookbook):
+    older_deletion, *deletions = replace_recipes(device, full_cookbook[:6])
+    for recipe, deletion in deletions:
+        device.undo_deletion(recipe, deletion)
+    newer_deletion = device.delete_recipe(full_cookbook[-1])
+    device.undo_deletion(*older_deletion)
+
+    assert get_error(device.undo_deletion(full_cookbook[-1], newer_deletion)) == (403, "quota")

@@ -1,13 +1,12 @@
 """Real WebSockets to two gunicorn workers. Writes happen in a third process: this one."""
 
 import operator
-from queue import Queue
 
 import pytest
 import requests
 import socketio
 
-from tests.api_process import run_api_process
+from dev.processes import run_api_process
 from tests.device import (
     build_envelope,
     build_plan_entry,
@@ -15,26 +14,13 @@ from tests.device import (
     build_shopping_item,
     generate_id,
 )
+from tests.listener import Listener
 
-EVENT_TIMEOUT_SECONDS = 20
 
-
-class Listener:
-    """The socket of one device."""
-
+class DrainableListener(Listener):
     def __init__(self, app):
+        super().__init__()
         self._emitter = app.extensions["socketio"]
-        self._events = Queue()
-        self.client = socketio.Client(reconnection=False, handle_sigint=False)
-        self.client.on("*", lambda *event: self._events.put(event))
-
-    def connect(self, url, auth):
-        self.client.connect(
-            url, auth=auth, transports=["websocket"], wait_timeout=EVENT_TIMEOUT_SECONDS
-        )
-
-    def wait_for_event(self):
-        return self._events.get(timeout=EVENT_TIMEOUT_SECONDS)
 
     def drain_events(self):
         """Return the events emitted so far: those that arrive before a marker emitted now."""
@@ -45,8 +31,11 @@ class Listener:
 
 @pytest.fixture(scope="module")
 def worker_urls(settings, database_url):
-    with run_api_process(settings) as first_url, run_api_process(settings) as second_url:
-        yield [first_url, second_url]
+    with (
+        run_api_process(settings, "--workers=1") as first_process,
+        run_api_process(settings, "--workers=1") as second_process,
+    ):
+        yield [first_process.url, second_process.url]
 
 
 @pytest.fixture(autouse=True)
@@ -60,7 +49,7 @@ def connect_socket(app, worker_urls):
     listeners = []
 
     def connect_socket(device, worker_index=0):
-        listener = Listener(app)
+        listener = DrainableListener(app)
         listeners.append(listener)
         listener.connect(worker_urls[worker_index], {"token": device.token})
         return listener
@@ -155,12 +144,10 @@ def test_revoked_session_cannot_connect(device, connect_socket):
 
 
 @pytest.mark.parametrize("auth", [None, "token", {"token": 1}, {"token": "x"}, {"token": "\ud83e"}])
-def test_connection_without_a_valid_token_is_refused(app, worker_urls, auth):
-    listener = Listener(app)
-    errors = []
-    listener.client.on("connect_error", errors.append)
+def test_connection_without_a_valid_token_is_refused(worker_urls, auth):
+    listener = Listener()
 
     with pytest.raises(socketio.exceptions.ConnectionError):
         listener.connect(worker_urls[0], auth)
 
-    assert errors == [{"message": "unauthorized"}]
+    assert listener.connection_errors == [{"message": "unauthorized"}]

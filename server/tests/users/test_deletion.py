@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tellspoon.database import Base
-from tests.images import upload_photo
+from tests.images import find_photo_files, upload_photo
 from tests.responses import get_error
 
 
@@ -108,8 +108,8 @@ def test_only_the_users_photo_files_are_deleted(owner, member, sign_in, settings
 
     sign_in(member).delete("/me")
 
-    assert not any(settings.photo_directory.rglob(f"{deleted_key}*"))
-    assert any(settings.photo_directory.rglob(f"{kept_key}*"))
+    assert not find_photo_files(settings, deleted_key)
+    assert find_photo_files(settings, kept_key)
 
 
 def test_every_session_is_revoked(member, sign_in):
