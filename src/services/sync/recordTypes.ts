@@ -1,8 +1,10 @@
 import type { RecordTypeName } from '../../types/sync';
+import { planRecordType } from '../plans/planRecordType';
 import { recipeRecordType } from '../recipes/recipeRecordType';
+import { shoppingRecordType } from '../shopping/shoppingRecordType';
 import type { RecordType } from './recordType';
 
-export const RECORD_TYPES: RecordType[] = [recipeRecordType];
+export const RECORD_TYPES: RecordType[] = [recipeRecordType, planRecordType, shoppingRecordType];
 
 export function getRecordType(name: RecordTypeName): RecordType {
   const recordType = RECORD_TYPES.find((candidate) => candidate.name === name);
