@@ -1,0 +1,249 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { insertNotice } from '../../../../src/services/database/noticeRepository';
+import { planRecordType } from '../../../../src/services/plans/planRecordType';
+import { createId } from '../../../../src/utils/ids';
+import { buildPaidUser } from '../../../support/accountFactories';
+import { buildHouseholdSummary, buildRecipe } from '../../../support/factories';
+import { buildFullDay, buildPlanEntry, TUESDAY } from '../../../support/planFactories';
+import { pressButton, pressElement } from '../../../support/pressElement';
+import { flushAsyncWork, renderApp } from '../../../support/renderApp';
+import { seedRecords } from '../../../support/testDatabase';
+
+const soup = buildRecipe({ title: 'Soup' });
+const pie = buildRecipe({ title: 'Pie' });
+const mondaySoup = buildPlanEntry({ recipeId: soup.id });
+const tuesdayPie = buildPlanEntry({ recipeId: pie.id, date: TUESDAY });
+const household = buildHouseholdSummary();
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-02-09T12:00:00') }));
+
+function renderPlanner(
+  options: Parameters<typeof renderApp>[0] = {},
+  entries = [mondaySoup, tuesdayPie]
+) {
+  return renderApp({
+    url: '/planner',
+    user: buildPaidUser(),
+    recipes: [soup, pie],
+    prepare: ({ database }) => seedRecords(database, planRecordType, entries),
+    ...options,
+  });
+}
+
+/** Returns the titles in the row of the day whose name starts with `dayName`. */
+function listDishes(dayName: string) {
+  const row = screen.getByLabelText(new RegExp(`^${dayName}.* February$`));
+  return within(row)
+    .queryAllByText(/^(Soup|Pie)$/)
+    .map((element) => element.props.children);
+}
+
+describe('the week', () => {
+  it('has seven columns from Monday, with today marked', async () => {
+    await renderPlanner();
+
+    const columns = screen.getAllByRole('button', { name: /February, \d dish/ });
+
+    expect(columns).toHaveLength(7);
+    expect(columns[0]).toHaveAccessibleName('Monday 8 February, 1 dish');
+    expect(columns[1]).toHaveAccessibleName('Today, Tuesday 9 February, 1 dish');
+    expect(columns[6]).toHaveAccessibleName('Sunday 14 February, 0 dishes');
+  });
+
+  it('says what to do when it is empty', async () => {
+    await renderPlanner({}, []);
+
+    expect(screen.getByText('Drag dishes onto days.')).toBeOnTheScreen();
+  });
+
+  it('returns to the current one when its title is pressed', async () => {
+    await renderPlanner();
+    await pressButton('Previous week');
+
+    await pressButton(/1 – 7 Feb/);
+
+    expect(listDishes('Monday 8')).toEqual(['Soup']);
+  });
+
+  it('opens the recipe of a dish', async () => {
+    await renderPlanner();
+
+    await pressButton('Soup');
+
+    expect(screen.getByRole('button', { name: 'Start cooking' })).toBeOnTheScreen();
+  });
+
+  it('explains why a single dish cannot be shuffled', async () => {
+    await renderPlanner({}, [mondaySoup]);
+
+    await pressButton('Shuffle');
+
+    expect(screen.getByText(/plan different dishes on at least two days/)).toBeOnTheScreen();
+  });
+
+  it('is cleared, and comes back with Undo', async () => {
+    await renderPlanner();
+    await pressButton('Week actions');
+
+    await pressButton('Clear week');
+    expect(listDishes('Monday')).toEqual([]);
+
+    await pressButton('Undo');
+    expect(listDishes('Monday')).toEqual(['Soup']);
+  });
+
+  it('shows why a change was rolled back', async () => {
+    const { session } = await renderPlanner();
+    const notice = { kind: 'rolledBack', description: 'Not added.', reason: 'day_full' } as const;
+
+    await act(() => session.sync.commitChanges((transaction) => insertNotice(transaction, notice)));
+    await flushAsyncWork();
+
+    expect(screen.getByText('Not added. That day already has 6 dishes.')).toBeOnTheScreen();
+  });
+});
+
+describe('without gestures', () => {
+  it('adds a dish to the first empty day from today', async () => {
+    await renderPlanner({}, [tuesdayPie]);
+    await pressButton('Add dishes');
+
+    await pressButton('Add Soup to Wednesday');
+    await pressButton('Done');
+
+    expect(listDishes('Wednesday')).toEqual(['Soup']);
+  });
+
+  it('refuses a seventh dish with the reason', async () => {
+    await renderPlanner({}, buildFullDay({ recipeId: soup.id }));
+    await pressButton('Add dishes');
+    await pressButton(/^Monday/);
+
+    await pressButton('Add Pie to Monday');
+
+    expect(screen.getByText('That day already has 6 dishes.')).toBeOnTheScreen();
+  });
+
+  it('searches the picker', async () => {
+    await renderPlanner();
+    await pressButton('Add a dish to Friday');
+
+    fireEvent.changeText(screen.getByRole('searchbox'), ' SOU');
+    await flushAsyncWork();
+
+    expect(screen.getByRole('button', { name: /to Friday/ })).toHaveAccessibleName(/Soup/);
+  });
+
+  it('moves a dish to another week', async () => {
+    await renderPlanner();
+    await pressButton('Move or remove Soup');
+    await pressButton('Move to another day');
+    await pressButton('Next week');
+
+    await pressButton('Thursday 18');
+    expect(listDishes('Monday')).toEqual([]);
+
+    await pressButton('Next week');
+    expect(listDishes('Thursday 18')).toEqual(['Soup']);
+  });
+
+  it('removes a dish', async () => {
+    await renderPlanner();
+    await pressButton('Move or remove Soup');
+
+    await pressButton('Remove from plan');
+
+    expect(listDishes('Monday')).toEqual([]);
+  });
+});
+
+describe('Add to plan', () => {
+  it('adds the recipe to the chosen day', async () => {
+    await renderPlanner();
+    await pressButton('Soup');
+    await pressButton('Add to plan');
+
+    await pressButton(/^Today/);
+    await pressButton('Back');
+
+    expect(listDishes('Tuesday')).toEqual(['Pie', 'Soup']);
+  });
+
+  it('copies nothing when a member chooses the personal plan', async () => {
+    const { services } = await renderPlanner({ url: `/recipe/${soup.id}`, household });
+    await pressButton('Add to plan');
+    await pressElement('radio', 'My plan');
+
+    await pressButton('Friday 12');
+
+    expect(screen.getByText('Added to Friday 12')).toBeOnTheScreen();
+    expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  });
+
+  it('opens the paywall for a free user', async () => {
+    await renderPlanner({ url: `/recipe/${soup.id}`, user: {} }, []);
+
+    await pressButton('Add to plan');
+
+    expect(screen.getByRole('heading', { name: 'Tellspoon Pro' })).toBeOnTheScreen();
+  });
+});
+
+describe('in a household', () => {
+  it('opens the household’s plan, which a free member can edit', async () => {
+    await renderPlanner({ user: {}, household: buildHouseholdSummary({ ownerId: createId() }) });
+
+    expect(screen.getByRole('button', { name: 'Plan to show: Household' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add a dish to Monday' })).toBeOnTheScreen();
+  });
+
+  it('shares nothing if copying the private recipes is declined', async () => {
+    const { services, database } = await renderPlanner({ household });
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+    await pressButton(/Plan to show/);
+    await pressButton(/My plan/);
+    await pressButton('Week actions');
+
+    await pressButton(/Share to household/);
+
+    expect(services.dialogs.requestConfirmation).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringContaining('“Soup”, “Pie”') })
+    );
+    expect(await database.queryRows('SELECT 1 FROM outbox')).toEqual([]);
+  });
+});
+
+describe('on the free tier', () => {
+  it('introduces the planner and leads to the paywall', async () => {
+    await renderPlanner({ user: {} }, []);
+    expect(screen.getByRole('heading', { name: 'Plan your week' })).toBeOnTheScreen();
+
+    await pressButton('See Tellspoon Pro');
+
+    expect(screen.getByRole('heading', { name: 'Tellspoon Pro' })).toBeOnTheScreen();
+  });
+
+  it('leads to the shopping list', async () => {
+    await renderPlanner({ user: {} }, []);
+
+    await pressButton('Shopping list');
+
+    expect(screen.getByRole('heading', { name: 'Shopping list' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['user', undefined],
+    ['household owner', household],
+  ])('is read-only for a lapsed %s, with the reason', async (_role, ownHousehold) => {
+    const entry = { ...mondaySoup, householdId: ownHousehold?.id ?? null };
+
+    await renderPlanner({ user: buildPaidUser('trial', -1), household: ownHousehold }, [entry]);
+
+    expect(screen.getByText(/has ended, so the planner is read-only/)).toBeOnTheScreen();
+    expect(listDishes('Monday')).toEqual(['Soup']);
+    expect(
+      screen.queryByRole('button', { name: /Shuffle|Add.* dish|Move|Week actions/ })
+    ).toBeNull();
+    expect(screen.getByRole('button', { name: 'Add week to shopping list' })).toBeEnabled();
+  });
+});

@@ -1,0 +1,113 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { readData } from '../../src/services/api/client';
+import {
+  addCalendarDays,
+  formatDate,
+  getCalendarDate,
+  getWeekStart,
+} from '../../src/utils/calendarDates';
+import { createId } from '../../src/utils/ids';
+import type { TestAccount } from './accounts';
+import { uploadRecipe } from './recipes';
+
+const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+/** Recipe titles by weekday. A day without dishes has no key. */
+type WeekTitles = Record<string, string[]>;
+
+export async function uploadPlanEntries(
+  account: TestAccount,
+  householdId: string | null,
+  entries: { recipeId: string; date: string }[]
+) {
+  const added = entries.map((entry, position) => ({ ...entry, id: createId(), position }));
+  const body = { mutationId: createId(), householdId, added, moved: [], removedIds: [] };
+  await readData(account.api.POST('/plan-entries/batch', { body }));
+}
+
+/** Creates a recipe for each title, and plans it in the current week. */
+export async function uploadWeek(
+  account: TestAccount,
+  week: WeekTitles,
+  householdId: string | null = null
+) {
+  const startDate = getWeekStart(getCalendarDate(new Date()));
+  const entries = [];
+  for (const [weekday, titles] of Object.entries(week)) {
+    const date = addCalendarDays(startDate, WEEKDAYS.indexOf(weekday));
+    for (const title of titles) {
+      entries.push({ date, recipeId: await uploadRecipe(account, { title, householdId }) });
+    }
+  }
+  await uploadPlanEntries(account, householdId, entries);
+}
+
+/** Returns the plan as the server has it. */
+export async function fetchWeek(account: TestAccount, scopeId = account.user.id) {
+  const params = { query: { scopeId, cursor: 0 } };
+  const { planEntries, recipes } = await readData(account.api.GET('/changes', { params }));
+  const week: WeekTitles = {};
+  for (const { date, recipeId } of planEntries.sort(
+    (first, second) => first.position - second.position
+  )) {
+    const { title } = recipes.find(({ id }) => id === recipeId)!;
+    (week[formatDate(date, 'weekday')] ??= []).push(title);
+  }
+  return week;
+}
+
+/** Returns the plan as the screen shows it. */
+export async function readWeek(page: Page) {
+  const week: WeekTitles = {};
+  for (const weekday of WEEKDAYS) {
+    const labels = await getDayRow(page, weekday)
+      .getByLabel('Move or remove')
+      .evaluateAll((buttons) => buttons.map((button) => button.ariaLabel!));
+    if (labels.length > 0) {
+      week[weekday] = labels.map((label) => label.replace('Move or remove ', ''));
+    }
+  }
+  return week;
+}
+
+export function expectWeek(page: Page, expectedWeek: WeekTitles) {
+  return expect.poll(() => readWeek(page)).toEqual(expectedWeek);
+}
+
+export async function openPlanner(page: Page) {
+  await page.getByRole('tab', { name: 'Planner' }).click();
+  await expect(getDayRow(page, 'Monday')).toBeVisible();
+  return page;
+}
+
+export function getDayColumn(page: Page, weekday: string): Locator {
+  return page.getByRole('button', { name: new RegExp(`${weekday} .*, \\d dish`) });
+}
+
+export function getDayRow(page: Page, dayName: string): Locator {
+  return page.getByRole('group', { name: dayName, includeHidden: true });
+}
+
+/** Presses `source`, waits `holdDurationMs`, and moves to `target` without releasing. */
+export async function dragOver(source: Locator, target: Locator, holdDurationMs = 600) {
+  const page = source.page();
+  await source.hover();
+  await page.mouse.down();
+  await page.waitForTimeout(holdDurationMs);
+  const { x, y } = await getCenter(target);
+  await page.mouse.move(x, y, { steps: 20 });
+}
+
+export async function swipeLeft(source: Locator, distance: number) {
+  const { mouse } = source.page();
+  await source.hover();
+  const { x, y } = await getCenter(source);
+  await mouse.down();
+  await mouse.move(x - distance, y, { steps: 20 });
+  await mouse.up();
+}
+
+async function getCenter(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
