@@ -16,6 +16,7 @@ describe('amounts', () => {
     ['2 cloves', '2 cloves'],
     ['2 to 3 tbsp oil', '2 tbsp oil (2 to 3 tbsp)'],
     ['a spoonful or two of honey', '1 tbsp honey (or two)'],
+    ['1 lb 4 oz of flour', '1.25 lb flour'],
     ['2 lbs of chuck', '2 lb chuck'],
     ['a 400g tin of tomatoes', '1 can tomatoes (400g)'],
     ['the juice of half a lemon', '0.5 lemon (juice)'],

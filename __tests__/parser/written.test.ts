@@ -82,6 +82,7 @@ describe('parseIngredientLine', () => {
   it.each([
     ['en', '2 lemons', 2, null, 'lemons', null],
     ['en', '- 1-1/2 tsp. vanilla', 1.5, 'tsp', 'vanilla', null],
+    ['en', 'lemons x2', 2, null, 'lemons', null],
     ['en', '1 T oil', 1, 'tbsp', 'oil', null],
     ['en', '2 T-bone steaks', 2, null, 'T-bone steaks', null],
     ['en', '2 (14 oz) cans tomatoes, drained', 2, 'can', 'tomatoes', 'drained, 14 oz'],

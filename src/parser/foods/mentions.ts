@@ -46,6 +46,7 @@ function canCountUnknownFood(terms: Term[], index: number): boolean {
   }
   return (
     previous.with ||
+    previous.preverb ||
     !(
       previous.preposition ||
       previous.approximation ||

@@ -94,11 +94,14 @@ function matchHeadFirstName(
   hasAmount: boolean,
   syntax: Syntax
 ): number {
-  const headIndex = skipForward(terms, from, (tags) => isModifier(tags) && !tags.dish);
+  // After "un kilo de", any word before another "de" is a noun: "plat de côtes".
+  const isBetweenLinks = hasAmount && getTags(terms, from - 1).of && getTags(terms, from + 1).of;
+  const headIndex = isBetweenLinks
+    ? from
+    : skipForward(terms, from, (tags) => isModifier(tags) && !tags.dish);
   const head = getTags(terms, headIndex);
-  // "plat de côtes"
-  const isCut = head.equipment && getTags(terms, from - 1).of && getTags(terms, headIndex + 1).of;
-  if (!(canBeHead(head) || isCut) || (head.unknown && !hasAmount)) return from;
+
+  if (!(canBeHead(head) || isBetweenLinks) || (head.unknown && !hasAmount)) return from;
   let to = headIndex + 1;
   while (to - from < MAX_NAME_TERM_COUNT) {
     const tags = getTags(terms, to);

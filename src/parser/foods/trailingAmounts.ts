@@ -18,7 +18,7 @@ function findAmountAfter(terms: Term[], mention: Mention): number | null {
 function isFreeAmount(terms: Term[], index: number): boolean {
   const { tags, unit, value } = getTerm(terms, index);
   const next = getTags(terms, index + 1);
-  if (value === null || tags.indefinite || next.intervalCue) return false;
+  if (value === null || tags.indefinite || next.intervalCue || next.of) return false;
   return unit !== null || next.punctuation || next.and || next.amount || next.methodCue;
 }
 
@@ -60,7 +60,8 @@ export function attachTrailingAmounts(terms: Term[], mentions: Mention[]): Menti
     const continuesPattern =
       (lostAmount || (opensList && unit !== null)) && !getTags(terms, amountIndex + 1).of;
     // "150 of ham, 150 grams" repeats the number to add its unit.
-    const lacksAmount = mention.unit === null && (mention.quantity ?? value) === value;
+    const addsUnit = mention.quantity === value && unit !== null;
+    const lacksAmount = mention.unit === null && (mention.quantity === null || addsUnit);
     if (!lacksAmount || !(startsChain[index] || (continuesPattern && mention.quantity === null))) {
       return mention;
     }

@@ -22,9 +22,13 @@ function reusesAmount(mention: Mention, row: Row, isListed: boolean): boolean {
 /** Returns the weakest match with `row` at which a food without a quantity refers back to it. */
 function getMinReferenceRank({ mention, identity, isListed }: Row, row: Row): number {
   if (isListed) return MATCH.exact;
-  if (!mention.isDefinite) return MATCH.hypernym;
+  const isHypernym = identity.hypernymGroups.length > 0;
+  if (!mention.isDefinite) {
+    const canBeUnlistedMember = isHypernym && row.isListed && row.identity.coreWords.length === 0;
+    return canBeUnlistedMember ? MATCH.sameGroup : MATCH.hypernym;
+  }
   if (mention.nameTerms.every(({ tags }) => tags.seasoning)) return MATCH.sharedWord;
-  return row.isListed || identity.hypernymGroups.length > 0 ? MATCH.sameGroup : MATCH.sharedWord;
+  return row.isListed || isHypernym ? MATCH.sameGroup : MATCH.sharedWord;
 }
 
 function addCandidate(rows: Row[], { mention, isListed }: Candidate, lexicon: Lexicon): void {

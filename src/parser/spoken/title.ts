@@ -147,7 +147,8 @@ function matchFirstSentence(terms: Term[]): Title {
     (tags) => tags.aside || (canBeInHeadline(tags) && !tags.verb && !tags.preposition)
   );
   const next = getTerm(terms, to);
-  const isComplete = next.text === '.' || next.tags.listCue;
+  const isComplete =
+    next.text === '.' || next.tags.listCue || (next.text === ',' && from === 0 && to > 1);
   return to > from && isComplete ? { from, to, announcement: { from: 0, to } } : NO_TITLE;
 }
 

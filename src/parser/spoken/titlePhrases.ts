@@ -73,7 +73,7 @@ function isCircumstance(terms: Term[], part: TermRange, previous: TermRange): bo
   const link = getTags(terms, previous.to);
   if (hasTerm(terms, part, (tags) => isEdible(tags) || tags.dish || tags.product)) return false;
   if (link.into && part.from > previous.to + 1) return true;
-  if (getTerm(terms, part.to).text === '.' && !link.into) return false;
+  if (getTerm(terms, part.to).text === '.') return false;
   const isKind =
     link.of || link.kindLink || link.quantifier || link.rangeLink || link.with || link.and;
   const followsFood = hasTerm(terms, previous, (tags) => isNoun(tags) || isAdjective(tags));

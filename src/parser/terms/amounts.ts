@@ -1,6 +1,6 @@
 import { addTag, createTags } from '../lexicon/tags';
 import { joinNotes } from '../text';
-import { isContainerUnit, isExactUnit, isPortionUnit } from '../units';
+import { isContainerUnit, isExactUnit, isPortionUnit, type UnitId } from '../units';
 import { findUpperCountEnd, matchTrailingFraction } from './numbers';
 import { isAdjective, isNoteWord, isPause } from './predicates';
 import {
@@ -16,9 +16,14 @@ import {
 } from './term';
 
 const AMOUNT = createTags('amount');
+const SETTING = createTags('setting');
 /** The food groups that are sold in cuts. */
 const CUT_GROUPS = ['meat', 'seafood'];
-const SETTING = createTags('setting');
+const SUBUNITS: Partial<Record<UnitId, { unit: UnitId; count: number }>> = {
+  kg: { unit: 'g', count: 1000 },
+  l: { unit: 'ml', count: 1000 },
+  lb: { unit: 'oz', count: 16 },
+};
 
 /** Matches "180 degrees", "gas mark 4", "9 by 13" or "3 times". */
 function matchSetting(terms: Term[], from: number): TermMatch | null {
@@ -141,11 +146,27 @@ function matchSizedContainer(terms: Term[], from: number): TermMatch | null {
   return mergeTerms(terms, { from, to: unitIndex + 1 }, { ...fields, unit });
 }
 
+/** Matches an amount and a smaller one that adds to it: "1 lb 4 oz", "un chilo e 200 grammi". */
+function matchAmountSum(terms: Term[], from: number): TermMatch | null {
+  const { tags, value, unit } = getTerm(terms, from);
+  const subunit = tags.amount && unit && SUBUNITS[unit];
+  if (!subunit || value === null) return null;
+  const index = getTags(terms, from + 1).and ? from + 2 : from + 1;
+  const part = getTerm(terms, index);
+  // In "figs 1 kg and 200 g sugar", the first amount belongs to the food before it.
+  const isTrailing = getTags(terms, skipBackward(terms, from, isPause) - 1).food;
+  if (part.unit !== subunit.unit || part.value === null || isTrailing) return null;
+  return mergeTerms(terms, { from, to: index + 1 }, { value: value + part.value / subunit.count });
+}
+
 /** Classifies each remaining number as a setting or as an amount, and merges it with its unit. */
 export function mergeAmounts(terms: Term[]): Term[] {
   const merged = replaceMeasures(
     terms,
     (source, index) => matchSetting(source, index) ?? matchAmount(source, index)
   );
-  return replaceMeasures(merged, matchSizedContainer);
+  return replaceMeasures(
+    merged,
+    (source, index) => matchAmountSum(source, index) ?? matchSizedContainer(source, index)
+  );
 }

@@ -42,9 +42,10 @@ function resolveUnlistedWord(terms: Term[], index: number, syntax: Syntax): Tags
 
 function resolveListedVerb(terms: Term[], index: number, syntax: Syntax): Tags {
   const tags = getTags(terms, index);
-  // "2 pounds of chuck"
-  const isMeasured = getTags(terms, index - 1).of && getTerm(terms, index - 2).unit !== null;
-  if (isMeasured && !hasNominalMeaning(tags)) return UNKNOWN;
+  // "2 pounds of chuck", "bicarbonate de soude"
+  const owner = getTerm(terms, index - 2);
+  const isComplement = getTags(terms, index - 1).of && (owner.unit !== null || owner.tags.food);
+  if (isComplement && !hasNominalMeaning(tags)) return UNKNOWN;
   if (!isUsedAsVerb(terms, index, syntax)) return removeVerbTags(tags);
   if (!hasNominalMeaning(tags)) return tags;
   const verbTags = tags.finalVerb ? FINAL_VERB : VERB;

@@ -53,7 +53,8 @@ function readLeadingAmount(terms: Term[]): Amount & { to: number } {
     terms,
     0,
     (tags) =>
-      !tags.amount && (tags.approximation || tags.quantifier || tags.size || tags.punctuation)
+      !tags.amount &&
+      (tags.approximation || tags.quantifier || tags.size || tags.punctuation || tags.dimensionLink)
   );
   const { tags, value, unit, note } = getTerm(terms, index);
   const isBareUnit =
@@ -85,7 +86,8 @@ function findWrittenNameEnd(terms: Term[], from: number, lexicon: Lexicon): numb
     const { tags, text } = getTerm(terms, index);
     const isAlternative =
       tags.or && (isEdible(getTags(terms, index - 1)) || getTags(terms, index + 1).amount);
-    const isNote = findTrailingNotesEnd(terms, index, lexicon.syntax) > index;
+    const isMultiplier = tags.dimensionLink && getTags(terms, index + 1).amount;
+    const isNote = isMultiplier || findTrailingNotesEnd(terms, index, lexicon.syntax) > index;
     if (hasNoun && (',;:–—-'.includes(text) || endsName(tags) || isAlternative || isNote))
       return index;
     hasNoun ||=

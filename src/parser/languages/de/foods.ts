@@ -54,7 +54,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       hähnchenbrust, hühnerbrust, putenbrust, schweinefilet, hähnchenbrustfilet, rindergulasch,
       cervelat, landjäger, krakauer, debreziner, knacker, pinkel, brät, schwarte, gulaschfleisch,
       wildschwein, hase, wachtel, poulet, gockel, stelze, karree, beiried, lungenbraten,
-      bauchfleisch, eisbein, suppenfleisch, markknochen`,
+      bauchfleisch, eisbein, suppenfleisch, markknochen, würstle, würstli`,
   },
   seafood: {
     hypernyms: `fisch`,

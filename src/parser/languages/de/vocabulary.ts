@@ -72,7 +72,8 @@ export const adjectives: LexiconSource['adjectives'] = {
     abgerieben, geraspelt, gehobelt, geschält, gepresst, ausgepresst, zerdrückt, zerbröselt,
     entkernt, entsteint, halbiert, geviertelt, verquirlt, geschlagen, geschmolzen, zerlassen,
     flüssig, weich, zimmerwarm, gesiebt, gekocht, hartgekocht, geröstet, abgetropft, gewaschen,
-    geputzt, eingeweicht, ausgekratzt, kalt, eiskalt, lauwarm, warm, heiß, kochend, siedend`,
+    geputzt, eingeweicht, ausgekratzt, kalt, eiskalt, lauwarm, warm, heiß, kochend, siedend,
+    geschnetzelt`,
 };
 
 export const verbs: Verbs = {

@@ -223,7 +223,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   stock: {
     hypernyms: `stock, broth`,
-    members: `stock, broth, bouillon, dashi`,
+    members: `stock, broth, bouillon, dashi, cream of mushroom/chicken/celery/tomato soup`,
   },
   drinks: {
     hypernyms: `alcohol, booze`,

@@ -85,7 +85,7 @@ export const adjectives: LexiconSource['adjectives'] = {
     impalpable, criollo, precocido, pelón, concentrado, sin sal/azúcar/gluten/lactosa, fuerte,
     colorado, añejo, escarchado, refrito, crujiente, flojo, italiano, chino, japonés, mexicano,
     andaluz, gallego, valenciano, vegano, ecológico, orgánico, campero, ranchero, de fuerza,
-    de árbol`,
+    de árbol, doble crema, del piquillo`,
   size: `grande, gran, mediano, pequeño, chico, chiquito, pequeñito, gordo, hermoso, colmado,
     copeteado, raso, generoso, buen, buena, buenos, lleno, fino, finito, delgado, delgadito`,
   preparation: `picado, picadito, cortado, cortadito, troceado, rallado, laminado, fileteado,

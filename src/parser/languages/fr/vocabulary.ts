@@ -75,7 +75,7 @@ export const adjectives: LexiconSource['adjectives'] = {
     non traité/salé, en poudre/grains/conserve/boîte, à l'ancienne, tout usage,
     à cuisson/fouetter/ragoût, fondant, perlé, à rôtir/cuire, concentré, au naturel/sirop, nouveaux,
     ambré, antillais, violet, broyé, cristal, breton, normand, provençal, libanais, marocain, thaï,
-    végétarien, moitié moitié`,
+    végétarien, moitié moitié, gras`,
   size: `gros, grosse, grand, petit, moyen, beau, beaux, bel, belle, bon, généreux, bombé, ras, fin,
     mince`,
   preparation: `haché, émincé, ciselé, coupé, tranché, râpé, pelé, épluché, écrasé, concassé, pilé,

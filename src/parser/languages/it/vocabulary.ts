@@ -62,7 +62,7 @@ export const nouns: LexiconSource['nouns'] = {
   shape: `pezzo, pezzetto, pezzettino, cubetto, dadino, tocchetto, bocconcino, fetta, fettina,
     rondella, listarella, striscia, strisciolina, spicchio, anello, lamella, scaglia, bastoncino,
     cimetta, julienne, pallina, palla, disco, strato, buco, fontana, neve, fiocchetto, filoncino,
-    filone, salsicciotto, rotolino, cilindro, quadrato, rettangolo, porzione`,
+    filone, salsicciotto, rotolino, cilindro, quadrato, rettangolo, porzione, cerchio`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {

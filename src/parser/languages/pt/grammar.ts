@@ -52,7 +52,7 @@ export const grammar: LexiconSource['grammar'] = {
     ok, tá, sim, pronto, portanto, pois, tipo, claro, beleza, anota aí, é assim, é o seguinte,
     menina, querida, querido, meu amor/bem, minha gente, fala, bom dia, boa tarde/noite, bah, tchê,
     vixe, visse, epá, ouve, escuta, repara, anote aí, anota, anote, aponta, toma nota, guria, guri,
-    mano, cara, ô, atão`,
+    mano, cara, ô, atão, aponte`,
   correction: `não, desculpa, desculpe, perdão, quer dizer, digo, aliás, ou melhor, melhor, minto,
     mentira, espera, pera, peraí, pera/espera aí, na verdade, errei, enganei me`,
   hesitation: `desculpa, desculpe, espera, pera, peraí`,
