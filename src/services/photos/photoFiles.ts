@@ -1,5 +1,6 @@
 import { createId } from '../../utils/ids';
 import type { SqlExecutor } from '../database/database';
+import { listDraftPhotoFileNames } from '../database/draftRepository';
 import {
   deleteObsoleteLocalPhotos,
   listLocalPhotoFileNames,
@@ -19,7 +20,10 @@ export async function deleteUnusedPhotoFiles(
   directory: FileDirectory
 ): Promise<void> {
   await deleteObsoleteLocalPhotos(executor);
-  const usedFileNames = new Set(await listLocalPhotoFileNames(executor));
+  const usedFileNames = new Set([
+    ...(await listLocalPhotoFileNames(executor)),
+    ...(await listDraftPhotoFileNames(executor)),
+  ]);
   for (const fileName of await directory.listFileNames()) {
     if (!usedFileNames.has(fileName)) {
       await directory.deleteFile(fileName);
