@@ -22,8 +22,9 @@ const INITIAL_SCHEMA = `
   CREATE INDEX recipe_tags_by_scope ON recipe_tags (household_id, tag);
 
   CREATE VIRTUAL TABLE recipe_search USING fts5 (
-    title, ingredient, transcript,
-    tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1
+    trigrams, content = '', contentless_delete = 1,
+    -- Splits on spaces only.
+    tokenize = "unicode61 remove_diacritics 0 categories 'C* L* M* N* P* S*'"
   );
   CREATE TRIGGER delete_recipe_search_row AFTER DELETE ON recipes BEGIN
     DELETE FROM recipe_search WHERE rowid = old.row_id;

@@ -1,5 +1,4 @@
 import type { LocalRecipe } from '../../types/recipe';
-import type { SearchField } from '../../types/search';
 import type { SqlExecutor } from './database';
 import { LOCAL_RECIPE_JSON } from './recipeRepository';
 import { queryJsonRows } from './recordRepository';
@@ -7,12 +6,12 @@ import { queryJsonRows } from './recordRepository';
 export function saveSearchRow(
   executor: SqlExecutor,
   recipeId: string,
-  texts: Record<SearchField, string>
+  trigrams: string
 ): Promise<void> {
   return executor.executeStatement(
-    `INSERT OR REPLACE INTO recipe_search (rowid, title, ingredient, transcript)
-     VALUES ((SELECT row_id FROM recipes WHERE id = ?), ?, ?, ?)`,
-    [recipeId, texts.title, texts.ingredient, texts.transcript]
+    `INSERT OR REPLACE INTO recipe_search (rowid, trigrams)
+     VALUES ((SELECT row_id FROM recipes WHERE id = ?), ?)`,
+    [recipeId, trigrams]
   );
 }
 

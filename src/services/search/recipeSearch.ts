@@ -2,26 +2,27 @@ import type { Recipe } from '../../types/recipe';
 import type { SearchField, SearchGroup, SnippetSegment } from '../../types/search';
 import type { SqlExecutor } from '../database/database';
 import { listMatchingRecipes, saveSearchRow } from '../database/searchRepository';
-import { encodeIndexText, encodeQueryTerm, splitTerms } from './searchText';
+import { encodeIndexTerm, encodeQueryTerm, splitTerms } from './searchText';
 import { containsTerm, extractExcerpt, highlightTerms } from './snippets';
 
 const SEARCH_FIELDS: SearchField[] = ['title', 'ingredient', 'transcript'];
 
 /** Indexes each term once, under the first field that has it, which keeps the index small. */
 export function indexRecipeText(executor: SqlExecutor, recipe: Recipe): Promise<void> {
-  const indexedTerms = new Set<string>();
-
-  function encodeNewTerms(text: string): string {
-    const terms = splitTerms(text).filter((term) => !indexedTerms.has(term));
-    terms.forEach((term) => indexedTerms.add(term));
-    return encodeIndexText(terms);
+  const texts: Record<SearchField, string> = {
+    title: recipe.title,
+    ingredient: getIngredientTexts(recipe).join(' '),
+    transcript: recipe.transcript ?? '',
+  };
+  const trigramsByTerm = new Map<string, string>();
+  for (const field of SEARCH_FIELDS) {
+    for (const term of splitTerms(texts[field])) {
+      if (!trigramsByTerm.has(term)) {
+        trigramsByTerm.set(term, encodeIndexTerm(term, field));
+      }
+    }
   }
-
-  return saveSearchRow(executor, recipe.id, {
-    title: encodeNewTerms(recipe.title),
-    ingredient: encodeNewTerms(getIngredientTexts(recipe).join(' ')),
-    transcript: encodeNewTerms(recipe.transcript ?? ''),
-  });
+  return saveSearchRow(executor, recipe.id, [...trigramsByTerm.values()].join(' '));
 }
 
 /**
@@ -39,10 +40,11 @@ export async function searchRecipes(
   }
   const groups: SearchGroup[] = [];
   for (const field of SEARCH_FIELDS) {
-    const previousGroup = groups.at(-1);
-    const exclusion = previousGroup ? ` NOT ${buildExpression(previousGroup.field, terms)}` : '';
-    const expression = buildExpression(field, terms) + exclusion;
-    const recipes = await listMatchingRecipes(executor, expression, limit + 1);
+    const recipes = await listMatchingRecipes(
+      executor,
+      buildGroupExpression(field, terms),
+      limit + 1
+    );
     if (recipes.length > 0) {
       const results = recipes
         .slice(0, limit)
@@ -53,10 +55,25 @@ export async function searchRecipes(
   return groups;
 }
 
-/** Returns an FTS5 expression that finds each term in `lastField` or in a field before it. */
-function buildExpression(lastField: SearchField, terms: string[]): string {
-  const fields = SEARCH_FIELDS.slice(0, SEARCH_FIELDS.indexOf(lastField) + 1);
-  return `{${fields.join(' ')}}: (${terms.map(encodeQueryTerm).join(' AND ')})`;
+/** Returns an FTS5 expression for the recipes that need `field`, and no later one, to match `terms`. */
+function buildGroupExpression(field: SearchField, terms: string[]): string {
+  const earlierFields = SEARCH_FIELDS.slice(0, SEARCH_FIELDS.indexOf(field));
+  const allTerms = terms
+    .map((term) => buildTermExpression(term, [...earlierFields, field]))
+    .join(' AND ');
+  if (earlierFields.length === 0) {
+    return allTerms;
+  }
+  const anyNewTerm = terms
+    .map(
+      (term) => `(${encodeQueryTerm(term, field)} NOT ${buildTermExpression(term, earlierFields)})`
+    )
+    .join(' OR ');
+  return `(${anyNewTerm}) AND ${allTerms}`;
+}
+
+function buildTermExpression(term: string, fields: SearchField[]): string {
+  return `(${fields.map((field) => encodeQueryTerm(term, field)).join(' OR ')})`;
 }
 
 function buildSnippet(recipe: Recipe, field: SearchField, terms: string[]): SnippetSegment[] {

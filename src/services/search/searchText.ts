@@ -1,3 +1,5 @@
+import type { SearchField } from '../../types/search';
+
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const NON_ASCII_CHARACTERS = /[^ -~]/g;
 
@@ -23,7 +25,8 @@ const TERM_SEPARATOR = /[\s\p{Cc};!?。、]|[.,](?!\d)/u;
 
 /** A run of cased letters and digits, or any other single character, such as "%" or "茄". */
 const TOKEN_PATTERN = /[\p{Ll}\d]+|\S/gu;
-const TOKEN_PREFIX = '  ';
+/** Makes the first one or two characters of a token a trigram too. No term contains "!". */
+const TOKEN_PADDING = '!!';
 const TRIGRAM_LENGTH = 3;
 
 /** Removes case and accents. */
@@ -46,16 +49,25 @@ export function isShortTerm(term: string): boolean {
 }
 
 /**
- * Returns `terms` as the trigram index stores them. Two spaces precede each token, so that its first
- * one or two characters also form a trigram, and short terms need no table scan.
+ * Returns the index entries of `term`, such as "title:!!e title:!eg title:egg". With the field in
+ * each entry, a query reads only that field's matches; an FTS5 column filter would scan all of them.
  */
-export function encodeIndexText(terms: string[]): string {
-  return TOKEN_PREFIX + (terms.join(' ').match(TOKEN_PATTERN) ?? []).join(TOKEN_PREFIX);
+export function encodeIndexTerm(term: string, field: SearchField): string {
+  return listTrigrams(term, field).join(' ');
 }
 
-/** Returns `term` as an FTS5 string, in which operators and punctuation are plain text. */
-export function encodeQueryTerm(term: string): string {
-  const indexText = encodeIndexText([term]);
-  const phrase = isShortTerm(term) ? indexText : indexText.trimStart();
-  return `"${phrase.replaceAll('"', '""')}"`;
+/** Returns `term` as an FTS5 phrase, in which operators and punctuation are plain text. */
+export function encodeQueryTerm(term: string, field: SearchField): string {
+  const trigrams = listTrigrams(term, field).slice(isShortTerm(term) ? 0 : TOKEN_PADDING.length);
+  return `"${trigrams.join(' ').replaceAll('"', '""')}"`;
+}
+
+function listTrigrams(term: string, field: SearchField): string[] {
+  const characters = [...term.replace(TOKEN_PATTERN, `${TOKEN_PADDING}$&`)];
+  return characters
+    .slice(TRIGRAM_LENGTH - 1)
+    .map(
+      (lastCharacter, index) =>
+        `${field}:${characters[index]}${characters[index + 1]}${lastCharacter}`
+    );
 }
