@@ -12,6 +12,7 @@ import { usePreferredLanguage } from '../../src/hooks/usePreferredLanguage';
 import { useScreenWakeLock } from '../../src/hooks/useScreenWakeLock';
 import { useHouseholdSummary } from '../../src/hooks/useSession';
 import { useShoppingHouseholdId } from '../../src/hooks/useShoppingRows';
+import { useSyncStatus } from '../../src/hooks/useSync';
 import { selectShoppingScope } from '../../src/stores/shoppingScopeStore';
 import { spacing } from '../../src/theme';
 
@@ -19,6 +20,7 @@ export default function ShoppingChecklistScreen(): ReactElement {
   const household = useHouseholdSummary();
   const householdId = useShoppingHouseholdId();
   const { preferredLanguage } = usePreferredLanguage();
+  const { isOffline } = useSyncStatus();
   useScreenWakeLock();
 
   return (
@@ -29,7 +31,8 @@ export default function ShoppingChecklistScreen(): ReactElement {
           title="Shopping list"
           actions={
             <>
-              <SyncIndicator />
+              {/* While online, the indicator would flash after every check. */}
+              {isOffline && <SyncIndicator />}
               <ChecklistHeaderActions householdId={householdId} />
             </>
           }

@@ -35,7 +35,8 @@ export const ChecklistRow = memo(function ChecklistRow({
             >
               {name}
             </Text>
-            <Text variant="label" color={color} align="right" style={styles.amount}>
+            {/* In the label typeface, "2 l" is indistinguishable from "21". */}
+            <Text color={color} align="right" style={styles.amount}>
               {amountText}
             </Text>
           </View>
@@ -72,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexBasis: '50%' },
   amount: { flexShrink: 1, marginLeft: 'auto' },
   checked: { textDecorationLine: 'line-through' },
 });

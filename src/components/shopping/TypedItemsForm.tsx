@@ -18,6 +18,8 @@ interface TypedItemsFormProps {
 }
 
 const MAX_NAMES_IN_TOAST = 3;
+const MAX_SINGLE_LINE_LENGTH = 26;
+const MAX_LINE_COUNT = 3;
 
 export function TypedItemsForm({ householdId, language }: TypedItemsFormProps): ReactElement {
   const styles = useStyles();
@@ -29,6 +31,7 @@ export function TypedItemsForm({ householdId, language }: TypedItemsFormProps): 
     reValidateMode: 'onSubmit',
   });
   const { field, fieldState } = useController({ control, name: 'text' });
+  const isSingleLine = field.value.length <= MAX_SINGLE_LINE_LENGTH && !field.value.includes('\n');
   useDiscardConfirmation(field.value.trim() !== '');
 
   const submitForm = handleSubmit(async ({ text }) => {
@@ -65,7 +68,7 @@ export function TypedItemsForm({ householdId, language }: TypedItemsFormProps): 
             onSubmitEditing={() => field.value !== '' && submitForm()}
             // A single-line input would replace the line breaks of a pasted list with spaces.
             multiline
-            numberOfLines={1}
+            numberOfLines={isSingleLine ? 1 : MAX_LINE_COUNT}
             submitBehavior={field.value === '' ? 'blurAndSubmit' : 'submit'}
             enterKeyHint="done"
             autoCapitalize="none"

@@ -5,9 +5,12 @@ import { mergeNumbers } from '../terms/numbers';
 import { isEdible, isNoteWord } from '../terms/predicates';
 import { readWords } from '../terms/readTerms';
 import { getTags, type Term } from '../terms/term';
+import { splitLines } from './lines';
 
 /** A line break, or a semicolon or comma that is neither in parentheses nor between digits. */
 const ITEM_SEPARATOR = /\n|(?:[;，、،]|(?<!\d),|,(?!\d))(?![^()]*\))/;
+/** The "x" in "lemons x2". */
+const COUNT_SIGN = /\s[x×]\s?(?=\d+$)/i;
 
 function readItemTerms(text: string, lexicon: Lexicon): Term[] {
   return mergeAmounts(mergeNumbers(readWords(text, lexicon)));
@@ -42,8 +45,8 @@ export function splitItemList(text: string, language: string): string[] {
   const segments = text
     .split(ITEM_SEPARATOR)
     .flatMap((segment) => splitAtConjunctions(segment, lexicon))
-    .map((segment) => segment.trim())
-    .filter((segment) => segment !== '');
+    .map((segment) => segment.trim().replace(COUNT_SIGN, ' '))
+    .filter((segment) => splitLines(segment, lexicon).length > 0);
   const lines: string[] = [];
   for (const segment of segments) {
     const qualifiedLine = isQualifier(segment, lexicon) ? lines.pop() : undefined;

@@ -8,6 +8,10 @@ interface Aisle {
   foodGroups: string[];
 }
 
+const PRODUCE: Aisle = {
+  title: 'Fruit and vegetables',
+  foodGroups: ['fruit', 'vegetables', 'tomatoes', 'alliums', 'chillies', 'mushrooms', 'herbs'],
+};
 const SPICES: Aisle = { title: 'Spices', foodGroups: ['spices'] };
 const DRINKS: Aisle = { title: 'Drinks', foodGroups: ['drinks'] };
 /** Holds every known food whose group no other aisle lists. */
@@ -17,10 +21,7 @@ const OTHER: Aisle = { title: 'Everything else', foodGroups: [] };
 
 /** In display order. */
 const AISLES: Aisle[] = [
-  {
-    title: 'Fruit, vegetables and herbs',
-    foodGroups: ['fruit', 'vegetables', 'tomatoes', 'alliums', 'chillies', 'mushrooms', 'herbs'],
-  },
+  PRODUCE,
   { title: 'Bakery', foodGroups: ['bread'] },
   { title: 'Meat and fish', foodGroups: ['meat', 'poultry', 'seafood'] },
   {
@@ -43,11 +44,12 @@ function findAisle({ name, language, items }: ShoppingRow): Aisle {
   const foodGroup = getFoodGroup(name, language);
   if (FROZEN_PATTERN.test(name)) return FROZEN;
   if (foodGroup === null) return OTHER;
-  if (DRIED_PATTERN.test(name))
-    return ['herbs', 'chillies', 'spices'].includes(foodGroup) ? SPICES : PANTRY;
 
   const aisleGroup = foodGroup === 'fats' && BUTTER_PATTERN.test(name) ? 'dairy' : foodGroup;
   const aisle = AISLES.find(({ foodGroups }) => foodGroups.includes(aisleGroup)) ?? PANTRY;
+  if (aisle === PRODUCE && DRIED_PATTERN.test(name)) {
+    return foodGroup === 'herbs' ? SPICES : PANTRY;
+  }
   const isCanned = items.every(({ unit }) => unit === 'can');
   return isCanned && aisle !== DRINKS ? PANTRY : aisle;
 }

@@ -1,6 +1,4 @@
-import { getFoodKey } from '../../parser';
-import { capitalizeText } from '../../parser/text';
-import { isContainerUnit } from '../../parser/units';
+import { capitalizeText, getFoodKey, isContainerUnit } from '../../parser';
 import type { ShoppingItem, ShoppingRow } from '../../types/shopping';
 import { groupByKey, type NonEmptyArray } from '../../utils/groupByKey';
 import { parseLanguageTag } from '../../utils/languageTags';
@@ -17,6 +15,10 @@ function getProductNote({ note, unit, recipeId }: ShoppingItem): string | null {
   return describesProduct ? note : null;
 }
 
+function isPluralCount({ quantity, unit }: ShoppingItem): boolean {
+  return unit === null && quantity !== null && quantity > 1;
+}
+
 function listDistinctTexts(texts: (string | null)[]): string[] {
   return [...new Set(texts.filter((text) => text !== null))];
 }
@@ -24,10 +26,7 @@ function listDistinctTexts(texts: (string | null)[]): string[] {
 function createRow(key: string, items: NonEmptyArray<ShoppingItem>): ShoppingRow {
   const isChecked = items.every((item) => item.isChecked);
   const displayedItems = items.filter((item) => item.isChecked === isChecked);
-  // Among names with one food key, the longest is the plural if any is.
-  const { name, language } = items.reduce((longest, item) =>
-    item.name.length > longest.name.length ? item : longest
-  );
+  const { name, language } = items.find(isPluralCount) ?? items[0];
   return {
     key,
     name: capitalizeText(name),

@@ -26,6 +26,8 @@ export interface RecipeAddition {
 
 export type AdditionOutcome = 'added' | 'alreadyListed' | 'noIngredients';
 
+const CONTENT_FIELDS = ['name', 'quantity', 'unit', 'note', 'recipeTitle'] as const;
+
 export function listPurchasableIngredients({ ingredients, language }: Recipe): Ingredient[] {
   return ingredients.filter(({ name, note }) => !isTapWater(`${name} ${note ?? ''}`, language));
 }
@@ -70,9 +72,13 @@ export async function addWeekItems(
   if (items.length === 0) return 'noIngredients';
 
   const listedItems = await listShoppingItems(transaction, householdId);
-  const listedIds = new Set(listedItems.map(({ id }) => id));
-  await upsertItems(transaction, householdId, items);
-  return items.every(({ id }) => listedIds.has(id)) ? 'alreadyListed' : 'added';
+  const listedItemsById = new Map(listedItems.map((item) => [item.id, item]));
+  // Resending an unchanged item would revive it if another member has removed it meanwhile.
+  const changedItems = items.filter((item) =>
+    CONTENT_FIELDS.some((field) => item[field] !== listedItemsById.get(item.id)?.[field])
+  );
+  await upsertItems(transaction, householdId, changedItems);
+  return changedItems.length === 0 ? 'alreadyListed' : 'added';
 }
 
 /** Adds the selected ingredients unchecked, and replaces an earlier addition of the recipe. */

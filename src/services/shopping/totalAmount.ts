@@ -1,5 +1,4 @@
-import { formatAmount, getFoodKey, type UnitId } from '../../parser';
-import { isMetricUnit } from '../../parser/units';
+import { formatAmount, getFoodKey, isMetricUnit, type UnitId } from '../../parser';
 import type { ShoppingItem } from '../../types/shopping';
 import { groupByKey, type NonEmptyArray } from '../../utils/groupByKey';
 
