@@ -94,6 +94,15 @@ describe('transcript', () => {
       expected: 'Salt. Salt the water.',
     },
     {
+      name: 'an Android final result that formatting shortens',
+      os: 'android',
+      events: [
+        buildInterim('three hundred and seventy five degrees fahrenheit'),
+        buildFinal('375°F.'),
+      ],
+      expected: '375°F.',
+    },
+    {
       name: 'cumulative iOS 17 results',
       os: 'ios',
       events: [
@@ -269,6 +278,20 @@ describe('session', () => {
 
     expect(nativeRecognizer.start).toHaveBeenCalledTimes(6);
     expect(session.onEnd.mock.calls).toEqual([['noSpeech']]);
+  });
+
+  it.each([
+    ['no-speech', 3],
+    ['busy', 2],
+  ])('backs off only after a failure: %s starts %i tasks in 300 ms', (errorCode, expectedCount) => {
+    startSession();
+
+    for (let taskCount = 0; taskCount < 2; taskCount += 1) {
+      emitEvents(START_EVENT, buildError(errorCode), END_EVENT);
+      jest.advanceTimersByTime(150);
+    }
+
+    expect(nativeRecognizer.start).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('defers a stop until the task has started', () => {

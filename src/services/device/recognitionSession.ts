@@ -114,7 +114,9 @@ export function startRecognitionSession(options: RecognitionOptions): Recognitio
       requestStop(restartCause);
     } else {
       restartCount += 1;
-      timer = setTimeout(startTask, RESTART_DELAY_MS * restartCount);
+      // Speech during the delay is lost, so a silence causes no backoff.
+      const backoffFactor = restartCause === 'noSpeech' ? 1 : restartCount;
+      timer = setTimeout(startTask, RESTART_DELAY_MS * backoffFactor);
       setTranscript(applyTaskEnd(transcript));
     }
   }

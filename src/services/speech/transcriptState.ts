@@ -72,6 +72,8 @@ function isDuplicateFinal(
 /** Detects a recognizer that restarted its text after a pause, without a final result. */
 function isNewUtterance(interim: RecognitionResult | null, result: RecognitionResult): boolean {
   if (!interim) return false;
+  // Android's final result is its interim text with formatting, which can shorten it greatly.
+  if (result.isFinal && !result.mayBeCumulative) return false;
   if (interim.isUtteranceEnd && !result.isFinal) {
     return getPrefixOverlap(splitWords(interim.text), splitWords(result.text)) < 0.5;
   }
