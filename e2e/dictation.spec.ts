@@ -92,6 +92,28 @@ test('a draft survives a restart during recording', async ({ openDevice }) => {
   await expectPancakeRecipe(page);
 });
 
+test('a typed draft and its photo survive a restart', async ({ openDevice }) => {
+  const page = await openDevice(await createAccount());
+  await page.getByRole('button', { name: 'Type a recipe' }).click();
+  await page.getByLabel('Title').fill('Bread');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles('e2e/fixtures/rotatedPhotoWithGps.jpg');
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
+  await page.waitForTimeout(DATABASE_FLUSH_MS);
+
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Finish your recipe' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Bread' })).toBeVisible();
+  await expect(page.getByTestId('recipe-photo').locator('img').last()).toHaveJSProperty(
+    'naturalWidth',
+    1200
+  );
+});
+
 test('Dictate explains a denied microphone and offers Settings', async ({ openDevice }) => {
   const page = await openDevice(await createAccount());
   await page.evaluate(() =>

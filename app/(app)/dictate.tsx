@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { QuotaGuard } from '../../src/components/billing/QuotaGuard';
 import { DictationRecorder } from '../../src/components/dictation/DictationRecorder';
 import { ErrorState, Header, Screen, Skeleton, SkeletonGroup } from '../../src/components/ui';
 import { useDraftSnapshot } from '../../src/hooks/useDrafts';
 import { usePreferredLanguage } from '../../src/hooks/usePreferredLanguage';
 import { useSpeechSetup } from '../../src/hooks/useSpeechSetup';
-import { createId } from '../../src/utils/ids';
+import { createBlankDraft } from '../../src/services/drafts/draft';
 
 export default function DictateRoute(): ReactElement {
   return (
@@ -21,9 +21,8 @@ function DictateScreen(): ReactElement {
     draftId?: string;
     householdId?: string;
   }>();
-  const [id] = useState(createId);
   const { preferredLanguage: language, selectLanguage } = usePreferredLanguage();
-  const draftQuery = useDraftSnapshot(draftId ?? id);
+  const draftQuery = useDraftSnapshot(draftId);
   const speechSetupQuery = useSpeechSetup();
   const header = <Header title="Dictate" backVariant="close" />;
 
@@ -46,14 +45,7 @@ function DictateScreen(): ReactElement {
     <Screen header={header} isScrollable={false}>
       <DictationRecorder
         initialDraft={
-          draftQuery.data ?? {
-            id,
-            source: 'dictated',
-            transcript: '',
-            language,
-            householdId,
-            formValues: null,
-          }
+          draftQuery.data ?? createBlankDraft({ source: 'dictated', language, householdId })
         }
         speechSetup={speechSetupQuery.data}
         onLanguageSelect={selectLanguage}

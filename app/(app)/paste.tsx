@@ -11,7 +11,7 @@ import { useDraftActions } from '../../src/hooks/useDrafts';
 import { usePreferredLanguage } from '../../src/hooks/usePreferredLanguage';
 import { detectLanguage } from '../../src/parser';
 import { pasteFormSchema } from '../../src/schemas/recipeForm';
-import { createId } from '../../src/utils/ids';
+import { createBlankDraft } from '../../src/services/drafts/draft';
 
 const PLACEHOLDER =
   'Tomato soup\n\n800 g tomatoes\n1 onion, chopped\n\nSimmer for 20 minutes, then blend.';
@@ -28,17 +28,16 @@ export default function PasteRoute(): ReactElement {
 function PasteScreen({ fallbackLanguage }: { fallbackLanguage: string }): ReactElement {
   const { householdId = null } = useLocalSearchParams<{ householdId?: string }>();
   const { saveDraft } = useDraftActions();
-  const [id] = useState(createId);
-  const [isDraftSaved, setIsDraftSaved] = useState(false);
+  const [savedDraftId, setSavedDraftId] = useState<string | null>(null);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     defaultValues: { text: '' },
     resolver: zodResolver(pasteFormSchema),
   });
 
-  useDiscardConfirmation(formState.isDirty && !isDraftSaved);
+  useDiscardConfirmation(formState.isDirty && savedDraftId === null);
   useEffect(() => {
-    if (isDraftSaved) router.replace(`/review/${id}`);
-  }, [id, isDraftSaved]);
+    if (savedDraftId) router.replace(`/review/${savedDraftId}`);
+  }, [savedDraftId]);
 
   async function pasteFromClipboard(): Promise<void> {
     const text = await Clipboard.getStringAsync().catch(() => '');
@@ -49,23 +48,19 @@ function PasteScreen({ fallbackLanguage }: { fallbackLanguage: string }): ReactE
 
   const submitText = handleSubmit(async ({ text }) => {
     const language = detectLanguage(text) ?? fallbackLanguage;
-    setIsDraftSaved(
-      await saveDraft({
-        id,
-        source: 'manual',
-        transcript: text,
-        language,
-        householdId,
-        formValues: null,
-      })
-    );
+    const draft = createBlankDraft({ source: 'manual', language, householdId });
+    if (await saveDraft({ ...draft, transcript: text })) setSavedDraftId(draft.id);
   });
 
   return (
     <Screen
       header={<Header title="Paste text" backVariant="close" />}
       footer={
-        <Button label="Make the card" isLoading={formState.isSubmitting} onPress={submitText} />
+        <Button
+          label="Make the card"
+          isLoading={formState.isSubmitting || savedDraftId !== null}
+          onPress={submitText}
+        />
       }
     >
       <FormTextField
@@ -77,7 +72,7 @@ function PasteScreen({ fallbackLanguage }: { fallbackLanguage: string }): ReactE
         multiline
         style={styles.input}
       />
-      {!formState.isDirty && (
+      {(!formState.isDirty || formState.errors.text) && (
         <Button
           label="Paste from clipboard"
           icon="clipboard-outline"

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -34,6 +34,7 @@ export interface Dictation {
 
 export function useDictation({ initialText, language, onTextChange }: DictationOptions): Dictation {
   const { speechRecognizer } = useServices();
+  const navigation = useNavigation();
   const [isRecording, setIsRecording] = useState(false);
   const [failure, setFailure] = useState<RecognitionFailure | null>(null);
   const [transcript, setTranscript] = useState({
@@ -42,18 +43,15 @@ export function useDictation({ initialText, language, onTextChange }: DictationO
   });
   const textRef = useRef(initialText);
   const sessionRef = useRef<RecognitionSession>(null);
-  const isFocusedRef = useRef(false);
   const volume = useSharedValue(0);
 
   // The microphone is never open while another screen or app is in front.
   useFocusEffect(
     useCallback(() => {
-      isFocusedRef.current = true;
       const subscription = AppState.addEventListener('change', (status) => {
         if (status === 'background') void sessionRef.current?.stop();
       });
       return () => {
-        isFocusedRef.current = false;
         subscription.remove();
         void sessionRef.current?.stop();
       };
@@ -80,7 +78,7 @@ export function useDictation({ initialText, language, onTextChange }: DictationO
       setFailure('permissionDenied');
       return;
     }
-    if (sessionRef.current || !isFocusedRef.current) return;
+    if (sessionRef.current || !navigation.isFocused()) return;
 
     const previousText = textRef.current;
     setFailure(null);

@@ -6,6 +6,7 @@ import {
   loadDraft,
   saveDraft,
 } from '../services/database/draftRepository';
+import { isBlankDraft } from '../services/drafts/draft';
 import type { Draft, DraftSummary } from '../types/draft';
 import { showToast } from '../utils/toast';
 import { useServices } from './useServices';
@@ -13,6 +14,7 @@ import { useSession } from './useSession';
 
 /** Each action reports its own failure to the user, and resolves to whether it succeeded. */
 interface DraftActions {
+  /** Deletes the stored draft if `draft` is blank. */
   saveDraft(draft: Draft): Promise<boolean>;
   deleteDraft(id: string): Promise<boolean>;
   /** Deletes the draft if the user confirms. */
@@ -27,12 +29,12 @@ export function useDraftSummaries(): UseQueryResult<DraftSummary[]> {
 }
 
 /** Loads the draft once per mount, as the initial state of a screen that then edits it. */
-export function useDraftSnapshot(id: string): UseQueryResult<Draft | null> {
+export function useDraftSnapshot(id: string | undefined): UseQueryResult<Draft | null> {
   const { database } = useSession();
   const mountId = useId();
   return useQuery({
     queryKey: ['draftSnapshot', id, mountId],
-    queryFn: () => loadDraft(database, id),
+    queryFn: () => (id === undefined ? null : loadDraft(database, id)),
     staleTime: 'static',
     gcTime: 0,
   });
@@ -57,7 +59,10 @@ export function useDraftActions(): DraftActions {
   }
 
   return {
-    saveDraft: (draft) => completeWrite(saveDraft(database, draft)),
+    saveDraft: (draft) =>
+      completeWrite(
+        isBlankDraft(draft) ? deleteDraft(database, draft.id) : saveDraft(database, draft)
+      ),
     deleteDraft: (id) => completeWrite(deleteDraft(database, id)),
     async discardDraft(id) {
       const isConfirmed = await dialogs.requestConfirmation({

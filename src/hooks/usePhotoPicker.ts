@@ -1,17 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { PhotoOrigin } from '../services/device/photoPicker';
+import { importPhotoFile } from '../services/photos/photoFiles';
 import { showToast } from '../utils/toast';
 import { useServices } from './useServices';
+import { useSession } from './useSession';
 
 interface PhotoPickerControls {
   isPicking: boolean;
   pickPhoto(origin: PhotoOrigin): void;
 }
 
-/** On mount, also offers a photo that was picked just before Android closed the app. */
-export function usePhotoPicker(onPick: (uri: string) => void): PhotoPickerControls {
+/**
+ * Stores a picked photo in the account's photo directory, which the system does not purge. On mount,
+ * also offers a photo that was picked just before Android closed the app.
+ */
+export function usePhotoPicker(onPick: (fileName: string) => void): PhotoPickerControls {
   const { dialogs, photoPicker, systemSettings } = useServices();
+  const { photoDirectory } = useSession();
 
   async function pickWithPermission(origin: PhotoOrigin): Promise<string | null> {
     if (origin === 'library' || (await photoPicker.requestCameraPermission())) {
@@ -38,16 +44,15 @@ export function usePhotoPicker(onPick: (uri: string) => void): PhotoPickerContro
     return isConfirmed ? uri : null;
   }
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: (origin: PhotoOrigin | 'recovery') =>
-      origin === 'recovery' ? recoverPhoto() : pickWithPermission(origin),
-    onSuccess(uri) {
-      if (uri !== null) onPick(uri);
+  const { mutate, isPending, variables } = useMutation({
+    async mutationFn(origin: PhotoOrigin | 'recovery') {
+      const uri = await (origin === 'recovery' ? recoverPhoto() : pickWithPermission(origin));
+      if (uri !== null) onPick(await importPhotoFile(photoDirectory, uri));
     },
-    onError: () => showToast('That photo couldn’t be opened. Try another one.', { tone: 'error' }),
+    onError: () => showToast('That photo couldn’t be added. Try another one.', { tone: 'error' }),
   });
 
   useEffect(() => mutate('recovery'), [mutate]);
 
-  return { isPicking: isPending, pickPhoto: mutate };
+  return { isPicking: isPending && variables !== 'recovery', pickPhoto: mutate };
 }

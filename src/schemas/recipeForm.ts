@@ -22,8 +22,8 @@ export interface RecipeFormValues {
   tagInput: string;
   ingredients: IngredientRow[];
   steps: StepRow[];
-  /** Null keeps the current photo. A null `uri` removes it. */
-  photoChange: { uri: string | null } | null;
+  /** Null keeps the current photo. `fileName` is in the account's photo directory, or null to remove it. */
+  photoChange: { fileName: string | null } | null;
 }
 
 /** The fields of a recipe that the form edits. */
@@ -130,7 +130,7 @@ export function createRecipeFormSchema(
         path: [LIMITS.stepCount, 'text'],
         error: `A recipe can have up to ${LIMITS.stepCount} steps.`,
       }),
-      photoChange: z.object({ uri: z.string().nullable() }).nullable(),
+      photoChange: z.object({ fileName: z.string().nullable() }).nullable(),
     })
     .superRefine(({ tags, tagInput }, context) => {
       const message = getTagsError(mergeTags(tags, tagInput));
@@ -199,6 +199,13 @@ function getLengthMessage(fieldName: string, maxLength: number): string {
   return `Shorten the ${fieldName} to ${maxLength.toLocaleString('en')} characters.`;
 }
 
+const URL_PATTERN = /^https?:\/\/\S+$/i;
+
 export const pasteFormSchema = z.object({
-  text: createTextSchema('text', LIMITS.transcriptLength).min(1, 'Paste or type a recipe first.'),
+  text: createTextSchema('text', LIMITS.transcriptLength)
+    .min(1, 'Paste or type a recipe first.')
+    .refine(
+      (text) => !URL_PATTERN.test(text),
+      'That’s a link. Open it, copy the recipe itself, and paste that here.'
+    ),
 });

@@ -8,6 +8,7 @@ import {
 } from '../parser';
 import { createId } from '../utils/ids';
 import { LIMITS } from '../utils/limits';
+import { removeSentenceEnd } from '../utils/text';
 
 // A row's id is named `rowId`, because `useFieldArray` overwrites `id`.
 export interface IngredientRow {
@@ -16,8 +17,8 @@ export interface IngredientRow {
   unitText: string;
   name: string;
   note: string;
-  /** Formatting rounds, so a text that is unchanged saves the value that it was formatted from. */
-  initial: Pick<ParsedIngredient, 'quantity' | 'unit'> & { quantityText: string; unitText: string };
+  /** The values before any edit. Formatting rounds, so an unchanged text saves its initial value. */
+  initial: Omit<ParsedIngredient, 'note'> & { quantityText: string; unitText: string };
 }
 
 export interface StepRow {
@@ -26,7 +27,8 @@ export interface StepRow {
   initial: ParsedStep;
 }
 
-const SENTENCE_END_PATTERN = /[.!。]\s*$/;
+export type FormRow = IngredientRow | StepRow;
+
 const BLANK_INGREDIENT: ParsedIngredient = { quantity: null, unit: null, name: '', note: null };
 
 export function createIngredientRow(
@@ -41,7 +43,7 @@ export function createIngredientRow(
     unitText,
     name,
     note: note ?? '',
-    initial: { quantity, unit, quantityText, unitText },
+    initial: { quantity, unit, name, quantityText, unitText },
   };
 }
 
@@ -58,7 +60,7 @@ export function parseIngredientRow(line: string, language: string): IngredientRo
   const ingredient =
     line.length > LIMITS.ingredientNoteLength
       ? { ...BLANK_INGREDIENT, name: line }
-      : parseIngredientLine(line.replace(SENTENCE_END_PATTERN, ''), language);
+      : parseIngredientLine(removeSentenceEnd(line), language);
   return createIngredientRow(ingredient, language);
 }
 
@@ -73,6 +75,10 @@ export function formatRowAmount(row: IngredientRow): string {
 /** Returns an empty string for a blank row. */
 export function formatIngredientRow(row: IngredientRow): string {
   return [`${formatRowAmount(row)} ${row.name}`.trim(), row.note.trim()].filter(Boolean).join(', ');
+}
+
+export function getRowText(row: FormRow): string {
+  return 'text' in row ? row.text.trim() : formatIngredientRow(row);
 }
 
 /** The initial timer stays until an edit changes the duration that the text states. */

@@ -2,3 +2,7 @@
 export function countCodePoints(text: string): number {
   return [...text].length;
 }
+
+export function removeSentenceEnd(text: string): string {
+  return text.trimEnd().replace(/[.!。]$/, '');
+}

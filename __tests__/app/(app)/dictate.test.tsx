@@ -2,13 +2,13 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { act, screen } from 'expo-router/testing-library';
 import { listDraftSummaries, loadDraft } from '../../../src/services/database/draftRepository';
 import { loadSetting, saveSetting } from '../../../src/services/database/settingsRepository';
-import { setAppState } from '../../support/appState';
+import { PANCAKE_TRANSCRIPT } from '../../support/buildDraft';
 import { pressButton } from '../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
+import { setAppState } from '../../support/setAppState';
 
 jest.mock('expo-keep-awake');
 
-const TRANSCRIPT = 'Pancakes. Two cups flour, one egg. Mix, then fry for 3 minutes.';
 const WORD_INTERVAL_MS = 100;
 
 function renderDictate(speechState = {}) {
@@ -16,7 +16,7 @@ function renderDictate(speechState = {}) {
     url: '/dictate',
     prepare: ({ services }) =>
       services.speechRecognizer.store.setState({
-        transcript: TRANSCRIPT,
+        transcript: PANCAKE_TRANSCRIPT,
         wordIntervalMs: WORD_INTERVAL_MS,
         ...speechState,
       }),
@@ -47,7 +47,7 @@ it('continues after a pause and opens Review with every word', async () => {
   await recordWords(8);
   await pressButton('Stop and review');
 
-  expect(await screen.findByTestId('transcript')).toHaveTextContent(TRANSCRIPT);
+  expect(await screen.findByTestId('transcript')).toHaveTextContent(PANCAKE_TRANSCRIPT);
 });
 
 it('stores words in a draft before they are final', async () => {
@@ -76,6 +76,23 @@ it('stays open if nothing was heard', async () => {
 
   expect(screen.getByText(/Nothing was heard/)).toBeOnTheScreen();
   expect(screen).toHavePathname('/dictate');
+});
+
+it('does not open Review if the user closes Dictate while the recognizer finishes', async () => {
+  const { services } = await renderDictate();
+  const { startSession } = services.speechRecognizer;
+  jest.spyOn(services.speechRecognizer, 'startSession').mockImplementation((options) => {
+    const { stop } = startSession(options);
+    return { stop: () => new Promise((resolve) => setTimeout(resolve, 1000)).then(stop) };
+  });
+  await recordWords(3);
+
+  await pressButton('Stop and review');
+  await pressButton('Close');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await flushAsyncWork();
+
+  expect(screen).toHavePathname('/');
 });
 
 it('keeps the screen awake once recording starts', async () => {

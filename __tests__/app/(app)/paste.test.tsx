@@ -37,6 +37,15 @@ it('explains an empty clipboard', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/nothing to paste/);
 });
 
+it('explains that a link is not a recipe', async () => {
+  await renderApp({ url: '/paste' });
+  await typeText('Recipe text', ' https://example.com/lentil-soup\n');
+
+  await pressButton('Make the card');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/That’s a link/);
+});
+
 it('refuses text past the limit and keeps it in the field', async () => {
   const text = 'a'.repeat(20_001);
   await renderApp({ url: '/paste' });

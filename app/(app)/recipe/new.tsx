@@ -1,18 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { QuotaGuard } from '../../../src/components/billing/QuotaGuard';
-import { LanguagePicker } from '../../../src/components/dictation/LanguagePicker';
-import { CookbookChoice } from '../../../src/components/recipeForm/CookbookChoice';
-import { RecipeForm } from '../../../src/components/recipeForm/RecipeForm';
+import { DraftEditor } from '../../../src/components/drafts/DraftEditor';
 import { usePreferredLanguage } from '../../../src/hooks/usePreferredLanguage';
-import { useCreateRecipe } from '../../../src/hooks/useRecipeMutations';
-import { useTargetHouseholdId } from '../../../src/hooks/useTargetHouseholdId';
-import { BLANK_FORM_VALUES, type RecipeCard } from '../../../src/schemas/recipeForm';
-import { selectCookbookScope } from '../../../src/stores/cookbookScopeStore';
-import { spacing } from '../../../src/theme';
-import { createId } from '../../../src/utils/ids';
-import { LANGUAGE_CODES } from '../../../src/utils/languageNames';
+import { createBlankDraft } from '../../../src/services/drafts/draft';
 import { parseLanguageTag } from '../../../src/utils/languageTags';
 
 export default function NewRecipeRoute(): ReactElement {
@@ -20,49 +11,14 @@ export default function NewRecipeRoute(): ReactElement {
   return (
     <QuotaGuard action="add">
       {preferredLanguage && (
-        <NewRecipeScreen initialLanguage={parseLanguageTag(preferredLanguage).languageCode} />
+        <NewRecipeScreen language={parseLanguageTag(preferredLanguage).languageCode} />
       )}
     </QuotaGuard>
   );
 }
 
-function NewRecipeScreen({ initialLanguage }: { initialLanguage: string }): ReactElement {
-  const params = useLocalSearchParams<{ householdId?: string }>();
-  const { mutateAsync: createRecipe } = useCreateRecipe();
-  const [id] = useState(createId);
-  const [language, setLanguage] = useState(initialLanguage);
-  const [householdId, setHouseholdId] = useTargetHouseholdId(params.householdId ?? null);
-
-  async function saveRecipe(card: RecipeCard, photoUri?: string | null): Promise<void> {
-    const content = { ...card, language, transcript: null };
-    await createRecipe({ id, source: 'manual', householdId, photoUri, content });
-    selectCookbookScope(householdId);
-  }
-
-  return (
-    <RecipeForm
-      title="New recipe"
-      initialValues={BLANK_FORM_VALUES}
-      language={language}
-      householdId={householdId}
-      renderHeader={() => (
-        <>
-          <CookbookChoice householdId={householdId} onChange={setHouseholdId} />
-          <View style={styles.languagePicker}>
-            <LanguagePicker
-              language={language}
-              languages={{ installed: LANGUAGE_CODES, downloadable: [] }}
-              onSelect={setLanguage}
-            />
-          </View>
-        </>
-      )}
-      onSave={saveRecipe}
-      onSaved={() => router.replace(`/recipe/${id}`)}
-    />
-  );
+function NewRecipeScreen({ language }: { language: string }): ReactElement {
+  const { householdId = null } = useLocalSearchParams<{ householdId?: string }>();
+  const [draft] = useState(() => createBlankDraft({ source: 'manual', language, householdId }));
+  return <DraftEditor initialDraft={draft} />;
 }
-
-const styles = StyleSheet.create({
-  languagePicker: { alignItems: 'center', marginVertical: -spacing.sm },
-});

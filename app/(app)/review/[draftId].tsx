@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DraftEditor } from '../../../src/components/drafts/DraftEditor';
 import { FormFallback } from '../../../src/components/recipeForm/FormFallback';
-import { DraftReview } from '../../../src/components/review/DraftReview';
 import { useDraftSnapshot } from '../../../src/hooks/useDrafts';
 
 export default function ReviewScreen(): ReactElement {
@@ -17,5 +17,5 @@ export default function ReviewScreen(): ReactElement {
       />
     );
   }
-  return <DraftReview initialDraft={query.data} />;
+  return <DraftEditor initialDraft={query.data} />;
 }

@@ -13,12 +13,6 @@ export function AutoScrollView(props: ScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isAtEndRef = useRef(true);
 
-  function handleScrollEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    isAtEndRef.current =
-      contentSize.height - contentOffset.y - layoutMeasurement.height < END_THRESHOLD;
-  }
-
   function scrollToEnd(): void {
     if (isAtEndRef.current) scrollViewRef.current?.scrollToEnd();
   }
@@ -27,10 +21,17 @@ export function AutoScrollView(props: ScrollViewProps): ReactElement {
     <ScrollView
       ref={scrollViewRef}
       onScrollBeginDrag={() => (isAtEndRef.current = false)}
-      onScrollEndDrag={handleScrollEnd}
+      onScrollEndDrag={(event) => (isAtEndRef.current = isAtEnd(event))}
+      // This also fires after `scrollToEnd`, by when the content may have grown again.
+      onMomentumScrollEnd={(event) => (isAtEndRef.current ||= isAtEnd(event))}
       onLayout={scrollToEnd}
       onContentSizeChange={scrollToEnd}
       {...props}
     />
   );
+}
+
+function isAtEnd({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): boolean {
+  const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+  return contentSize.height - contentOffset.y - layoutMeasurement.height < END_THRESHOLD;
 }

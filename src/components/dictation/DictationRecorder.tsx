@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDictation } from '../../hooks/useDictation';
 import { useDraftActions } from '../../hooks/useDrafts';
 import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import type { SpeechSetup } from '../../hooks/useSpeechSetup';
+import { extendDraft } from '../../services/drafts/draft';
 import { spacing } from '../../theme';
 import type { Draft } from '../../types/draft';
 import { findClosestLanguage } from '../../utils/languageTags';
@@ -32,15 +33,18 @@ export function DictationRecorder({
   speechSetup: { permission, languages },
   onLanguageSelect,
 }: DictationRecorderProps): ReactElement {
-  const { id, householdId } = initialDraft;
+  const navigation = useNavigation();
   const { saveDraft, discardDraft } = useDraftActions();
-  const [language, setLanguage] = useState(
-    findClosestLanguage(initialDraft.language, languages.installed) ??
+  const [draft, setDraft] = useState(() => ({
+    ...initialDraft,
+    language:
+      findClosestLanguage(initialDraft.language, languages.installed) ??
       findClosestLanguage(initialDraft.language, languages.downloadable) ??
-      initialDraft.language
-  );
+      initialDraft.language,
+  }));
+  const { id, householdId, language } = draft;
   const dictation = useDictation({
-    initialText: initialDraft.transcript,
+    initialText: draft.transcript,
     language,
     onTextChange: saveTranscript,
   });
@@ -51,22 +55,32 @@ export function DictationRecorder({
   const isDenied =
     permission === 'denied' ||
     (permission !== 'granted' && dictation.failure === 'permissionDenied');
+  const canRecord = hasModel && permission !== 'denied' && dictation.remainingLength > 0;
+
+  // A stored draft opens from "Say more", so the user is about to speak.
+  const resumeRecording = useEffectEvent(() => {
+    if (draft.transcript !== '' && canRecord) void dictation.startRecording();
+  });
+  useEffect(() => resumeRecording(), []);
 
   function saveTranscript(transcript: string): Promise<boolean> {
-    const formValues = transcript === initialDraft.transcript ? initialDraft.formValues : null;
-    return saveDraft({ ...initialDraft, transcript, language, formValues });
+    return saveDraft(extendDraft(draft, transcript));
   }
 
   function selectLanguage(selectedLanguage: string): void {
-    setLanguage(selectedLanguage);
+    setDraft({ ...draft, language: selectedLanguage });
     onLanguageSelect(selectedLanguage);
   }
 
   async function openReview(): Promise<void> {
     const transcript = await dictation.stopRecording();
-    if (transcript === '')
+    if (transcript === '') {
       showToast('Nothing was heard. Tap the microphone and try again.', { tone: 'info' });
-    else if (await saveTranscript(transcript)) router.replace(`/review/${id}`);
+      return;
+    }
+    const isSaved = await saveTranscript(transcript);
+    // The user can leave while the recognizer finishes, and `replace` acts on the focused screen.
+    if (isSaved && navigation.isFocused()) router.replace(`/review/${id}`);
   }
 
   async function handleDiscard(): Promise<void> {
@@ -93,7 +107,7 @@ export function DictationRecorder({
       {dictation.isRecording || (dictation.text !== '' && hasModel && !isDenied) ? (
         <>
           <AutoScrollView contentContainerStyle={styles.content}>
-            <LiveCard transcript={deferredText} language={language} />
+            <LiveCard draft={draft} transcript={deferredText} />
             <DictationNotice dictation={dictation} />
           </AutoScrollView>
           <LiveTranscriptPanel dictation={dictation} />
@@ -103,7 +117,7 @@ export function DictationRecorder({
       )}
       <DictationControls
         dictation={dictation}
-        canRecord={hasModel && permission !== 'denied' && dictation.remainingLength > 0}
+        canRecord={canRecord}
         onReview={openReview}
         onDiscard={handleDiscard}
         onOpenAlternative={(pathname) =>

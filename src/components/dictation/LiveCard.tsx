@@ -1,32 +1,33 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { formatAmount, parseTranscript } from '../../parser';
+import { parseQuantity } from '../../parser';
+import { formatRowAmount, getRowTimerSeconds } from '../../schemas/recipeFormRows';
+import { extendDraft, getDraftFormValues } from '../../services/drafts/draft';
 import { createThemedStyles, spacing } from '../../theme';
+import type { Draft } from '../../types/draft';
 import { formatDuration } from '../../utils/durations';
 import { IngredientSummary, StepSummary } from '../recipeForm/RowSummaries';
 import { Badge, Card, Text } from '../ui';
 
 interface LiveCardProps {
+  /** The draft as it was when Dictate opened. */
+  draft: Draft;
   transcript: string;
-  language: string;
 }
 
 /** Parsed rows have no identity, so their index is their key. */
-export const LiveCard = memo(function LiveCard({
-  transcript,
-  language,
-}: LiveCardProps): ReactElement {
+export const LiveCard = memo(function LiveCard({ draft, transcript }: LiveCardProps): ReactElement {
   const styles = useStyles();
-  const { title, servings, prepMin, cookMin, ingredients, steps } = parseTranscript(
-    transcript,
-    language
-  );
+  const values = getDraftFormValues(extendDraft(draft, transcript));
+  const { title, servings, ingredients, steps } = values;
+  const prepMin = parseQuantity(values.prepMin);
+  const cookMin = parseQuantity(values.cookMin);
 
   return (
     <Card testID="live-card">
-      <Text role="heading" variant="title" color={transcript === '' ? 'secondary' : 'ink'}>
-        {transcript === '' ? 'What are you making?' : title}
+      <Text role="heading" variant="title" color={title === '' ? 'secondary' : 'ink'}>
+        {title === '' ? 'What are you making?' : title}
       </Text>
       {(servings ?? prepMin ?? cookMin) !== null && (
         <View style={styles.badges}>
@@ -40,20 +41,20 @@ export const LiveCard = memo(function LiveCard({
         </View>
       )}
       <Section title="Ingredients" hint="Say what goes in, and how much.">
-        {ingredients.map(({ quantity, unit, name, note }, index) => (
+        {ingredients.map((row, index) => (
           <Animated.View key={index} entering={FadeIn}>
-            <IngredientSummary
-              name={name}
-              note={note}
-              amount={formatAmount(quantity, unit, language)}
-            />
+            <IngredientSummary name={row.name} note={row.note} amount={formatRowAmount(row)} />
           </Animated.View>
         ))}
       </Section>
       <Section title="Steps" hint="Say what to do, and for how long.">
-        {steps.map((step, index) => (
+        {steps.map((row, index) => (
           <Animated.View key={index} entering={FadeIn}>
-            <StepSummary index={index} {...step} />
+            <StepSummary
+              index={index}
+              text={row.text}
+              timerSeconds={getRowTimerSeconds(row, draft.language)}
+            />
           </Animated.View>
         ))}
       </Section>

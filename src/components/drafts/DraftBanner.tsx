@@ -36,12 +36,12 @@ function DraftRow({ draft }: { draft: DraftSummary }): ReactElement {
   const { discardDraft } = useDraftActions();
   return (
     <View style={styles.row}>
-      <Touchable onPress={() => router.push(`/review/${draft.id}`)} style={styles.summary}>
-        <Icon name={draft.source === 'dictated' ? 'mic-outline' : 'clipboard-outline'} />
+      <Touchable onPress={() => router.navigate(`/review/${draft.id}`)} style={styles.summary}>
+        <Icon name={draft.source === 'dictated' ? 'mic-outline' : 'create-outline'} />
         <View style={styles.text}>
           <Text variant="label">Finish your recipe</Text>
           <Text variant="bodySmall" numberOfLines={1}>
-            {draft.excerpt}
+            {draft.excerpt || 'No title yet'}
           </Text>
         </View>
       </Touchable>

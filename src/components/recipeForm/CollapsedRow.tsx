@@ -1,8 +1,6 @@
-import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import type { RecipeRows } from '../../hooks/useRecipeRows';
-import type { RecipeFormValues } from '../../schemas/recipeForm';
+import type { RowActions } from '../../hooks/useRecipeRows';
 import {
   formatIngredientRow,
   formatRowAmount,
@@ -15,14 +13,14 @@ import { FieldErrors } from './FieldErrors';
 import { IngredientSummary, StepSummary } from './RowSummaries';
 import { getRowFieldPaths, SECTIONS } from './sections';
 
-interface CollapsedRowProps {
-  position: RowPosition;
+interface CollapsedRowProps extends RowPosition {
+  isLast: boolean;
   language: string;
-  rows: RecipeRows;
+  actions: RowActions;
   onDragStart: () => void;
 }
 
-interface RowAction {
+interface AccessibilityAction {
   name: string;
   label: string;
   announcement: string;
@@ -33,19 +31,21 @@ interface RowAction {
 const HANDLE_DELAY_MS = 100;
 
 /** Reads its values without subscribing, because they change only while the editor replaces it. */
-export function CollapsedRow({
-  position,
+export const CollapsedRow = memo(function CollapsedRow({
+  section,
+  index,
+  isLast,
   language,
-  rows,
+  actions,
   onDragStart,
 }: CollapsedRowProps): ReactElement {
-  const { section, index } = position;
-  const row = useFormContext<RecipeFormValues>().getValues(`${section}.${index}`);
+  const position = { section, index };
+  const row = actions.getRow(position);
   const isStep = 'text' in row;
-  const actions = getRowActions(rows, position);
+  const accessibilityActions = getAccessibilityActions(actions, position, isLast);
 
   function performAction(actionName: string): void {
-    const action = actions.find(({ name }) => name === actionName);
+    const action = accessibilityActions.find(({ name }) => name === actionName);
     if (!action) return;
     action.perform();
     AccessibilityInfo.announceForAccessibility(action.announcement);
@@ -59,9 +59,9 @@ export function CollapsedRow({
             ? `Step ${index + 1}: ${row.text}`
             : `Ingredient ${index + 1}: ${formatIngredientRow(row)}`
         }
-        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+        accessibilityActions={accessibilityActions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={(event) => performAction(event.nativeEvent.actionName)}
-        onPress={() => rows.openRow(position, isStep ? 'text' : 'name')}
+        onPress={() => actions.openRow(position, isStep ? 'text' : 'name')}
         onLongPress={onDragStart}
         style={styles.content}
       >
@@ -76,7 +76,7 @@ export function CollapsedRow({
             name={row.name}
             note={row.note}
             amount={formatRowAmount(row)}
-            onAmountPress={() => rows.openRow(position, 'quantityText')}
+            onAmountPress={() => actions.openRow(position, 'quantityText')}
           />
         )}
         <FieldErrors names={getRowFieldPaths(position)} />
@@ -92,20 +92,24 @@ export function CollapsedRow({
       </Touchable>
     </View>
   );
-}
+});
 
-function getRowActions(rows: RecipeRows, position: RowPosition): RowAction[] {
+function getAccessibilityActions(
+  actions: RowActions,
+  position: RowPosition,
+  isLast: boolean
+): AccessibilityAction[] {
   const { section, index } = position;
   const reorderActions = [
-    { name: 'moveUp', label: 'Move up', targetIndex: index - 1 },
-    { name: 'moveDown', label: 'Move down', targetIndex: index + 1 },
+    { name: 'moveUp', label: 'Move up', targetIndex: index - 1, isAvailable: index > 0 },
+    { name: 'moveDown', label: 'Move down', targetIndex: index + 1, isAvailable: !isLast },
   ]
-    .filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < rows.rowIds[section].length)
+    .filter(({ isAvailable }) => isAvailable)
     .map(({ name, label, targetIndex }) => ({
       name,
       label,
       announcement: `Moved to position ${targetIndex + 1}`,
-      perform: () => rows.moveRow(position, { section, index: targetIndex }),
+      perform: () => actions.moveRow(position, { section, index: targetIndex }),
     }));
 
   return [
@@ -114,13 +118,13 @@ function getRowActions(rows: RecipeRows, position: RowPosition): RowAction[] {
       name: 'moveToOtherSection',
       label: SECTIONS[section].moveLabel,
       announcement: 'Moved',
-      perform: () => rows.moveToOtherSection(position),
+      perform: () => actions.moveToOtherSection(position),
     },
     {
       name: 'remove',
       label: 'Remove',
       announcement: 'Removed',
-      perform: () => rows.removeRow(position),
+      perform: () => actions.removeRow(position),
     },
   ];
 }

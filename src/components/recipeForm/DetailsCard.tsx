@@ -1,5 +1,5 @@
 import type { ImageSource } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
@@ -16,7 +16,10 @@ interface DetailsCardProps {
   savedPhoto: ImageSource | null;
 }
 
-export function DetailsCard({ householdId, savedPhoto }: DetailsCardProps): ReactElement {
+export const DetailsCard = memo(function DetailsCard({
+  householdId,
+  savedPhoto,
+}: DetailsCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -45,7 +48,7 @@ export function DetailsCard({ householdId, savedPhoto }: DetailsCardProps): Reac
       <TagsField householdId={householdId} />
     </Card>
   );
-}
+});
 
 /** Stepping below 1 clears the value. */
 function ServingsField(): ReactElement {

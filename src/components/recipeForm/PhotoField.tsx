@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useSession } from '../../hooks/useSession';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
 import { createThemedStyles, MAX_FONT_SCALE, radius, useColors } from '../../theme';
-import { showToast } from '../../utils/toast';
 import { ActionSheet, Icon, Text, Touchable, type SheetAction } from '../ui';
 
 const PHOTO_SIZE = 76;
@@ -13,20 +13,16 @@ const PHOTO_SIZE = 76;
 export function PhotoField({ savedPhoto }: { savedPhoto: ImageSource | null }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { photoDirectory } = useSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { value: photoChange, onChange } = useController<RecipeFormValues, 'photoChange'>({
     name: 'photoChange',
   }).field;
-  const { isPicking, pickPhoto } = usePhotoPicker((uri) => onChange({ uri }));
-  const pickedPhoto = photoChange?.uri ? { uri: photoChange.uri } : null;
-  const photo = photoChange ? pickedPhoto : savedPhoto;
-
-  // The system can purge the cached photo of an old draft.
-  function handleLoadError(): void {
-    if (!pickedPhoto) return;
-    onChange(null);
-    showToast('That photo is no longer available. Please add it again.', { tone: 'info' });
-  }
+  const { isPicking, pickPhoto } = usePhotoPicker((fileName) => onChange({ fileName }));
+  const pickedPhotoUri = photoChange?.fileName
+    ? photoDirectory.getFileUri(photoChange.fileName)
+    : null;
+  const photo = photoChange ? pickedPhotoUri : savedPhoto;
 
   const actions: SheetAction[] = [
     { label: 'Take a photo', icon: 'camera-outline', onPress: () => pickPhoto('camera') },
@@ -37,7 +33,7 @@ export function PhotoField({ savedPhoto }: { savedPhoto: ImageSource | null }): 
       label: 'Remove photo',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => onChange(savedPhoto ? { uri: null } : null),
+      onPress: () => onChange(savedPhoto ? { fileName: null } : null),
     });
   }
 
@@ -57,9 +53,7 @@ export function PhotoField({ savedPhoto }: { savedPhoto: ImageSource | null }): 
         <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           Photo
         </Text>
-        {photo && !isPicking && (
-          <Image source={photo} onError={handleLoadError} style={StyleSheet.absoluteFill} />
-        )}
+        {photo && !isPicking && <Image source={photo} style={StyleSheet.absoluteFill} />}
       </Touchable>
       <ActionSheet
         title="Photo"

@@ -10,23 +10,23 @@ import {
   type ReactNode,
 } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useListScroller } from '../../hooks/useListScroller';
-import { useRecipeRows, type RecipeRows } from '../../hooks/useRecipeRows';
+import { useRecipeRows, type RowActions } from '../../hooks/useRecipeRows';
+import { useSession } from '../../hooks/useSession';
 import {
   createRecipeCard,
   createRecipeFormSchema,
   type RecipeCard,
   type RecipeFormValues,
 } from '../../schemas/recipeForm';
-import { spacing } from '../../theme';
-import { navigateBack } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
-import { Button, FormHeader, Screen, Text } from '../ui';
+import { FormHeader, Screen } from '../ui';
 import { DetailsCard } from './DetailsCard';
 import { RowList, type RowListItem } from './RowList';
 import { findFirstInvalidRow } from './sections';
+import { UndoBar } from './UndoBar';
 
 interface RecipeFormProps {
   title: string;
@@ -36,11 +36,11 @@ interface RecipeFormProps {
   householdId: string | null;
   savedPhoto?: ImageSource | null;
   /** Rendered above the fields. */
-  renderHeader?: (appendRow: RecipeRows['appendRow']) => ReactNode;
+  renderHeader?: (appendRow: RowActions['appendRow']) => ReactNode;
   /** Persists every change. If set, leaving the screen needs no confirmation. */
   onAutosave?: (values: RecipeFormValues) => void;
   cancelLabel?: string;
-  onCancel?: () => void;
+  onCancel: () => void;
   /** `photoUri` is undefined to keep the photo, and null to remove it. */
   onSave: (card: RecipeCard, photoUri: string | null | undefined) => Promise<unknown>;
   /** Called after `onSave` succeeds, once navigation no longer asks for confirmation. */
@@ -56,10 +56,11 @@ export function RecipeForm({
   renderHeader,
   onAutosave,
   cancelLabel,
-  onCancel = navigateBack,
+  onCancel,
   onSave,
   onSaved,
 }: RecipeFormProps): ReactElement {
+  const { photoDirectory } = useSession();
   const resolver = useMemo(() => zodResolver(createRecipeFormSchema(language)), [language]);
   const form = useForm({ defaultValues: initialValues, resolver });
   const {
@@ -90,7 +91,9 @@ export function RecipeForm({
 
   async function saveValues(values: RecipeFormValues): Promise<void> {
     try {
-      await onSave(createRecipeCard(values, language), values.photoChange?.uri);
+      const fileName = values.photoChange?.fileName;
+      const photoUri = fileName && photoDirectory.getFileUri(fileName);
+      await onSave(createRecipeCard(values, language), photoUri);
       setIsSaved(true);
     } catch {
       showToast('This couldn’t be saved. Check that your phone has free space, then try again.', {
@@ -109,7 +112,7 @@ export function RecipeForm({
       scroller.scrollIntoView(detailsRef.current);
       return;
     }
-    rows.openRow(row, row.field);
+    rows.actions.openRow(row, row.field);
     const sectionOffset = row.section === 'steps' ? rows.rowIds.ingredients.length + 1 : 0;
     scroller.scrollToIndex(sectionOffset + row.index);
   }
@@ -128,14 +131,7 @@ export function RecipeForm({
           />
         }
         footer={
-          rows.removedRowText && (
-            <View style={styles.undoBar}>
-              <Text numberOfLines={1} style={styles.undoText}>
-                Removed “{rows.removedRowText}”
-              </Text>
-              <Button label="Undo" variant="secondary" size="small" onPress={rows.undoRemoval} />
-            </View>
-          )
+          rows.removal && <UndoBar removal={rows.removal} onUndo={rows.actions.undoRemoval} />
         }
       >
         <RowList
@@ -144,7 +140,7 @@ export function RecipeForm({
           scroller={scroller}
           header={
             <>
-              {renderHeader?.(rows.appendRow)}
+              {renderHeader?.(rows.actions.appendRow)}
               <View ref={detailsRef} collapsable={false}>
                 <DetailsCard householdId={householdId} savedPhoto={savedPhoto} />
               </View>
@@ -155,13 +151,3 @@ export function RecipeForm({
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  undoBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginVertical: -spacing.sm,
-  },
-  undoText: { flex: 1 },
-});

@@ -21,7 +21,7 @@ export function RowEditor({
   position,
   focusedField,
   language,
-  rows,
+  rows: { rowIds, actions },
   scrollIntoView,
 }: RowEditorProps): ReactElement {
   const viewRef = useRef<View>(null);
@@ -29,8 +29,8 @@ export function RowEditor({
   const { rowName, moveLabel, maxRowCount } = SECTIONS[section];
 
   function handleLineSubmit(isBlank: boolean): void {
-    if (isBlank || rows.rowIds[section].length >= maxRowCount) rows.closeRow();
-    else rows.addBlankRow(section);
+    if (isBlank || rowIds[section].length >= maxRowCount) actions.closeRow();
+    else actions.addBlankRow(section);
   }
 
   function renderFields(): ReactElement {
@@ -38,7 +38,9 @@ export function RowEditor({
     if (focusedField === 'line') {
       return <IngredientLineField index={index} language={language} onSubmit={handleLineSubmit} />;
     }
-    return <IngredientFields index={index} focusedField={focusedField} onSubmit={rows.closeRow} />;
+    return (
+      <IngredientFields index={index} focusedField={focusedField} onSubmit={actions.closeRow} />
+    );
   }
 
   return (
@@ -50,16 +52,16 @@ export function RowEditor({
           icon="trash-outline"
           color="danger"
           label={`Remove ${rowName}`}
-          onPress={() => rows.removeRow(position)}
+          onPress={() => actions.removeRow(position)}
         />
         <Button
           label={moveLabel}
           variant="plain"
           size="small"
-          onPress={() => rows.moveToOtherSection(position)}
+          onPress={() => actions.moveToOtherSection(position)}
           style={styles.moveButton}
         />
-        <IconButton icon="checkmark" variant="primary" label="Done" onPress={rows.closeRow} />
+        <IconButton icon="checkmark" variant="primary" label="Done" onPress={actions.closeRow} />
       </View>
     </View>
   );

@@ -43,7 +43,7 @@ export function RowList({ header, language, rows, scroller }: RowListProps): Rea
   function handleDragEnd(drag: DragEndParams<RowListItem>): void {
     if (drag.from === drag.to) return;
     const { source, target } = getDragPositions(drag, rows.rowIds.ingredients.length);
-    rows.moveRow(source, target);
+    rows.actions.moveRow(source, target);
   }
 
   function renderItem({
@@ -80,7 +80,13 @@ export function RowList({ header, language, rows, scroller }: RowListProps): Rea
             scrollIntoView={scrollIntoView}
           />
         ) : (
-          <CollapsedRow position={position} language={language} rows={rows} onDragStart={drag} />
+          <CollapsedRow
+            {...position}
+            isLast={isLast}
+            language={language}
+            actions={rows.actions}
+            onDragStart={drag}
+          />
         )}
         {!isLast && <View style={styles.divider} />}
       </View>
@@ -125,7 +131,7 @@ function AddRowButton({ section, rows }: { section: RowSection; rows: RecipeRows
     <AddButton
       label={isFull ? `Limit of ${maxRowCount} reached` : `Add ${rowName}`}
       isDisabled={isFull}
-      onPress={() => rows.addBlankRow(section)}
+      onPress={() => rows.actions.addBlankRow(section)}
       style={styles.addButton}
     />
   );

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { listDraftSummaries } from '../../../../src/services/database/draftRepository';
 import { loadRecipe } from '../../../../src/services/database/recipeRepository';
 import { buildHouseholdSummary, buildRecipe, TEST_HOUSEHOLD_ID } from '../../../support/factories';
 import { pressButton } from '../../../support/pressElement';
-import { renderApp } from '../../../support/renderApp';
+import { flushAsyncWork, renderApp } from '../../../support/renderApp';
 import { typeText } from '../../../support/typeText';
 
 it('parses typed lines and saves a manual recipe in the given household', async () => {
@@ -38,6 +40,54 @@ it('reads timers in the selected language', async () => {
   await typeText('Step 1', 'Eine halbe Stunde backen.');
 
   expect(screen.getByText('30 min')).toBeOnTheScreen();
+});
+
+it('restores the typed text and the language when Cookbook resumes the draft', async () => {
+  await renderApp({ url: '/recipe/new' });
+  await pressButton('Add step');
+  await typeText('Step 1', 'Kneten.');
+  await pressButton('Language: English');
+  await pressButton('German');
+  act(() => router.back());
+  await flushAsyncWork();
+
+  await pressButton(/No title yet/);
+
+  expect(await screen.findByRole('button', { name: 'Step 1: Kneten.' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Language: German' })).toBeOnTheScreen();
+});
+
+it('deletes the draft once its text is cleared', async () => {
+  const { database } = await renderApp({ url: '/recipe/new' });
+  await typeText('Title', 'Bread');
+
+  await typeText('Title', '');
+
+  expect(await listDraftSummaries(database)).toEqual([]);
+});
+
+it.each([
+  ['', 0],
+  ['Bread', 1],
+])('closes on Cancel with the title "%s" after %i confirmations', async (title, expectedCount) => {
+  const { database, services } = await renderApp({ url: '/recipe/new' });
+  await typeText('Title', title);
+
+  await pressButton('Cancel');
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(expectedCount);
+  expect(screen).toHavePathname('/');
+  expect(await listDraftSummaries(database)).toEqual([]);
+});
+
+it('keeps a blank row open when it moves to the other section', async () => {
+  await renderApp({ url: '/recipe/new' });
+  await pressButton('Add ingredient');
+
+  await pressButton('Move to steps');
+
+  expect(screen.getByLabelText('Step 1')).toHaveDisplayValue('');
+  expect(screen.queryByRole('button', { name: /^Ingredient 1/ })).toBeNull();
 });
 
 it('asks for a title', async () => {

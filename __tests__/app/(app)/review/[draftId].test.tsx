@@ -1,20 +1,14 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { loadDraft, saveDraft } from '../../../../src/services/database/draftRepository';
 import { loadRecipe } from '../../../../src/services/database/recipeRepository';
-import { createId } from '../../../../src/utils/ids';
+import { buildDraft } from '../../../support/buildDraft';
 import { buildHouseholdSummary, TEST_HOUSEHOLD_ID } from '../../../support/factories';
 import { pressButton, pressElement } from '../../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
+import { typeText } from '../../../support/typeText';
 
-const DRAFT = {
-  id: createId(),
-  source: 'dictated',
-  transcript: 'Pancakes. Two cups flour, one egg. Mix, then fry for 3 minutes.',
-  language: 'en-US',
-  householdId: null,
-  formValues: null,
-};
+const DRAFT = buildDraft();
 const ASIDE = 'My grandmother made this every winter.';
 
 function renderReview(draftOverrides = {}, options = {}) {
@@ -42,9 +36,8 @@ it('replaces the draft with a dictated recipe on Save', async () => {
 });
 
 it('restores the user’s changes when Cookbook resumes the draft', async () => {
-  await renderReview({}, { url: '/' });
-  await pressButton(/Finish your recipe/);
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Sunday pancakes');
+  await renderReview();
+  await typeText('Title', 'Sunday pancakes');
   await pressButton('Ingredient 2: 1 egg');
   await pressButton('Remove ingredient');
   act(() => router.back());
@@ -78,6 +71,19 @@ it('marks unused speech and adds it as a step on request', async () => {
   expect(screen.getByRole('button', { name: `Step 3: ${ASIDE}` })).toBeOnTheScreen();
 });
 
+it('does not offer an added phrase again when Cookbook resumes the draft', async () => {
+  await renderReview({ transcript: `${DRAFT.transcript} ${ASIDE}` });
+  await pressButton(`Add to the card: ${ASIDE}`);
+  await pressButton('Add as a step');
+  act(() => router.back());
+  await flushAsyncWork();
+
+  await pressButton(/Finish your recipe/);
+
+  expect(await screen.findByRole('button', { name: `Step 3: ${ASIDE}` })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Add to the card/ })).toBeNull();
+});
+
 it('marks a number that was recognized as a clock time', async () => {
   await renderReview({ transcript: 'Meringue. Bake at 1:30 for two hours.' });
 
@@ -102,13 +108,29 @@ it('saves to the personal cookbook if the user has left the draft’s household'
   expect(await loadRecipe(database, DRAFT.id)).toMatchObject({ householdId: null });
 });
 
-it('returns to Dictate with the transcript, without a confirmation if the card is unchanged', async () => {
-  const { services } = await renderReview();
+it('starts recording on "Say more", and shows the edited card', async () => {
+  await renderReview();
+  await typeText('Title', 'Sunday pancakes');
 
   await pressButton('Say more');
 
-  expect(await screen.findByTestId('live-transcript')).toHaveTextContent(DRAFT.transcript);
-  expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  expect(await screen.findByText('Listening')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Sunday pancakes' })).toBeOnTheScreen();
+});
+
+it('keeps the user’s changes when "Say more" adds a step', async () => {
+  const { services } = await renderReview();
+  services.speechRecognizer.store.setState({ transcript: 'Serve warm.', wordIntervalMs: 100 });
+  await pressButton('Ingredient 1: 2 cups flour');
+  await typeText('Quantity', '3');
+
+  await pressButton('Say more');
+  await screen.findByText('Listening');
+  act(() => jest.advanceTimersByTime(200));
+  await pressButton('Stop and review');
+
+  expect(await screen.findByRole('button', { name: 'Step 3: Serve warm.' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Ingredient 1: 3 cups flour' })).toBeOnTheScreen();
 });
 
 it('explains a draft that does not exist', async () => {

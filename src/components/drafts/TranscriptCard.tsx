@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
-import type { RecipeRows } from '../../hooks/useRecipeRows';
-import type { ParsedRecipe, Span } from '../../parser';
+import type { RowActions } from '../../hooks/useRecipeRows';
+import { parseTranscript, type Span } from '../../parser';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { Draft } from '../../types/draft';
 import { getTranscriptSegments } from '../../utils/transcriptSegments';
@@ -10,28 +11,29 @@ import { UnusedPhrases } from './UnusedPhrases';
 
 interface TranscriptCardProps {
   draft: Draft;
-  parsedRecipe: ParsedRecipe;
-  onAddRow: RecipeRows['appendRow'];
-  onDictateMore: () => void;
+  onAddPhrase: RowActions['appendRow'];
 }
 
 const COLLAPSED_LINE_COUNT = 3;
 
 export function TranscriptCard({
-  draft: { source, transcript },
-  parsedRecipe,
-  onAddRow,
-  onDictateMore,
+  draft: { id, source, transcript, language, addedPhrases },
+  onAddPhrase,
 }: TranscriptCardProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const isDictated = source === 'dictated';
+  const parsedRecipe = useMemo(() => parseTranscript(transcript, language), [transcript, language]);
   const { unusedSpans } = parsedRecipe;
   // Only a recognizer writes a quantity as a clock time.
   const clockTimeSpans = isDictated ? parsedRecipe.clockTimeSpans : [];
 
-  function getSpanText({ start, end }: Span): string {
-    return transcript.slice(start, end);
+  function getDistinctTexts(spans: Span[]): string[] {
+    return [...new Set(spans.map(({ start, end }) => transcript.slice(start, end)))];
+  }
+
+  function resumeDictation(): void {
+    router.replace({ pathname: '/dictate', params: { draftId: id } });
   }
 
   return (
@@ -45,7 +47,7 @@ export function TranscriptCard({
           <Text variant="label">{isDictated ? 'What you said' : 'What you pasted'}</Text>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </Touchable>
-        {isDictated && <Chip label="Say more" icon="mic-outline" onPress={onDictateMore} />}
+        {isDictated && <Chip label="Say more" icon="mic-outline" onPress={resumeDictation} />}
       </View>
       <Text
         testID="transcript"
@@ -64,12 +66,15 @@ export function TranscriptCard({
             )
         )}
       </Text>
-      {[...new Set(clockTimeSpans.map(getSpanText))].map((clockTime) => (
+      {getDistinctTexts(clockTimeSpans).map((clockTime) => (
         <Text key={clockTime} variant="bodySmall" color="danger">
           “{clockTime}” was heard as a time of day. Check that number on the card.
         </Text>
       ))}
-      <UnusedPhrases phrases={unusedSpans.map(getSpanText)} onAdd={onAddRow} />
+      <UnusedPhrases
+        phrases={getDistinctTexts(unusedSpans).filter((phrase) => !addedPhrases.includes(phrase))}
+        onAdd={onAddPhrase}
+      />
     </Card>
   );
 }

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import type { RecipeRows } from '../../hooks/useRecipeRows';
+import type { RowActions } from '../../hooks/useRecipeRows';
 import { spacing } from '../../theme';
 import type { RowSection } from '../../utils/recipeRows';
+import { showToast } from '../../utils/toast';
 import { ActionSheet, Chip, HighlightedText } from '../ui';
 
 interface UnusedPhrasesProps {
   phrases: string[];
-  onAdd: RecipeRows['appendRow'];
+  onAdd: RowActions['appendRow'];
 }
 
 const LEGEND_SEGMENTS = [
@@ -17,13 +18,12 @@ const LEGEND_SEGMENTS = [
 ];
 
 export function UnusedPhrases({ phrases, onAdd }: UnusedPhrasesProps): ReactElement | null {
-  const [remainingPhrases, setRemainingPhrases] = useState([...new Set(phrases)]);
   const [selectedPhrase, setSelectedPhrase] = useState('');
-  if (remainingPhrases.length === 0) return null;
+  if (phrases.length === 0) return null;
 
   function addSelectedPhrase(section: RowSection): void {
     onAdd(section, selectedPhrase);
-    setRemainingPhrases(remainingPhrases.filter((phrase) => phrase !== selectedPhrase));
+    showToast(`Added to the end of the ${section}`);
   }
 
   return (
@@ -35,7 +35,7 @@ export function UnusedPhrases({ phrases, onAdd }: UnusedPhrasesProps): ReactElem
         style={styles.list}
         contentContainerStyle={styles.chips}
       >
-        {remainingPhrases.map((phrase) => (
+        {phrases.map((phrase) => (
           <View key={phrase} style={styles.chip}>
             <Chip
               label={phrase}
