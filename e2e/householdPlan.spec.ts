@@ -3,6 +3,7 @@ import { createAccount } from './support/accounts';
 import { acceptNextDialog, setNetworkMode, test } from './support/fixtures';
 import { createHousehold } from './support/households';
 import {
+  dragOver,
   expectWeek,
   fetchWeek,
   getDayColumn,
@@ -43,7 +44,21 @@ test('a free member’s change appears live on the owner’s phone', async ({ op
   await expectWeek(ownerPage, { Monday: ['Soup'], Thursday: ['Soup'] });
 });
 
-test('when two members add a sixth dish at once, the one refused is told why', async ({
+test('a drag ends when another member removes the dragged dish', async ({ openDevice }) => {
+  const { owner, member } = await createPlannedHousehold({ Monday: ['Soup'] });
+  const ownerPage = await openPlanner(await openDevice(owner));
+  const memberPage = await openPlanner(await openDevice(member));
+  await dragOver(getDayRow(ownerPage, 'Monday').getByText('Soup'), getDayRow(ownerPage, 'Friday'));
+  await expect(ownerPage.getByText('Drop on Friday')).toBeVisible();
+
+  await swipeLeft(getDayRow(memberPage, 'Monday').getByText('Soup'), 160);
+
+  await expect(ownerPage.getByText('Drop on Friday')).toBeHidden();
+  await ownerPage.mouse.up();
+  await expectWeek(ownerPage, {});
+});
+
+test('when two members add at once, the one with the seventh dish is told why', async ({
   openDevice,
 }) => {
   const titles = ['Soup', 'Pie', 'Stew', 'Tart', 'Salad'];

@@ -102,7 +102,8 @@ export async function swipeLeft(source: Locator, distance: number) {
   const { mouse } = source.page();
   await source.hover();
   const { x, y } = await getCenter(source);
-  await mouse.down();
+  // Awaiting the press before moving would make it a long press on a slow machine.
+  await Promise.all([mouse.down(), mouse.move(x - 20, y)]);
   await mouse.move(x - distance, y, { steps: 20 });
   await mouse.up();
 }

@@ -1,13 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
 /** Calls `onBack` instead of Android's default back action while the component is mounted. */
 export function useBackHandler(onBack: () => void): void {
+  // Android calls the newest listener first, so subscribing again would overtake a sheet on top.
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, []);
 }

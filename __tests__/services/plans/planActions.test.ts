@@ -8,7 +8,7 @@ import {
   shuffleWeek,
   undoAction,
 } from '../../../src/services/plans/planActions';
-import { deleteRecipe } from '../../../src/services/recipes/recipeActions';
+import { createRecipe, deleteRecipe } from '../../../src/services/recipes/recipeActions';
 import { buildChangePage, buildRecipe, TEST_HOUSEHOLD_ID } from '../../support/factories';
 import {
   buildFullDay,
@@ -43,6 +43,17 @@ it('refuses a seventh entry and queues nothing', async () => {
 
   await expect(addition).rejects.toMatchObject({ reason: 'day_full' });
   expect(await countRows(database, 'SELECT 1 FROM outbox')).toBe(0);
+});
+
+it('refuses a recipe that the server has rejected, with the same reason', async () => {
+  const { runAction, api, session, sync } = await startSession();
+  api.stubError('put', '/recipes/{recipeId}', 'quota');
+  const recipe = await createRecipe(session, { content: pie, source: 'manual', householdId: null });
+  await sync.syncRecords();
+
+  const addition = runAction((context) => addEntry(context, recipe.id, MONDAY));
+
+  await expect(addition).rejects.toMatchObject({ reason: 'quota' });
 });
 
 it('leaves an entry on its day when the target day is full', async () => {

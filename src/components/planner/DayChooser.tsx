@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useToday, useWeekEntries } from '../../hooks/usePlan';
+import { spacing } from '../../theme';
 import type { CalendarDate, PlanDay, PlanWeek } from '../../types/plan';
 import { formatDate } from '../../utils/calendarDates';
 import { formatDishCount, groupEntriesByDay, isDayFull } from '../../utils/planDays';
@@ -24,7 +25,7 @@ export function DayChooser({
   const today = useToday();
   const { data: entries = [] } = useWeekEntries(week);
   return (
-    <View>
+    <View style={styles.chooser}>
       <WeekNavigator startDate={week.startDate} onChange={onChangeStartDate} />
       <ListGroup>
         {groupEntriesByDay(week.startDate, entries).map((day) => (
@@ -46,3 +47,7 @@ function summarizeDishes({ entries }: PlanDay): string | undefined {
   if (isDayFull(entries)) return 'Full';
   return entries.length > 1 ? formatDishCount(entries.length) : entries[0]?.recipe.title;
 }
+
+const styles = StyleSheet.create({
+  chooser: { gap: spacing.sm },
+});

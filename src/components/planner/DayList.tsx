@@ -6,7 +6,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useToday } from '../../hooks/usePlan';
 import { spacing } from '../../theme';
 import type { PlanDay } from '../../types/plan';
@@ -40,6 +40,16 @@ export function DayList({ ref, days, header, isEditable, onAddDish }: DayListPro
       scrollViewRef.current?.scrollTo({ y: rowOffsets.current.get(dayIndex) }),
   }));
 
+  /** On its first layout, today's row scrolls into view, unless that would hide `header`. */
+  function handleRowLayout(dayIndex: number, { y, height }: LayoutRectangle): void {
+    if (!rowOffsets.current.has(dayIndex) && days[dayIndex]?.date === today && !header) {
+      viewportRef.current?.measure((_left, _top, _width, viewportHeight) => {
+        if (y + height > viewportHeight) scrollViewRef.current?.scrollTo({ y, animated: false });
+      });
+    }
+    rowOffsets.current.set(dayIndex, y);
+  }
+
   return (
     <View ref={viewportRef} style={styles.viewport}>
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
@@ -50,7 +60,7 @@ export function DayList({ ref, days, header, isEditable, onAddDish }: DayListPro
             day={day}
             isToday={day.date === today}
             viewportRef={viewportRef}
-            onLayout={(event) => rowOffsets.current.set(dayIndex, event.nativeEvent.layout.y)}
+            onLayout={(event) => handleRowLayout(dayIndex, event.nativeEvent.layout)}
           >
             {day.entries.map((entry) => (
               <EntryCard

@@ -27,7 +27,7 @@ export function DishCard({
       <Touchable accessibilityHint={caption} style={styles.button} {...buttonProps}>
         <DishPicture recipe={recipe} style={styles.picture} />
         <View style={styles.text}>
-          <Text numberOfLines={2} style={styles.title}>
+          <Text numberOfLines={3} style={styles.title}>
             {recipe.title}
           </Text>
           {caption ? (

@@ -2,14 +2,14 @@ import { Portal } from '@gorhom/portal';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import { spacing } from '../../theme';
+import { createThemedStyles, radius, spacing } from '../../theme';
 import { formatDate } from '../../utils/calendarDates';
 import { DishCard } from './DishCard';
 import { isDropRefused, useDragStore, type Drag } from './dragState';
 
-const PREVIEW_WIDTH = 208;
+const PREVIEW_WIDTH = 232;
 /** The card stays above the finger, which would otherwise cover its caption. */
-const FINGER_OFFSET = 88;
+const FINGER_OFFSET = 96;
 
 /** The card that follows the finger during a drag. */
 export function DragPreview(): ReactElement | null {
@@ -25,6 +25,7 @@ export function DragPreview(): ReactElement | null {
 }
 
 function PreviewCard({ drag: { recipe, point } }: { drag: Drag }): ReactElement {
+  const styles = useStyles();
   const targetDay = useDragStore((state) => state.targetDay);
   const isRefused = useDragStore(isDropRefused);
   const minLeft = spacing.sm;
@@ -50,6 +51,17 @@ function PreviewCard({ drag: { recipe, point } }: { drag: Drag }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
-  preview: { position: 'absolute', top: 0, left: 0, width: PREVIEW_WIDTH, pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    preview: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      width: PREVIEW_WIDTH,
+      padding: 2,
+      borderRadius: radius.md + 2,
+      backgroundColor: colors.ink,
+      pointerEvents: 'none',
+    },
+  })
+);

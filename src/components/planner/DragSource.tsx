@@ -1,6 +1,10 @@
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { CalendarDate } from '../../types/plan';
@@ -14,7 +18,7 @@ interface DragSourceProps extends Pick<Drag, 'recipe' | 'entry'> {
   children: ReactNode;
 }
 
-const LONG_PRESS_DURATION_MS = 250;
+const LONG_PRESS_DURATION_MS = 300;
 /** Below the touch slop of the native scroll views, so the handle activates before they do. */
 const HANDLE_ACTIVATION_DISTANCE = 6;
 /** A long press that is released within this distance drops nothing. */
@@ -45,19 +49,26 @@ export function DragSource({
     }
   }
 
+  function trackFinger(event: PanGestureHandlerEventPayload): void {
+    'worklet';
+    const { absoluteX: x, absoluteY: y, translationX, translationY } = event;
+    point.set({ x, y });
+    if (Math.hypot(translationX, translationY) >= MIN_DROP_DISTANCE) {
+      scheduleOnRN(updateDrag, sourceId, { x, y });
+    }
+  }
+
   const panGesture = Gesture.Pan()
     .enabled(isEnabled)
     .onStart(({ absoluteX: x, absoluteY: y }) => {
       point.set({ x, y });
       scheduleOnRN(handleStart);
     })
-    .onUpdate(({ absoluteX: x, absoluteY: y, translationX, translationY }) => {
-      point.set({ x, y });
-      if (Math.hypot(translationX, translationY) >= MIN_DROP_DISTANCE) {
-        scheduleOnRN(updateDrag, sourceId, { x, y });
-      }
-    })
-    .onEnd((_event, isCompleted) => scheduleOnRN(handleEnd, isCompleted));
+    .onUpdate(trackFinger)
+    .onEnd((event, isCompleted) => {
+      trackFinger(event);
+      scheduleOnRN(handleEnd, isCompleted);
+    });
 
   return (
     <GestureDetector

@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import type { CalendarDate } from '../../types/plan';
 import type { RecipeSummary } from '../../types/recipe';
 import { openRecipeCreation } from '../../utils/navigation';
-import { Button, EmptyState, ErrorState, SearchField, Text } from '../ui';
+import { Button, ErrorState, SearchField, Text } from '../ui';
 import { DishListSkeleton } from './DishListSkeleton';
 import { PickerRow } from './PickerRow';
 import { usePlanActions } from './usePlanActions';
@@ -41,13 +41,16 @@ export function PickerList({
       );
     }
     return (
-      <EmptyState drawing="cookbook" title="No recipes to plan yet">
+      <View style={styles.emptyState}>
+        <Text color="secondary" align="center">
+          No recipes to plan yet.
+        </Text>
         <Button
           icon="mic-outline"
           label="Add your first recipe"
           onPress={() => openRecipeCreation('/dictate', householdId)}
         />
-      </EmptyState>
+      </View>
     );
   }
 
@@ -80,5 +83,6 @@ export function PickerList({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  emptyState: { gap: spacing.md },
   list: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 });

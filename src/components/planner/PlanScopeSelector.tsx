@@ -33,7 +33,7 @@ export function PlanScopeSelector({
         actions={[
           {
             label: 'My plan',
-            description: 'Only you see it',
+            description: 'Private until you share a week',
             icon: 'person-outline',
             onPress: () => onChange(null),
           },

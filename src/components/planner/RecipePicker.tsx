@@ -1,10 +1,10 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { SlideOutDown, useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import type { CalendarDate } from '../../types/plan';
 import { formatDate } from '../../utils/calendarDates';
@@ -20,6 +20,7 @@ interface RecipePickerProps {
   onClose: () => void;
 }
 
+const SNAP_POINTS = ['100%'];
 /** Fits the header, the search field and two results. */
 const MIN_VISIBLE_HEIGHT = 260;
 
@@ -34,10 +35,9 @@ export function RecipePicker(props: RecipePickerProps): ReactElement | null {
 
 function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const maxTop = windowHeight - keyboardHeight - MIN_VISIBLE_HEIGHT;
-  const sheetHeight = windowHeight - Math.max(insets.top, Math.min(top, maxTop));
   const isDragging = useDragStore((state) => state.drag !== null);
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isDragging ? 0 : 1, { duration: 150 }),
@@ -53,7 +53,8 @@ function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerPr
       style={[StyleSheet.absoluteFill, fadeStyle]}
     >
       <BaseSheet
-        snapPoints={[sheetHeight]}
+        topInset={Math.max(insets.top, Math.min(top, maxTop))}
+        snapPoints={SNAP_POINTS}
         enableDynamicSizing={false}
         // The sheet's pan gesture would compete with the rows' drag gestures.
         enableContentPanningGesture={false}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import type { PlanEntryWithRecipe, PlanWeek } from '../../types/plan';
@@ -21,10 +22,10 @@ export function WeekMenu({ week, entries }: WeekMenuProps): ReactElement {
     label: 'Share to household',
     description: household
       ? `Add these dishes to the plan of ${household.name}`
-      : 'Create or join a household first, in Menu',
+      : 'Create or join a household first',
     icon: 'people-outline',
-    isDisabled: household === null || entries.length === 0,
-    onPress: () => shareEntries(entries),
+    isDisabled: household !== null && entries.length === 0,
+    onPress: () => (household ? shareEntries(entries) : router.navigate('/household')),
   };
   const clearAction: SheetAction = {
     label: 'Clear week',

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useToday, useWeekEntries, useWeekSelection } from '../../hooks/usePlan';
 import { useNotices, useSyncStatus } from '../../hooks/useSync';
 import { spacing } from '../../theme';
@@ -90,9 +90,9 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
         onPressDay={handleColumnPress}
       />
       {rollbackNotice && (
-        <View style={styles.notice}>
+        <ScrollView style={styles.noticeViewport} contentContainerStyle={styles.notice}>
           <NoticeBanner notice={rollbackNotice} />
-        </View>
+        </ScrollView>
       )}
       <View
         ref={listAreaRef}
@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 2,
   },
+  noticeViewport: { flexGrow: 0 },
   notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   listArea: { flex: 1, overflow: 'hidden' },
   skeleton: { padding: spacing.md },

@@ -56,7 +56,7 @@ export function usePlanActions(householdId: string | null): PlanActions {
     addEntry: withErrorToast(async (recipe, date) => {
       if (await confirmCopies([recipe])) {
         showUndoToast(
-          `Added to ${formatDate(date, 'weekdayAndDay')}`,
+          `Added to ${formatDate(date, 'weekday')}`,
           await commitAction((context) => planActions.addEntry(context, recipe.id, date))
         );
       }
@@ -64,7 +64,7 @@ export function usePlanActions(householdId: string | null): PlanActions {
 
     moveEntry: withErrorToast(async (entry, date) => {
       showUndoToast(
-        `Moved to ${formatDate(date, 'weekdayAndDay')}`,
+        `Moved to ${formatDate(date, 'weekday')}`,
         await commitAction((context) => planActions.moveEntry(context, entry, date))
       );
     }),

@@ -25,6 +25,9 @@ export async function addEntry(
   if (recipe === null) {
     throw new ApiError('not_found', `Recipe ${recipeId} is not on this device.`);
   }
+  if (recipe.rejectionReason !== null) {
+    throw new ApiError(recipe.rejectionReason, `The server has rejected recipe ${recipeId}.`);
+  }
   const entry = {
     id: createId(),
     recipeId: await resolvePlannableRecipeId(context, recipe),

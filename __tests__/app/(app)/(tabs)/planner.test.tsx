@@ -134,6 +134,14 @@ describe('without gestures', () => {
     expect(screen.getByRole('button', { name: /to Friday/ })).toHaveAccessibleName(/Soup/);
   });
 
+  it('offers to add a recipe when the picker has none', async () => {
+    await renderPlanner({ recipes: [] }, []);
+
+    await pressButton('Add dishes');
+
+    expect(screen.getByRole('button', { name: 'Add your first recipe' })).toBeOnTheScreen();
+  });
+
   it('moves a dish to another week', async () => {
     await renderPlanner();
     await pressButton('Move or remove Soup');
@@ -176,7 +184,7 @@ describe('Add to plan', () => {
 
     await pressButton('Friday 12');
 
-    expect(screen.getByText('Added to Friday 12')).toBeOnTheScreen();
+    expect(screen.getByText('Added to Friday')).toBeOnTheScreen();
     expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
   });
 
@@ -190,6 +198,24 @@ describe('Add to plan', () => {
 });
 
 describe('in a household', () => {
+  async function sharePersonalWeek() {
+    await pressButton(/Plan to show/);
+    await pressButton(/My plan/);
+    await pressButton('Week actions');
+    await pressButton(/Share to household/);
+  }
+
+  it('names a shared dish that did not fit', async () => {
+    const fullMonday = buildFullDay({ recipeId: pie.id, householdId: household.id });
+    await renderPlanner({ household }, [mondaySoup, ...fullMonday]);
+
+    await sharePersonalWeek();
+
+    expect(
+      screen.getByText('Shared, except “Soup” on Monday. A day has room for 6 dishes.')
+    ).toBeOnTheScreen();
+  });
+
   it('opens the household’s plan, which a free member can edit', async () => {
     await renderPlanner({ user: {}, household: buildHouseholdSummary({ ownerId: createId() }) });
 
@@ -200,11 +226,8 @@ describe('in a household', () => {
   it('shares nothing if copying the private recipes is declined', async () => {
     const { services, database } = await renderPlanner({ household });
     services.dialogs.requestConfirmation.mockResolvedValue(false);
-    await pressButton(/Plan to show/);
-    await pressButton(/My plan/);
-    await pressButton('Week actions');
 
-    await pressButton(/Share to household/);
+    await sharePersonalWeek();
 
     expect(services.dialogs.requestConfirmation).toHaveBeenCalledWith(
       expect.objectContaining({ message: expect.stringContaining('“Soup”, “Pie”') })
