@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { LIMITS } from '../utils/limits';
 import { countCodePoints } from '../utils/text';
 
-/** The server stores neither NUL nor lone surrogates. */
-export const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
+/** The server stores neither NUL nor lone surrogates. With the `u` flag, a pair does not match. */
+export const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z

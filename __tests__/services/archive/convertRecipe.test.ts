@@ -93,6 +93,12 @@ describe('steps', () => {
     expect((await convertFields({})).steps.map((step) => step.timerSeconds)).toEqual([null, 1200]);
   });
 
+  it('accepts the greatest number of steps at the greatest length', async () => {
+    const recipeInstructions = Array(200).fill('Мешайте суп. '.repeat(77).trim());
+
+    expect((await convertFields({ recipeInstructions })).steps).toHaveLength(200);
+  });
+
   it('splits an overlong step without losing text', async () => {
     const text = 'Stir the pot gently. '.repeat(80).trim();
 
@@ -146,6 +152,7 @@ describe('details', () => {
 
   it.each([
     ['description', 'From my aunt.'],
+    ['datePublished', '01/02/2024'],
     ['url', 'https://example.com/soup?id=1&copy=2'],
     ['name', 'A very long title '.repeat(10).trim()],
     ['keywords', 'a tag that is longer than the limit'],

@@ -11,7 +11,8 @@ const MESSAGES_BY_REASON: Record<ArchiveErrorReason, string> = {
   damagedZip: 'This zip is damaged or incomplete. Export or download it again.',
   unsupportedZip:
     'This zip has a password or an unusual compression. Unpack it, then zip it again without one.',
-  invalidJson: 'This file is damaged, incomplete, or not a zip or JSON file.',
+  invalidJson:
+    'This is not a zip or valid JSON. It may be cut short or damaged, so export it again.',
   invalidEncoding: 'This is not a zip, or a JSON file saved as UTF-8.',
   noRecipes: 'There are no recipes in this file. In the other app, export as JSON or JSON-LD.',
   fileTooLarge: `This file is too large. A zip can be up to ${ZIP_LIMIT}, and a JSON file up to ${ENTRY_LIMIT}.`,

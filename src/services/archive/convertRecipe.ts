@@ -8,7 +8,13 @@ import {
 import { languageTagSchema, type ArchivedContent } from '../../schemas/archive';
 import { LIMITS } from '../../utils/limits';
 import { readFirstText, readTexts, readUrls, type JsonObject } from './jsonValues';
-import { convertServings, convertTags, convertTimes, type Conversion } from './recipeDetails';
+import {
+  convertServings,
+  convertTags,
+  convertTimes,
+  readDateOverflow,
+  type Conversion,
+} from './recipeDetails';
 import type { RecipeLine } from './recipeLines';
 
 export interface RecipeText {
@@ -44,6 +50,7 @@ export function convertRecipe(
     ...timeOverflow,
     ...lineOverflow,
     ...tagOverflow,
+    ...readDateOverflow(node),
     ...readSources(node).map((source) => `Source: ${source}`),
   ];
   const transcript = paragraphs.join('\n\n') || null;

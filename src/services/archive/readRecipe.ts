@@ -1,3 +1,4 @@
+import { str as computeCrc32 } from 'crc-32';
 import {
   archivedContentSchema,
   exportExtensionSchema,
@@ -76,8 +77,11 @@ function readExternalRecipe(
 
   const { data } = archivedContentSchema.safeParse(convertRecipe(node, text, defaultLanguage));
   if (!data) return 'tooLong';
+
+  // `deriveId` takes short ASCII parts. One CRC-32 alone could collide in a large cookbook.
+  const checksums = [text.title, serializedText].map((part) => String(computeCrc32(part)));
   return {
-    id: deriveId(userId, 'import', encodeURI(serializedText)),
+    id: deriveId(userId, 'import', ...checksums),
     content: data,
     createdAt: readCreationTime(node),
     origin: null,

@@ -75,6 +75,16 @@ export function convertTags(node: JsonObject): Conversion<'tags'> {
 
 /** Returns null unless the recipe has an ISO 8601 date between 1970 and now. */
 export function readCreationTime(node: JsonObject): string | null {
-  const date = parseISO(readFirstText(node.dateCreated, node.createdAt, node.datePublished));
+  const date = parseISO(readDateText(node));
   return date.getTime() > 0 && isPast(date) ? date.toISOString() : null;
+}
+
+/** A date such as 01/02/2024 is ambiguous, so it is kept as text. */
+export function readDateOverflow(node: JsonObject): string[] {
+  const text = readDateText(node);
+  return text && readCreationTime(node) === null ? [`Date: ${text}`] : [];
+}
+
+function readDateText(node: JsonObject): string {
+  return readFirstText(node.dateCreated, node.createdAt, node.datePublished);
 }

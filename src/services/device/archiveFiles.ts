@@ -51,18 +51,19 @@ export const archiveFiles: ArchiveFiles = {
       },
       close() {
         handle.close();
-        cachedCopy.delete();
+        deleteIfExists(cachedCopy);
       },
     };
   },
 
   createTemporaryFile,
-  deleteTemporaryFiles: () => deleteDirectory(new Directory(Paths.cache, DIRECTORY_NAME)),
+  deleteTemporaryFiles: () => deleteIfExists(new Directory(Paths.cache, DIRECTORY_NAME)),
   shareZipFile: (uri) =>
     shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
 
   async convertPhoto(bytes) {
-    const original = createTemporaryFile('photo');
+    // Decoders detect the format from the content, whatever the extension.
+    const original = createTemporaryFile('photo.jpg');
     try {
       original.appendBytes(bytes);
       const jpeg = new File(await encodePhoto(original.getUri()));
@@ -82,10 +83,11 @@ function createTemporaryFile(name: string): OutputFile {
   return {
     appendBytes: (bytes) => file.write(bytes, { append: true }),
     getUri: () => file.uri,
-    delete: () => deleteDirectory(directory),
+    delete: () => deleteIfExists(directory),
   };
 }
 
-function deleteDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete();
+/** The system can purge the cache directory at any time. */
+function deleteIfExists(entry: Directory | File): void {
+  if (entry.exists) entry.delete();
 }
