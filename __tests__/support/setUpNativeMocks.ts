@@ -12,3 +12,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// react-native-draggable-flatlist reads this deprecated export, whose getter logs a warning.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: { runAfterInteractions: (task) => setImmediate(task) },
+});
