@@ -52,7 +52,7 @@ export function parseTimerSeconds(stepText: string, language: string): number | 
  * Returns null unless all of `text` is one number.
  */
 export function parseQuantity(text: string, language = UNDETERMINED_LANGUAGE): number | null {
-  const [first, ...rest] = mergeNumbers(readWords(text.trim(), getLexicon(language)));
+  const [first, ...rest] = mergeNumbers(readWords(text.trim(), getLexicon(language))).items;
   return first?.tags.number && first.note === null && rest.every(({ tags }) => tags.of)
     ? first.value
     : null;

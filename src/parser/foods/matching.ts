@@ -23,7 +23,9 @@ export function findStepIngredients<Ingredient extends { name: string }>(
   const terms = readTerms(stepText, lexicon);
   const mentions = findMentions(terms, lexicon.syntax);
   const mentionedTerms = new Set(mentions.flatMap(({ nameTerms }) => nameTerms));
-  const unlistedWords = terms.filter((term) => term.tags.unknown && !mentionedTerms.has(term));
+  const unlistedWords = terms.items.filter(
+    (term) => term.tags.unknown && !mentionedTerms.has(term)
+  );
   const names = [
     ...mentions.map(({ nameTerms }) => nameTerms),
     ...unlistedWords.map((term) => [term]),

@@ -1,17 +1,8 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { isAdjective, isDeterminer, isEdible, isPause } from '../terms/predicates';
-import {
-  getTags,
-  getTerm,
-  hasTerm,
-  isCapitalized,
-  joinTerms,
-  skipBackward,
-  skipForward,
-  type Term,
-  type TermRange,
-} from '../terms/term';
+import { isCapitalized, joinTerms, type Term, type TermRange } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { joinNotes } from '../text';
 import type { ParsedIngredient } from '../types';
 import { isExactUnit, isPortionUnit } from '../units';
@@ -35,13 +26,13 @@ function isNameLink(tags: Tags): boolean {
 }
 
 /** Whether a number without a unit at `index` can count a food that the lexicon lacks. */
-function canCountUnknownFood(terms: Term[], index: number): boolean {
-  const previous = getTags(terms, index - 1);
-  const { tags: amount, value } = getTerm(terms, index);
+function canCountUnknownFood(terms: TermList, index: number): boolean {
+  const previous = terms.getTags(index - 1);
+  const { tags: amount, value } = terms.getTerm(index);
   // "A" and "third" come before many other nouns, so they count only in a list.
   if (amount.indefinite || (!amount.digits && (value ?? 0) < 1)) {
-    const listIndex = skipBackward(terms, index, (tags) => isPause(tags) || tags.and);
-    const item = getTags(terms, listIndex - 1);
+    const listIndex = terms.skipBackward(index, (tags) => isPause(tags) || tags.and);
+    const item = terms.getTags(listIndex - 1);
     return item.listCue || (item.food && listIndex < index);
   }
   return (
@@ -59,37 +50,37 @@ function canCountUnknownFood(terms: Term[], index: number): boolean {
 }
 
 /** Whether the words in `name` are a food, given the amount at `from` if there is one. */
-function isFoodName(terms: Term[], name: TermRange, from: number, syntax: Syntax): boolean {
-  const { tags, value, unit } = getTerm(terms, from);
-  if (!tags.amount || value === null) return hasTerm(terms, name, isEdible);
+function isFoodName(terms: TermList, name: TermRange, from: number, syntax: Syntax): boolean {
+  const { tags, value, unit } = terms.getTerm(from);
+  if (!tags.amount || value === null) return terms.hasTerm(name, isEdible);
   if (unit) {
-    if (isExactUnit(unit) || hasTerm(terms, name, isEdible)) return true;
+    if (isExactUnit(unit) || terms.hasTerm(name, isEdible)) return true;
     // Unlisted words after "un verre" or "9 Stück" are a food only in the form of a noun.
-    if (syntax.hasCompoundNouns) return isCapitalized(getTerm(terms, name.to - 1));
-    return syntax.headPosition === 'last' || getTags(terms, from + 1).of;
+    if (syntax.hasCompoundNouns) return isCapitalized(terms.getTerm(name.to - 1));
+    return syntax.headPosition === 'last' || terms.getTags(from + 1).of;
   }
-  if (hasTerm(terms, name, (word) => word.food || (isEdible(word) && !word.shape))) return true;
-  const next = getTags(terms, name.to);
-  const isUnknown = !hasTerm(terms, name, (word) => word.product || word.dish || word.shape);
+  if (terms.hasTerm(name, (word) => word.food || (isEdible(word) && !word.shape))) return true;
+  const next = terms.getTags(name.to);
+  const isUnknown = !terms.hasTerm(name, (word) => word.product || word.dish || word.shape);
   return isUnknown && !next.equipment && !next.shape && canCountUnknownFood(terms, from);
 }
 
 /** Returns the end of the words between an amount and its food: "9-inch", "ears" in "ears of". */
-function findPortionEnd(terms: Term[], from: number, syntax: Syntax): number {
-  const index = skipForward(terms, from, (tags) => tags.size);
-  const tags = getTags(terms, index);
+function findPortionEnd(terms: TermList, from: number, syntax: Syntax): number {
+  const index = terms.skipForward(from, (tags) => tags.size);
+  const tags = terms.getTags(index);
   const isPortion = (tags.unknown || tags.shape || tags.product) && !isEdible(tags);
-  const hasFood = getTags(terms, index + 1).of && syntax.headPosition === 'last';
+  const hasFood = terms.getTags(index + 1).of && syntax.headPosition === 'last';
   return tags.setting || (isPortion && hasFood) ? index + 1 : from;
 }
 
 /** Matches an optional amount and a food name: "2 large cloves of garlic", "2 garlic cloves". */
-function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention | null {
-  const first = getTerm(terms, from);
-  const previous = getTags(terms, from - 1);
+function matchNounPhrase(terms: TermList, from: number, syntax: Syntax): Mention | null {
+  const first = terms.getTerm(from);
+  const previous = terms.getTags(from - 1);
   const amount = first.tags.amount ? first : null;
   const portion = { from: from + 1, to: amount ? findPortionEnd(terms, from + 1, syntax) : from };
-  const nameFrom = amount ? skipForward(terms, portion.to, isNameLink) : from;
+  const nameFrom = amount ? terms.skipForward(portion.to, isNameLink) : from;
   const name = {
     from: nameFrom,
     to: findNameEnd(
@@ -100,11 +91,11 @@ function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention |
     ),
   };
   if (name.to === nameFrom || !isFoodName(terms, name, from, syntax)) return null;
-  const hasArticle = hasTerm(terms, { from: from + 1, to: nameFrom }, (tags) => tags.definite);
+  const hasArticle = terms.hasTerm({ from: from + 1, to: nameFrom }, (tags) => tags.definite);
   // In "at 180 the chicken", the number does not count the food.
-  if (hasArticle && !getTags(terms, portion.to).of) return null;
+  if (hasArticle && !terms.getTags(portion.to).of) return null;
   const { nameTerms, noteTerms } = separateNoteWords(terms, name);
-  const next = getTerm(terms, name.to);
+  const next = terms.getTerm(name.to);
   const hasTrailingUnit =
     amount?.unit === null &&
     syntax.headPosition === 'last' &&
@@ -117,37 +108,33 @@ function matchNounPhrase(terms: Term[], from: number, syntax: Syntax): Mention |
     quantity: amount?.value ?? null,
     unit: unit && refineUnit(unit, nameTerms),
     name: joinTerms(nameTerms),
-    note: joinNotes(amount?.note, joinTerms(terms, portion), joinTerms(noteTerms)),
+    note: joinNotes(amount?.note, terms.getText(portion), joinTerms(noteTerms)),
     nameTerms,
     isDefinite: hasArticle || (previous.definite && !previous.discourse),
   };
 }
 
 /** Matches "zest and juice of half a lemon" as the lemon, with the extracts in its note. */
-function matchExtract(terms: Term[], from: number, syntax: Syntax): Mention | null {
-  if (!getTags(terms, from).extract) return null;
-  const to = skipForward(
-    terms,
+function matchExtract(terms: TermList, from: number, syntax: Syntax): Mention | null {
+  if (!terms.getTags(from).extract) return null;
+  const to = terms.skipForward(
     from,
     (tags) => tags.extract || tags.and || tags.definite || isAdjective(tags)
   );
-  const hasLink = getTags(terms, to).of;
+  const hasLink = terms.getTags(to).of;
   const amountIndex = hasLink ? to + 1 : to;
   // German has a genitive instead of "of": "der Saft einer Zitrone".
-  const isGenitive = syntax.hasCompoundNouns && getTags(terms, to - 1).extract;
-  if (!(hasLink || isGenitive) || !getTags(terms, amountIndex).amount) return null;
+  const isGenitive = syntax.hasCompoundNouns && terms.getTags(to - 1).extract;
+  if (!(hasLink || isGenitive) || !terms.getTags(amountIndex).amount) return null;
   const source = matchNounPhrase(terms, amountIndex, syntax);
-  return (
-    source && { ...source, from, note: joinNotes(joinTerms(terms, { from, to }), source.note) }
-  );
+  return source && { ...source, from, note: joinNotes(terms.getText({ from, to }), source.note) };
 }
 
 /** Returns the end of "or margarine" at `from`, or `from` if no alternative follows. */
-function findAlternativeEnd(terms: Term[], from: number, syntax: Syntax): number {
-  const linkIndex = skipForward(terms, from, isPause);
-  if (!getTags(terms, linkIndex).or) return from;
-  const foodIndex = skipForward(
-    terms,
+function findAlternativeEnd(terms: TermList, from: number, syntax: Syntax): number {
+  const linkIndex = terms.skipForward(from, isPause);
+  if (!terms.getTags(linkIndex).or) return from;
+  const foodIndex = terms.skipForward(
     linkIndex + 1,
     (tags) =>
       !tags.amount && (isDeterminer(tags) || tags.preposition || tags.common || tags.preverb)
@@ -156,7 +143,7 @@ function findAlternativeEnd(terms: Term[], from: number, syntax: Syntax): number
 }
 
 /** Matches the mention that starts at `from`, with the notes and the alternative after it. */
-export function matchMention(terms: Term[], from: number, syntax: Syntax): Mention | null {
+export function matchMention(terms: TermList, from: number, syntax: Syntax): Mention | null {
   const mention = matchExtract(terms, from, syntax) ?? matchNounPhrase(terms, from, syntax);
   if (!mention) return null;
   const to = findAlternativeEnd(
@@ -164,32 +151,36 @@ export function matchMention(terms: Term[], from: number, syntax: Syntax): Menti
     findTrailingNotesEnd(terms, findKindEnd(terms, mention), syntax),
     syntax
   );
-  const noteFrom = skipForward(terms, mention.to, (other) => isPause(other) || other.and);
-  mention.note = joinNotes(mention.note, joinTerms(terms, { from: noteFrom, to }));
+  const noteFrom = terms.skipForward(mention.to, (other) => isPause(other) || other.and);
+  mention.note = joinNotes(mention.note, terms.getText({ from: noteFrom, to }));
   mention.to = to;
   return mention;
 }
 
 /** Completes `mention` with what the cook said once for it and for the mention before it. */
-function resolveEllipsis(terms: Term[], mention: Mention, previous: Mention, syntax: Syntax): void {
+function resolveEllipsis(
+  terms: TermList,
+  mention: Mention,
+  previous: Mention,
+  syntax: Syntax
+): void {
   if (mention.quantity !== null) {
     // "500 gramos de harina y 200 de azúcar"
-    const omitsUnit = getTags(terms, mention.from).cardinal && getTags(terms, mention.from + 1).of;
+    const omitsUnit = terms.getTags(mention.from).cardinal && terms.getTags(mention.from + 1).of;
     if (omitsUnit && !mention.isDefinite) {
       mention.unit ??= inferOmittedUnit(mention.quantity, previous.unit);
     }
     return;
   }
-  if (previous.to !== skipBackward(terms, mention.from, (tags) => isPause(tags) || tags.and))
-    return;
+  if (previous.to !== terms.skipBackward(mention.from, (tags) => isPause(tags) || tags.and)) return;
   // "the butter, sugar and eggs"
   mention.isDefinite ||= previous.isDefinite && syntax.headPosition === 'last';
   // "a teaspoon each of cumin and coriander"
-  const isInherited = !hasTerm(terms, previous, (tags) => tags.amount);
+  const isInherited = !terms.hasTerm(previous, (tags) => tags.amount);
   const around = { from: previous.from - 1, to: previous.from + 2 };
   if (
     previous.quantity !== null &&
-    (isInherited || hasTerm(terms, around, (tags) => tags.distributive))
+    (isInherited || terms.hasTerm(around, (tags) => tags.distributive))
   ) {
     mention.quantity = previous.quantity;
     mention.unit = previous.unit;
@@ -202,10 +193,10 @@ function canStartMention(tags: Tags, syntax: Syntax): boolean {
 }
 
 /** Returns every mention of a food in `terms`, in order. */
-export function findMentions(terms: Term[], syntax: Syntax): Mention[] {
+export function findMentions(terms: TermList, syntax: Syntax): Mention[] {
   const mentions: Mention[] = [];
   let previous: Mention | undefined;
-  terms.forEach(({ tags }, index) => {
+  terms.items.forEach(({ tags }, index) => {
     if (index < (previous?.to ?? 0) || !canStartMention(tags, syntax)) return;
     const mention = matchMention(terms, index, syntax);
     if (!mention) return;

@@ -1,6 +1,6 @@
 import type { Tags } from '../lexicon/tags';
 import { isPause } from '../terms/predicates';
-import { getTags, getTerm, skipBackward, skipForward, type Term } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { joinNotes } from '../text';
 import type { Mention } from './mentions';
 
@@ -9,15 +9,15 @@ function isAmountLink(tags: Tags): boolean {
 }
 
 /** Returns the index of an amount directly after `mention`, or null. */
-function findAmountAfter(terms: Term[], mention: Mention): number | null {
-  const index = skipForward(terms, mention.to, isAmountLink);
-  return getTags(terms, index).amount ? index : null;
+function findAmountAfter(terms: TermList, mention: Mention): number | null {
+  const index = terms.skipForward(mention.to, isAmountLink);
+  return terms.getTags(index).amount ? index : null;
 }
 
 /** Whether the amount at `index`, which starts no mention, is complete without a noun. */
-function isFreeAmount(terms: Term[], index: number): boolean {
-  const { tags, unit, value } = getTerm(terms, index);
-  const next = getTags(terms, index + 1);
+function isFreeAmount(terms: TermList, index: number): boolean {
+  const { tags, unit, value } = terms.getTerm(index);
+  const next = terms.getTags(index + 1);
   if (value === null || tags.indefinite || next.intervalCue || next.of) return false;
   return unit !== null || next.punctuation || next.and || next.amount || next.methodCue;
 }
@@ -26,7 +26,7 @@ function isFreeAmount(terms: Term[], index: number): boolean {
  * Returns, for each mention, whether it starts a chain "food amount food amount" that ends with a
  * free amount. Every amount in such a chain belongs to the food before it.
  */
-function findAmountChains(terms: Term[], mentions: Mention[]): boolean[] {
+function findAmountChains(terms: TermList, mentions: Mention[]): boolean[] {
   const startsChain = mentions.map(() => false);
   for (const [index, mention] of [...mentions.entries()].reverse()) {
     const amountIndex = findAmountAfter(terms, mention);
@@ -34,7 +34,7 @@ function findAmountChains(terms: Term[], mentions: Mention[]): boolean[] {
     const next = mentions[index + 1];
     if (next?.from !== amountIndex) {
       startsChain[index] = isFreeAmount(terms, amountIndex);
-    } else if (!getTags(terms, amountIndex + 1).of) {
+    } else if (!terms.getTags(amountIndex + 1).of) {
       const isNextFood = next.nameTerms.some(({ tags }) => tags.food || tags.water);
       const followsAmount = mention.quantity !== null && mentions[index - 1]?.to === mention.from;
       startsChain[index] = startsChain[index + 1] === true || (!isNextFood && followsAmount);
@@ -44,7 +44,7 @@ function findAmountChains(terms: Term[], mentions: Mention[]): boolean[] {
 }
 
 /** Gives each food without a quantity the amount that follows it: "flour, 250 grams". */
-export function attachTrailingAmounts(terms: Term[], mentions: Mention[]): Mention[] {
+export function attachTrailingAmounts(terms: TermList, mentions: Mention[]): Mention[] {
   const startsChain = findAmountChains(terms, mentions);
   let claimedIndex = -1;
   return mentions.map((original, index) => {
@@ -54,11 +54,11 @@ export function attachTrailingAmounts(terms: Term[], mentions: Mention[]): Menti
       : original;
     const amountIndex = findAmountAfter(terms, mention);
     if (amountIndex === null) return mention;
-    const { value, unit, note } = getTerm(terms, amountIndex);
-    const leadFrom = skipBackward(terms, mention.from, (tags) => tags.punctuation);
-    const opensList = getTags(terms, leadFrom - 1).listCue && amountIndex === mention.to;
+    const { value, unit, note } = terms.getTerm(amountIndex);
+    const leadFrom = terms.skipBackward(mention.from, (tags) => tags.punctuation);
+    const opensList = terms.getTags(leadFrom - 1).listCue && amountIndex === mention.to;
     const continuesPattern =
-      (lostAmount || (opensList && unit !== null)) && !getTags(terms, amountIndex + 1).of;
+      (lostAmount || (opensList && unit !== null)) && !terms.getTags(amountIndex + 1).of;
     // "150 of ham, 150 grams" repeats the number to add its unit.
     const addsUnit = mention.quantity === value && unit !== null;
     const lacksAmount = mention.unit === null && (mention.quantity === null || addsUnit);

@@ -1,5 +1,5 @@
 import { removeAccents } from '../text';
-import { addTag, NO_TAGS, type Tag } from './tags';
+import { addTag, addVerbTags, NO_TAGS, type Tag } from './tags';
 import type {
   Lexicon,
   LexiconEntry,
@@ -156,6 +156,11 @@ export function compileLexicon(source: LexiconSource): Lexicon {
     appendValue(numberMorphemes, morpheme.charAt(0), morpheme);
   }
   const verbs = indexVerbs(source.verbs);
+  for (const [word, { entry }] of index.root.children ?? []) {
+    const isInfinitive = verbs.forms.get(word);
+    if (!entry || isInfinitive === undefined) continue;
+    entry.tags = addVerbTags(entry.tags, isInfinitive && source.syntax.hasFinalInfinitives);
+  }
   addUnaccentedSpellings(index.root, (word) => index.words.has(word) || verbs.forms.has(word));
   const nounEndings = Object.entries(source.nounInflection)
     .flat(2)

@@ -197,6 +197,11 @@ export function createTags(...tags: Tag[]): Tags {
   return tags.reduce(addTag, NO_TAGS);
 }
 
+export function addVerbTags(tags: Tags, isFinal: boolean): Tags {
+  const verbTags = addTag(tags, 'verb');
+  return isFinal ? addTag(verbTags, 'finalVerb') : verbTags;
+}
+
 const nonVerbCache = new Map<Tags, Tags>();
 
 export function removeVerbTags(tags: Tags): Tags {

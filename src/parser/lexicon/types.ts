@@ -10,7 +10,7 @@ export type WordList = string;
 /** Maps a word ending to the endings that replace it. The longest matching ending applies. */
 export type InflectionRules = Record<string, string[]>;
 
-export interface FoodGroup {
+interface FoodGroup {
   /** Words that refer back to any member: "the cheese" after "cheddar". */
   hypernyms: WordList;
   members: WordList;

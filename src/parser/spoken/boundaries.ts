@@ -1,7 +1,7 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { isDeterminer, isPause } from '../terms/predicates';
-import { getTags, getTerm, hasTerm, skipBackward, skipForward, type Term } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { isTimer } from './timers';
 
 function isClauseLink(tags: Tags): boolean {
@@ -17,24 +17,24 @@ function canBeInObject(tags: Tags): boolean {
 }
 
 /** Returns the start of the words that lead up to the term at `index`: "and then you just". */
-function findLeadStart(terms: Term[], index: number): number {
-  let from = skipBackward(terms, index, isVerbLead);
+function findLeadStart(terms: TermList, index: number): number {
+  let from = terms.skipBackward(index, isVerbLead);
   // A pronoun before "and", or joined to the previous verb ("égouttez-les"), ends that clause.
-  while (from < index && getTerm(terms, from).separator === '-') from += 1;
-  const linkIndex = skipForward(terms, from, (tags) => !tags.and && isVerbLead(tags));
-  return linkIndex < index && !getTags(terms, from).discourse ? linkIndex : from;
+  while (from < index && terms.getTerm(from).separator === '-') from += 1;
+  const linkIndex = terms.skipForward(from, (tags) => !tags.and && isVerbLead(tags));
+  return linkIndex < index && !terms.getTags(from).discourse ? linkIndex : from;
 }
 
 /** Returns where the clause of the verb at `index` starts, or null if it continues a clause. */
-function findVerbClauseStart(terms: Term[], index: number): number | null {
+function findVerbClauseStart(terms: TermList, index: number): number | null {
   const from = findLeadStart(terms, index);
-  if (hasTerm(terms, { from, to: index }, (tags) => tags.and || tags.sequence)) return from;
-  const previous = getTags(terms, from - 1);
-  const hasSubject = hasTerm(terms, { from, to: index }, (tags) => tags.subject);
+  if (terms.hasTerm({ from, to: index }, (tags) => tags.and || tags.sequence)) return from;
+  const previous = terms.getTags(from - 1);
+  const hasSubject = terms.hasTerm({ from, to: index }, (tags) => tags.subject);
   if (previous.subordinator || previous.condition || previous.or) return null;
   if (hasSubject) return from;
   // "let the dough rest"
-  const governor = getTags(terms, skipBackward(terms, from, canBeInObject) - 1);
+  const governor = terms.getTags(terms.skipBackward(from, canBeInObject) - 1);
   const isComplement =
     (previous.verb && from === index) ||
     governor.causative ||
@@ -53,18 +53,18 @@ function canStartClause(tags: Tags): boolean {
 }
 
 /** Returns where a clause starts because of the term at `index`, or null. */
-function findClauseStart(terms: Term[], index: number, syntax: Syntax): number | null {
-  const tags = getTags(terms, index);
-  const previous = getTags(terms, index - 1);
-  const next = getTags(terms, index + 1);
+function findClauseStart(terms: TermList, index: number, syntax: Syntax): number | null {
+  const tags = terms.getTags(index);
+  const previous = terms.getTags(index - 1);
+  const next = terms.getTags(index + 1);
   if (tags.sentenceEnd) return index + 1;
   if (tags.reminder || tags.condition || tags.untimedCue) return findLeadStart(terms, index);
   if (tags.listCue || tags.methodCue) {
     return previous.definite || previous.variety ? null : findLeadStart(terms, index);
   }
   if (tags.aside) {
-    const from = findLeadStart(terms, skipBackward(terms, index, isDeterminer));
-    const before = getTags(terms, from - 1);
+    const from = findLeadStart(terms, terms.skipBackward(index, isDeterminer));
+    const before = terms.getTags(from - 1);
     const isGoverned = (before.preposition && !before.object) || (before.verb && !before.finalVerb);
     if (isGoverned) return null;
     return before.subordinator ? from - 1 : from;
@@ -73,29 +73,29 @@ function findClauseStart(terms: Term[], index: number, syntax: Syntax): number |
     const followsFiniteVerb = syntax.hasFinalInfinitives && (previous.subject || previous.object);
     const isMidClause =
       next.subordinator || next.sentenceEnd || (followsFiniteVerb && !next.amount && !next.verb);
-    return isMidClause ? null : skipBackward(terms, index, isClauseLink);
+    return isMidClause ? null : terms.skipBackward(index, isClauseLink);
   }
   const isFinal = tags.finalVerb && !next.subject && (!previous.subject || previous.object);
   if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
-  const isGerund = syntax.gerundEnding && getTerm(terms, index).key.endsWith(syntax.gerundEnding);
+  const isGerund = syntax.gerundEnding && terms.getTerm(index).key.endsWith(syntax.gerundEnding);
   return isGerund && !previous.preverb ? null : findVerbClauseStart(terms, index);
 }
 
 /** Returns where to divide two timers that share a clause: at a link, or after the first. */
-function findTimerSplit(terms: Term[], firstIndex: number, secondIndex: number): number {
+function findTimerSplit(terms: TermList, firstIndex: number, secondIndex: number): number {
   for (let index = secondIndex - 1; index > firstIndex; index -= 1) {
-    const tags = getTags(terms, index);
+    const tags = terms.getTags(index);
     if (tags.and || isPause(tags)) return index;
   }
   return firstIndex + 1;
 }
 
 /** Returns the index at which each clause starts, ascending. A clause has at most one timer. */
-export function findClauseStarts(terms: Term[], syntax: Syntax): number[] {
+export function findClauseStarts(terms: TermList, syntax: Syntax): number[] {
   const starts = [0];
   let lastStart = 0;
   let timerIndex = -1;
-  terms.forEach(({ tags }, index) => {
+  terms.items.forEach(({ tags }, index) => {
     let start = canStartClause(tags) ? findClauseStart(terms, index, syntax) : null;
     if (tags.duration && isTimer(terms, index)) {
       if (timerIndex >= lastStart) start = findTimerSplit(terms, timerIndex, index);

@@ -1,7 +1,8 @@
 import type { Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import { isDeterminer, isEdible } from '../terms/predicates';
-import { getTags, getTerm, skipBackward, type Term } from '../terms/term';
+import type { Term } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { MIN_LIST_LENGTH, type Clause } from './clauseKinds';
 
 /** A mention of something that the cook must have, which may repeat an earlier one. */
@@ -23,15 +24,15 @@ function isWithinPhrase(tags: Tags): boolean {
 }
 
 /** Whether `mention` describes a result: "until it turns into caramel". */
-function isInDependentClause(terms: Term[], mention: Mention): boolean {
-  const from = skipBackward(terms, mention.from, isWithinPhrase);
-  return mention.from - from <= MAX_DEPENDENT_CLAUSE_LEAD && getTags(terms, from - 1).subordinator;
+function isInDependentClause(terms: TermList, mention: Mention): boolean {
+  const from = terms.skipBackward(mention.from, isWithinPhrase);
+  return mention.from - from <= MAX_DEPENDENT_CLAUSE_LEAD && terms.getTags(from - 1).subordinator;
 }
 
 /** Whether `mention` is something that the recipe makes: "the sauce", "a caramel". */
-function isProduct(terms: Term[], { nameTerms, quantity, isDefinite, to }: Mention): boolean {
+function isProduct(terms: TermList, { nameTerms, quantity, isDefinite, to }: Mention): boolean {
   if (!isDefinite && quantity === null) return false;
-  const next = getTags(terms, to);
+  const next = terms.getTags(to);
   return (next.product && !next.food) || nameTerms.every(({ tags }) => tags.product || !tags.food);
 }
 
@@ -40,15 +41,15 @@ function isCountable({ tags, groups }: Term): boolean {
   return tags.unknown || (tags.foodPart && (groups.length > 0 || !tags.product));
 }
 
-function isRequiredFood(terms: Term[], { mention, isListed }: Candidate): boolean {
+function isRequiredFood(terms: TermList, { mention, isListed }: Candidate): boolean {
   const { nameTerms, quantity, unit, isDefinite, from, to } = mention;
   const isWater = nameTerms.some(({ tags }) => tags.water);
-  const lead = getTags(terms, skipBackward(terms, from, isNounLead) - 1);
+  const lead = terms.getTags(terms.skipBackward(from, isNounLead) - 1);
   if (lead.negation && nameTerms.every(({ tags }) => tags.unknown)) return false;
   if (unit !== null) return quantity !== null || !isWater;
-  const next = getTags(terms, to);
+  const next = terms.getTags(to);
   if ((lead.shapingCue && !lead.equipment) || (next.shapingCue && next.finalVerb)) return false;
-  if (quantity !== null && !getTags(terms, from).indefinite) return true;
+  if (quantity !== null && !terms.getTags(from).indefinite) return true;
   if (isWater || lead.negation || (lead.for && isDefinite)) return false;
   if (quantity !== null && (isListed || nameTerms.some(isCountable))) return true;
   if (!nameTerms.some(({ tags }) => tags.food || (isListed && tags.unknown))) return false;
@@ -57,7 +58,7 @@ function isRequiredFood(terms: Term[], { mention, isListed }: Candidate): boolea
 
 /** Returns the mentions in `clauses` that can be ingredients. */
 export function selectCandidates(
-  terms: Term[],
+  terms: TermList,
   clauses: Clause[],
   titleTerms: Term[]
 ): Candidate[] {
@@ -71,11 +72,11 @@ export function selectCandidates(
       const { nameTerms, quantity, unit } = mention;
       // After a list, a count of an unlisted noun is a count of portions: "roll 2 strands".
       if (followsList && unit === null && !nameTerms.some(({ tags }) => isEdible(tags))) continue;
-      const { key, tags } = getTerm(nameTerms, 0);
-      const isProductName = tags.product && nameTerms.length === 1;
-      if (isProductName && quantity === null && productKeys.has(key)) continue;
+      const [first, second] = nameTerms;
+      const productKey = first?.tags.product && !second ? first.key : null;
+      if (productKey && quantity === null && productKeys.has(productKey)) continue;
       if (isRequiredFood(terms, { mention, isListed })) candidates.push({ mention, isListed });
-      else if (isProductName) productKeys.add(key);
+      else if (productKey) productKeys.add(productKey);
     }
   }
   return candidates;

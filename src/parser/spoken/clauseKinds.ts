@@ -1,7 +1,8 @@
 import { hasQuantity, type Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import { isConnective, isMeasure, isNoun } from '../terms/predicates';
-import { getTags, hasTerm, type TagPredicate, type Term, type TermRange } from '../terms/term';
+import type { TagPredicate, TermRange } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { findTimerSeconds } from './timers';
 
 /**
@@ -36,18 +37,17 @@ function isCookingVerb(tags: Tags): boolean {
 }
 
 /** "My mum adds…" is an aside, and "add as much as my mum did" is not. */
-function startsWithAside(terms: Term[], { from, to }: TermRange): boolean {
+function startsWithAside(terms: TermList, { from, to }: TermRange): boolean {
   const first = terms
     .slice(from, to)
     .find(({ tags }) => tags.aside || tags.untimedCue || isCookingVerb(tags));
   return first?.tags.aside ?? false;
 }
 
-function classifyUntimedClause(terms: Term[], range: TermRange, mentions: Mention[]): ClauseKind {
+function classifyUntimedClause(terms: TermList, range: TermRange, mentions: Mention[]): ClauseKind {
   if (startsWithAside(terms, range) && !mentions.some(hasQuantity)) return 'aside';
-  if (hasTerm(terms, range, isInstructionVerb)) return 'action';
-  const hasContent = hasTerm(
-    terms,
+  if (terms.hasTerm(range, isInstructionVerb)) return 'action';
+  const hasContent = terms.hasTerm(
     range,
     (tags) => isContent(tags) && !tags.object && !tags.subject
   );
@@ -55,17 +55,17 @@ function classifyUntimedClause(terms: Term[], range: TermRange, mentions: Mentio
 }
 
 /** Creates the clause for `range`, with the kind that its own words imply. */
-export function createClause(terms: Term[], range: TermRange, mentions: Mention[]): Clause {
+export function createClause(terms: TermList, range: TermRange, mentions: Mention[]): Clause {
   const timerSeconds = findTimerSeconds(terms, range);
   const kind = timerSeconds === null ? classifyUntimedClause(terms, range, mentions) : 'action';
   return { from: range.from, to: range.to, kind, mentions, timerSeconds };
 }
 
 /** Refines the kind of a clause that comes before the method. */
-export function classifyOpeningClause(terms: Term[], clause: Clause): ClauseKind {
+export function classifyOpeningClause(terms: TermList, clause: Clause): ClauseKind {
   const { kind, mentions, timerSeconds } = clause;
   if (kind === 'aside' || kind === 'empty' || kind === 'list' || timerSeconds !== null) return kind;
-  const hasWord = (predicate: TagPredicate): boolean => hasTerm(terms, clause, predicate);
+  const hasWord = (predicate: TagPredicate): boolean => terms.hasTerm(clause, predicate);
   const isCued = hasWord((tags) => tags.listCue);
   const isLong = mentions.length >= MIN_LIST_LENGTH;
   if (isCued && isLong && mentions.some(hasQuantity)) return 'list';
@@ -78,7 +78,7 @@ export function classifyOpeningClause(terms: Term[], clause: Clause): ClauseKind
   const isHeading = hasWord((tags) => tags.for) && hasWord((tags) => tags.product || tags.hypernym);
   // In "spiralize 2 courgettes", the word before the only food is a verb that the lexicon lacks.
   const lead = { from: clause.from, to: mentions[0]?.from ?? clause.from };
-  const isBare = !hasTerm(terms, lead, (tags) => tags.unknown || tags.shape);
+  const isBare = !terms.hasTerm(lead, (tags) => tags.unknown || tags.shape);
   if (isHeading || (isBare && mentions.some(({ isDefinite }) => !isDefinite))) return 'list';
   if (mentions.length > 0) return kind;
   return hasWord((tags) => tags.unknown || tags.verb || isNoun(tags) || isMeasure(tags))
@@ -87,15 +87,15 @@ export function classifyOpeningClause(terms: Term[], clause: Clause): ClauseKind
 }
 
 /** Refines the kind of a clause that comes after the first instruction. */
-export function classifyMethodClause(terms: Term[], clause: Clause): ClauseKind {
+export function classifyMethodClause(terms: TermList, clause: Clause): ClauseKind {
   const { kind, mentions, from, to } = clause;
   if (kind !== 'fragment') return kind;
   if (mentions.length === 0) {
-    const adjoinsMetadata = getTags(terms, from - 1).metadata || getTags(terms, to - 1).metadata;
-    return adjoinsMetadata && !hasTerm(terms, clause, (tags) => isMeasure(tags) || tags.equipment)
+    const adjoinsMetadata = terms.getTags(from - 1).metadata || terms.getTags(to - 1).metadata;
+    return adjoinsMetadata && !terms.hasTerm(clause, (tags) => isMeasure(tags) || tags.equipment)
       ? 'aside'
       : kind;
   }
-  const isCued = hasTerm(terms, clause, (tags) => tags.listCue);
+  const isCued = terms.hasTerm(clause, (tags) => tags.listCue);
   return isCued && mentions.some(hasQuantity) ? 'list' : kind;
 }

@@ -2,15 +2,8 @@ import type { Tags } from '../lexicon/tags';
 import type { Lexicon } from '../lexicon/types';
 import { isAdjective, isEdible, isMeasure, isPause } from '../terms/predicates';
 import { readWords } from '../terms/readTerms';
-import {
-  getTags,
-  getTerm,
-  hasTerm,
-  skipBackward,
-  skipForward,
-  updateTerm,
-  type Term,
-} from '../terms/term';
+import { updateTerm, type Term } from '../terms/term';
+import { TermList } from '../terms/termList';
 
 /** The most words between a retraction and the new value: "no, that's too much, half a cup". */
 const MAX_EXPLANATION_LENGTH = 6;
@@ -28,8 +21,8 @@ function isExplanationWord(tags: Tags): boolean {
   return !isMeasure(tags) && !isEdible(tags) && !tags.reminder && !tags.sequence && !tags.and;
 }
 
-function listFoodKeys(terms: Term[]): string[] {
-  return terms.filter(({ tags }) => isEdible(tags)).flatMap(({ key }) => key.split(' '));
+function listFoodKeys(name: Term[]): string[] {
+  return name.filter(({ tags }) => isEdible(tags)).flatMap(({ key }) => key.split(' '));
 }
 
 /** Returns `replacement` in place of `retracted`: "ten minutes, no, twelve" is twelve minutes. */
@@ -52,16 +45,15 @@ function replaceMeasure(retracted: Term, replacement: Term, lexicon: Lexicon): T
 }
 
 /** Returns the index of the measure that follows the retraction at `index`, or null. */
-function findReplacement(terms: Term[], index: number, followsName: boolean): number | null {
-  const from = skipForward(terms, index, isCorrectionPadding);
-  const to = skipForward(terms, from, isExplanationWord);
+function findReplacement(terms: TermList, index: number, followsName: boolean): number | null {
+  const from = terms.skipForward(index, isCorrectionPadding);
+  const to = terms.skipForward(from, isExplanationWord);
   // In "one cup, no, use two cups", the verb restates; after a whole name it starts a new step.
-  const isNewClause = hasTerm(
-    terms,
+  const isNewClause = terms.hasTerm(
     { from, to },
     (tags) => tags.sentenceEnd || (tags.verb && followsName)
   );
-  return isMeasure(getTags(terms, to)) && to - from <= MAX_EXPLANATION_LENGTH && !isNewClause
+  return isMeasure(terms.getTags(to)) && to - from <= MAX_EXPLANATION_LENGTH && !isNewClause
     ? to
     : null;
 }
@@ -84,71 +76,71 @@ function isShortenedName(newName: Term[], oldName: Term[]): boolean {
  * `terms`. Returns the index at which to continue, or null if no measure is corrected.
  */
 function correctMeasure(
-  result: Term[],
-  terms: Term[],
+  result: TermList,
+  terms: TermList,
   index: number,
   lexicon: Lexicon
 ): number | null {
-  const nameTo = skipBackward(result, result.length, isCorrectionPadding);
-  const nameFrom = skipBackward(result, nameTo, isNameWord);
-  const retracted = getTerm(result, nameFrom - 1);
+  const nameTo = result.skipBackward(result.length, isCorrectionPadding);
+  const nameFrom = result.skipBackward(nameTo, isNameWord);
+  const retracted = result.getTerm(nameFrom - 1);
   const oldName = result.slice(nameFrom, nameTo);
   const measureIndex = findReplacement(terms, index, oldName.length > 0);
   if (!isMeasure(retracted.tags) || measureIndex === null) return null;
-  const replacement = getTerm(terms, measureIndex);
+  const replacement = terms.getTerm(measureIndex);
   const isOtherKind = replacement.tags.duration
     ? oldName.length > 0
     : retracted.tags.duration && replacement.unit !== null;
   if (isOtherKind) return null;
-  const newName = terms.slice(measureIndex + 1, skipForward(terms, measureIndex + 1, isNameWord));
+  const newName = terms.slice(measureIndex + 1, terms.skipForward(measureIndex + 1, isNameWord));
   const isRepeated = isShortenedName(newName, oldName);
   const hasNewName = listFoodKeys(newName).length > 0 && !isRepeated;
   const padding = { from: index, to: measureIndex };
-  const isFirm = hasTerm(terms, padding, (tags) => tags.correction && !tags.hesitation);
+  const isFirm = terms.hasTerm(padding, (tags) => tags.correction && !tags.hesitation);
   if (hasNewName && !isFirm && isOtherFood(newName, oldName)) return null;
-  result[nameFrom - 1] = replaceMeasure(retracted, replacement, lexicon);
+  result.items[nameFrom - 1] = replaceMeasure(retracted, replacement, lexicon);
   // In "two eggs no three salt and pepper", the seasoning is the next item.
-  const isNextItem = replacement.unit === null && getTags(newName, 0).seasoning;
-  result.length = hasNewName && !isNextItem ? nameFrom : nameTo;
+  const isNextItem = replacement.unit === null && newName[0]?.tags.seasoning;
+  result.items.length = hasNewName && !isNextItem ? nameFrom : nameTo;
   return measureIndex + 1 + (isRepeated ? newName.length : 0);
 }
 
 /** Applies "parsley, no sorry, coriander", like `correctMeasure`. */
-function correctFood(result: Term[], terms: Term[], index: number): number | null {
-  const nameTo = skipBackward(result, result.length, isPause);
-  const paddingTo = skipForward(terms, index, (tags) => tags.correction || isPause(tags));
-  const foodIndex = skipForward(terms, paddingTo, (tags) => tags.of || tags.definite);
+function correctFood(result: TermList, terms: TermList, index: number): number | null {
+  const nameTo = result.skipBackward(result.length, isPause);
+  const paddingTo = terms.skipForward(index, (tags) => tags.correction || isPause(tags));
+  const foodIndex = terms.skipForward(paddingTo, (tags) => tags.of || tags.definite);
   // A single "no" before a food is a negation: "pepper, no salt".
-  const isNegation = paddingTo === index + 1 && getTags(terms, index).negation;
-  const joinsFoods = getTags(result, nameTo - 1).food && getTags(terms, foodIndex).food;
+  const isNegation = paddingTo === index + 1 && terms.getTags(index).negation;
+  const joinsFoods = result.getTags(nameTo - 1).food && terms.getTags(foodIndex).food;
   if (isNegation || !joinsFoods) return null;
-  result.length = nameTo - 1;
+  result.items.length = nameTo - 1;
   return foodIndex;
 }
 
 /** Whether the marker at `index` retracts. "Wait 5 minutes" and Portuguese "no forno" do not. */
-function isRetraction(terms: Term[], index: number): boolean {
-  const tags = getTags(terms, index);
+function isRetraction(terms: TermList, index: number): boolean {
+  const tags = terms.getTags(index);
 
-  const next = getTags(terms, index + 1);
-  const previous = getTags(terms, skipBackward(terms, index, isPause) - 1);
+  const next = terms.getTags(index + 1);
+  const previous = terms.getTags(terms.skipBackward(index, isPause) - 1);
   if (next.correction || next.punctuation) return true;
   if (previous.amount && !tags.negation && !next.duration) return true;
   // "three, no it's four"
-  const isRestated = next.titleCue && next.common && getTags(terms, index + 2).amount;
+  const isRestated = next.titleCue && next.common && terms.getTags(index + 2).amount;
   return !tags.verb && (isMeasure(next) || isRestated || !(tags.negation || tags.preverb));
 }
 
 /** Keeps only the corrected value of each self-correction. */
-export function applyCorrections(terms: Term[], lexicon: Lexicon): Term[] {
-  const result: Term[] = [];
+export function applyCorrections(terms: TermList, lexicon: Lexicon): TermList {
+  const result = new TermList();
   let resumeIndex = 0;
-  terms.forEach((term, index) => {
+  terms.items.forEach((term, index) => {
     if (index >= resumeIndex && term.tags.correction && isRetraction(terms, index)) {
       resumeIndex =
         correctMeasure(result, terms, index, lexicon) ?? correctFood(result, terms, index) ?? index;
     }
-    if (index >= resumeIndex) result.push(term);
+    if (index >= resumeIndex) result.items.push(term);
   });
   return result;
 }

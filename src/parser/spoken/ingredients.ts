@@ -2,7 +2,7 @@ import { LIMITS } from '../../utils/limits';
 import { findBestMatch, identifyFood, MATCH, type FoodIdentity } from '../foods/identity';
 import type { Mention } from '../foods/mentions';
 import type { Lexicon } from '../lexicon/types';
-import { getTags, getTerm, type Term } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import type { ParsedIngredient } from '../types';
 import type { Candidate } from './candidates';
 
@@ -56,14 +56,14 @@ function addCandidate(rows: Row[], { mention, isListed }: Candidate, lexicon: Le
   }
 }
 
-function createIngredient(terms: Term[], mention: Mention, lexicon: Lexicon): ParsedIngredient {
+function createIngredient(terms: TermList, mention: Mention, lexicon: Lexicon): ParsedIngredient {
   const { quantity, unit, name, note, from, nameTerms } = mention;
   const startsSentence =
-    getTags(terms, from - 1).sentenceEnd && getTerm(terms, from) === nameTerms[0];
+    terms.getTags(from - 1).sentenceEnd && terms.getTerm(from) === nameTerms[0];
   const keepsCase =
-    !startsSentence || lexicon.syntax.hasCompoundNouns || getTags(terms, from).unknown;
+    !startsSentence || lexicon.syntax.hasCompoundNouns || terms.getTags(from).unknown;
   // "Good pinch of salt" omits its article; "a few drops" has no quantity.
-  const omitsArticle = unit !== null && !getTags(terms, from - 1).quantifier;
+  const omitsArticle = unit !== null && !terms.getTags(from - 1).quantifier;
   return {
     quantity: quantity ?? (omitsArticle ? 1 : null),
     unit,
@@ -74,7 +74,7 @@ function createIngredient(terms: Term[], mention: Mention, lexicon: Lexicon): Pa
 
 /** Returns each food once, in order of first mention, and the mentions past the row limit. */
 export function collectIngredients(
-  terms: Term[],
+  terms: TermList,
   candidates: Candidate[],
   lexicon: Lexicon
 ): { ingredients: ParsedIngredient[]; overflow: Mention[] } {

@@ -1,15 +1,8 @@
 import type { Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import { isAdjective, isConnective, isNoun } from '../terms/predicates';
-import {
-  getTags,
-  hasTerm,
-  joinTerms,
-  skipBackward,
-  skipForward,
-  type Term,
-  type TermRange,
-} from '../terms/term';
+import { joinTerms, type TermRange } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import type { Clause } from './clauseKinds';
 
 const MAX_UNLISTED_NAME_LENGTH = 3;
@@ -19,10 +12,10 @@ function isListLink(tags: Tags): boolean {
 }
 
 /** Reads `gap` as a food that the lexicon lacks, if it is a whole item: "eggs, jindungo and salt". */
-function readUnlistedFood(terms: Term[], gap: TermRange, clause: Clause): Mention | null {
+function readUnlistedFood(terms: TermList, gap: TermRange, clause: Clause): Mention | null {
   const nameTerms = terms.slice(gap.from, gap.to);
-  const previous = getTags(terms, gap.from - 1);
-  const next = getTags(terms, gap.to);
+  const previous = terms.getTags(gap.from - 1);
+  const next = terms.getTags(gap.to);
   const isDelimited =
     gap.from > clause.from &&
     isListLink(previous) &&
@@ -44,22 +37,22 @@ function readUnlistedFood(terms: Term[], gap: TermRange, clause: Clause): Mentio
 }
 
 /** Returns the ranges between the mentions of `clause` that have a noun and are no heading. */
-function findGaps(terms: Term[], { from, to, mentions }: Clause): TermRange[] {
+function findGaps(terms: TermList, { from, to, mentions }: Clause): TermRange[] {
   return [from, ...mentions.map((mention) => mention.to)]
     .map((gapFrom, index) => ({
-      from: skipForward(terms, gapFrom, isListLink),
-      to: skipBackward(terms, mentions[index]?.from ?? to, isListLink),
+      from: terms.skipForward(gapFrom, isListLink),
+      to: terms.skipBackward(mentions[index]?.from ?? to, isListLink),
     }))
     .filter(
       (gap) =>
-        hasTerm(terms, gap, (tags) => tags.unknown || isNoun(tags)) &&
-        !hasTerm(terms, gap, (tags) => tags.for)
+        terms.hasTerm(gap, (tags) => tags.unknown || isNoun(tags)) &&
+        !terms.hasTerm(gap, (tags) => tags.for)
     );
 }
 
 /** Makes the words between the foods of each list another food, or reports them as unused. */
 export function resolveListGaps(
-  terms: Term[],
+  terms: TermList,
   clauses: Clause[]
 ): { clauses: Clause[]; unusedGaps: TermRange[] } {
   const unusedGaps: TermRange[] = [];

@@ -1,15 +1,7 @@
 import { createTags, type Tags } from '../lexicon/tags';
 import { isAdjective, isNoun, isPause } from '../terms/predicates';
-import {
-  getTags,
-  getTerm,
-  hasTerm,
-  skipBackward,
-  skipForward,
-  updateTerm,
-  type Term,
-  type TermRange,
-} from '../terms/term';
+import { updateTerm, type Term, type TermRange } from '../terms/term';
+import { TermList } from '../terms/termList';
 import type { RecipeMetadata } from '../types';
 
 interface MetadataMatch extends TermRange {
@@ -30,14 +22,14 @@ function isCueLink(tags: Tags): boolean {
 }
 
 /** Matches "serves 4", "for four people" or, before any ingredient, "for four". */
-function matchServings(terms: Term[], index: number, isOpening: boolean): MetadataMatch | null {
-  const { tags, unit, value } = getTerm(terms, index);
+function matchServings(terms: TermList, index: number, isOpening: boolean): MetadataMatch | null {
+  const { tags, unit, value } = terms.getTerm(index);
   if (unit !== null || value === null || value < 1) return null;
-  const cue = getTags(terms, skipBackward(terms, index, isCueLink) - 1);
-  const nounIndex = skipForward(terms, index + 1, isAdjective);
-  const noun = getTags(terms, nounIndex);
-  const from = skipBackward(terms, index, isLeadIn);
-  const isCued = hasTerm(terms, { from, to: index }, (other) => other.servingsCue);
+  const cue = terms.getTags(terms.skipBackward(index, isCueLink) - 1);
+  const nounIndex = terms.skipForward(index + 1, isAdjective);
+  const noun = terms.getTags(nounIndex);
+  const from = terms.skipBackward(index, isLeadIn);
+  const isCued = terms.hasTerm({ from, to: index }, (other) => other.servingsCue);
   const isBareCount = !tags.indefinite && !isNoun(noun) && !noun.of;
   const isServingCount = noun.servingsNoun
     ? !cue.into
@@ -53,19 +45,18 @@ function matchServings(terms: Term[], index: number, isOpening: boolean): Metada
 }
 
 /** Matches "prep time is 10 minutes" or "20 minutes of cooking time". */
-function matchTime(terms: Term[], index: number, previousTo: number): MetadataMatch | null {
-  const { value } = getTerm(terms, index);
+function matchTime(terms: TermList, index: number, previousTo: number): MetadataMatch | null {
+  const { value } = terms.getTerm(index);
   if (value === null) return null;
-  const indexBefore = skipBackward(terms, index, isCueLink) - 1;
-  const indexAfter = skipForward(terms, index + 1, (other) => other.preposition);
+  const indexBefore = terms.skipBackward(index, isCueLink) - 1;
+  const indexAfter = terms.skipForward(index + 1, (other) => other.preposition);
   for (const cueIndex of [indexBefore, indexAfter]) {
-    const { prepTimeCue, cookTimeCue } = getTags(terms, cueIndex);
+    const { prepTimeCue, cookTimeCue } = terms.getTags(cueIndex);
     if (cueIndex < previousTo || (!prepTimeCue && !cookTimeCue)) continue;
     return {
       field: prepTimeCue ? 'prepMin' : 'cookMin',
       value: Math.round(value / 60),
-      from: skipBackward(
-        terms,
+      from: terms.skipBackward(
         Math.min(index, cueIndex),
         (other) => isLeadIn(other) || other.definite
       ),
@@ -74,8 +65,7 @@ function matchTime(terms: Term[], index: number, previousTo: number): MetadataMa
   }
   // "10 minutes to prep and 30 minutes to cook"
   const followsPrepTime =
-    getTags(terms, previousTo - 1).prepTimeCue &&
-    skipBackward(terms, index, isLeadIn) <= previousTo;
+    terms.getTags(previousTo - 1).prepTimeCue && terms.skipBackward(index, isLeadIn) <= previousTo;
   if (!followsPrepTime || indexAfter === index + 1) return null;
   return {
     field: 'cookMin',
@@ -86,13 +76,13 @@ function matchTime(terms: Term[], index: number, previousTo: number): MetadataMa
 }
 
 /** Reads the servings and the prep and cook times, and replaces each phrase with a sentence end. */
-export function extractMetadata(terms: Term[]): { metadata: RecipeMetadata; terms: Term[] } {
+export function extractMetadata(terms: TermList): { metadata: RecipeMetadata; terms: TermList } {
   const metadata: RecipeMetadata = { servings: null, prepMin: null, cookMin: null };
   const remaining: Term[] = [];
   let isOpening = true;
   let previousTo = 0;
   for (let index = 0; index < terms.length; index += 1) {
-    const term = getTerm(terms, index);
+    const term = terms.getTerm(index);
     let match: MetadataMatch | null = null;
     if (term.tags.amount) match = matchServings(terms, index, isOpening);
     if (term.tags.duration) match = matchTime(terms, index, previousTo);
@@ -103,13 +93,13 @@ export function extractMetadata(terms: Term[]): { metadata: RecipeMetadata; term
     }
     metadata[match.field] = match.value;
     const from = Math.max(match.from, previousTo);
-    const { end } = getTerm(terms, match.to - 1);
+    const { end } = terms.getTerm(match.to - 1);
     remaining.length -= index - from;
     remaining.push(
-      updateTerm(getTerm(terms, from), { tags: METADATA, text: '.', separator: '', end })
+      updateTerm(terms.getTerm(from), { tags: METADATA, text: '.', separator: '', end })
     );
     previousTo = match.to;
     index = match.to - 1;
   }
-  return { metadata, terms: remaining };
+  return { metadata, terms: new TermList(remaining) };
 }

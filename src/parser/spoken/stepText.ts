@@ -1,15 +1,8 @@
 import { hasQuantity, type Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import { isConnective, isDeterminer, isPause } from '../terms/predicates';
-import {
-  getTags,
-  hasTerm,
-  joinTerms,
-  skipBackward,
-  skipForward,
-  type Term,
-  type TermRange,
-} from '../terms/term';
+import type { TermRange } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { capitalizeText } from '../text';
 import type { Clause } from './clauseKinds';
 
@@ -29,42 +22,42 @@ function isArticle(tags: Tags): boolean {
 }
 
 /** Returns the text of `range`, with a comma between foods that were spoken back to back. */
-function formatClause(terms: Term[], { from, to }: TermRange, mentions: Mention[]): string {
+function formatClause(terms: TermList, { from, to }: TermRange, mentions: Mention[]): string {
   let text = '';
   let partFrom = from;
   mentions.forEach((mention, index) => {
     const next = mentions[index + 1];
     const isAdjacent =
       next &&
-      !getTags(terms, next.from).preposition &&
-      skipBackward(terms, next.from, isArticle) === mention.to;
+      !terms.getTags(next.from).preposition &&
+      terms.skipBackward(next.from, isArticle) === mention.to;
     if (!isAdjacent || mention.to <= partFrom || mention.to >= to) return;
-    text += `${joinTerms(terms, { from: partFrom, to: mention.to })}, `;
+    text += `${terms.getText({ from: partFrom, to: mention.to })}, `;
     partFrom = mention.to;
   });
-  return text + joinTerms(terms, { from: partFrom, to });
+  return text + terms.getText({ from: partFrom, to });
 }
 
-function needsComma(terms: Term[], previous: Clause, clause: Clause): boolean {
-  if (isPause(getTags(terms, previous.to - 1)) || previous.to < clause.from) return true;
+function needsComma(terms: TermList, previous: Clause, clause: Clause): boolean {
+  if (isPause(terms.getTags(previous.to - 1)) || previous.to < clause.from) return true;
   // A fragment without a quantity is the subject or the setting of the verb after it.
   if (previous.kind === 'fragment') return previous.mentions.some(hasQuantity);
-  return clause.kind === 'action' || !hasTerm(terms, clause, (tags) => tags.aside || tags.listCue);
+  return clause.kind === 'action' || !terms.hasTerm(clause, (tags) => tags.aside || tags.listCue);
 }
 
 /** Writes `clauses` as sentences, with the capitals and punctuation that dictation omits. */
-export function formatStepText(terms: Term[], clauses: Clause[]): string {
+export function formatStepText(terms: TermList, clauses: Clause[]): string {
   let text = '';
   let previous: Clause | undefined;
   for (const clause of clauses) {
-    const from = skipForward(terms, clause.from, isLeadingPadding);
-    const to = skipBackward(terms, clause.to, isTrailingPadding);
+    const from = terms.skipForward(clause.from, isLeadingPadding);
+    const to = terms.skipBackward(clause.to, isTrailingPadding);
     if (from >= to) continue;
-    const isPunctuated = getTags(terms, clause.to - 1).punctuation;
+    const isPunctuated = terms.getTags(clause.to - 1).punctuation;
     const content = formatClause(terms, { from, to }, isPunctuated ? [] : clause.mentions);
     const link = terms.slice(clause.from, from).find(({ tags }) => tags.and);
     if (!previous) text = capitalizeText(content);
-    else if (getTags(terms, clause.from - 1).sentenceEnd) text += `. ${capitalizeText(content)}`;
+    else if (terms.getTags(clause.from - 1).sentenceEnd) text += `. ${capitalizeText(content)}`;
     else if (link) text += ` ${link.text} ${content}`;
     else text += `${needsComma(terms, previous, clause) ? ',' : ''} ${content}`;
     previous = clause;

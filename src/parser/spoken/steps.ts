@@ -1,5 +1,5 @@
 import { isNoun, isPause } from '../terms/predicates';
-import { getTags, hasTerm, skipForward, type Term } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import type { ParsedStep } from '../types';
 import type { Clause } from './clauseKinds';
 import { formatStepText, isLeadingPadding } from './stepText';
@@ -17,35 +17,35 @@ const STEP_LENGTHS = { sentence: 0, sequence: 0, verb: 6, conjunction: 28 };
 /** A timed clause counts as this many more terms, since it usually deserves its own step. */
 const TIMER_WEIGHT = 11;
 
-function getBoundaryKind(terms: Term[], { from }: Clause): keyof typeof STEP_LENGTHS {
-  if (getTags(terms, from - 1).sentenceEnd) return 'sentence';
-  const lead = { from, to: skipForward(terms, from, isLeadingPadding) + 1 };
-  if (hasTerm(terms, lead, (tags) => tags.sequence || tags.condition)) return 'sequence';
+function getBoundaryKind(terms: TermList, { from }: Clause): keyof typeof STEP_LENGTHS {
+  if (terms.getTags(from - 1).sentenceEnd) return 'sentence';
+  const lead = { from, to: terms.skipForward(from, isLeadingPadding) + 1 };
+  if (terms.hasTerm(lead, (tags) => tags.sequence || tags.condition)) return 'sequence';
   const isJoined =
-    isPause(getTags(terms, from - 1)) || hasTerm(terms, lead, (tags) => tags.and || isPause(tags));
+    isPause(terms.getTags(from - 1)) || terms.hasTerm(lead, (tags) => tags.and || isPause(tags));
   return isJoined ? 'conjunction' : 'verb';
 }
 
-function isDependent(terms: Term[], clause: Clause): boolean {
+function isDependent(terms: TermList, clause: Clause): boolean {
   return (
-    hasTerm(terms, clause, (tags) => tags.condition) && !getTags(terms, clause.to - 1).sentenceEnd
+    terms.hasTerm(clause, (tags) => tags.condition) && !terms.getTags(clause.to - 1).sentenceEnd
   );
 }
 
 /** Whether a clause without a verb is an instruction anyway: "then two eggs", "into the oven". */
-function impliesAction(terms: Term[], clause: Clause): boolean {
-  if (hasTerm(terms, clause, (tags) => tags.untimedCue || tags.reminder)) return false;
-  const hasPreposition = hasTerm(terms, clause, (tags) => tags.preposition || tags.object);
+function impliesAction(terms: TermList, clause: Clause): boolean {
+  if (terms.hasTerm(clause, (tags) => tags.untimedCue || tags.reminder)) return false;
+  const hasPreposition = terms.hasTerm(clause, (tags) => tags.preposition || tags.object);
   return clause.mentions.some(({ quantity }) => quantity !== null || hasPreposition);
 }
 
-function standsAlone(terms: Term[], fragment: Clause, next: Clause | undefined): boolean {
+function standsAlone(terms: TermList, fragment: Clause, next: Clause | undefined): boolean {
   const isSubjectOfNext = next?.from === fragment.to && getBoundaryKind(terms, next) === 'verb';
   return !isSubjectOfNext && impliesAction(terms, fragment);
 }
 
 function startsStep(
-  terms: Term[],
+  terms: TermList,
   clause: Clause,
   next: Clause | undefined,
   group: StepGroup
@@ -54,19 +54,19 @@ function startsStep(
   if (!group.isComplete) return false;
   const boundaryKind = getBoundaryKind(terms, clause);
   if (clause.kind === 'fragment') {
-    const leadsAction = next?.kind === 'action' && !getTags(terms, clause.to - 1).sentenceEnd;
+    const leadsAction = next?.kind === 'action' && !terms.getTags(clause.to - 1).sentenceEnd;
     return STEP_LENGTHS[boundaryKind] === 0 && (leadsAction || impliesAction(terms, clause));
   }
   // A duration alone belongs to the instruction before it.
   if (
-    !hasTerm(terms, clause, (tags) => tags.verb || tags.unknown || tags.preposition || isNoun(tags))
+    !terms.hasTerm(clause, (tags) => tags.verb || tags.unknown || tags.preposition || isNoun(tags))
   )
     return false;
   const timerWeight = clause.timerSeconds === null ? 0 : TIMER_WEIGHT;
   return group.termCount + clause.to - clause.from + timerWeight > STEP_LENGTHS[boundaryKind];
 }
 
-function groupClauses(terms: Term[], clauses: Clause[]): StepGroup[] {
+function groupClauses(terms: TermList, clauses: Clause[]): StepGroup[] {
   const groups: StepGroup[] = [];
   clauses.forEach((clause, index) => {
     const next = clauses[index + 1];
@@ -86,7 +86,7 @@ function groupClauses(terms: Term[], clauses: Clause[]): StepGroup[] {
 }
 
 /** Groups the clauses of the method into steps, each with at most one timer. */
-export function buildSteps(terms: Term[], clauses: Clause[]): ParsedStep[] {
+export function buildSteps(terms: TermList, clauses: Clause[]): ParsedStep[] {
   const method = clauses.filter(({ kind }) => kind === 'action' || kind === 'fragment');
   return groupClauses(terms, method)
     .map((group) => ({

@@ -1,13 +1,7 @@
 import { LIMITS } from '../../utils/limits';
 import type { Tags } from '../lexicon/tags';
-import {
-  getTags,
-  getTerm,
-  skipBackward,
-  skipForward,
-  type Term,
-  type TermRange,
-} from '../terms/term';
+import type { TermRange } from '../terms/term';
+import type { TermList } from '../terms/termList';
 
 /** "A second" is an ordinal or a figure of speech. */
 const MIN_TIMER_SECONDS = 2;
@@ -28,46 +22,44 @@ function isTimeOrSetting(tags: Tags): boolean {
 }
 
 /** Whether a cue marks the duration at `index` as a storage time or a total time. */
-function hasUntimedCue(terms: Term[], index: number): boolean {
-  if (getTags(terms, skipBackward(terms, index, isWithinClause) - 1).untimedCue) return true;
-  const cueIndex = skipForward(terms, index + 1, isWithinClause);
+function hasUntimedCue(terms: TermList, index: number): boolean {
+  if (terms.getTags(terms.skipBackward(index, isWithinClause) - 1).untimedCue) return true;
+  const cueIndex = terms.skipForward(index + 1, isWithinClause);
   const isNear = cueIndex - index - 1 <= MAX_TRAILING_CUE_DISTANCE;
-  if (!isNear || !getTags(terms, cueIndex).untimedCue) return false;
+  if (!isNear || !terms.getTags(cueIndex).untimedCue) return false;
   // In "boil 10 minutes keeps for a week", the cue governs the next duration.
-  const nextIndex = skipForward(
-    terms,
+  const nextIndex = terms.skipForward(
     cueIndex + 1,
     (tags) => isWithinClause(tags) && !isTimeOrSetting(tags)
   );
-  return !isTimeOrSetting(getTags(terms, nextIndex));
+  return !isTimeOrSetting(terms.getTags(nextIndex));
 }
 
 /** Whether the duration at `index` replaces the one before it: "8 hours, or on high for 4 hours". */
-function isAlternative(terms: Term[], index: number): boolean {
+function isAlternative(terms: TermList, index: number): boolean {
   const linkIndex =
-    skipBackward(
-      terms,
+    terms.skipBackward(
       index,
       (tags) => isWithinClause(tags) && !tags.or && !tags.and && !tags.duration
     ) - 1;
   const previousIndex =
-    skipBackward(terms, linkIndex, (tags) => isWithinClause(tags) && !tags.duration) - 1;
-  return getTags(terms, linkIndex).or && getTags(terms, previousIndex).duration;
+    terms.skipBackward(linkIndex, (tags) => isWithinClause(tags) && !tags.duration) - 1;
+  return terms.getTags(linkIndex).or && terms.getTags(previousIndex).duration;
 }
 
 /** Whether the term at `index` is a duration that a cook would time. */
-export function isTimer(terms: Term[], index: number): boolean {
-  const { tags, value } = getTerm(terms, index);
+export function isTimer(terms: TermList, index: number): boolean {
+  const { tags, value } = terms.getTerm(index);
   if (!tags.duration || value === null) return false;
   const isInRange = value >= MIN_TIMER_SECONDS && value <= LIMITS.timerSeconds;
-  const lead = getTags(terms, skipBackward(terms, index, isDurationLead) - 1);
+  const lead = terms.getTags(terms.skipBackward(index, isDurationLead) - 1);
   return (
     isInRange && !lead.intervalCue && !isAlternative(terms, index) && !hasUntimedCue(terms, index)
   );
 }
 
 /** Returns the seconds of the first timer in `range`, which defaults to all of `terms`, or null. */
-export function findTimerSeconds(terms: Term[], range?: TermRange): number | null {
+export function findTimerSeconds(terms: TermList, range?: TermRange): number | null {
   const from = range?.from ?? 0;
   const timer = terms
     .slice(from, range?.to)

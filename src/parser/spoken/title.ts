@@ -8,16 +8,8 @@ import {
   isMeasure,
   isNoun,
 } from '../terms/predicates';
-import {
-  getTags,
-  getTerm,
-  hasTerm,
-  isCapitalized,
-  skipBackward,
-  skipForward,
-  type Term,
-  type TermRange,
-} from '../terms/term';
+import { isCapitalized, type TermRange } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { findTitlePhrase, isTitleWord } from './titlePhrases';
 
 interface Title extends TermRange {
@@ -55,39 +47,38 @@ function isOpeningWord(tags: Tags): boolean {
 }
 
 /** Whether a cue introduces the phrase at `from`: "making my mum's famous". */
-function hasCue(terms: Term[], from: number): boolean {
-  const index = skipBackward(
-    terms,
+function hasCue(terms: TermList, from: number): boolean {
+  const index = terms.skipBackward(
     from,
     (tags) => !tags.titleCue && !tags.sentenceEnd && !tags.verb && !isTitleWord(tags)
   );
-  return getTags(terms, index - 1).titleCue;
+  return terms.getTags(index - 1).titleCue;
 }
 
 /** Whether a phrase of unlisted words is as likely to be a greeting, a place or an occasion. */
-function isDoubtful(terms: Term[], phrase: TermRange): boolean {
-  const previous = getTags(terms, phrase.from - 1);
+function isDoubtful(terms: TermList, phrase: TermRange): boolean {
+  const previous = terms.getTags(phrase.from - 1);
   const leadIndex = phrase.from - (previous.definite && !previous.preposition ? 2 : 1);
-  const lead = getTags(terms, leadIndex);
-  const cue = getTags(terms, leadIndex - 1);
+  const lead = terms.getTags(leadIndex);
+  const cue = terms.getTags(leadIndex - 1);
   // Portuguese "a" is both a preposition and an article.
   const isArticle = lead.rangeLink && lead.definite;
   const isAdjunct = lead.preposition && !isArticle && !(cue.titleCue && !cue.verb);
   return isAdjunct || (phrase.to === phrase.from + 1 && !previous.definite && !previous.titleCue);
 }
 
-function weighPhrase(terms: Term[], phrase: TermRange, isFirst: boolean): number {
-  const previous = getTags(terms, phrase.from - 1);
-  const next = getTags(terms, phrase.to);
+function weighPhrase(terms: TermList, phrase: TermRange, isFirst: boolean): number {
+  const previous = terms.getTags(phrase.from - 1);
+  const next = terms.getTags(phrase.to);
   const isCued = hasCue(terms, phrase.from) || (next.titleCue && next.finalVerb);
   if (previous.with && !isCued && next.finalVerb) return 0;
   let weight = previous.punctuation && next.punctuation ? WEIGHTS.setOff : 0;
-  if (hasTerm(terms, phrase, (tags) => tags.dish)) {
+  if (terms.hasTerm(phrase, (tags) => tags.dish)) {
     weight += WEIGHTS.dishWord;
-  } else if (hasTerm(terms, phrase, (tags) => tags.food || (isEdible(tags) && !tags.product))) {
+  } else if (terms.hasTerm(phrase, (tags) => tags.food || (isEdible(tags) && !tags.product))) {
     if (previous.negation || (next.finalVerb && !isCued)) return 0;
     weight += WEIGHTS.foodWord;
-  } else if (!hasTerm(terms, phrase, (tags) => tags.unknown) || (next.finalVerb && !isCued)) {
+  } else if (!terms.hasTerm(phrase, (tags) => tags.unknown) || (next.finalVerb && !isCued)) {
     return 0;
   } else if (isDoubtful(terms, phrase)) {
     if (isCued) return MIN_WEIGHTS.nothing + 1;
@@ -99,10 +90,10 @@ function weighPhrase(terms: Term[], phrase: TermRange, isFirst: boolean): number
 }
 
 /** Returns the least weight of a title that comes after the term at `index`. */
-function getMinWeightAfter(terms: Term[], index: number): number {
-  const { tags, unit } = getTerm(terms, index);
-  const previous = getTags(terms, index - 1);
-  const noun = getTags(terms, skipForward(terms, index + 1, isAdjective));
+function getMinWeightAfter(terms: TermList, index: number): number {
+  const { tags, unit } = terms.getTerm(index);
+  const previous = terms.getTags(index - 1);
+  const noun = terms.getTags(terms.skipForward(index + 1, isAdjective));
   if (tags.amount && (unit !== null || (!tags.indefinite && noun.food))) return MIN_WEIGHTS.amount;
   const isCookingVerb = tags.verb && !tags.inferredVerb && !tags.titleCue && !tags.correction;
   const isInstruction = isCookingVerb && !previous.aside && !previous.subordinator;
@@ -123,46 +114,45 @@ function canBeInHeadline(tags: Tags): boolean {
 }
 
 /** Matches a short first sentence that can only be a name, whatever else its words can mean. */
-function matchHeadline(terms: Term[]): TermRange | null {
-  const range = { from: 0, to: skipForward(terms, 0, canBeInHeadline) };
-  const first = getTags(terms, 0);
-  const last = getTags(terms, range.to - 1);
-  const isHyphenated = getTerm(terms, 1).separator === '-';
-  const hasVerb = hasTerm(terms, range, (tags) => tags.verb);
+function matchHeadline(terms: TermList): TermRange | null {
+  const range = { from: 0, to: terms.skipForward(0, canBeInHeadline) };
+  const first = terms.getTags(0);
+  const last = terms.getTags(range.to - 1);
+  const isHyphenated = terms.getTerm(1).separator === '-';
+  const hasVerb = terms.hasTerm(range, (tags) => tags.verb);
   const isSentence = hasVerb && (range.to > 2 || !(last.unknown || last.dish || isHyphenated));
   const isName =
-    isHyphenated || hasTerm(terms, range, (tags) => tags.dish || (hasVerb && tags.unknown));
+    isHyphenated || terms.hasTerm(range, (tags) => tags.dish || (hasVerb && tags.unknown));
   const hasPlainEnds = (isTitleWord(first) || first.verb) && isTitleWord(last);
-  return getTerm(terms, range.to).text === '.' && isName && hasPlainEnds && !isSentence
+  return terms.getTerm(range.to).text === '.' && isName && hasPlainEnds && !isSentence
     ? range
     : null;
 }
 
 /** Matches a first sentence that names no dish and gives no instruction: "Grandma's special". */
-function matchFirstSentence(terms: Term[]): Title {
-  const from = skipForward(terms, 0, (tags) => isConnective(tags) || tags.titleCue);
-  const to = skipForward(
-    terms,
+function matchFirstSentence(terms: TermList): Title {
+  const from = terms.skipForward(0, (tags) => isConnective(tags) || tags.titleCue);
+  const to = terms.skipForward(
     from,
     (tags) => tags.aside || (canBeInHeadline(tags) && !tags.verb && !tags.preposition)
   );
-  const next = getTerm(terms, to);
+  const next = terms.getTerm(to);
   const isComplete =
     next.text === '.' || next.tags.listCue || (next.text === ',' && from === 0 && to > 1);
   return to > from && isComplete ? { from, to, announcement: { from: 0, to } } : NO_TITLE;
 }
 
 /** Finds the name of the dish in the opening words, or an empty range if there is none. */
-export function findTitle(terms: Term[], syntax: Syntax): Title {
+export function findTitle(terms: TermList, syntax: Syntax): Title {
   const headline = matchHeadline(terms);
   if (headline) return { ...headline, announcement: headline };
-  const firstWordIndex = skipForward(terms, 0, isOpeningWord);
+  const firstWordIndex = terms.skipForward(0, isOpeningWord);
   let title = NO_TITLE;
   let bestWeight = 0;
   let minWeight = MIN_WEIGHTS.nothing;
   for (let index = 0; index < Math.min(terms.length, MAX_OPENING_LENGTH); index += 1) {
-    const term = getTerm(terms, index);
-    const previous = getTags(terms, index - 1);
+    const term = terms.getTerm(index);
+    const previous = terms.getTags(index - 1);
     minWeight = Math.max(minWeight, getMinWeightAfter(terms, index));
     if (minWeight > MIN_WEIGHTS.nothing && bestWeight > WEIGHTS.firstPhrase) break;
     if (previous.sentenceEnd && bestWeight >= MIN_WEIGHTS.verb) break;
@@ -173,7 +163,7 @@ export function findTitle(terms: Term[], syntax: Syntax): Title {
     if (weight > bestWeight && weight >= minWeight) {
       // In "I had a cauliflower", the title is an ingredient too.
       const isIngredient = previous.amount && weight <= WEIGHTS.foodWord;
-      const announcement = { from: skipBackward(terms, index, isLeadInWord), to: phrase.to };
+      const announcement = { from: terms.skipBackward(index, isLeadInWord), to: phrase.to };
       title = { ...phrase, announcement: isIngredient ? NO_TITLE.announcement : announcement };
       bestWeight = weight;
     }

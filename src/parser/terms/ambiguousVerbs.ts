@@ -11,11 +11,12 @@ import {
   isPause,
   startsObject,
 } from './predicates';
-import { getTags, getTerm, isCapitalized, skipBackward, skipForward, type Term } from './term';
+import { isCapitalized } from './term';
+import type { TermList } from './termList';
 
 /** A word that the lexicon lists as a verb, with its neighbours. */
 interface VerbContext {
-  terms: Term[];
+  terms: TermList;
   index: number;
   tags: Tags;
   previous: Tags;
@@ -29,19 +30,19 @@ export function hasNominalMeaning(tags: Tags): boolean {
 
 /** "Mousse au chocolat" opens with a title, and "Roast the peppers" does not. */
 function opensTitle({ terms, index, tags, next }: VerbContext): boolean {
-  if (!tags.dish || skipBackward(terms, index, isConnective) > 0) return false;
-  return !startsObject(next) && !next.duration && !getTags(terms, index + 2).duration;
+  if (!tags.dish || terms.skipBackward(index, isConnective) > 0) return false;
+  return !startsObject(next) && !next.duration && !terms.getTags(index + 2).duration;
 }
 
 /** "you just brown", "on sale" */
 function followsSubject({ terms, index }: VerbContext): boolean {
-  const from = skipBackward(terms, index, (tags) => tags.preverb && !tags.subject);
-  return getTags(terms, from - 1).subject;
+  const from = terms.skipBackward(index, (tags) => tags.preverb && !tags.subject);
+  return terms.getTags(from - 1).subject;
 }
 
 /** "the top", "2 g butter" */
 function followsDeterminer({ terms, index, tags }: VerbContext): boolean {
-  const determiner = getTags(terms, skipBackward(terms, index, isAdjective) - 1);
+  const determiner = terms.getTags(terms.skipBackward(index, isAdjective) - 1);
   if (hasNominalMeaning(tags)) return isDeterminer(determiner) || determiner.amount;
   // Spanish "la" and English "that" are also pronouns.
   return isDeterminer(determiner) && !determiner.preverb && !determiner.object;
@@ -49,7 +50,7 @@ function followsDeterminer({ terms, index, tags }: VerbContext): boolean {
 
 /** Decides in a language that capitalizes its nouns: "Würfel" and "würfel". */
 function isLowerCaseVerb({ terms, index, tags, previous, next }: VerbContext): boolean {
-  if (isCapitalized(getTerm(terms, index)) || (tags.food && previous.amount)) return false;
+  if (isCapitalized(terms.getTerm(index)) || (tags.food && previous.amount)) return false;
   if (tags.amount) return !isNoun(next) && !isAdjective(next) && !next.servingsNoun;
   return !(isAdjective(tags) && isNoun(next));
 }
@@ -63,25 +64,25 @@ function isFoodUsedAsVerb({ terms, index, tags, previous, next, syntax }: VerbCo
     if (isHeadLast) return startsObject(next);
     return endsClause(previous) && (startsObject(next) || (next.with && !tags.seasoning));
   }
-  const objectIndex = skipForward(terms, index + 2, (other) => isAdjective(other) || other.setting);
-  const object = getTags(terms, objectIndex);
+  const objectIndex = terms.skipForward(index + 2, (other) => isAdjective(other) || other.setting);
+  const object = terms.getTags(objectIndex);
   const isOpening = isHeadLast ? previous.sentenceEnd : endsClause(previous);
   return object.equipment || (isOpening && object.of && !tags.seasoning);
 }
 
 /** Decides between "roast for an hour" and "roast peppers" or "serve warm". */
 function isAdjectiveUsedAsVerb({ terms, index, previous, next, syntax }: VerbContext): boolean {
-  const isSecondAdjective = previous.and && isAdjective(getTags(terms, index - 2));
+  const isSecondAdjective = previous.and && isAdjective(terms.getTags(index - 2));
   if (isNoun(next) || previous.manner || isSecondAdjective) return false;
   if (next.amount && !isNoun(previous)) return true;
-  const hasMeasure = next.preposition && !next.into && isMeasure(getTags(terms, index + 2));
+  const hasMeasure = next.preposition && !next.into && isMeasure(terms.getTags(index + 2));
   if (hasMeasure && syntax.headPosition === 'last') return true;
   return previous.sentenceEnd || previous.sequence || previous.and;
 }
 
 /** Decides between "eggs mix for a minute" and "soup mix". */
 function isNounUsedAsVerb({ terms, index, tags, previous, next }: VerbContext): boolean {
-  const isTimed = next.duration || (next.for && !getTags(terms, index + 2).amount);
+  const isTimed = next.duration || (next.for && !terms.getTags(index + 2).amount);
   const canEndName = isEdible(tags) || tags.unit || tags.dish;
   if (isTimed || !canEndName) return !previous.into;
   if (tags.unit && !isEdible(tags) && !tags.dish && next.preposition && !next.with) return true;
@@ -90,10 +91,10 @@ function isNounUsedAsVerb({ terms, index, tags, previous, next }: VerbContext): 
 }
 
 /** Decides whether the listed verb at `index` is used as a verb there. */
-export function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): boolean {
-  const { tags, separator } = getTerm(terms, index);
-  const previous = getTags(terms, index - 1);
-  const next = getTags(terms, index + 1);
+export function isUsedAsVerb(terms: TermList, index: number, syntax: Syntax): boolean {
+  const { tags, separator } = terms.getTerm(index);
+  const previous = terms.getTags(index - 1);
+  const next = terms.getTags(index + 1);
   const context = { terms, index, tags, previous, next, syntax };
   const isFunctionWord = tags.indefinite || tags.preposition || (tags.correction && isPause(next));
   if (isFunctionWord || opensTitle(context)) return false;
@@ -104,8 +105,8 @@ export function isUsedAsVerb(terms: Term[], index: number, syntax: Syntax): bool
   const isGoverned = previous.of || previous.titleCue || (previous.preposition && !previous.object);
   if (separator === '-' || isGoverned) return false;
   // "Zest and juice two lemons"
-  if (tags.extract && next.and && getTags(terms, index + 2).extract) {
-    return startsObject(getTags(terms, index + 3));
+  if (tags.extract && next.and && terms.getTags(index + 2).extract) {
+    return startsObject(terms.getTags(index + 3));
   }
   if (tags.food) return isFoodUsedAsVerb(context);
   if (previous.preverb || (startsObject(next) && !next.amount)) return true;

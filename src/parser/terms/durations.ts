@@ -1,16 +1,8 @@
 import { createTags } from '../lexicon/tags';
 import { findUpperCountEnd, matchTrailingFraction } from './numbers';
 import { isAdjective, isEdible } from './predicates';
-import {
-  getTags,
-  getTerm,
-  mergeTerms,
-  replaceMeasures,
-  skipBackward,
-  skipForward,
-  type Term,
-  type TermMatch,
-} from './term';
+import type { TermMatch } from './term';
+import type { TermList } from './termList';
 
 interface DurationMatch {
   seconds: number;
@@ -27,17 +19,17 @@ const SUBUNITS_PER_UNIT = 60;
 const MAX_SECONDS_BEFORE_BARE_SECONDS = 180;
 
 /** Matches "20 minutes", "10 more minutes", "a quarter of an hour" or "hora y media". */
-function matchComponent(terms: Term[], from: number): DurationMatch | null {
-  const first = getTerm(terms, from);
+function matchComponent(terms: TermList, from: number): DurationMatch | null {
+  const first = terms.getTerm(from);
   if (!first.tags.number && !first.tags.timeUnit) return null;
   const unitIndex = first.tags.number
-    ? skipForward(terms, from + 1, (tags) => tags.of || tags.additional || tags.size)
+    ? terms.skipForward(from + 1, (tags) => tags.of || tags.additional || tags.size)
     : from;
-  const { tags, value: unitSeconds } = getTerm(terms, unitIndex);
+  const { tags, value: unitSeconds } = terms.getTerm(unitIndex);
   if (!tags.timeUnit || unitSeconds === null) return null;
   const count = first.tags.number ? (first.value ?? 0) : 1;
   const fraction = matchTrailingFraction(terms, unitIndex + 1);
-  if (fraction && !getTags(terms, fraction.to).food) {
+  if (fraction && !terms.getTags(fraction.to).food) {
     return { seconds: (count + fraction.value) * unitSeconds, unitSeconds, to: fraction.to };
   }
   if (!first.tags.number) return null;
@@ -50,20 +42,20 @@ function matchComponent(terms: Term[], from: number): DurationMatch | null {
 }
 
 /** Whether the number at `index` ends "1h30", "an hour fifteen" or "une minute trente". */
-function isBareSubunitCount(terms: Term[], index: number): boolean {
-  const { tags, value, separator } = getTerm(terms, index);
+function isBareSubunitCount(terms: TermList, index: number): boolean {
+  const { tags, value, separator } = terms.getTerm(index);
   if (!tags.number || value === null || value >= SUBUNITS_PER_UNIT) return false;
   if (separator === '') return true;
-  const next = getTags(terms, index + 1);
+  const next = terms.getTags(index + 1);
   const hasOwnNoun = isEdible(next) || isAdjective(next) || next.unit || next.settingNoun;
   return value >= 5 && value % 5 === 0 && !next.servingsNoun && (!hasOwnNoun || next.verb);
 }
 
 /** Matches a component and the smaller one after it: "an hour and 15 minutes". */
-function matchSum(terms: Term[], from: number): DurationMatch | null {
+function matchSum(terms: TermList, from: number): DurationMatch | null {
   const first = matchComponent(terms, from);
   if (!first || first.seconds % first.unitSeconds !== 0) return first;
-  const index = getTags(terms, first.to).and ? first.to + 1 : first.to;
+  const index = terms.getTags(first.to).and ? first.to + 1 : first.to;
   const second = matchComponent(terms, index);
   if (second) {
     const isSubunit = second.unitSeconds < first.unitSeconds && second.seconds < first.unitSeconds;
@@ -74,16 +66,16 @@ function matchSum(terms: Term[], from: number): DurationMatch | null {
     (first.unitSeconds === SECONDS_PER_MINUTE && first.seconds <= MAX_SECONDS_BEFORE_BARE_SECONDS);
   if (!takesBareSubunits || !isBareSubunitCount(terms, index)) return first;
   const seconds =
-    first.seconds + ((getTerm(terms, index).value ?? 0) * first.unitSeconds) / SUBUNITS_PER_UNIT;
+    first.seconds + ((terms.getTerm(index).value ?? 0) * first.unitSeconds) / SUBUNITS_PER_UNIT;
   return { ...first, seconds, to: index + 1 };
 }
 
 /** Matches "for 1:30" or "1:30 hours". Without a unit, the fields are hours and minutes. */
-function matchClockDuration(terms: Term[], from: number): DurationMatch | null {
-  const { tags, key } = getTerm(terms, from);
+function matchClockDuration(terms: TermList, from: number): DurationMatch | null {
+  const { tags, key } = terms.getTerm(from);
   if (!tags.clockTime) return null;
-  const unit = getTerm(terms, from + 1);
-  if (!unit.tags.timeUnit && !getTags(terms, from - 1).for) return null;
+  const unit = terms.getTerm(from + 1);
+  if (!unit.tags.timeUnit && !terms.getTags(from - 1).for) return null;
   const unitSeconds = (unit.tags.timeUnit && unit.value) || SECONDS_PER_HOUR;
   const [count = 0, subunitCount = 0] = key.split(':').map(Number);
   const seconds = (count + subunitCount / SUBUNITS_PER_UNIT) * unitSeconds;
@@ -91,34 +83,33 @@ function matchClockDuration(terms: Term[], from: number): DurationMatch | null {
 }
 
 /** Matches "another ten" or "ten more" at the end of a clause, shortly after a time unit. */
-function matchEllipticalMinutes(terms: Term[], from: number): DurationMatch | null {
-  const { tags, value } = getTerm(terms, from);
+function matchEllipticalMinutes(terms: TermList, from: number): DurationMatch | null {
+  const { tags, value } = terms.getTerm(from);
   if (!tags.number || value === null || value < 2) return null;
-  const to = getTags(terms, from + 1).additional ? from + 2 : from + 1;
-  if (to === from + 1 && !getTags(terms, from - 1).additional) return null;
-  const next = getTags(terms, to);
+  const to = terms.getTags(from + 1).additional ? from + 2 : from + 1;
+  if (to === from + 1 && !terms.getTags(from - 1).additional) return null;
+  const next = terms.getTags(to);
   if (!(next.punctuation || next.and || next.sequence || next.subordinator)) return null;
-  const unit = getTags(
-    terms,
-    skipBackward(terms, from, (other) => !other.timeUnit && !other.unit) - 1
+  const unit = terms.getTags(
+    terms.skipBackward(from, (other) => !other.timeUnit && !other.unit) - 1
   );
   return unit.timeUnit
     ? { seconds: value * SECONDS_PER_MINUTE, unitSeconds: SECONDS_PER_MINUTE, to }
     : null;
 }
 
-function matchDuration(terms: Term[], from: number): TermMatch | null {
+function matchDuration(terms: TermList, from: number): TermMatch | null {
   const lower =
     matchSum(terms, from) ?? matchClockDuration(terms, from) ?? matchEllipticalMinutes(terms, from);
   if (!lower) return null;
-  const link = getTerm(terms, lower.to);
+  const link = terms.getTerm(lower.to);
   const hasLink = link.tags.rangeLink || link.tags.or;
   const upper = hasLink ? matchSum(terms, lower.to + 1) : null;
   const to = upper && upper.seconds > lower.seconds ? upper.to : lower.to;
-  return mergeTerms(terms, { from, to }, { tags: DURATION, value: Math.round(lower.seconds) });
+  return terms.mergeRange({ from, to }, { tags: DURATION, value: Math.round(lower.seconds) });
 }
 
 /** Merges each duration into one term whose value is its lower bound in seconds. */
-export function mergeDurations(terms: Term[]): Term[] {
-  return replaceMeasures(terms, matchDuration);
+export function mergeDurations(terms: TermList): TermList {
+  return terms.replaceMeasures(matchDuration);
 }

@@ -1,13 +1,6 @@
 import { addTag, createTags, type Tags } from '../lexicon/tags';
-import {
-  getTags,
-  getTerm,
-  joinTerms,
-  mergeTerms,
-  replaceMeasures,
-  type Term,
-  type TermMatch,
-} from './term';
+import type { Term, TermMatch } from './term';
+import { TermList } from './termList';
 
 interface NumberMatch {
   value: number;
@@ -19,8 +12,8 @@ const MAX_NUMBER_WORD_COUNT = 12;
 /** Without a linking word, "10 15 minutes" is a range and "4 45 minutes" is not. */
 const MAX_IMPLICIT_RANGE_RATIO = 2;
 
-function getValue(terms: Term[], index: number): number {
-  return getTerm(terms, index).value ?? 0;
+function getValue(terms: TermList, index: number): number {
+  return terms.getTerm(index).value ?? 0;
 }
 
 /** Whether `addend` fills the empty digits of `sum`: 3 after 20, or 40 after 200. */
@@ -31,23 +24,23 @@ function fillsLowerDigits(sum: number, addend: number): boolean {
 }
 
 /** Matches "42", "forty two", "two hundred and five" or "zwei|und|vierzig". */
-function matchInteger(terms: Term[], from: number): NumberMatch | null {
-  if (!getTags(terms, from).cardinal) return null;
+function matchInteger(terms: TermList, from: number): NumberMatch | null {
+  if (!terms.getTags(from).cardinal) return null;
   let value = getValue(terms, from);
   let to = from + 1;
   while (value > 0 && to - from < MAX_NUMBER_WORD_COUNT) {
-    const isLinked = getTags(terms, to).and;
+    const isLinked = terms.getTags(to).and;
     const index = isLinked ? to + 1 : to;
-    const { tags, separator } = getTerm(terms, index);
-    if (!tags.cardinal || (isLinked && getTags(terms, index + 1).fraction)) break;
+    const { tags, separator } = terms.getTerm(index);
+    if (!tags.cardinal || (isLinked && terms.getTags(index + 1).fraction)) break;
     const next = getValue(terms, index);
     // In "per dieci trecento grammi", "tre" belongs to the hundreds after it.
-    const after = getTerm(terms, index + 1);
+    const after = terms.getTerm(index + 1);
     if (value < 100 && separator === ' ' && after.separator === '' && after.value === 100) break;
     const factor = value % 1000;
-    const isSpelled = !getTags(terms, to - 1).digits && (!tags.digits || value >= 100);
+    const isSpelled = !terms.getTags(to - 1).digits && (!tags.digits || value >= 100);
     const isArticle =
-      tags.indefinite && !isLinked && separator === ' ' && !getTags(terms, index + 1).punctuation;
+      tags.indefinite && !isLinked && separator === ' ' && !terms.getTags(index + 1).punctuation;
     const isInverted = isLinked && separator === '';
     if (!isLinked && !tags.digits && (next === 100 || next === 1000) && factor && factor < next) {
       value += factor * (next - 1);
@@ -62,29 +55,29 @@ function matchInteger(terms: Term[], from: number): NumberMatch | null {
 }
 
 /** Matches "point five" or "point zero three". */
-function matchDecimalPart(terms: Term[], from: number): NumberMatch | null {
-  if (!getTags(terms, from).decimalLink) return null;
-  const hasLeadingZero = getTerm(terms, from + 1).value === 0;
+function matchDecimalPart(terms: TermList, from: number): NumberMatch | null {
+  if (!terms.getTags(from).decimalLink) return null;
+  const hasLeadingZero = terms.getTerm(from + 1).value === 0;
   const digits = matchInteger(terms, from + (hasLeadingZero ? 2 : 1));
   if (!digits || !Number.isSafeInteger(digits.value)) return null;
   return { value: Number(`0.${hasLeadingZero ? '0' : ''}${digits.value}`), to: digits.to };
 }
 
 /** Matches "3/4", "half" or "three quarters". */
-function matchFraction(terms: Term[], from: number): NumberMatch | null {
-  const tags = getTags(terms, from);
+function matchFraction(terms: TermList, from: number): NumberMatch | null {
+  const tags = terms.getTags(from);
   if (tags.fraction) return { value: getValue(terms, from), to: from + 1 };
-  const next = getTags(terms, from + 1);
+  const next = terms.getTags(from + 1);
   if (!tags.cardinal || !next.fraction || next.digits) return null;
   const value = getValue(terms, from) * getValue(terms, from + 1);
   return value < 1 ? { value, to: from + 2 } : null;
 }
 
 /** Matches an integer with its decimal part or fraction: "2 1/4", "one and a half". */
-function matchMixedNumber(terms: Term[], from: number): NumberMatch | null {
+function matchMixedNumber(terms: TermList, from: number): NumberMatch | null {
   const integer = matchInteger(terms, from);
-  if (!integer || getTags(terms, from - 1).servingsCue) return integer;
-  const link = getTags(terms, integer.to);
+  if (!integer || terms.getTags(from - 1).servingsCue) return integer;
+  const link = terms.getTags(integer.to);
   const denominator = link.fractionLink && matchInteger(terms, integer.to + 1);
   if (denominator && denominator.value > integer.value) {
     return { value: integer.value / denominator.value, to: denominator.to };
@@ -92,7 +85,7 @@ function matchMixedNumber(terms: Term[], from: number): NumberMatch | null {
   // "1-1/2" is a mixed number, not a range.
   const isHyphenated = link.rangeLink && link.punctuation;
   const fractionIndex = link.and || isHyphenated ? integer.to + 1 : integer.to;
-  const { tags, separator } = getTerm(terms, fractionIndex);
+  const { tags, separator } = terms.getTerm(fractionIndex);
   // In "at 350 three quarters of an hour", the fraction is a separate number.
   const takesFraction = link.and || separator === '' || (tags.digits && integer.value < 100);
   const part =
@@ -101,38 +94,38 @@ function matchMixedNumber(terms: Term[], from: number): NumberMatch | null {
 }
 
 /** Matches one bound of a range, with its article and multiplier: "half a dozen". */
-function matchBound(terms: Term[], from: number): NumberMatch | null {
-  if (getTags(terms, from).multiplier) return { value: getValue(terms, from), to: from + 1 };
+function matchBound(terms: TermList, from: number): NumberMatch | null {
+  if (terms.getTags(from).multiplier) return { value: getValue(terms, from), to: from + 1 };
   const match =
     matchFraction(terms, from) ?? matchMixedNumber(terms, from) ?? matchDecimalPart(terms, from);
   if (!match) return null;
-  const articleIndex = getTags(terms, match.to).of ? match.to + 1 : match.to;
+  const articleIndex = terms.getTags(match.to).of ? match.to + 1 : match.to;
   const to =
-    match.value < 1 && getTags(terms, articleIndex).indefinite ? articleIndex + 1 : match.to;
-  const multiplierIndex = getTags(terms, to).size ? to + 1 : to;
-  return getTags(terms, multiplierIndex).multiplier
+    match.value < 1 && terms.getTags(articleIndex).indefinite ? articleIndex + 1 : match.to;
+  const multiplierIndex = terms.getTags(to).size ? to + 1 : to;
+  return terms.getTags(multiplierIndex).multiplier
     ? { value: match.value * getValue(terms, multiplierIndex), to: multiplierIndex + 1 }
     : { value: match.value, to };
 }
 
-function matchUpperBound(terms: Term[], from: number, lower: NumberMatch): NumberMatch | null {
-  const previous = getTags(terms, from - 1);
+function matchUpperBound(terms: TermList, from: number, lower: NumberMatch): NumberMatch | null {
+  const previous = terms.getTags(from - 1);
   if (previous.settingCue) return null;
-  const link = getTags(terms, lower.to);
+  const link = terms.getTags(lower.to);
   const isExplicit = link.rangeLink || link.or;
-  const hasLink = isExplicit || link.and || getTerm(terms, lower.to).text === ',';
+  const hasLink = isExplicit || link.and || terms.getTerm(lower.to).text === ',';
   const upper = matchBound(terms, hasLink ? lower.to + 1 : lower.to);
   if (!upper || upper.value <= lower.value) return null;
   if (isExplicit) return upper;
   const isClose = upper.value <= lower.value * MAX_IMPLICIT_RANGE_RATIO;
   // In "serves four 6 eggs", the second number starts the list of ingredients.
   const isServingCount =
-    (previous.servingsCue || previous.for) && !getTags(terms, upper.to).timeUnit;
+    (previous.servingsCue || previous.for) && !terms.getTags(upper.to).timeUnit;
   // In "1 2-inch piece" and "4 6 oz cans", it is a size.
   const isSize =
-    getTags(terms, upper.to).settingNoun ||
-    (getTags(terms, upper.to + 1).unit && getTags(terms, upper.to).unit);
-  return isClose && !isSize && !isServingCount && !getTags(terms, from).indefinite ? upper : null;
+    terms.getTags(upper.to).settingNoun ||
+    (terms.getTags(upper.to + 1).unit && terms.getTags(upper.to).unit);
+  return isClose && !isSize && !isServingCount && !terms.getTags(from).indefinite ? upper : null;
 }
 
 function canContinueNumber(tags: Tags): boolean {
@@ -143,14 +136,14 @@ function canContinueNumber(tags: Tags): boolean {
   );
 }
 
-function matchNumber(terms: Term[], from: number): TermMatch | null {
-  const first = getTags(terms, from);
-  const previous = getTags(terms, from - 1);
+function matchNumber(terms: TermList, from: number): TermMatch | null {
+  const first = terms.getTags(from);
+  const previous = terms.getTags(from - 1);
   // "Point five" is a number, but "boiling point five minutes" has none at "point".
   const isBareDecimal =
     first.decimalLink && (previous.punctuation || previous.and || previous.verb);
   if (!first.cardinal && !first.fraction && !first.multiplier && !isBareDecimal) return null;
-  const isSingleWord = !isBareDecimal && !canContinueNumber(getTags(terms, from + 1));
+  const isSingleWord = !isBareDecimal && !canContinueNumber(terms.getTags(from + 1));
   const lower = isSingleWord
     ? { value: getValue(terms, from), to: from + 1 }
     : matchBound(terms, from);
@@ -159,26 +152,26 @@ function matchNumber(terms: Term[], from: number): TermMatch | null {
   const range = { from, to: (upper ?? lower).to };
   // A single word keeps its other meanings: "a" is an article, and "quarter" is a verb.
   const tags = range.to === from + 1 ? addTag(first, 'number') : NUMBER;
-  const note = upper ? joinTerms(terms, range) : null;
-  return mergeTerms(terms, range, { tags, value: lower.value, note });
+  const note = upper ? terms.getText(range) : null;
+  return terms.mergeRange(range, { tags, value: lower.value, note });
 }
 
 /** Merges each number expression into one term. A range keeps its text in `note`. */
-export function mergeNumbers(terms: Term[]): Term[] {
-  return replaceMeasures(terms, matchNumber);
+export function mergeNumbers(words: Term[]): TermList {
+  return new TermList(words).replaceMeasures(matchNumber);
 }
 
 /** Returns the end of "or two" at `from`, after a unit, or `from` if it is not there. */
-export function findUpperCountEnd(terms: Term[], from: number, count: number): number {
-  const next = getTags(terms, from + 2);
-  const isUpperCount = getTags(terms, from).or && getTerm(terms, from + 1).value === count + 1;
+export function findUpperCountEnd(terms: TermList, from: number, count: number): number {
+  const next = terms.getTags(from + 2);
+  const isUpperCount = terms.getTags(from).or && terms.getTerm(from + 1).value === count + 1;
   return isUpperCount && !next.timeUnit && (!next.unit || next.verb) ? from + 2 : from;
 }
 
 /** Matches "and a half" after a unit, unless it starts another amount: "and half a lemon". */
-export function matchTrailingFraction(terms: Term[], from: number): NumberMatch | null {
-  const { tags, value } = getTerm(terms, from + 1);
-  if (!getTags(terms, from).and || !tags.number || value === null || value >= 1) return null;
-  const next = getTags(terms, getTags(terms, from + 2).of ? from + 3 : from + 2);
+export function matchTrailingFraction(terms: TermList, from: number): NumberMatch | null {
+  const { tags, value } = terms.getTerm(from + 1);
+  if (!terms.getTags(from).and || !tags.number || value === null || value >= 1) return null;
+  const next = terms.getTags(terms.getTags(from + 2).of ? from + 3 : from + 2);
   return (next.unit && !next.verb) || next.timeUnit ? null : { value, to: from + 2 };
 }

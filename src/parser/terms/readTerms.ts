@@ -5,6 +5,7 @@ import { mergeDurations } from './durations';
 import { mergeNumbers } from './numbers';
 import { tagTokens } from './tagTokens';
 import type { Term } from './term';
+import type { TermList } from './termList';
 import { tokenizeText } from './tokenize';
 import { resolveVerbs } from './verbs';
 
@@ -14,7 +15,7 @@ export function readWords(text: string, lexicon: Lexicon): Term[] {
 }
 
 /** Returns the words of `text` with measures merged and ambiguous verbs resolved. */
-export function readTerms(text: string, lexicon: Lexicon): Term[] {
+export function readTerms(text: string, lexicon: Lexicon): TermList {
   const words = readWords(text, lexicon);
   return resolveVerbs(mergeAmounts(mergeDurations(mergeNumbers(words))), lexicon.syntax);
 }

@@ -1,4 +1,4 @@
-import { addTag, createTags, NO_TAGS, type Tags } from '../lexicon/tags';
+import { addVerbTags, createTags, NO_TAGS, type Tags } from '../lexicon/tags';
 import type { Lexicon, LexiconEntry, PhraseNode, VerbIndex } from '../lexicon/types';
 import { removeAccents } from '../text';
 import { findCompoundNounEntry } from './compounds';
@@ -53,12 +53,6 @@ function findAffixedVerb(word: string, verbs: VerbIndex): boolean | undefined {
   return hasSuffix ? false : undefined;
 }
 
-function addVerbTags(tags: Tags, isInfinitive: boolean, lexicon: Lexicon): Tags {
-  const verbTags = addTag(tags, 'verb');
-  const isFinal = isInfinitive && lexicon.syntax.hasFinalInfinitives;
-  return isFinal ? addTag(verbTags, 'finalVerb') : verbTags;
-}
-
 function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
   const { kind, normalized, text } = token;
   if (kind === 'digits') return readDigits(normalized, lexicon.labels.decimalSeparator);
@@ -69,7 +63,10 @@ function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
   const isInfinitive =
     lexicon.verbs.forms.get(normalized) ?? findAffixedVerb(normalized, lexicon.verbs);
   if (isInfinitive !== undefined) {
-    return createEntry(key, addVerbTags(NO_TAGS, isInfinitive, lexicon));
+    return createEntry(
+      key,
+      addVerbTags(NO_TAGS, isInfinitive && lexicon.syntax.hasFinalInfinitives)
+    );
   }
   const { adverbEnding } = lexicon.syntax;
   if (adverbEnding && text === normalized && text.endsWith(adverbEnding))
@@ -101,11 +98,6 @@ function matchPhrase(
     match = { term: createTerm(first, node.entry), to: index + 1 };
     match.term.text = text;
     match.term.end = token.end;
-  }
-  const isInfinitive =
-    match?.to === from + 1 ? lexicon.verbs.forms.get(first.normalized) : undefined;
-  if (match && isInfinitive !== undefined) {
-    match.term.tags = addVerbTags(match.term.tags, isInfinitive, lexicon);
   }
   return match;
 }

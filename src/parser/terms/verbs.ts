@@ -2,16 +2,17 @@ import { addTag, createTags, removeVerbTags, type Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
 import { hasNominalMeaning, isUsedAsVerb } from './ambiguousVerbs';
 import { endsClause, startsObject } from './predicates';
-import { getTags, getTerm, isCapitalized, updateTerm, type Term } from './term';
+import { isCapitalized, updateTerm } from './term';
+import { TermList } from './termList';
 
 const UNKNOWN = createTags('unknown');
 const VERB = createTags('verb');
 const FINAL_VERB = createTags('verb', 'finalVerb');
 
 /** Whether the unlisted word at `index` looks like an infinitive that ends its clause. */
-function isUnlistedFinalVerb(terms: Term[], index: number): boolean {
-  const term = getTerm(terms, index);
-  const next = getTags(terms, index + 1);
+function isUnlistedFinalVerb(terms: TermList, index: number): boolean {
+  const term = terms.getTerm(index);
+  const next = terms.getTags(index + 1);
   // A German infinitive ends in "n"; so can a participle, which has "ge".
   const isInfinitive = term.key.endsWith('n') && !term.key.includes('ge') && !isCapitalized(term);
   return isInfinitive && (endsClause(next) || next.finalVerb);
@@ -24,27 +25,26 @@ function isClitic(tags: Tags): boolean {
 }
 
 /** Whether the unlisted word at `index` starts a clause and has an object: "Shuck six ears". */
-function isUnlistedLeadingVerb(terms: Term[], index: number, syntax: Syntax): boolean {
-  const previous = getTags(terms, index - 1);
-  const next = getTags(terms, index + 1);
+function isUnlistedLeadingVerb(terms: TermList, index: number, syntax: Syntax): boolean {
+  const previous = terms.getTags(index - 1);
+  const next = terms.getTags(index + 1);
   if (syntax.headPosition === 'first' && isClitic(previous)) return next.definite || next.amount;
-  const hasObject =
-    startsObject(next) && !next.indefinite && !getTags(terms, index + 2).punctuation;
+  const hasObject = startsObject(next) && !next.indefinite && !terms.getTags(index + 2).punctuation;
   return index > 0 && endsClause(previous) && hasObject;
 }
 
-function resolveUnlistedWord(terms: Term[], index: number, syntax: Syntax): Tags {
+function resolveUnlistedWord(terms: TermList, index: number, syntax: Syntax): Tags {
   if (syntax.hasFinalInfinitives) {
     return isUnlistedFinalVerb(terms, index) ? addTag(FINAL_VERB, 'inferredVerb') : UNKNOWN;
   }
   return isUnlistedLeadingVerb(terms, index, syntax) ? addTag(VERB, 'inferredVerb') : UNKNOWN;
 }
 
-function resolveListedVerb(terms: Term[], index: number, syntax: Syntax): Tags {
-  const tags = getTags(terms, index);
+function resolveListedVerb(terms: TermList, index: number, syntax: Syntax): Tags {
+  const tags = terms.getTags(index);
   // "2 pounds of chuck", "bicarbonate de soude"
-  const owner = getTerm(terms, index - 2);
-  const isComplement = getTags(terms, index - 1).of && (owner.unit !== null || owner.tags.food);
+  const owner = terms.getTerm(index - 2);
+  const isComplement = terms.getTags(index - 1).of && (owner.unit !== null || owner.tags.food);
   if (isComplement && !hasNominalMeaning(tags)) return UNKNOWN;
   if (!isUsedAsVerb(terms, index, syntax)) return removeVerbTags(tags);
   if (!hasNominalMeaning(tags)) return tags;
@@ -53,11 +53,12 @@ function resolveListedVerb(terms: Term[], index: number, syntax: Syntax): Tags {
 }
 
 /** Decides, from its neighbours, whether each ambiguous or unlisted word is a verb. */
-export function resolveVerbs(terms: Term[], syntax: Syntax): Term[] {
-  return terms.map((term, index) => {
+export function resolveVerbs(terms: TermList, syntax: Syntax): TermList {
+  const items = terms.items.map((term, index) => {
     if (!term.tags.verb && !term.tags.unknown) return term;
     const resolveWord = term.tags.verb ? resolveListedVerb : resolveUnlistedWord;
     const tags = resolveWord(terms, index, syntax);
     return tags === term.tags ? term : updateTerm(term, { tags });
   });
+  return new TermList(items);
 }

@@ -7,7 +7,8 @@ import { mergeAmounts } from '../terms/amounts';
 import { mergeNumbers } from '../terms/numbers';
 import { isAdjective, isEdible, isNoteWord } from '../terms/predicates';
 import { readWords } from '../terms/readTerms';
-import { getTags, getTerm, joinTerms, skipForward, updateTerm, type Term } from '../terms/term';
+import { joinTerms, updateTerm, type Term } from '../terms/term';
+import { TermList } from '../terms/termList';
 import { joinNotes } from '../text';
 import type { ParsedIngredient } from '../types';
 import { isPortionUnit } from '../units';
@@ -34,7 +35,7 @@ function extractParentheses(line: string, words: Term[]): { words: Term[]; notes
       outerWords.push(word);
       continue;
     }
-    const opening = getTerm(outerWords.splice(openIndex), 0);
+    const [opening = word] = outerWords.splice(openIndex);
     const note = line.slice(opening.end, word.start).trim();
     // "Ei(er)" has a plural ending, not a note.
     if (opening.separator !== '' || note.length > MAX_PLURAL_ENDING_LENGTH) notes.push(note);
@@ -48,24 +49,22 @@ function resolveUnitSymbol(term: Term, lexicon: Lexicon): Term {
 }
 
 /** Reads the amount at the start of `terms`, and returns it with the index after it. */
-function readLeadingAmount(terms: Term[]): Amount & { to: number } {
-  const index = skipForward(
-    terms,
+function readLeadingAmount(terms: TermList): Amount & { to: number } {
+  const index = terms.skipForward(
     0,
     (tags) =>
       !tags.amount &&
       (tags.approximation || tags.quantifier || tags.size || tags.punctuation || tags.dimensionLink)
   );
-  const { tags, value, unit, note } = getTerm(terms, index);
+  const { tags, value, unit, note } = terms.getTerm(index);
   const isBareUnit =
     tags.unit &&
     !tags.food &&
     index + 1 < terms.length &&
-    getTerm(terms, index + 1).separator !== '-';
+    terms.getTerm(index + 1).separator !== '-';
   if (!tags.amount && !isBareUnit)
-    return { ...NO_AMOUNT, to: skipForward(terms, 0, (other) => other.quantifier) };
-  const to = skipForward(
-    terms,
+    return { ...NO_AMOUNT, to: terms.skipForward(0, (other) => other.quantifier) };
+  const to = terms.skipForward(
     index + 1,
     (other) => other.of || other.punctuation || other.dimensionLink
   );
@@ -80,13 +79,13 @@ function endsName(tags: Tags): boolean {
 }
 
 /** Returns the end of the name that starts at `from`: the first comma or note after a noun. */
-function findWrittenNameEnd(terms: Term[], from: number, lexicon: Lexicon): number {
+function findWrittenNameEnd(terms: TermList, from: number, lexicon: Lexicon): number {
   let hasNoun = false;
   for (let index = from; index < terms.length; index += 1) {
-    const { tags, text } = getTerm(terms, index);
+    const { tags, text } = terms.getTerm(index);
     const isAlternative =
-      tags.or && (isEdible(getTags(terms, index - 1)) || getTags(terms, index + 1).amount);
-    const isMultiplier = tags.dimensionLink && getTags(terms, index + 1).amount;
+      tags.or && (isEdible(terms.getTags(index - 1)) || terms.getTags(index + 1).amount);
+    const isMultiplier = tags.dimensionLink && terms.getTags(index + 1).amount;
     const isNote = isMultiplier || findTrailingNotesEnd(terms, index, lexicon.syntax) > index;
     if (hasNoun && (',;:–—-'.includes(text) || endsName(tags) || isAlternative || isNote))
       return index;
@@ -97,12 +96,12 @@ function findWrittenNameEnd(terms: Term[], from: number, lexicon: Lexicon): numb
 }
 
 /** Reads "Juice of 1 lemon", or returns null if `terms` have another form. */
-function readExtractLine(terms: Term[], lexicon: Lexicon): ParsedIngredient | null {
-  const index = skipForward(terms, 0, (tags) => tags.definite || isNoteWord(tags));
-  const mention = getTags(terms, index).extract && matchMention(terms, index, lexicon.syntax);
+function readExtractLine(terms: TermList, lexicon: Lexicon): ParsedIngredient | null {
+  const index = terms.skipForward(0, (tags) => tags.definite || isNoteWord(tags));
+  const mention = terms.getTags(index).extract && matchMention(terms, index, lexicon.syntax);
   if (!mention || mention.quantity === null) return null;
   const { quantity, unit, name, note, to } = mention;
-  const rest = terms.slice(skipForward(terms, to, (tags) => tags.punctuation));
+  const rest = terms.slice(terms.skipForward(to, (tags) => tags.punctuation));
   return { quantity, unit, name, note: joinNotes(note, joinTerms(rest)) };
 }
 
@@ -112,39 +111,38 @@ function isNamePrefix(tags: Tags): boolean {
   return !isEdible(tags) && (isLink || isNoteWord(tags) || tags.amount || tags.setting);
 }
 
-function readPlainLine(terms: Term[], lexicon: Lexicon): ParsedIngredient {
+function readPlainLine(terms: TermList, lexicon: Lexicon): ParsedIngredient {
   let amount = readLeadingAmount(terms);
-  const prefix = { from: amount.to, to: skipForward(terms, amount.to, isNamePrefix) };
-  if (getTerm(terms, prefix.to).separator === '-') prefix.to = Math.max(prefix.from, prefix.to - 1);
+  const prefix = { from: amount.to, to: terms.skipForward(amount.to, isNamePrefix) };
+  if (terms.getTerm(prefix.to).separator === '-') prefix.to = Math.max(prefix.from, prefix.to - 1);
   const nameTo = findWrittenNameEnd(terms, prefix.to, lexicon);
   const { nameTerms, noteTerms } = separateNoteWords(terms, { from: prefix.to, to: nameTo });
-  let rest = terms.slice(skipForward(terms, nameTo, (tags) => tags.punctuation));
+  let rest = terms.slice(terms.skipForward(nameTo, (tags) => tags.punctuation));
   if (amount.quantity === null && amount.unit === null && rest.some(({ tags }) => tags.amount)) {
-    amount = readLeadingAmount(rest);
+    amount = readLeadingAmount(new TermList(rest));
     rest = rest.slice(amount.to);
   }
-  const last = getTerm(nameTerms, nameTerms.length - 1);
+  const lastUnit = nameTerms.at(-1)?.unit ?? null;
   const isCount = amount.quantity !== null && amount.unit === null;
-  const hasTrailingUnit = isCount && nameTerms.length > 1 && isPortionUnit(last.unit);
+  const hasTrailingUnit = isCount && nameTerms.length > 1 && isPortionUnit(lastUnit);
   return {
     quantity: amount.quantity,
-    unit: hasTrailingUnit ? last.unit : amount.unit,
+    unit: hasTrailingUnit ? lastUnit : amount.unit,
     name: joinTerms(hasTrailingUnit ? nameTerms.slice(0, -1) : nameTerms),
-    note: joinNotes(amount.note, joinTerms(terms, prefix), joinTerms(noteTerms), joinTerms(rest)),
+    note: joinNotes(amount.note, terms.getText(prefix), joinTerms(noteTerms), joinTerms(rest)),
   };
 }
 
 /** Reads a unit field: a `UnitId` for a known unit word, otherwise the text itself. */
 export function readUnit(text: string, lexicon: Lexicon): string | null {
-  const words = readWords(text, lexicon).filter(({ tags }) => !tags.sentenceEnd);
-  const { unit, value } = getTerm(words, 0);
-  return words.length === 1 && unit && value === null ? unit : text.trim() || null;
+  const [word, extraWord] = readWords(text, lexicon).filter(({ tags }) => !tags.sentenceEnd);
+  return word?.unit && word.value === null && !extraWord ? word.unit : text.trim() || null;
 }
 
 /** Reads "2 ladles": a number in digits, then a unit that the lexicon may lack. */
 function readVerbatimAmount(text: string, lexicon: Lexicon): Amount {
   const [, digits = '', unitText = ''] = /^([\d\s.,/¼-¾⅐-⅞]*)(.*)$/.exec(text) ?? [];
-  const { value } = getTerm(mergeNumbers(readWords(digits, lexicon)), 0);
+  const { value } = mergeNumbers(readWords(digits, lexicon)).getTerm(0);
   return { quantity: value, unit: readUnit(unitText, lexicon), note: null };
 }
 
@@ -157,7 +155,7 @@ export function readIngredientLine(line: string, lexicon: Lexicon): ParsedIngred
     if (isUnit) return { ...amount, name: quotedName, note: quotedNote ?? null };
   }
   const { words, notes } = extractParentheses(line, readWords(line, lexicon));
-  const terms = mergeAmounts(mergeNumbers(words).map((term) => resolveUnitSymbol(term, lexicon)));
+  const terms = mergeAmounts(mergeNumbers(words.map((word) => resolveUnitSymbol(word, lexicon))));
   const ingredient = readExtractLine(terms, lexicon) ?? readPlainLine(terms, lexicon);
   if (ingredient.name === '') return { ...NO_AMOUNT, name: line };
   return { ...ingredient, note: joinNotes(ingredient.note, ...notes) };

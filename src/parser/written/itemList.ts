@@ -4,7 +4,7 @@ import { mergeAmounts } from '../terms/amounts';
 import { mergeNumbers } from '../terms/numbers';
 import { isEdible, isNoteWord } from '../terms/predicates';
 import { readWords } from '../terms/readTerms';
-import { getTags, type Term } from '../terms/term';
+import type { TermList } from '../terms/termList';
 import { splitLines } from './lines';
 
 /** A line break, or a semicolon or comma that is neither in parentheses nor between digits. */
@@ -12,20 +12,20 @@ const ITEM_SEPARATOR = /\n|(?:[;，、،]|(?<!\d),|,(?!\d))(?![^()]*\))/;
 /** The "x" in "lemons x2". */
 const COUNT_SIGN = /\s[x×]\s?(?=\d+$)/i;
 
-function readItemTerms(text: string, lexicon: Lexicon): Term[] {
+function readItemTerms(text: string, lexicon: Lexicon): TermList {
   return mergeAmounts(mergeNumbers(readWords(text, lexicon)));
 }
 
 /** Splits "eggs and bread" and "soap and 2 lemons", but not "sweet and sour sauce". */
 function splitAtConjunctions(text: string, lexicon: Lexicon): string[] {
   const terms = readItemTerms(text, lexicon);
-  const endsWithFood = isEdible(getTags(terms, terms.length - 1));
-  const conjunction = terms.find(
+  const endsWithFood = isEdible(terms.getTags(terms.length - 1));
+  const conjunction = terms.items.find(
     ({ tags }, index) =>
       tags.and &&
       (index === 0 ||
-        getTags(terms, index + 1).amount ||
-        (endsWithFood && isEdible(getTags(terms, index - 1))))
+        terms.getTags(index + 1).amount ||
+        (endsWithFood && isEdible(terms.getTags(index - 1))))
   );
   if (conjunction === undefined) return [text];
   const remainder = text.slice(conjunction.end);
@@ -34,7 +34,7 @@ function splitAtConjunctions(text: string, lexicon: Lexicon): string[] {
 
 /** Whether `text` only qualifies the previous item, as in "flour, 500 g" or "ham, sliced". */
 function isQualifier(text: string, lexicon: Lexicon): boolean {
-  return readItemTerms(text, lexicon).every(
+  return readItemTerms(text, lexicon).items.every(
     ({ tags }) => !isEdible(tags) && (tags.amount || isNoteWord(tags))
   );
 }

@@ -38,11 +38,11 @@ function createLine(rawText: string, offset: number, lexicon: Lexicon): Line {
   return { ...span, fullText: text, text, marker: null, indent };
 }
 
-/** Returns the lines of `source` that have any text. */
+/** Returns the lines of `source` that have any text. A bare marker counts only as the title. */
 export function splitLines(source: string, lexicon: Lexicon): Line[] {
   return Array.from(source.matchAll(/[^\r\n]+/g), (match) =>
     createLine(match[0], match.index, lexicon)
-  ).filter(({ text }) => text !== '');
+  ).filter(({ text, fullText, start }) => (start === 0 ? fullText : text) !== '');
 }
 
 /** Whether `line` is indented under the numbered item `parent`. */

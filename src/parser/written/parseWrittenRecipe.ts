@@ -47,7 +47,7 @@ export function readSteps(text: string, isListItem: boolean, lexicon: Lexicon): 
   const markedStep = readMarkedStep(text);
   if (markedStep) return [markedStep];
   const terms = readTerms(text, lexicon);
-  const timerCount = terms.filter((_term, index) => isTimer(terms, index)).length;
+  const timerCount = terms.items.filter((_term, index) => isTimer(terms, index)).length;
   if (isListItem && timerCount <= 1) return [{ text, timerSeconds: findTimerSeconds(terms) }];
   return splitSentences(terms).flatMap((sentence) => splitAtTimers(text, sentence));
 }

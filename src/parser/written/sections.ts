@@ -2,7 +2,7 @@ import type { Lexicon } from '../lexicon/types';
 import { extractMetadata } from '../spoken/metadata';
 
 import { readTerms } from '../terms/readTerms';
-import { getTags, type Term } from '../terms/term';
+import { TermList } from '../terms/termList';
 import type { RecipeMetadata } from '../types';
 import {
   inferSection,
@@ -35,16 +35,16 @@ interface WrittenSections {
 
 interface AnalyzedLine {
   line: Line;
-  terms: Term[];
+  terms: TermList;
   /** `terms` without punctuation. */
-  words: Term[];
+  words: TermList;
   heading: Section | null;
 }
 
 function analyzeLines(lines: Line[], lexicon: Lexicon): AnalyzedLine[] {
   return lines.map((line, index) => {
     const terms = readTerms(line.text, lexicon);
-    const words = terms.filter(({ tags }) => !tags.punctuation);
+    const words = new TermList(terms.items.filter(({ tags }) => !tags.punctuation));
     const heading = isNestedLine(line, lines[index - 1]) ? null : readHeading(line, words);
     return { line, terms, words, heading };
   });
@@ -53,7 +53,7 @@ function analyzeLines(lines: Line[], lexicon: Lexicon): AnalyzedLine[] {
 /** Reads a line such as "Serves 4 | Prep time: 10 min" into `sections`. Returns whether it is one. */
 function readFields(
   line: Line,
-  terms: Term[],
+  terms: TermList,
   sections: WrittenSections,
   lexicon: Lexicon
 ): boolean {
@@ -68,7 +68,7 @@ function readFields(
   const { metadata, terms: rest } = extractMetadata(terms);
   const { servings, prepMin, cookMin } = metadata;
   const hasField = servings !== null || prepMin !== null || cookMin !== null;
-  if (!hasField || rest.some(({ tags }) => tags.food || tags.verb)) return false;
+  if (!hasField || rest.items.some(({ tags }) => tags.food || tags.verb)) return false;
   sections.metadata.servings ??= servings;
   sections.metadata.prepMin ??= prepMin;
   sections.metadata.cookMin ??= cookMin;
@@ -96,7 +96,7 @@ function assignLines(rows: AnalyzedLine[], sections: WrittenSections, lexicon: L
     } else if (lineSection === 'ingredients') {
       if (sections.unused.at(-1) === subheading) sections.unused.pop();
       const component = subheading?.text.replace(/ ?:$/, '') ?? null;
-      const isInlineList = getTags(words, 0).listCue && line.marker === null;
+      const isInlineList = words.getTags(0).listCue && line.marker === null;
       sections.ingredients.push({ ...line, component, isInlineList });
     } else {
       sections[lineSection].push(line);

@@ -1,19 +1,20 @@
 import { isTimer } from '../spoken/timers';
 import { isPause } from '../terms/predicates';
-import { getTags, getTerm, type Term } from '../terms/term';
+import type { Term } from '../terms/term';
+import { TermList } from '../terms/termList';
 import { capitalizeText } from '../text';
 import type { ParsedStep } from '../types';
 
 /** Whether a sentence ends at `index`. A full stop before a small letter ends an abbreviation. */
-function endsSentence(terms: Term[], index: number): boolean {
-  const { tags, text } = getTerm(terms, index);
-  const next = getTerm(terms, index + 1);
+function endsSentence(terms: TermList, index: number): boolean {
+  const { tags, text } = terms.getTerm(index);
+  const next = terms.getTerm(index + 1);
   if (!tags.sentenceEnd || text === ';' || next.tags.punctuation) return false;
   const initial = next.text.charAt(0);
   return text !== '.' || initial === initial.toUpperCase();
 }
 
-export function splitSentences(terms: Term[]): Term[][] {
+export function splitSentences(terms: TermList): TermList[] {
   const sentences: Term[][] = [];
   let from = 0;
   for (let index = 0; index < terms.length; index += 1) {
@@ -21,7 +22,9 @@ export function splitSentences(terms: Term[]): Term[][] {
     sentences.push(terms.slice(from, index + 1));
     from = index + 1;
   }
-  return sentences.filter((sentence) => sentence.some(({ tags }) => !tags.punctuation));
+  return sentences
+    .filter((items) => items.some(({ tags }) => !tags.punctuation))
+    .map((items) => new TermList(items));
 }
 
 function createStep(text: string, timerSeconds: number | null): ParsedStep {
@@ -29,13 +32,13 @@ function createStep(text: string, timerSeconds: number | null): ParsedStep {
 }
 
 /** Turns a sentence of `source` into one step for each of its timers, with its words unchanged. */
-export function splitAtTimers(source: string, sentence: Term[]): ParsedStep[] {
+export function splitAtTimers(source: string, sentence: TermList): ParsedStep[] {
   const steps: ParsedStep[] = [];
-  let { start } = getTerm(sentence, 0);
+  let { start } = sentence.getTerm(0);
   let splitOffset = start;
   let timerSeconds: number | null = null;
-  sentence.forEach((term, index) => {
-    if (isPause(term.tags) || getTags(sentence, index + 1).and) splitOffset = term.end;
+  sentence.items.forEach((term, index) => {
+    if (isPause(term.tags) || sentence.getTags(index + 1).and) splitOffset = term.end;
     if (!isTimer(sentence, index)) return;
     if (timerSeconds !== null) {
       const end = Math.min(splitOffset, term.start);
@@ -45,6 +48,6 @@ export function splitAtTimers(source: string, sentence: Term[]): ParsedStep[] {
     timerSeconds = term.value;
     splitOffset = term.end;
   });
-  const { end } = getTerm(sentence, sentence.length - 1);
+  const { end } = sentence.getTerm(sentence.length - 1);
   return [...steps, createStep(source.slice(start, end), timerSeconds)];
 }
