@@ -8,7 +8,7 @@ from typing import cast
 
 from flask import Flask, Response, current_app, g, request
 from pydantic_core import from_json, to_json
-from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy import DateTime, Double, Enum, MetaData, Text, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 from werkzeug.local import LocalProxy
 
@@ -42,14 +42,9 @@ class Base(DeclarativeBase):
     )
 
 
-def get_engine() -> Engine:
-    engine: Engine = current_app.extensions["database"]
-    return engine
-
-
 def _get_session() -> Session:
     if "database_session" not in g:
-        g.database_session = Session(get_engine(), expire_on_commit=False)
+        g.database_session = Session(current_app.extensions["database"], expire_on_commit=False)
     return cast(Session, g.database_session)
 
 

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, delete, select, update
 from tellspoon import access
 from tellspoon.database import session
 from tellspoon.schemas import IdentifiedSchema
-from tellspoon.scopes import Caller, Scope, assign_revisions, group_ids_by_scope
+from tellspoon.scopes import Caller, Scope, assign_revisions, get_record_keys
 from tellspoon.sync.models import SyncedRecord
 from tellspoon.tombstones import write_tombstones
 
@@ -72,5 +72,5 @@ def delete_records(model: type[SyncedRecord], *conditions: ColumnElement[bool]) 
         .returning(model.id, model.owner_id, model.household_id)
         .execution_options(synchronize_session=False)
     )
-    for scope, ids in group_ids_by_scope(deleted_rows).items():
-        write_tombstones(model, scope, ids)
+    if keys := get_record_keys(deleted_rows):
+        write_tombstones(model, keys)

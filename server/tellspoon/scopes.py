@@ -6,15 +6,26 @@ To exclude deadlocks, a transaction locks once: households before users, each in
 """
 
 import itertools
-from collections import defaultdict
-from collections.abc import Collection, Iterable, Iterator
+from collections import Counter
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from functools import partial
 from typing import Self, TypeVar
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import Result, SelectBase, bindparam, select, union, update
+from sqlalchemy import (
+    ARRAY,
+    Integer,
+    Result,
+    SelectBase,
+    Uuid,
+    bindparam,
+    func,
+    select,
+    union,
+    update,
+)
 
 from tellspoon.auth.models import AuthSession
 from tellspoon.clock import get_current_time
@@ -50,6 +61,21 @@ _LOCK_USERS = (
 _SELECT_LIVE_SESSION_IDS = select(AuthSession.id).where(
     AuthSession.user_id.in_(_SELECT_USER_AND_MEMBER_IDS), AuthSession.expires_at > bindparam("now")
 )
+_REVISION_COUNTS = (
+    func.unnest(
+        bindparam("scope_ids", type_=ARRAY(Uuid)), bindparam("counts", type_=ARRAY(Integer))
+    )
+    .table_valued("scope_id", "revision_count")
+    .render_derived()
+)
+_ADVANCE_REVISIONS = {
+    model: update(model)
+    .where(model.id == _REVISION_COUNTS.c.scope_id)
+    .values(revision=model.revision + _REVISION_COUNTS.c.revision_count)
+    .returning(model.id, model.revision)
+    .execution_options(dml_strategy="core_only")
+    for model in (User, Household)
+}
 
 
 @dataclass(frozen=True)
@@ -60,6 +86,12 @@ class Scope:
     @classmethod
     def from_ids(cls, owner_id: UUID, household_id: UUID | None) -> Self:
         return cls(household_id or owner_id, is_household=household_id is not None)
+
+
+@dataclass(frozen=True)
+class RecordKey:
+    scope: Scope
+    id: UUID
 
 
 @dataclass(frozen=True)
@@ -114,34 +146,43 @@ def lock_scopes(
     return locked_household_ids
 
 
-def group_ids_by_scope(rows: Result[UUID, UUID, UUID | None]) -> dict[Scope, list[UUID]]:
-    """Group the record ids of `(id, owner_id, household_id)` rows by their scope."""
-    ids_by_scope = defaultdict(list)
-    for record_id, owner_id, household_id in rows:
-        ids_by_scope[Scope.from_ids(owner_id, household_id)].append(record_id)
-    return ids_by_scope
+def get_record_keys(rows: Result[UUID, UUID, UUID | None]) -> list[RecordKey]:
+    """Convert `(id, owner_id, household_id)` rows."""
+    return [
+        RecordKey(Scope.from_ids(owner_id, household_id), record_id)
+        for record_id, owner_id, household_id in rows
+    ]
 
 
-def advance_revision(scope: Scope, count: int = 1) -> int:
-    """Add `count` to the revision of `scope`, and return it. Notifies the scope's users."""
-    if scope.is_household:
-        notify_household(scope.id)
-    else:
-        notify_users([scope.id])
-    model = Household if scope.is_household else User
-    return session.execute(
-        update(model)
-        .where(model.id == scope.id)
-        .values(revision=model.revision + count)
-        .returning(model.revision)
-        .execution_options(synchronize_session=False)
-    ).scalar_one()
+def allocate_revisions(scopes: Sequence[Scope]) -> list[int]:
+    """Return the next revision of each of `scopes`, which may repeat. Notifies their users."""
+    user_counts = Counter(scope.id for scope in scopes if not scope.is_household)
+    household_counts = Counter(scope.id for scope in scopes if scope.is_household)
+    _notify_sessions(user_ids=list(user_counts), household_ids=list(household_counts))
+    ranges = _reserve_ranges(User, user_counts) | _reserve_ranges(Household, household_counts)
+    return [next(ranges[scope.id]) for scope in scopes]
+
+
+def advance_revision(scope: Scope) -> int:
+    return allocate_revisions([scope])[0]
 
 
 def assign_revisions(scope: Scope, records: Collection[T]) -> Iterator[tuple[T, int]]:
     """Pair each of `records` with its own next revision of `scope`."""
-    first_revision = advance_revision(scope, len(records)) - len(records) + 1
-    return zip(records, itertools.count(first_revision))
+    return zip(records, allocate_revisions([scope] * len(records)), strict=True)
+
+
+def _reserve_ranges(
+    model: type[User | Household], counts: Counter[UUID]
+) -> dict[UUID, Iterator[int]]:
+    """Add its count to the revision of each scope id, and return the new revisions by id."""
+    if not counts:
+        return {}
+    parameters = {"scope_ids": list(counts), "counts": list(counts.values())}
+    return {
+        scope_id: itertools.count(last_revision - counts[scope_id] + 1)
+        for scope_id, last_revision in session.execute(_ADVANCE_REVISIONS[model], parameters)
+    }
 
 
 def notify_caller(caller: Caller) -> None:

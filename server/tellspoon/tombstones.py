@@ -1,31 +1,32 @@
 """Tombstones, which carry removals through the change feed."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tellspoon.database import session
-from tellspoon.scopes import Scope, assign_revisions
+from tellspoon.scopes import RecordKey, Scope, allocate_revisions
 from tellspoon.sync.models import SyncedRecord, Tombstone
 
 
-def write_tombstones(model: type[SyncedRecord], scope: Scope, ids: Collection[UUID]) -> None:
-    statement = insert(Tombstone)
-    scope_column = "household_id" if scope.is_household else "user_id"
+def write_tombstones(model: type[SyncedRecord], keys: Sequence[RecordKey]) -> None:
+    revisions = allocate_revisions([key.scope for key in keys])
+    statement = insert(Tombstone).execution_options(render_nulls=True)
     session.execute(
         statement.on_conflict_do_update(
             constraint="pk_tombstones", set_={"revision": statement.excluded.revision}
         ),
         [
             {
-                "id": record_id,
+                "id": key.id,
                 "record_type": model.record_type,
-                scope_column: scope.id,
+                "user_id": None if key.scope.is_household else key.scope.id,
+                "household_id": key.scope.id if key.scope.is_household else None,
                 "revision": revision,
             }
-            for record_id, revision in assign_revisions(scope, ids)
+            for key, revision in zip(keys, revisions, strict=True)
         ],
     )
 

@@ -95,7 +95,7 @@ class Factory:
         return row
 
     def _insert_synced(self, record, owner, household):
-        record.id = uuid4()
+        record.id = record.id or uuid4()
         record.owner_id = owner.id
         record.household_id = household.id if household else None
         with self._open_session() as session:

@@ -35,7 +35,7 @@ def _release_database_connection(view: Callable[P, R]) -> Callable[P, R]:
 
 
 @blueprint.before_request
-def raise_body_limit() -> None:
+def _increase_body_limit() -> None:
     request.max_content_length = limits.PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
 
 

@@ -19,7 +19,7 @@ from tellspoon.recipes.models import Recipe
 
 UNATTACHED_PHOTO_LIFETIME = timedelta(days=30)
 
-_is_attached = exists().where(Recipe.photo_key == Photo.key)
+_IS_ATTACHED = exists().where(Recipe.photo_key == Photo.key)
 
 
 def create_photo(owner_id: UUID, upload: IO[bytes]) -> UUID:
@@ -45,8 +45,8 @@ def require_own_photo(user_id: UUID, key: UUID) -> None:
 
 def get_readable_photo_path(user_id: UUID, key: UUID, variant: Variant) -> Path:
     """A photo is as readable as its recipe. Until it has one, only its uploader reads it."""
-    is_readable = _is_attached.where(is_recipe_readable(user_id)) | (
-        (Photo.owner_id == user_id) & ~_is_attached
+    is_readable = _IS_ATTACHED.where(is_recipe_readable(user_id)) | (
+        (Photo.owner_id == user_id) & ~_IS_ATTACHED
     )
     row = session.execute(
         select(Photo.owner_id, is_readable.label("is_readable")).where(Photo.key == key)
@@ -65,7 +65,7 @@ def delete_unattached_photos() -> None:
     cutoff = get_current_time() - UNATTACHED_PHOTO_LIFETIME
     expired_keys = (
         select(Photo.key)
-        .where(Photo.created_at <= cutoff, ~_is_attached)
+        .where(Photo.created_at <= cutoff, ~_IS_ATTACHED)
         .with_for_update(skip_locked=True)
     )
     deleted_rows = session.execute(

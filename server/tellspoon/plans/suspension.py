@@ -4,7 +4,7 @@ A device cannot do this itself: it does not see other members' personal plans, a
 have no right to edit a plan.
 """
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, func, insert, or_, select
@@ -15,8 +15,20 @@ from tellspoon.households.models import HouseholdMember
 from tellspoon.plans.models import PlanEntry, SuspendedPlanEntry
 from tellspoon.recipes.models import Recipe
 from tellspoon.records import delete_records
-from tellspoon.scopes import Scope, advance_revision
-from tellspoon.tombstones import clear_tombstones
+from tellspoon.scopes import Scope, allocate_revisions
+from tellspoon.sync.models import Tombstone
+
+_LIVE_DAY_ENTRY_COUNT = (
+    select(func.count())
+    .where(
+        PlanEntry.scope_id == SuspendedPlanEntry.scope_id, PlanEntry.date == SuspendedPlanEntry.date
+    )
+    .scalar_subquery()
+)
+_RANK_IN_DAY = func.row_number().over(
+    partition_by=[SuspendedPlanEntry.scope_id, SuspendedPlanEntry.date],
+    order_by=SuspendedPlanEntry.position,
+)
 
 
 def suspend_entries(recipe_id: UUID) -> None:
@@ -34,19 +46,18 @@ def suspend_entries(recipe_id: UUID) -> None:
 def restore_entries(recipe: Recipe) -> None:
     """Restore each suspended entry whose day has room and whose plan can still hold `recipe`."""
     member_ids = select(HouseholdMember.user_id).filter_by(household_id=recipe.household_id)
-    suspended_entries = session.scalars(
-        select(SuspendedPlanEntry)
-        .filter_by(recipe_id=recipe.id)
-        .where(
+    rows = session.execute(
+        select(SuspendedPlanEntry, _LIVE_DAY_ENTRY_COUNT + _RANK_IN_DAY).where(
+            SuspendedPlanEntry.recipe_id == recipe.id,
             or_(
                 SuspendedPlanEntry.scope_id == recipe.scope_id,
                 SuspendedPlanEntry.scope_id.in_(member_ids),
-            )
+            ),
         )
-    ).all()
-    for entry in suspended_entries:
-        if _count_day_entries(entry) < limits.PLAN_ENTRIES_PER_DAY:
-            _restore_entry(entry)
+    )
+    if entries := [entry for entry, count in rows if count <= limits.PLAN_ENTRIES_PER_DAY]:
+        _insert_entries(entries)
+        _clear_entry_tombstones(recipe.id)
     session.execute(delete(SuspendedPlanEntry).filter_by(recipe_id=recipe.id))
 
 
@@ -59,26 +70,32 @@ def discard_suspended_entries(scope: Scope, ids: Collection[UUID]) -> None:
     )
 
 
-def _count_day_entries(entry: SuspendedPlanEntry) -> int:
-    return session.execute(
-        select(func.count()).where(
-            PlanEntry.scope_id == entry.scope_id, PlanEntry.date == entry.date
-        )
-    ).scalar_one()
-
-
-def _restore_entry(entry: SuspendedPlanEntry) -> None:
-    """The entry keeps its id, so that a device's queued moves and removals still apply to it."""
-    scope = Scope.from_ids(entry.owner_id, entry.household_id)
-    clear_tombstones(PlanEntry, scope, [entry.id])
+def _insert_entries(entries: Sequence[SuspendedPlanEntry]) -> None:
+    """An entry keeps its id, so that a device's queued moves and removals still apply to it."""
+    scopes = [Scope.from_ids(entry.owner_id, entry.household_id) for entry in entries]
     session.execute(
-        insert(PlanEntry).values(
-            id=entry.id,
-            owner_id=entry.owner_id,
-            household_id=entry.household_id,
-            revision=advance_revision(scope),
-            date=entry.date,
-            position=entry.position,
-            recipe_id=entry.recipe_id,
+        insert(PlanEntry).execution_options(render_nulls=True),
+        [
+            {
+                "id": entry.id,
+                "owner_id": entry.owner_id,
+                "household_id": entry.household_id,
+                "revision": revision,
+                "date": entry.date,
+                "position": entry.position,
+                "recipe_id": entry.recipe_id,
+            }
+            for entry, revision in zip(entries, allocate_revisions(scopes), strict=True)
+        ],
+    )
+
+
+def _clear_entry_tombstones(recipe_id: UUID) -> None:
+    session.execute(
+        delete(Tombstone).where(
+            PlanEntry.recipe_id == recipe_id,
+            Tombstone.record_type == PlanEntry.record_type,
+            Tombstone.scope_id == PlanEntry.scope_id,
+            Tombstone.id == PlanEntry.id,
         )
     )

@@ -10,7 +10,7 @@ from tellspoon.photos.models import Photo
 from tellspoon.plans.models import PlanEntry
 from tellspoon.recipes.models import Recipe
 from tellspoon.records import delete_records
-from tellspoon.scopes import Caller, assign_revisions, group_ids_by_scope, load_caller, lock_scopes
+from tellspoon.scopes import Caller, allocate_revisions, get_record_keys, load_caller, lock_scopes
 from tellspoon.shopping.models import ShoppingItem
 
 _SYNCED_MODELS = (PlanEntry, ShoppingItem, Recipe)
@@ -87,11 +87,12 @@ def _has_photo_of(user_id: UUID) -> ColumnElement[bool]:
 def _update_recipes(statement: Update) -> None:
     """Execute `statement`, and give each updated recipe a new revision in its resulting scope."""
     rows = session.execute(statement.returning(Recipe.id, Recipe.owner_id, Recipe.household_id))
-    for scope, ids in group_ids_by_scope(rows).items():
+    if keys := get_record_keys(rows):
+        revisions = allocate_revisions([key.scope for key in keys])
         session.execute(
             update(Recipe),
             [
-                {"id": recipe_id, "revision": revision}
-                for recipe_id, revision in assign_revisions(scope, ids)
+                {"id": key.id, "revision": revision}
+                for key, revision in zip(keys, revisions, strict=True)
             ],
         )

@@ -22,7 +22,7 @@ from tellspoon.recipes.schemas import (
     RecipePhotoMutation,
     SaveRecipeMutation,
 )
-from tellspoon.scopes import Caller, Scope, advance_revision, lock_caller
+from tellspoon.scopes import Caller, RecordKey, Scope, advance_revision, lock_caller
 from tellspoon.tombstones import clear_tombstones, find_removed_ids, write_tombstones
 
 _SELECT_OUTCOME = (
@@ -69,7 +69,7 @@ def delete_recipe(user_id: UUID, recipe_id: UUID, mutation: RecipeMutation) -> R
         ):
             recipe.deleted_at = get_current_time()
             _set_last_mutation(recipe, mutation, updated_at)
-            write_tombstones(Recipe, _get_scope(recipe), [recipe_id])
+            write_tombstones(Recipe, [RecordKey(_get_scope(recipe), recipe_id)])
             suspend_entries(recipe_id)
     return _load_result(caller, recipe_id, mutation)
 

@@ -43,6 +43,6 @@ def delete_user(user_id: UUID) -> None:
     # Foreign keys cascade to sessions, friendships, subscriptions, photos and personal records.
     session.execute(delete(User).filter_by(id=user_id))
 
-    run_after_commit(partial(delete_owner_directory, user_id))
     if caller.user.apple_refresh_token:
         run_after_commit(partial(revoke_apple_authorization, caller.user.apple_refresh_token))
+    run_after_commit(partial(delete_owner_directory, user_id))

@@ -7,6 +7,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 
 from tellspoon.auth.apple import create_apple_client
 from tellspoon.auth.tasks import revoke_apple_token
+from tellspoon.users import service as user_service
 from tests.apple_server import AUTHORIZATION_CODE, REFRESH_TOKEN, create_identity_token
 from tests.concurrency import run_concurrently
 from tests.responses import get_error
@@ -151,3 +152,15 @@ def test_account_deletion_attempts_revocation_once_when_the_broker_is_down(
 
     assert response.status_code == 204
     assert apple_server.revoked_tokens == expected_tokens
+
+
+def test_apples_token_is_revoked_even_if_deleting_the_photo_files_fails(
+    client, apple_server, monkeypatch
+):
+    token = sign_in_with_apple(client).json["token"]
+    monkeypatch.setattr(user_service, "delete_owner_directory", Mock(side_effect=PermissionError))
+
+    with pytest.raises(PermissionError):
+        client.delete("/me", headers={"Authorization": f"Bearer {token}"})
+
+    assert apple_server.revoked_tokens == [REFRESH_TOKEN]

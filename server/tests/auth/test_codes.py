@@ -162,6 +162,13 @@ def test_code_request_fails_when_smtp_is_down(client, eager_tasks, settings, mon
     assert get_error(post_code_request(client)) == (503, "sign_in_unavailable")
 
 
+def test_recipe_saves_when_smtp_is_down(device, eager_tasks, settings, monkeypatch):
+    monkeypatch.setattr(settings, "smtp_port", find_free_port())
+    post_code_request(device.client, device.user.email)
+
+    assert device.create_recipe().status_code == 200
+
+
 def test_code_request_fails_when_no_worker_is_running(client, monkeypatch):
     monkeypatch.setattr(delivery, "DELIVERY_TIMEOUT_SECONDS", 1)
 

@@ -2,10 +2,9 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from uuid import uuid4
 
-from tellspoon.clock import get_current_time
 from tests.authorization.scenario import Role
+from tests.device import build_envelope, build_recipe
 
 OWNER = {Role.OWNER}
 HOUSEHOLD = {Role.OWNER, Role.MEMBER}
@@ -26,21 +25,9 @@ class Row:
     allowed_status: int = 200
 
 
-def build_recipe_mutation(scenario):
+def build_recipe_mutation(_scenario):
     """Build a body that is valid for saving, deleting, undoing and removing the photo."""
-    now = get_current_time().isoformat()
-    null_fields = ["servings", "prepMin", "cookMin", "transcript", "householdId", "copiedFromId"]
-    recipe = {"title": "Edited", "language": "en", "source": "manual", "createdAt": now}
-    return {
-        "mutationId": uuid4(),
-        "baseMutationId": None,
-        "updatedAt": now,
-        "sentAt": now,
-        "recipe": recipe
-        | dict.fromkeys(null_fields)
-        | {"tags": [], "ingredients": [], "steps": []},
-        "photoKey": None,
-    }
+    return build_envelope() | {"recipe": build_recipe(), "photoKey": None}
 
 
 ROWS = [

@@ -16,6 +16,14 @@ def ben(factory):
 
 
 @pytest.fixture
+def rate_limited_user(ada, sign_in):
+    client = sign_in(ada)
+    for _ in range(20):
+        client.get("/friends/search?handle=nobody")
+    return ada
+
+
+@pytest.fixture
 def send_request(sign_in):
     return lambda user, handle: sign_in(user).post("/friends/requests", json={"handle": handle})
 
@@ -61,14 +69,18 @@ def test_search_reports_the_relation(ada, ben, factory, sign_in, status, expecte
     assert (requester_result["relation"], addressee_result["relation"]) == expected_relations
 
 
-def test_searches_and_requests_share_a_rate_limit_per_user(ada, ben, sign_in, send_request):
-    client = sign_in(ada)
-    for _ in range(20):
-        client.get("/friends/search?handle=nobody")
+def test_21st_search_in_a_minute_is_refused(rate_limited_user, sign_in):
+    response = sign_in(rate_limited_user).get("/friends/search?handle=nobody")
 
-    assert get_error(client.get("/friends/search?handle=nobody")) == (429, "rate_limited")
-    assert send_request(ada, ben.handle).status_code == 429
-    assert send_request(ben, ada.handle).status_code == 200
+    assert get_error(response) == (429, "rate_limited")
+
+
+def test_requests_share_the_rate_limit_of_searches(rate_limited_user, ben, send_request):
+    assert send_request(rate_limited_user, ben.handle).status_code == 429
+
+
+def test_rate_limit_does_not_affect_other_users(rate_limited_user, ben, send_request):
+    assert send_request(ben, rate_limited_user.handle).status_code == 200
 
 
 def test_request_is_listed_for_both_users(ada, ben, send_request, get_handles):

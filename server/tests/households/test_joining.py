@@ -5,6 +5,7 @@ import pytest
 
 from tellspoon.users.models import Tier
 from tests.concurrency import run_concurrently
+from tests.factories import Factory
 from tests.responses import get_error
 
 
@@ -34,9 +35,9 @@ def test_invite_code_has_eight_characters_and_no_look_alikes(owner, sign_in):
     assert re.fullmatch("[^0O1IL2Z5S8B]{8}", post_household(sign_in(owner)).json["inviteCode"])
 
 
-def test_free_or_lapsed_user_cannot_create_a_household(factory, sign_in):
-    assert get_error(post_household(sign_in(factory.create_user()))) == (403, "not_paid")
-    assert get_error(post_household(sign_in(factory.create_lapsed_user()))) == (403, "not_paid")
+@pytest.mark.parametrize("create_user", [Factory.create_user, Factory.create_lapsed_user])
+def test_unpaid_user_cannot_create_a_household(factory, sign_in, create_user):
+    assert get_error(post_household(sign_in(create_user(factory)))) == (403, "not_paid")
 
 
 @pytest.mark.parametrize("name", [" ", "a" * 61, "a\x00"])
@@ -57,15 +58,16 @@ def test_unknown_code_is_refused(factory, household, sign_in):
     assert get_error(response) == (404, "invalid_invite_code")
 
 
-def test_member_can_neither_join_nor_create_another_household(factory, household, owner, sign_in):
+def test_member_cannot_join_another_household(factory, household, member, sign_in):
     other_household = factory.create_household(factory.create_paid_user())
-    client = sign_in(owner)
 
-    assert get_error(post_join(client, other_household.invite_code)) == (
-        409,
-        "already_in_household",
-    )
-    assert get_error(post_household(client)) == (409, "already_in_household")
+    response = post_join(sign_in(member), other_household.invite_code)
+
+    assert get_error(response) == (409, "already_in_household")
+
+
+def test_member_cannot_create_another_household(household, owner, sign_in):
+    assert get_error(post_household(sign_in(owner))) == (409, "already_in_household")
 
 
 def test_household_of_a_lapsed_owner_accepts_no_joins(factory, member, sign_in):

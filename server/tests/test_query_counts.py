@@ -54,6 +54,77 @@ def prepare_household_deletion(factory, device, household, row_count):
     return lambda: device.client.delete("/household")
 
 
+def add_members(factory, device, household, row_count):
+    """Add members who each own a household recipe and have planned one by the user of `device`."""
+    recipe = factory.create_recipe(device.user, household)
+    for _ in range(row_count):
+        member = factory.create_user()
+        factory.create_membership(member, household)
+        factory.create_token(member)
+        factory.create_recipe(member, household)
+        factory.create_plan_entry(member, recipe)
+    return recipe
+
+
+def prepare_member_list(factory, device, household, row_count):
+    add_members(factory, device, household, row_count)
+    return lambda: device.client.get("/household")
+
+
+def prepare_household_deletion_with_members(factory, device, household, row_count):
+    add_members(factory, device, household, row_count)
+    return lambda: device.client.delete("/household")
+
+
+def prepare_deletion_from_members_plans(factory, device, household, row_count):
+    recipe = add_members(factory, device, household, row_count)
+    return lambda: device.delete_recipe(recipe)
+
+
+def prepare_undo_in_members_plans(factory, device, household, row_count):
+    recipe = add_members(factory, device, household, row_count)
+    deletion = device.delete_recipe(recipe)
+    return lambda: device.undo_deletion(recipe, deletion)
+
+
+def prepare_member_removal(factory, device, household, row_count):
+    member = factory.create_user()
+    factory.create_membership(member, household)
+    for recipe in factory.create_recipes(device.user, row_count, household):
+        factory.create_plan_entry(member, recipe)
+    return lambda: device.client.delete(f"/household/members/{member.id}")
+
+
+def add_friends(factory, device, row_count):
+    for _ in range(row_count):
+        friend = factory.create_user()
+        factory.create_token(friend)
+        factory.create_friendship(friend, device.user)
+
+
+def prepare_friend_list(factory, device, household, row_count):
+    add_friends(factory, device, row_count)
+    return lambda: device.client.get("/friends")
+
+
+def prepare_friend_cookbook(factory, device, household, row_count):
+    friend = factory.create_user(share_cookbook=True)
+    factory.create_friendship(friend, device.user)
+    factory.create_recipes(friend, row_count)
+    return lambda: device.client.get(f"/friends/{friend.id}/recipes")
+
+
+def prepare_account_update(factory, device, household, row_count):
+    add_friends(factory, device, row_count)
+    return lambda: device.client.patch("/me", json={"shareCookbook": True})
+
+
+def prepare_account_deletion(factory, device, household, row_count):
+    add_friends(factory, device, row_count)
+    fill_household(factory, device, household, row_count)
+    return lambda: device.client.delete("/me")
+
+
 def count_statements(engine, send_request):
     statements = []
 
@@ -77,6 +148,15 @@ def count_statements(engine, send_request):
         prepare_shopping_mutation,
         prepare_pull,
         prepare_household_deletion,
+        prepare_member_list,
+        prepare_household_deletion_with_members,
+        prepare_deletion_from_members_plans,
+        prepare_undo_in_members_plans,
+        prepare_member_removal,
+        prepare_friend_list,
+        prepare_friend_cookbook,
+        prepare_account_update,
+        prepare_account_deletion,
     ],
 )
 def test_statement_count_does_not_grow_with_the_row_count(
