@@ -134,6 +134,17 @@ describe('the code step', () => {
     expect(getCellValues().join('')).toBe('');
   });
 
+  it('keeps the typed digits on Backspace in a cell that follows an empty one', async () => {
+    await renderCodeStep();
+    await changeCell(0, '4');
+
+    fireEvent(screen.getAllByLabelText('Code digit')[3]!, 'keyPress', {
+      nativeEvent: { key: 'Backspace' },
+    });
+
+    expect(getCellValues().join('')).toBe('4');
+  });
+
   it('can resubmit the same code after a network failure', async () => {
     const { api } = await renderCodeStep();
     await changeCell(0, '048213');

@@ -20,7 +20,10 @@ interface CodeFieldProps {
   onChange: (code: string) => void;
 }
 
-/** One cell per digit. A code that is pasted or autofilled into any cell fills them all. */
+/**
+ * One cell per digit. A code that is pasted or autofilled into any cell fills them all.
+ * The library is patched, because it throws on Backspace in a cell that follows an unused one.
+ */
 export function CodeField({ isRejected, onChange }: CodeFieldProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
