@@ -5,7 +5,7 @@ import { createHousehold } from './support/households';
 import { openMenuRow } from './support/menu';
 import { uploadRecipe } from './support/recipes';
 
-test('an owner hands over the household and deletes the account with its recipes', async ({
+test('an owner transfers the household and deletes the account with its recipes', async ({
   openDevice,
 }) => {
   const owner = await createAccount({ tier: 'pro' });

@@ -1,17 +1,42 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
+import { readData } from '../src/services/api/client';
+import { createId } from '../src/utils/ids';
 import { createAccount, type TestAccount } from './support/accounts';
 import { test } from './support/fixtures';
 import { openMenuRow } from './support/menu';
 import { fetchRecipeTitles, uploadRecipe } from './support/recipes';
 
 /** Creates Ada, who is a friend of `reader` and has the recipe "Focaccia". */
-async function createFriend(reader: TestAccount, { shareCookbook }: { shareCookbook: boolean }) {
-  const ada = await createAccount({ displayName: 'Ada' });
+async function createFriend(reader: TestAccount, { shareCookbook, ...accountOptions }) {
+  const ada = await createAccount({ ...accountOptions, displayName: 'Ada' });
   await uploadRecipe(ada, { title: 'Focaccia' });
   await ada.api.PATCH('/me', { body: { shareCookbook } });
   await ada.api.POST('/friends/requests', { body: { handle: reader.handle } });
   await reader.api.POST('/friends/requests', { body: { handle: ada.handle } });
   return ada;
+}
+
+/** Creates the recipe "Ciabatta" with a photo, and returns the photo's key. */
+async function uploadRecipeWithPhoto(account: TestAccount) {
+  const recipeId = await uploadRecipe(account, { title: 'Ciabatta' });
+  const formData = new FormData();
+  formData.append('photo', new Blob([await readFile('e2e/fixtures/rotatedPhotoWithGps.jpg')]));
+  const { photoKey } = await readData(
+    account.api.POST('/photos', { body: { photo: '' }, bodySerializer: () => formData })
+  );
+  await readData(
+    account.api.PUT('/recipes/{recipeId}/photo', {
+      params: { path: { recipeId } },
+      body: { mutationId: createId(), photoKey },
+    })
+  );
+  return photoKey;
+}
+
+async function expectPhotoHeight(page: Page, expectedHeight: number) {
+  const image = page.getByTestId('recipe-photo').locator('img').last();
+  await expect(image).toHaveJSProperty('naturalHeight', expectedHeight);
 }
 
 async function openFriendCookbook(page: Page) {
@@ -69,6 +94,53 @@ test('turning sharing off empties a friend’s open cookbook screen', async ({ o
 
   await expect(page.getByText('This cookbook is not shared')).toBeVisible();
   await expect(page.getByText('Focaccia')).toBeHidden();
+});
+
+test('a friend’s photo shows in the grid and on the recipe', async ({ openDevice }) => {
+  const ben = await createAccount();
+  await uploadRecipeWithPhoto(await createFriend(ben, { shareCookbook: true }));
+  const page = await openDevice(ben);
+
+  await openFriendCookbook(page);
+  await expectPhotoHeight(page, 640);
+
+  await page.getByRole('button', { name: 'Ciabatta' }).click();
+  await expectPhotoHeight(page, 1600);
+});
+
+test('a saved copy keeps its photo after sharing is turned off', async ({ openDevice }) => {
+  const ben = await createAccount();
+  const ada = await createFriend(ben, { shareCookbook: true });
+  const photoKey = await uploadRecipeWithPhoto(ada);
+  const page = await openDevice(ben);
+  await openFriendCookbook(page);
+  await page.getByRole('button', { name: 'Ciabatta' }).click();
+  await page.getByRole('button', { name: 'Save a copy' }).click();
+  await expect.poll(() => fetchRecipeTitles(ben)).toEqual(['Ciabatta']);
+
+  await ada.api.PATCH('/me', { body: { shareCookbook: false } });
+
+  const { error } = await ben.api.GET('/photos/{photoKey}', { params: { path: { photoKey } } });
+  expect(error?.reason).toBe('not_shared');
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Ciabatta' }).click();
+  await expectPhotoHeight(page, 1600);
+});
+
+test('scrolling a friend’s cookbook loads the recipes after the first 50', async ({
+  openDevice,
+}) => {
+  const ben = await createAccount();
+  const ada = await createFriend(ben, { shareCookbook: true, tier: 'pro', recipeCount: 55 });
+  await uploadRecipe(ada, { title: 'Oldest loaf', createdAt: '2020-01-01T12:00:00Z' });
+  const page = await openDevice(ben);
+  await openFriendCookbook(page);
+  await page.getByRole('button', { name: 'Focaccia' }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Oldest loaf')).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 test('Save a copy is blocked with an upgrade prompt at 20 recipes', async ({ openDevice }) => {

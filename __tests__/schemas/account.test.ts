@@ -3,13 +3,13 @@ import {
   emailSchema,
   handleSchema,
   inviteCodeSchema,
-  suggestHandle,
 } from '../../src/schemas/account';
 
 it.each([
   [' Sam+Food@Example.com ', 'sam+food@example.com', emailSchema],
   ["o'brien@example.co.uk", "o'brien@example.co.uk", emailSchema],
   [' @Sam_99 ', 'sam_99', handleSchema],
+  ['Add me on Tellspoon. Open Menu, then Friends, and find @sam', 'sam', handleSchema],
   ['k7mp 4xrt', 'K7MP4XRT', inviteCodeSchema],
   [' K7MP-4XRT\n', 'K7MP4XRT', inviteCodeSchema],
   ['  Nina Pérez ', 'Nina Pérez', displayNameSchema],
@@ -24,6 +24,7 @@ it.each([
   ['a'.repeat(21), /3 to 20/, handleSchema],
   ['josé', /only the letters/, handleSchema],
   ['sam cook', /only the letters/, handleSchema],
+  ['sam@example', /only the letters/, handleSchema],
   ['K7MP4XR', /8 letters and numbers/, inviteCodeSchema],
   ['   ', /Enter your name/, displayNameSchema],
   ['a'.repeat(61), /60 characters/, displayNameSchema],
@@ -33,13 +34,4 @@ it.each([
 
 it('counts an emoji in a name as one character', () => {
   expect(displayNameSchema.safeParse('🥄'.repeat(60)).success).toBe(true);
-});
-
-it.each([
-  ['Nina Pérez', 'nina_perez'],
-  ['  Anne-Marie ', 'anne_marie'],
-  ['Maximiliana Featherstonehaugh', 'maximiliana_feathers'],
-  ['美咲', ''],
-])('suggests for %j the handle %j', (displayName, expected) => {
-  expect(suggestHandle(displayName)).toBe(expected);
 });

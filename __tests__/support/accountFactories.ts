@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { User } from '../../src/types/account';
 import type { ApiSchemas } from '../../src/types/api';
 import { createId } from '../../src/utils/ids';

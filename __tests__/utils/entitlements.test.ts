@@ -1,6 +1,6 @@
 import {
   getReachedLimit,
-  getRemainingDayCount,
+  getRemainingTrialDayCount,
   getRemainingRecipeCount,
   getTier,
 } from '../../src/utils/entitlements';
@@ -18,11 +18,12 @@ it.each([
 });
 
 it.each([
+  ['2027-02-24T12:00:30Z', 14],
   ['2027-02-24T12:00:00Z', 14],
   ['2027-02-23T12:00:01Z', 14],
   ['2027-02-10T12:00:01Z', 1],
-])('getRemainingDayCount until %s is %i', (expiresAt, expected) => {
-  expect(getRemainingDayCount(expiresAt, now)).toBe(expected);
+])('getRemainingTrialDayCount until %s is %i', (expiresAt, expected) => {
+  expect(getRemainingTrialDayCount(expiresAt, now)).toBe(expected);
 });
 
 it.each([

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ListGroup, ListRow, SwitchRow } from '../../src/components/ui';

@@ -1,4 +1,9 @@
-import { addHours, addMonths, addYears, isFuture, max, subMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import { isFuture } from 'date-fns/isFuture';
+import { max } from 'date-fns/max';
+import { subMinutes } from 'date-fns/subMinutes';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   type Billing,

@@ -7,7 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { readData } from '../services/api/client';
-import { findPersonalCopyId } from '../services/database/recipeCopyRepository';
+import { findCopyId } from '../services/database/recipeRepository';
 import type { ApiSchemas } from '../types/api';
 import type { Recipe } from '../types/recipe';
 import { getApiQueryKey } from './useApiQuery';
@@ -43,7 +43,9 @@ export function useFriendRecipe(userId: string, recipeId: string): UseQueryResul
     queryKey: getApiQueryKey('friendRecipe', recipeId),
     queryFn: () => readData(api.GET('/recipes/{recipeId}', { params: { path: { recipeId } } })),
     placeholderData() {
-      const pages = queryClient.getQueryData<RecipePages>(getApiQueryKey('friendRecipes', userId));
+      const state = queryClient.getQueryState<RecipePages>(getApiQueryKey('friendRecipes', userId));
+      // A query retains its data after an error, including `not_shared`.
+      const pages = state?.error ? undefined : state?.data;
       return pages && flattenPages(pages).find(({ id }) => id === recipeId);
     },
   });
@@ -51,7 +53,7 @@ export function useFriendRecipe(userId: string, recipeId: string): UseQueryResul
 
 export function usePersonalCopyId(recipeId: string): UseQueryResult<string | null> {
   return useSyncedQuery(['personalCopyId', recipeId], (database) =>
-    findPersonalCopyId(database, recipeId)
+    findCopyId(database, recipeId, null)
   );
 }
 

@@ -10,7 +10,7 @@ import {
 
 interface HouseholdOwnerActions {
   regenerateInviteCode: () => Promise<void>;
-  transferOwnership: (member: HouseholdMember) => Promise<void>;
+  transferOwnership: (member: HouseholdMember, onSuccess?: () => void) => Promise<void>;
   removeMember: (member: HouseholdMember) => Promise<void>;
   deleteHousehold: () => Promise<void>;
   isPending: boolean;
@@ -36,12 +36,13 @@ export function useHouseholdOwnerActions(household: Household): HouseholdOwnerAc
         successMessage: 'Your new code is ready',
       }),
 
-    transferOwnership: ({ id, displayName }) =>
+    transferOwnership: ({ id, displayName }, onSuccess) =>
       confirmAction({
         title: `Make ${displayName} the owner?`,
-        message: 'You stay on as a member. New people can join only while the owner has Pro.',
+        message:
+          'You remain a member until you leave. New people can join only while the owner has Pro.',
         confirmLabel: 'Make owner',
-        onConfirm: () => transfer.mutateAsync(id),
+        onConfirm: () => transfer.mutateAsync(id, { onSuccess }),
         successMessage: `${displayName} is now the owner`,
       }),
 

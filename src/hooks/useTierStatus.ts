@@ -1,5 +1,5 @@
-import { format } from 'date-fns';
-import { getRemainingDayCount } from '../utils/entitlements';
+import { format } from 'date-fns/format';
+import { getRemainingTrialDayCount } from '../utils/entitlements';
 import { formatCount } from '../utils/formatCount';
 import { useClockValue } from './useClockValue';
 import { useTier } from './useEntitlements';
@@ -15,7 +15,7 @@ export function useTierStatus(): TierStatus {
   const tier = useTier();
   const { tierExpiresAt } = useCurrentUser();
   const remainingDayCount = useClockValue((now) =>
-    tierExpiresAt === null ? 0 : getRemainingDayCount(tierExpiresAt, now)
+    tierExpiresAt === null ? 0 : getRemainingTrialDayCount(tierExpiresAt, now)
   );
 
   if (tierExpiresAt === null) {

@@ -19,11 +19,12 @@ export const emailSchema = z
   .min(1, 'Enter your e-mail address.')
   .pipe(z.email('That doesn’t look like an e-mail address.'));
 
+/** Also accepts a pasted message that ends with " @handle". */
 export const handleSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .overwrite((handle) => handle.replace(/^@/, ''))
+  .overwrite((handle) => handle.replace(/^(.* )?@/, ''))
   .regex(/^[a-z0-9_]*$/, 'A handle has only the letters a–z, numbers and underscores.')
   .min(LIMITS.handleMinLength, HANDLE_LENGTH_MESSAGE)
   .max(LIMITS.handleMaxLength, HANDLE_LENGTH_MESSAGE);
@@ -37,18 +38,12 @@ export const householdNameSchema = createNameSchema(
   LIMITS.householdNameLength
 );
 
+/** Also accepts a pasted invitation, in which the code follows the word "code". */
 export const inviteCodeSchema = z
   .string()
   .toUpperCase()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite((code) => code.replace(/^.* CODE /, '').replace(/[\s-]/g, ''))
   .regex(
     new RegExp(`^[A-Z0-9]{${LIMITS.inviteCodeLength}}$`),
     `An invite code has ${LIMITS.inviteCodeLength} letters and numbers.`
   );
-
-/** Derives a handle from `displayName`. The result can be too short, or empty. */
-export function suggestHandle(displayName: string): string {
-  const unaccentedName = displayName.normalize('NFD').replace(/\p{M}/gu, '');
-  const words = unaccentedName.toLowerCase().match(/[a-z0-9]+/g) ?? [];
-  return words.join('_').slice(0, LIMITS.handleMaxLength);
-}

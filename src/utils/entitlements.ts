@@ -21,8 +21,10 @@ export function getTier(user: Pick<User, 'tier' | 'tierExpiresAt'>, now: Date): 
 }
 
 /** Counts a started day as a whole one, so the result is 1 until the moment of expiry. */
-export function getRemainingDayCount(expiresAt: string, now: Date): number {
-  return Math.ceil((Date.parse(expiresAt) - now.getTime()) / millisecondsInDay);
+export function getRemainingTrialDayCount(expiresAt: string, now: Date): number {
+  const dayCount = Math.ceil((Date.parse(expiresAt) - now.getTime()) / millisecondsInDay);
+  // The device's clock can lag the store's.
+  return Math.min(dayCount, TRIAL_DAY_COUNT);
 }
 
 /** Returns how many more personal recipes fit, which is Infinity on a paid tier. */

@@ -5,5 +5,5 @@ export const PAYWALL_REASONS = ['dictationLimit', 'recipeLimit', 'planner', 'hou
 export type PaywallReason = (typeof PAYWALL_REASONS)[number];
 
 export function openPaywall(reason?: PaywallReason): void {
-  router.push({ pathname: '/paywall', params: { reason } });
+  router.navigate({ pathname: '/paywall', params: { reason } });
 }

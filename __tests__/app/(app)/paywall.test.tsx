@@ -78,6 +78,17 @@ it('closes after an upgrade if a blocked action opened it', async () => {
   expect(screen).toHavePathname('/');
 });
 
+it('opens once on a double tap', async () => {
+  await renderApp();
+  act(() => openPaywall());
+  act(() => openPaywall());
+  await flushAsyncWork();
+
+  await pressButton('Close');
+
+  expect(screen).toHavePathname('/');
+});
+
 it('restores a subscription on a new phone', async () => {
   await renderPaywall(async ({ services }) => {
     await services.billing.purchase('pro_yearly');

@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import { buildPaidUser, stubBillingRoutes } from '../../support/accountFactories';
-import { buildRecipe } from '../../support/factories';
+import { buildHouseholdSummary, buildRecipe } from '../../support/factories';
 import { pressButton } from '../../support/pressElement';
 import { renderApp } from '../../support/renderApp';
 
@@ -29,6 +29,23 @@ it('allows typing when only the dictations are used up', async () => {
   await renderApp({ url: '/recipe/new', user: { dictationCount: 20 } });
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
+it('offers typing in the same scope when only the dictations are used up', async () => {
+  const household = buildHouseholdSummary();
+  const url = `/dictate?householdId=${household.id}`;
+  await renderApp({ url, household, user: { dictationCount: 20 } });
+
+  await pressButton('Type a recipe for free');
+
+  expect(screen).toHavePathnameWithParams(`/recipe/new?householdId=${household.id}`);
+});
+
+it('does not offer typing when both limits are reached', async () => {
+  await renderApp({ url: '/dictate', recipes: twentyRecipes, user: { dictationCount: 20 } });
+
+  expect(queryPaywall()).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Type a recipe for free' })).toBeNull();
 });
 
 it('applies the limits to a tier that lapsed since the last sync', async () => {

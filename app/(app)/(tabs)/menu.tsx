@@ -19,13 +19,13 @@ export default function MenuScreen(): ReactElement {
         <ListRow
           label="Shopping list"
           icon="basket-outline"
-          onPress={() => router.push('/shopping')}
+          onPress={() => router.navigate('/shopping')}
         />
         <ListRow
           label="Timers"
           icon="timer-outline"
           value={timerCount > 0 ? `${timerCount} active` : undefined}
-          onPress={() => router.push('/timers')}
+          onPress={() => router.navigate('/timers')}
         />
       </ListGroup>
       <ListGroup>
@@ -34,7 +34,7 @@ export default function MenuScreen(): ReactElement {
           label="Household"
           icon="home-outline"
           description={household?.name}
-          onPress={() => router.push('/household')}
+          onPress={() => router.navigate('/household')}
         />
       </ListGroup>
       <ListGroup>
@@ -42,17 +42,17 @@ export default function MenuScreen(): ReactElement {
           label="Account"
           icon="person-outline"
           description={`@${user.handle}`}
-          onPress={() => router.push('/account')}
+          onPress={() => router.navigate('/account')}
         />
         <ListRow
           label="Privacy"
           icon="shield-checkmark-outline"
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
         <ListRow
           label="Terms of use"
           icon="document-text-outline"
-          onPress={() => router.push('/terms')}
+          onPress={() => router.navigate('/terms')}
         />
       </ListGroup>
       <ListGroup>

@@ -19,12 +19,12 @@ export default function DeleteAccountScreen(): ReactElement {
         <ListRow icon="book-outline" label="Your recipes, with their photos and transcripts" />
         <ListRow
           icon="home-outline"
-          label="Recipes that you added to a household, for everyone in it"
+          label="Recipes and photos that you added to a household, for everyone in it"
         />
         <ListRow icon="calendar-outline" label="Your planned dishes and shopping items" />
         <ListRow
           icon="people-outline"
-          label="Your name, handle, friendships and household membership"
+          label="Your name, handle, e-mail address, friendships and household membership"
         />
       </ListGroup>
       {tier === 'pro' && (
@@ -37,7 +37,7 @@ export default function DeleteAccountScreen(): ReactElement {
         label="Export my cookbook first"
         icon="archive-outline"
         variant="secondary"
-        onPress={() => router.push('/archive')}
+        onPress={() => router.navigate('/archive')}
       />
       <QueryContent query={householdQuery}>
         {(household) => <AccountDeletionAction household={household} />}

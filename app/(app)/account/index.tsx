@@ -46,7 +46,7 @@ export default function AccountScreen(): ReactElement {
         <ListRow
           label="Export and import"
           icon="archive-outline"
-          onPress={() => router.push('/archive')}
+          onPress={() => router.navigate('/archive')}
         />
       </ListGroup>
       <ListGroup>
@@ -55,7 +55,7 @@ export default function AccountScreen(): ReactElement {
           label="Delete account"
           icon="trash-outline"
           isDestructive
-          onPress={() => router.push('/account/delete')}
+          onPress={() => router.navigate('/account/delete')}
         />
       </ListGroup>
     </Screen>

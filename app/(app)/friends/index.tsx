@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { QueryContent } from '../../../src/components/account/QueryContent';
 import { FriendGroups } from '../../../src/components/friends/FriendGroups';
 import { HandleSearch } from '../../../src/components/friends/HandleSearch';
+import { ShareHandleButton } from '../../../src/components/friends/ShareHandleButton';
 import { SharingSwitch } from '../../../src/components/friends/SharingSwitch';
 import { Header, Screen } from '../../../src/components/ui';
 import { useFriendList } from '../../../src/hooks/useFriends';
@@ -9,11 +10,11 @@ import { useFriendList } from '../../../src/hooks/useFriends';
 export default function FriendsScreen(): ReactElement {
   const friendListQuery = useFriendList();
   return (
-    <Screen header={<Header title="Friends" />}>
+    <Screen header={<Header title="Friends" actions={<ShareHandleButton />} />}>
       <QueryContent query={friendListQuery}>
         {(friendList) => (
           <>
-            <HandleSearch />
+            <HandleSearch friendList={friendList} />
             <SharingSwitch />
             <FriendGroups {...friendList} />
           </>

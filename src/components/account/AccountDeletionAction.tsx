@@ -3,10 +3,10 @@ import { useDeleteAccount } from '../../hooks/useAccount';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import type { Household } from '../../hooks/useHousehold';
 import { useCurrentUser } from '../../hooks/useSession';
-import { OwnerHandoverSheet } from '../household/OwnerHandoverSheet';
+import { OwnershipTransferSheet } from '../household/OwnershipTransferSheet';
 import { Banner, Button } from '../ui';
 
-/** The delete button. The owner of a household with other members must give that up first. */
+/** The delete button. It is disabled while the user owns a household with other members. */
 export function AccountDeletionAction({
   household,
 }: {
@@ -15,8 +15,8 @@ export function AccountDeletionAction({
   const user = useCurrentUser();
   const confirmAction = useConfirmedAction();
   const deletion = useDeleteAccount();
-  const [isHandoverOpen, setIsHandoverOpen] = useState(false);
-  const isHandoverRequired = household?.ownerId === user.id && household.members.length > 1;
+  const [isTransferOpen, setIsTransferOpen] = useState(false);
+  const isTransferRequired = household?.ownerId === user.id && household.members.length > 1;
 
   function deleteAccount(): Promise<void> {
     return confirmAction({
@@ -31,26 +31,26 @@ export function AccountDeletionAction({
 
   return (
     <>
-      {isHandoverRequired && (
+      {isTransferRequired && (
         <>
           <Banner
             tone="warning"
             icon="home-outline"
             title={`You own ${household.name}`}
             message="Others cook there too. First hand it to one of them, or delete it."
-            actions={[{ label: 'Choose what happens', onPress: () => setIsHandoverOpen(true) }]}
+            actions={[{ label: 'Choose what happens', onPress: () => setIsTransferOpen(true) }]}
           />
-          <OwnerHandoverSheet
+          <OwnershipTransferSheet
             household={household}
-            isOpen={isHandoverOpen}
-            onClose={() => setIsHandoverOpen(false)}
+            isOpen={isTransferOpen}
+            onClose={() => setIsTransferOpen(false)}
           />
         </>
       )}
       <Button
         label="Delete my account"
         variant="destructive"
-        isDisabled={isHandoverRequired}
+        isDisabled={isTransferRequired}
         isLoading={deletion.isPending}
         onPress={deleteAccount}
       />

@@ -34,6 +34,7 @@ export function EditableNameRow({
           label="Name"
           defaultValue={name}
           schema={schema}
+          autoFocus
           autoCapitalize="words"
           submitLabel="Save"
           onSubmit={saveName}

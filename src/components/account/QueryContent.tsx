@@ -1,7 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { hasErrorReason } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
+import { spacing } from '../../theme';
 import { ErrorState, Skeleton, SkeletonGroup } from '../ui';
 
 interface QueryContentProps<Data> {
@@ -10,23 +12,15 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders the data of `query`, or its loading or error state. An error hides cached data. */
+/**
+ * Renders the data of `query`, or its loading or error state. A failed refetch hides `children`
+ * without unmounting them, so that their forms keep the user's input.
+ */
 export function QueryContent<Data>({
   query,
   formatError = getErrorMessage,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (query.isError) {
-    const isOffline = hasErrorReason(query.error, 'offline');
-    return (
-      <ErrorState
-        isOffline={isOffline}
-        message={isOffline ? undefined : formatError(query.error)}
-        isRetrying={query.isFetching}
-        onRetry={query.refetch}
-      />
-    );
-  }
   if (query.isPending) {
     return (
       <SkeletonGroup>
@@ -36,5 +30,25 @@ export function QueryContent<Data>({
       </SkeletonGroup>
     );
   }
-  return children(query.data);
+  const isOffline = hasErrorReason(query.error, 'offline');
+  return (
+    <>
+      {query.isError && (
+        <ErrorState
+          isOffline={isOffline}
+          message={isOffline ? undefined : formatError(query.error)}
+          isRetrying={query.isFetching}
+          onRetry={query.refetch}
+        />
+      )}
+      {query.data !== undefined && (
+        <View style={query.isError ? styles.hidden : styles.content}>{children(query.data)}</View>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md },
+  hidden: { display: 'none' },
+});

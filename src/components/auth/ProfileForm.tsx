@@ -3,10 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUpdateUser } from '../../hooks/useAccount';
 import { useCurrentUser } from '../../hooks/useSession';
-import { profileSchema, suggestHandle } from '../../schemas/account';
+import { profileSchema } from '../../schemas/account';
 import { hasErrorReason } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { Button, FieldError, FormTextField } from '../ui';
+import { suggestHandle } from './suggestHandle';
 
 export function ProfileForm(): ReactElement {
   const initialName = useCurrentUser().displayName ?? '';

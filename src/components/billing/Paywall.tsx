@@ -12,9 +12,10 @@ import { LegalLinks } from '../legal/LegalLinks';
 import { Badge, Banner, Header, Screen, Text } from '../ui';
 import { BenefitList } from './BenefitList';
 import { PurchaseOptions } from './PurchaseOptions';
+import { TypeInsteadButton } from './TypeInsteadButton';
 
 const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
-  dictationLimit: `You’ve used your ${LIMITS.freeDictationCount} free dictations. Pro has no limit, and typing a recipe never uses one.`,
+  dictationLimit: `You’ve used your ${LIMITS.freeDictationCount} free dictations. Pro has no limit.`,
   recipeLimit: `A free cookbook is full at ${LIMITS.freeRecipeCount} recipes. Pro has room for them all.`,
   planner: 'Planning your week is part of Pro.',
   household: 'Hosting a household is part of Pro.',
@@ -40,6 +41,7 @@ export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
         </Text>
         {detail && <Badge label={`${name} · ${detail}`} tone="warning" />}
       </View>
+      {reason === 'dictationLimit' && <TypeInsteadButton />}
       {(!error || isUnavailable) && <BenefitList />}
       {isUnavailable ? (
         <Banner

@@ -1,26 +1,32 @@
 import type { ReactElement } from 'react';
-import { useSendFriendRequest } from '../../hooks/useFriends';
+import { type FriendList, useSendFriendRequest } from '../../hooks/useFriends';
+import { useSession } from '../../hooks/useSession';
 import type { ApiSchemas } from '../../types/api';
 import { showToast } from '../../utils/toast';
 import { ProfileRow } from '../account/ProfileRow';
 import { Button, ListGroup } from '../ui';
 
-const STATUSES_BY_RELATION: Record<ApiSchemas['Relation'], string | undefined> = {
-  none: undefined,
-  self: 'That’s you',
-  friend: 'Already your friend',
-  incoming: 'Sent you a request',
-  outgoing: 'Already asked',
-};
+const GROUP_STATUSES = [
+  { groupName: 'friends', status: 'Already your friend' },
+  { groupName: 'incoming', status: 'Sent you a request' },
+  { groupName: 'outgoing', status: 'Already asked' },
+] as const;
 
 interface HandleMatchProps {
   profile: ApiSchemas['Profile'];
-  relation: ApiSchemas['Relation'];
+  /** Supplies the relation to `profile`, which can change after the search. */
+  friendList: FriendList;
   onRequestSent: () => void;
 }
 
-export function HandleMatch({ profile, relation, onRequestSent }: HandleMatchProps): ReactElement {
+export function HandleMatch({
+  profile,
+  friendList,
+  onRequestSent,
+}: HandleMatchProps): ReactElement {
+  const { userId } = useSession();
   const { mutate, isPending } = useSendFriendRequest();
+  const status = profile.id === userId ? 'That’s you' : findStatus(friendList, profile.id);
 
   function sendRequest(): void {
     mutate(profile.handle ?? '', {
@@ -35,9 +41,9 @@ export function HandleMatch({ profile, relation, onRequestSent }: HandleMatchPro
     <ListGroup>
       <ProfileRow
         profile={profile}
-        status={STATUSES_BY_RELATION[relation]}
+        status={status}
         trailing={
-          relation === 'none' && (
+          status === undefined && (
             <Button
               label="Add"
               aria-label={`Add ${profile.displayName}`}
@@ -50,4 +56,11 @@ export function HandleMatch({ profile, relation, onRequestSent }: HandleMatchPro
       />
     </ListGroup>
   );
+}
+
+function findStatus(friendList: FriendList, userId: string): string | undefined {
+  const group = GROUP_STATUSES.find(({ groupName }) =>
+    friendList[groupName].some(({ id }) => id === userId)
+  );
+  return group?.status;
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSearchHandle } from '../../hooks/useFriends';
+import { type FriendList, useSearchHandle } from '../../hooks/useFriends';
 import { useCurrentUser } from '../../hooks/useSession';
 import { handleSchema } from '../../schemas/account';
 import { getErrorMessage } from '../../services/api/errorMessages';
@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { Button, FieldError, SearchField, Text } from '../ui';
 import { HandleMatch } from './HandleMatch';
 
-export function HandleSearch(): ReactElement {
+export function HandleSearch({ friendList }: { friendList: FriendList }): ReactElement {
   const { handle: ownHandle } = useCurrentUser();
   const [text, setText] = useState('');
   const [validationMessage, setValidationMessage] = useState<string>();
@@ -45,7 +45,7 @@ export function HandleSearch(): ReactElement {
       {search.data?.user ? (
         <HandleMatch
           profile={search.data.user}
-          relation={search.data.relation}
+          friendList={friendList}
           onRequestSent={() => handleTextChange('')}
         />
       ) : (

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useReachedLimit } from '../../hooks/useEntitlements';
 import { usePersonalCopyId } from '../../hooks/useFriendRecipes';
 import { useCopyRecipe } from '../../hooks/useRecipeMutations';
 import type { Recipe } from '../../types/recipe';
+import { openRecipe } from '../../utils/navigation';
 import { openPaywall } from '../../utils/paywall';
 import { showToast } from '../../utils/toast';
 import { Button } from '../ui';
@@ -27,7 +27,7 @@ export function SaveCopyButton({ recipe }: { recipe: Recipe }): ReactElement {
         label="Open my copy"
         icon="checkmark"
         variant="secondary"
-        onPress={() => router.push(`/recipe/${copyId}`)}
+        onPress={() => openRecipe({ id: copyId })}
       />
     );
   }

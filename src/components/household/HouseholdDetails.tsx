@@ -10,13 +10,13 @@ import { EditableNameRow } from '../account/EditableNameRow';
 import { ListGroup, ListRow, Text } from '../ui';
 import { InviteCard } from './InviteCard';
 import { MemberList } from './MemberList';
-import { OwnerHandoverSheet } from './OwnerHandoverSheet';
+import { OwnershipTransferSheet } from './OwnershipTransferSheet';
 
 export function HouseholdDetails({ household }: { household: Household }): ReactElement {
   const isOwner = useSession().userId === household.ownerId;
   const { mutateAsync: renameHousehold } = useRenameHousehold();
   const { regenerateInviteCode, deleteHousehold, isPending } = useHouseholdOwnerActions(household);
-  const [isHandoverOpen, setIsHandoverOpen] = useState(false);
+  const [isTransferOpen, setIsTransferOpen] = useState(false);
 
   function openCookbook(): void {
     selectCookbookScope(household.id);
@@ -58,7 +58,7 @@ export function HouseholdDetails({ household }: { household: Household }): React
             label="Leave household"
             icon="exit-outline"
             isDestructive
-            onPress={() => (isOwner ? setIsHandoverOpen(true) : router.push('/household/leave'))}
+            onPress={isOwner ? () => setIsTransferOpen(true) : openLeaveScreen}
           />
         )}
         {isOwner && (
@@ -71,11 +71,16 @@ export function HouseholdDetails({ household }: { household: Household }): React
           />
         )}
       </ListGroup>
-      <OwnerHandoverSheet
+      <OwnershipTransferSheet
         household={household}
-        isOpen={isHandoverOpen}
-        onClose={() => setIsHandoverOpen(false)}
+        isOpen={isTransferOpen}
+        onClose={() => setIsTransferOpen(false)}
+        onTransferred={openLeaveScreen}
       />
     </>
   );
+}
+
+function openLeaveScreen(): void {
+  router.navigate('/household/leave');
 }

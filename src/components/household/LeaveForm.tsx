@@ -9,7 +9,7 @@ import { getRemainingRecipeCount } from '../../utils/entitlements';
 import { formatCount } from '../../utils/formatCount';
 import { openPaywall } from '../../utils/paywall';
 import { showToast } from '../../utils/toast';
-import { Banner, Button, Checkbox, ListGroup, Text } from '../ui';
+import { Banner, Button, Checkbox, ListGroup, ListRow, Text } from '../ui';
 
 export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }): ReactElement {
   // The copies change the live options before the request to leave has succeeded.
@@ -41,10 +41,14 @@ export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }):
 
   return (
     <>
-      <Text>
-        The household’s cookbook, plan and shopping list will leave your phone. Recipes that you
-        added stay there for the others. To come back, you’ll need an invite code.
-      </Text>
+      <ListGroup title="When you leave">
+        <ListRow
+          icon="phone-portrait-outline"
+          label="The shared cookbook, plan and shopping list leave your phone"
+        />
+        <ListRow icon="home-outline" label="Recipes that you added stay there for the others" />
+        <ListRow icon="key-outline" label="You need an invite code to come back" />
+      </ListGroup>
       {recipes.length > remainingCount && (
         <Banner
           tone="warning"

@@ -13,7 +13,7 @@ export function LegalLinks(): ReactElement {
   return (
     <View style={styles.links}>
       {LINKS.map(({ label, href }) => (
-        <Touchable key={href} role="link" style={styles.link} onPress={() => router.push(href)}>
+        <Touchable key={href} role="link" style={styles.link} onPress={() => router.navigate(href)}>
           <Text variant="bodySmall" color="secondary" style={styles.label}>
             {label}
           </Text>

@@ -21,6 +21,10 @@ export const PRIVACY_POLICY: LegalDocument = {
       body: 'Your e-mail address, name and handle. Your recipes with their transcripts and photos, your plans and your shopping list. Who your friends and household are, how many recipes you have dictated, and the status of your subscription. We use all of it only to run Tellspoon for you. Location is removed from photos, and we never see your payment details.',
     },
     {
+      heading: 'On your phone',
+      body: 'Your cookbook, plans and shopping list are also kept on your phone, so that they work offline. Drafts and timers are never sent to us. An iPhone’s own backups can include all of these. Signing out removes them from the phone.',
+    },
+    {
       heading: 'Signing in',
       body: 'We e-mail you sign-in codes and nothing else. If you sign in with Apple, we keep the identifier that Apple gives us and a token to disconnect it later. Our server sees your IP address and uses it to limit repeated attempts.',
     },

@@ -15,7 +15,7 @@ export function FriendsRow(): ReactElement {
           <Badge label={formatCount(requestCount, 'request')} tone="warning" />
         ) : undefined
       }
-      onPress={() => router.push('/friends')}
+      onPress={() => router.navigate('/friends')}
     />
   );
 }

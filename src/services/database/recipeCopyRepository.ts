@@ -3,18 +3,6 @@ import { hasEqualContent } from '../recipes/recipeContent';
 import type { SqlExecutor } from './database';
 import { queryJsonRows } from './recordRepository';
 
-/** Returns the id of a copy of `recipeId` in the personal cookbook, or null. */
-export async function findPersonalCopyId(
-  executor: SqlExecutor,
-  recipeId: string
-): Promise<string | null> {
-  const [row] = await executor.queryRows<{ id: string }>(
-    "SELECT id FROM recipes WHERE household_id IS NULL AND data ->> 'copiedFromId' = ?",
-    [recipeId]
-  );
-  return row?.id ?? null;
-}
-
 /** Lists the household recipes of `ownerId` whose content no personal recipe has, newest first. */
 export async function listHouseholdOnlyRecipes(
   executor: SqlExecutor,

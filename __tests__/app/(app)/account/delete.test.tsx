@@ -62,7 +62,7 @@ it('tells a subscriber to cancel in the store', async () => {
   expect(screen.getByText('Your subscription doesn’t stop by itself')).toBeOnTheScreen();
 });
 
-it('needs no handover from the only member of a household', async () => {
+it('requires no ownership transfer from the only member of a household', async () => {
   await renderDeletion(buildHousehold(sam));
 
   expect(getDeleteButton()).toBeEnabled();

@@ -55,17 +55,29 @@ describe('handle search', () => {
   });
 
   it.each([
-    ['self', /That’s you/],
-    ['friend', /Already your friend/],
-    ['outgoing', /Already asked/],
-  ] as const)('offers no request when the relation is %s', async (relation, expectedStatus) => {
-    const { api } = await renderFriends();
-    api.stub('get', '/friends/search', { user: robin, relation });
+    ['self', buildUser(), {}, /That’s you/],
+    ['friend', robin, { friends: [robin] }, /Already your friend/],
+    ['incoming', robin, { incoming: [robin] }, /Sent you a request/],
+    ['outgoing', robin, { outgoing: [robin] }, /Already asked/],
+  ] as const)('has no Add for relation %s', async (relation, user, friendList, expectedStatus) => {
+    const { api } = await renderFriends(friendList);
+    api.stub('get', '/friends/search', { user, relation });
 
-    await searchHandle('robin');
+    await searchHandle(user.handle!);
 
     expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add Robin' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Add/ })).toBeNull();
+  });
+
+  it('offers a request again once the pending one is cancelled', async () => {
+    const { api } = await renderFriends({ outgoing: [robin] });
+    api.stub('get', '/friends/search', { user: robin, relation: 'outgoing' });
+    api.stub('delete', '/friends/requests/{userId}', buildFriendList());
+    await searchHandle('robin');
+
+    await pressButton('Cancel request to Robin');
+
+    expect(screen.getByRole('button', { name: 'Add Robin' })).toBeEnabled();
   });
 
   it('says when nobody has the handle', async () => {
@@ -138,6 +150,16 @@ describe('Share my cookbook', () => {
     expect(getSharingSwitch().props.value).toBe(false);
     expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
   });
+});
+
+it('sends the user’s handle through the share sheet', async () => {
+  const { services } = await renderFriends();
+
+  await pressButton('Send my handle');
+
+  expect(services.shareSheet.shareText).toHaveBeenCalledWith(
+    expect.objectContaining({ text: expect.stringMatching(/ @sam$/) })
+  );
 });
 
 it('shows the offline state when the server takes 10 seconds', async () => {

@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { inviteCodeSchema } from '../../../../src/schemas/account';
 import { buildHousehold, buildPaidUser, buildProfile } from '../../../support/accountFactories';
 import { buildUser } from '../../../support/factories';
 import { pressButton } from '../../../support/pressElement';
@@ -63,6 +64,19 @@ describe('without a household', () => {
     expect(screen.getByText('Members · 2 of 12')).toBeOnTheScreen();
   });
 
+  it('keeps a typed code through a failed refetch', async () => {
+    const { api, services } = await renderHousehold(null);
+    fireEvent.changeText(screen.getByLabelText('Invite code'), 'K7MP');
+    api.stubError('get', '/household', 'offline');
+    services.changeSocket.emitChanged();
+    await flushAsyncWork();
+    api.stub('get', '/household', { household: null });
+
+    await pressButton('Retry');
+
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7MP');
+  });
+
   it.each([
     ['invalid_invite_code', /No household has that code/],
     ['household_full', /already has 12 members/],
@@ -87,14 +101,13 @@ describe('as a member', () => {
     expect(setStringAsync).toHaveBeenCalledWith('K7MP4XRT');
   });
 
-  it('sends the invite code through the share sheet', async () => {
+  it('shares an invitation that the join form accepts unedited', async () => {
     const { services } = await renderHousehold(joinedHousehold);
 
     await pressButton('Send code');
 
-    expect(services.shareSheet.shareText).toHaveBeenCalledWith(
-      expect.objectContaining({ text: expect.stringContaining('K7MP4XRT') })
-    );
+    const [{ text }] = jest.mocked(services.shareSheet.shareText).mock.lastCall!;
+    expect(inviteCodeSchema.parse(text)).toBe('K7MP4XRT');
   });
 
   it('opens the household’s cookbook', async () => {
@@ -159,13 +172,12 @@ describe('as the owner', () => {
     expect(screen.getByText('Members · 1 of 12')).toBeOnTheScreen();
   });
 
-  it('must transfer ownership before leaving', async () => {
+  it('continues to leaving after the required ownership transfer', async () => {
     const { api } = await renderHousehold(ownedHousehold);
     api.stub('put', '/household/owner', joinedHousehold);
 
     await pressButton('Leave household');
     await pressButton('Alex (@alex)');
-    await pressButton('Leave household');
 
     expect(api.getRequests('put', '/household/owner')).toMatchObject([
       { body: { userId: alex.id } },

@@ -3,16 +3,27 @@ import type { ReactElement } from 'react';
 import { QueryContent } from '../../../../src/components/account/QueryContent';
 import { RecipeGrid, RecipeGridSkeleton } from '../../../../src/components/cookbook/RecipeGrid';
 import { RemoveFriendButton } from '../../../../src/components/friends/RemoveFriendButton';
-import { EmptyState, Header, Screen } from '../../../../src/components/ui';
+import { Banner, EmptyState, Header, Screen } from '../../../../src/components/ui';
 import { useFriendRecipes } from '../../../../src/hooks/useFriendRecipes';
 import { useFriend } from '../../../../src/hooks/useFriends';
-import { hasErrorReason } from '../../../../src/services/api/apiError';
+import { hasErrorReason, isRejection } from '../../../../src/services/api/apiError';
+import { getErrorMessage } from '../../../../src/services/api/errorMessages';
 
 export default function FriendCookbookScreen(): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const friend = useFriend(userId);
   const query = useFriendRecipes(userId);
-  const hasGrid = !query.isError && query.data?.length !== 0;
+  const { hasNextPage, isRefetching, isFetchNextPageError } = query;
+  const canRetryNextPage = isFetchNextPageError && !isRejection(query.error);
+  const hasGrid = query.isError ? canRetryNextPage : query.data?.length !== 0;
+
+  async function loadNextPage(): Promise<void> {
+    // A query runs one fetch at a time, and the grid reports its end only once.
+    if (isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   function renderContent(): ReactElement {
     if (hasGrid) {
@@ -21,8 +32,8 @@ export default function FriendCookbookScreen(): ReactElement {
           recipes={query.data ?? []}
           cachePolicy="memory"
           ListEmptyComponent={<RecipeGridSkeleton />}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-          onPressRecipe={({ id }) => router.push(`/friends/${userId}/${id}`)}
+          onEndReached={hasNextPage ? loadNextPage : undefined}
+          onPressRecipe={({ id }) => router.navigate(`/friends/${userId}/${id}`)}
         />
       );
     }
@@ -53,6 +64,15 @@ export default function FriendCookbookScreen(): ReactElement {
   return (
     <Screen
       isScrollable={!hasGrid}
+      footer={
+        canRetryNextPage && (
+          <Banner
+            title="More recipes didn’t load"
+            message={getErrorMessage(query.error)}
+            actions={[{ label: 'Retry', isLoading: query.isFetching, onPress: loadNextPage }]}
+          />
+        )
+      }
       header={
         <Header
           title={friend?.displayName ?? 'Cookbook'}

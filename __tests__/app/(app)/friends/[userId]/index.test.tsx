@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { Image } from 'expo-image';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import {
   countPersonalRecipes,
   loadRecipe,
@@ -9,14 +10,17 @@ import { pressButton } from '../../../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../../../support/renderApp';
 
 const robin = { ...buildProfile('Robin'), shareCookbook: true };
-const focaccia = buildRecipe({ title: 'Focaccia', ownerId: robin.id });
+const focaccia = buildRecipe({ title: 'Focaccia', ownerId: robin.id, photoKey: 'photo-1' });
+const ciabatta = buildRecipe({ title: 'Ciabatta', ownerId: robin.id });
+const firstPage = { recipes: [focaccia], nextCursor: focaccia.id };
+const secondPage = { recipes: [ciabatta], nextCursor: null };
 
-function renderCookbook(options = {}) {
+function renderCookbook(options = {}, nextCursor: string | null = null) {
   return renderApp({
     url: `/friends/${robin.id}`,
     prepare({ api }) {
       api.stub('get', '/friends', buildFriendList({ friends: [robin] }));
-      api.stub('get', '/friends/{userId}/recipes', { recipes: [focaccia], nextCursor: null });
+      api.stub('get', '/friends/{userId}/recipes', { recipes: [focaccia], nextCursor });
       api.stub('get', '/recipes/{recipeId}', focaccia);
     },
     ...options,
@@ -35,6 +39,66 @@ async function disableSharing({ api, services }) {
   services.changeSocket.emitChanged();
   await flushAsyncWork();
 }
+
+function getPage({ query }) {
+  return query.cursor === firstPage.nextCursor ? secondPage : firstPage;
+}
+
+async function scrollToEnd() {
+  fireEvent(screen.getByText('Focaccia'), 'endReached');
+  await flushAsyncWork();
+}
+
+describe('the second page of a friend’s cookbook', () => {
+  it('is appended at the end of the grid', async () => {
+    const { api } = await renderCookbook({}, firstPage.nextCursor);
+    api.stub('get', '/friends/{userId}/recipes', getPage);
+
+    await scrollToEnd();
+
+    expect(screen.getAllByRole('button', { name: /Focaccia|Ciabatta/ })).toHaveLength(2);
+  });
+
+  it('loads after a refetch that was in progress', async () => {
+    const { api, services } = await renderCookbook({}, firstPage.nextCursor);
+    let resolveRefetch;
+    api.stub(
+      'get',
+      '/friends/{userId}/recipes',
+      () => new Promise((resolve) => (resolveRefetch = resolve))
+    );
+    services.changeSocket.emitChanged();
+    await flushAsyncWork();
+    api.stub('get', '/friends/{userId}/recipes', getPage);
+
+    await scrollToEnd();
+    resolveRefetch(firstPage);
+    await flushAsyncWork();
+
+    expect(screen.getByText('Ciabatta')).toBeOnTheScreen();
+  });
+
+  it('leaves the first page visible when it fails, and loads on Retry', async () => {
+    const { api } = await renderCookbook({}, firstPage.nextCursor);
+    api.stubError('get', '/friends/{userId}/recipes', 'offline');
+    await scrollToEnd();
+    expect(screen.getByText('Focaccia')).toBeOnTheScreen();
+    api.stub('get', '/friends/{userId}/recipes', getPage);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Ciabatta')).toBeOnTheScreen();
+  });
+
+  it('hides the first page if sharing has ended', async () => {
+    const { api } = await renderCookbook({}, firstPage.nextCursor);
+    api.stubError('get', '/friends/{userId}/recipes', 'not_shared');
+
+    await scrollToEnd();
+
+    expect(screen.queryByText('Focaccia')).toBeNull();
+  });
+});
 
 describe('a friend’s cookbook', () => {
   it('empties when sharing is turned off', async () => {
@@ -78,6 +142,33 @@ describe('a friend’s recipe', () => {
     const { session } = await renderRecipe();
 
     expect(await loadRecipe(session.database, focaccia.id)).toBeNull();
+  });
+
+  it('has its photo cached in memory only, as in the grid', async () => {
+    await renderRecipe();
+
+    const cachePolicies = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.cachePolicy);
+    expect(cachePolicies).toEqual(['memory', 'memory']);
+  });
+
+  it('has no placeholder image, which expo-image would cache on disk', async () => {
+    await renderRecipe();
+
+    const placeholders = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.placeholder);
+    expect(placeholders.filter(Boolean)).toEqual([]);
+  });
+
+  it('does not reappear during a refetch after the server refused it', async () => {
+    const context = await renderCookbook();
+    context.api.stubError('get', '/recipes/{recipeId}', 'not_shared');
+    await pressButton(/Focaccia/);
+    await disableSharing(context);
+    context.api.stub('get', '/recipes/{recipeId}', () => new Promise(() => undefined));
+
+    context.services.changeSocket.emitChanged();
+    await flushAsyncWork();
+
+    expect(screen.queryByText('Focaccia')).toBeNull();
   });
 
   it('can be saved as an editable copy', async () => {

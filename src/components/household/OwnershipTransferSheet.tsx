@@ -3,24 +3,26 @@ import type { Household } from '../../hooks/useHousehold';
 import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
 import { ActionSheet, type SheetAction } from '../ui';
 
-interface OwnerHandoverSheetProps {
+interface OwnershipTransferSheetProps {
   household: Household;
   isOpen: boolean;
   onClose: () => void;
+  onTransferred?: () => void;
 }
 
-/** Offers an owner who wants to leave the two ways to do so: transfer or deletion. */
-export function OwnerHandoverSheet({
+/** Offers the two ways to end ownership: a transfer to a member, or deletion of the household. */
+export function OwnershipTransferSheet({
   household,
+  onTransferred,
   ...sheetProps
-}: OwnerHandoverSheetProps): ReactElement {
+}: OwnershipTransferSheetProps): ReactElement {
   const { transferOwnership, deleteHousehold } = useHouseholdOwnerActions(household);
   const transferActions = household.members
     .filter((member) => member.role !== 'owner')
     .map((member): SheetAction => ({
       label: `${member.displayName} (@${member.handle})`,
       icon: 'key-outline',
-      onPress: () => transferOwnership(member),
+      onPress: () => transferOwnership(member, onTransferred),
     }));
 
   return (
