@@ -4,7 +4,7 @@ import { useShoppingActions } from '../../hooks/useShoppingActions';
 import { useShoppingRows } from '../../hooks/useShoppingRows';
 import { groupRowsByAisle } from '../../services/shopping/aisles';
 import { spacing } from '../../theme';
-import type { ShoppingRow, ShoppingSection } from '../../types/shopping';
+import type { ShoppingSection } from '../../types/shopping';
 import { ErrorState, ListGroup } from '../ui';
 import { ChecklistRow } from './ChecklistRow';
 import { ChecklistSkeleton, EmptyChecklist } from './EmptyChecklist';

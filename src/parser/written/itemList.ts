@@ -9,8 +9,6 @@ import { splitLines } from './lines';
 
 /** A line break, or a semicolon or comma that is neither in parentheses nor between digits. */
 const ITEM_SEPARATOR = /\n|(?:[;，、،]|(?<!\d),|,(?!\d))(?![^()]*\))/;
-/** The "x" in "lemons x2". */
-const COUNT_SIGN = /\s[x×]\s?(?=\d+$)/i;
 
 function readItemTerms(text: string, lexicon: Lexicon): TermList {
   return mergeAmounts(mergeNumbers(readWords(text, lexicon)));
@@ -45,8 +43,8 @@ export function splitItemList(text: string, language: string): string[] {
   const segments = text
     .split(ITEM_SEPARATOR)
     .flatMap((segment) => splitAtConjunctions(segment, lexicon))
-    .map((segment) => segment.trim().replace(COUNT_SIGN, ' '))
-    .filter((segment) => splitLines(segment, lexicon).length > 0);
+    .map((segment) => segment.trim())
+    .filter((segment) => splitLines(segment, lexicon).some((line) => line.text !== ''));
   const lines: string[] = [];
   for (const segment of segments) {
     const qualifiedLine = isQualifier(segment, lexicon) ? lines.pop() : undefined;
