@@ -19,6 +19,8 @@ export const planRecordType: RecordType<PlanEntry, PlanMutation> = {
   getRecordIds: ({ added, moved, removedIds }) =>
     [...added, ...moved].map((entry) => entry.id).concat(removedIds),
 
+  getDependencyIds: ({ added }) => added.map((entry) => entry.recipeId),
+
   applyMutation({ ownerId, householdId, added, moved, removedIds }, id, storedEntry) {
     const addition = added.find((candidate) => candidate.id === id);
     const entry = storedEntry ?? (addition && { ...addition, ownerId, householdId });
