@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useEffect, useMemo, useRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type FlatListProps, type View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 
@@ -12,7 +12,7 @@ export interface ListScroller<Item> {
     onScrollOffsetChange(offset: number): void;
   };
   scrollToIndex(index: number): void;
-  scrollIntoView(view: MeasurableView | null): void;
+  scrollIntoView(view: MeasurableView | null, bottomMargin?: number): void;
 }
 
 const VIEW_MARGIN = 8;
@@ -29,45 +29,49 @@ export function useListScroller<Item>(): ListScroller<Item> {
   const viewportRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
 
-  function scrollIntoView(view: MeasurableView | null, bottomMargin = VIEW_MARGIN): void {
-    viewportRef.current?.measureInWindow((_viewportX, viewportY, _viewportWidth, viewportHeight) =>
-      view?.measureInWindow((_x, y, _width, height) => {
-        const distanceToTop = y - viewportY - VIEW_MARGIN;
-        const bottomOverflow = y + height + bottomMargin - (viewportY + viewportHeight);
-        const distance = Math.min(distanceToTop, Math.max(0, bottomOverflow));
-        if (distance !== 0)
-          listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current + distance });
-      })
-    );
-  }
+  const scroller = useMemo<ListScroller<Item>>(() => {
+    function scrollIntoView(view: MeasurableView | null, bottomMargin = VIEW_MARGIN): void {
+      viewportRef.current?.measureInWindow(
+        (_viewportX, viewportY, _viewportWidth, viewportHeight) =>
+          view?.measureInWindow((_x, y, _width, height) => {
+            const distanceToTop = y - viewportY - VIEW_MARGIN;
+            const bottomOverflow = y + height + bottomMargin - (viewportY + viewportHeight);
+            const distance = Math.min(distanceToTop, Math.max(0, bottomOverflow));
+            if (distance !== 0)
+              listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current + distance });
+          })
+      );
+    }
 
-  function scrollToIndex(index: number): void {
-    const itemCount = listRef.current?.props.data?.length ?? 0;
-    if (index < itemCount) listRef.current?.scrollToIndex({ index, viewOffset: VIEW_MARGIN });
-  }
+    function scrollToIndex(index: number): void {
+      const itemCount = listRef.current?.props.data?.length ?? 0;
+      if (index < itemCount) listRef.current?.scrollToIndex({ index, viewOffset: VIEW_MARGIN });
+    }
 
-  const scrollToFocusedInput = useEffectEvent(() =>
-    scrollIntoView(TextInput.State.currentlyFocusedInput(), INPUT_MARGIN)
-  );
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToFocusedInput());
-    return () => subscription.remove();
+    return {
+      viewportRef,
+      listProps: {
+        ref: listRef,
+        onScrollOffsetChange(offset) {
+          scrollOffsetRef.current = offset;
+        },
+        // The item has no layout yet. Approaching it makes the list render it.
+        onScrollToIndexFailed({ index, averageItemLength }) {
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+          setTimeout(() => scrollToIndex(index), RETRY_DELAY_MS);
+        },
+      },
+      scrollToIndex,
+      scrollIntoView,
+    };
   }, []);
 
-  return {
-    viewportRef,
-    listProps: {
-      ref: listRef,
-      onScrollOffsetChange(offset) {
-        scrollOffsetRef.current = offset;
-      },
-      // The item has no layout yet. Approaching it makes the list render it.
-      onScrollToIndexFailed({ index, averageItemLength }) {
-        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-        setTimeout(() => scrollToIndex(index), RETRY_DELAY_MS);
-      },
-    },
-    scrollToIndex,
-    scrollIntoView,
-  };
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scroller.scrollIntoView(TextInput.State.currentlyFocusedInput(), INPUT_MARGIN)
+    );
+    return () => subscription.remove();
+  }, [scroller]);
+
+  return scroller;
 }

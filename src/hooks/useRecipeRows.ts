@@ -37,10 +37,10 @@ export interface RecipeRows {
   activeRow: { rowId: string; field: RowField } | null;
   /** The last removal, until a row opens or closes. */
   removal: RowRemoval | null;
-  /** Keeps its identity, so that memoized rows do not render again. */
   actions: RowActions;
 }
 
+/** `rowIds` and `actions` keep their identity while rows open and close. */
 export function useRecipeRows(
   { control, getValues }: UseFormReturn<RecipeFormValues>,
   language: string
@@ -143,9 +143,12 @@ export function useRecipeRows(
     removeStep,
   ]);
 
-  const rowIds = {
-    ingredients: ingredients.map((row) => row.rowId),
-    steps: steps.map((row) => row.rowId),
-  };
+  const rowIds = useMemo(
+    () => ({
+      ingredients: ingredients.map((row) => row.rowId),
+      steps: steps.map((row) => row.rowId),
+    }),
+    [ingredients, steps]
+  );
   return { rowIds, activeRow, removal, actions };
 }

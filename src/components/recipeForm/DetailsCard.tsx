@@ -1,5 +1,5 @@
 import type { ImageSource } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
@@ -16,10 +16,7 @@ interface DetailsCardProps {
   savedPhoto: ImageSource | null;
 }
 
-export const DetailsCard = memo(function DetailsCard({
-  householdId,
-  savedPhoto,
-}: DetailsCardProps): ReactElement {
+export function DetailsCard({ householdId, savedPhoto }: DetailsCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -48,7 +45,7 @@ export const DetailsCard = memo(function DetailsCard({
       <TagsField householdId={householdId} />
     </Card>
   );
-});
+}
 
 /** Stepping below 1 clears the value. */
 function ServingsField(): ReactElement {

@@ -24,6 +24,7 @@ import {
 import { showToast } from '../../utils/toast';
 import { FormHeader, Screen } from '../ui';
 import { DetailsCard } from './DetailsCard';
+import { ActiveRowContext } from './EditableRow';
 import { RowList, type RowListItem } from './RowList';
 import { findFirstInvalidRow } from './sections';
 import { UndoBar } from './UndoBar';
@@ -68,7 +69,7 @@ export function RecipeForm({
     handleSubmit,
     formState: { isDirty, isSubmitting },
   } = form;
-  const rows = useRecipeRows(form, language);
+  const { rowIds, activeRow, removal, actions } = useRecipeRows(form, language);
   const scroller = useListScroller<RowListItem>();
   const detailsRef = useRef<View>(null);
   const [isSaved, setIsSaved] = useState(false);
@@ -112,10 +113,22 @@ export function RecipeForm({
       scroller.scrollIntoView(detailsRef.current);
       return;
     }
-    rows.actions.openRow(row, row.field);
-    const sectionOffset = row.section === 'steps' ? rows.rowIds.ingredients.length + 1 : 0;
+    actions.openRow(row, row.field);
+    const sectionOffset = row.section === 'steps' ? rowIds.ingredients.length + 1 : 0;
     scroller.scrollToIndex(sectionOffset + row.index);
   }
+
+  const listHeader = useMemo(
+    () => (
+      <>
+        {renderHeader?.(actions.appendRow)}
+        <View ref={detailsRef} collapsable={false}>
+          <DetailsCard householdId={householdId} savedPhoto={savedPhoto} />
+        </View>
+      </>
+    ),
+    [actions, householdId, renderHeader, savedPhoto]
+  );
 
   return (
     <FormProvider {...form}>
@@ -130,23 +143,17 @@ export function RecipeForm({
             onSave={() => handleSubmit(saveValues, scrollToFirstError)()}
           />
         }
-        footer={
-          rows.removal && <UndoBar removal={rows.removal} onUndo={rows.actions.undoRemoval} />
-        }
+        footer={removal && <UndoBar removal={removal} onUndo={actions.undoRemoval} />}
       >
-        <RowList
-          language={language}
-          rows={rows}
-          scroller={scroller}
-          header={
-            <>
-              {renderHeader?.(rows.actions.appendRow)}
-              <View ref={detailsRef} collapsable={false}>
-                <DetailsCard householdId={householdId} savedPhoto={savedPhoto} />
-              </View>
-            </>
-          }
-        />
+        <ActiveRowContext value={activeRow}>
+          <RowList
+            header={listHeader}
+            language={language}
+            rowIds={rowIds}
+            actions={actions}
+            scroller={scroller}
+          />
+        </ActiveRowContext>
       </Screen>
     </FormProvider>
   );

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MeasurableView } from '../../hooks/useListScroller';
-import type { RecipeRows, RowField } from '../../hooks/useRecipeRows';
+import type { RowActions, RowField } from '../../hooks/useRecipeRows';
 import { spacing } from '../../theme';
 import type { RowPosition } from '../../utils/recipeRows';
 import { Button, IconButton } from '../ui';
@@ -9,19 +9,22 @@ import { FieldErrors } from './FieldErrors';
 import { IngredientFields, IngredientLineField, StepFields } from './RowFields';
 import { getRowFieldPaths, SECTIONS } from './sections';
 
-interface RowEditorProps {
+export interface RowEditorProps {
   position: RowPosition;
+  /** The number of rows in the section. */
+  rowCount: number;
   focusedField: RowField;
   language: string;
-  rows: RecipeRows;
+  actions: RowActions;
   scrollIntoView: (view: MeasurableView | null) => void;
 }
 
 export function RowEditor({
   position,
+  rowCount,
   focusedField,
   language,
-  rows: { rowIds, actions },
+  actions,
   scrollIntoView,
 }: RowEditorProps): ReactElement {
   const viewRef = useRef<View>(null);
@@ -29,7 +32,7 @@ export function RowEditor({
   const { rowName, moveLabel, maxRowCount } = SECTIONS[section];
 
   function handleLineSubmit(isBlank: boolean): void {
-    if (isBlank || rowIds[section].length >= maxRowCount) actions.closeRow();
+    if (isBlank || rowCount >= maxRowCount) actions.closeRow();
     else actions.addBlankRow(section);
   }
 

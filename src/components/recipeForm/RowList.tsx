@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
@@ -10,8 +10,7 @@ import type { RecipeRows } from '../../hooks/useRecipeRows';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { getDragPositions, type RowPosition, type RowSection } from '../../utils/recipeRows';
 import { AddButton, Text } from '../ui';
-import { CollapsedRow } from './CollapsedRow';
-import { RowEditor } from './RowEditor';
+import { EditableRow } from './EditableRow';
 import { SECTIONS } from './sections';
 
 export interface RowListItem {
@@ -20,10 +19,9 @@ export interface RowListItem {
   position: RowPosition | null;
 }
 
-interface RowListProps {
+interface RowListProps extends Pick<RecipeRows, 'rowIds' | 'actions'> {
   header: ReactNode;
   language: string;
-  rows: RecipeRows;
   scroller: ListScroller<RowListItem>;
 }
 
@@ -32,18 +30,37 @@ const SEPARATOR_ITEM: RowListItem = { key: 'separator', position: null };
 const DRAG_ACTIVATION_DISTANCE = 11;
 
 /** Both sections share one virtualized list, so that a row can be dragged from one to the other. */
-export function RowList({ header, language, rows, scroller }: RowListProps): ReactElement {
+export const RowList = memo(function RowList({
+  header,
+  language,
+  rowIds,
+  actions,
+  scroller,
+}: RowListProps): ReactElement {
   const styles = useStyles();
   const { viewportRef, listProps, scrollIntoView } = scroller;
 
   function createItems(section: RowSection): RowListItem[] {
-    return rows.rowIds[section].map((key, index) => ({ key, position: { section, index } }));
+    return rowIds[section].map((key, index) => ({ key, position: { section, index } }));
   }
 
   function handleDragEnd(drag: DragEndParams<RowListItem>): void {
     if (drag.from === drag.to) return;
-    const { source, target } = getDragPositions(drag, rows.rowIds.ingredients.length);
-    rows.actions.moveRow(source, target);
+    const { source, target } = getDragPositions(drag, rowIds.ingredients.length);
+    actions.moveRow(source, target);
+  }
+
+  function renderAddButton(section: RowSection): ReactElement {
+    const { rowName, maxRowCount } = SECTIONS[section];
+    const isFull = rowIds[section].length >= maxRowCount;
+    return (
+      <AddButton
+        label={isFull ? `Limit of ${maxRowCount} reached` : `Add ${rowName}`}
+        isDisabled={isFull}
+        onPress={() => actions.addBlankRow(section)}
+        style={styles.addButton}
+      />
+    );
   }
 
   function renderItem({
@@ -54,14 +71,15 @@ export function RowList({ header, language, rows, scroller }: RowListProps): Rea
     if (!position) {
       return (
         <>
-          <AddRowButton section="ingredients" rows={rows} />
+          {renderAddButton('ingredients')}
           <Text role="heading" variant="heading" style={styles.heading}>
             Steps
           </Text>
         </>
       );
     }
-    const isLast = position.index === rows.rowIds[position.section].length - 1;
+    const rowCount = rowIds[position.section].length;
+    const isLast = position.index === rowCount - 1;
     return (
       <View
         style={[
@@ -71,23 +89,15 @@ export function RowList({ header, language, rows, scroller }: RowListProps): Rea
           isActive && styles.draggedRow,
         ]}
       >
-        {rows.activeRow?.rowId === key ? (
-          <RowEditor
-            position={position}
-            focusedField={rows.activeRow.field}
-            language={language}
-            rows={rows}
-            scrollIntoView={scrollIntoView}
-          />
-        ) : (
-          <CollapsedRow
-            {...position}
-            isLast={isLast}
-            language={language}
-            actions={rows.actions}
-            onDragStart={drag}
-          />
-        )}
+        <EditableRow
+          rowId={key}
+          position={position}
+          rowCount={rowCount}
+          language={language}
+          actions={actions}
+          scrollIntoView={scrollIntoView}
+          onDragStart={drag}
+        />
         {!isLast && <View style={styles.divider} />}
       </View>
     );
@@ -108,7 +118,7 @@ export function RowList({ header, language, rows, scroller }: RowListProps): Rea
             </Text>
           </>
         }
-        ListFooterComponent={<AddRowButton section="steps" rows={rows} />}
+        ListFooterComponent={renderAddButton('steps')}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         onDragBegin={() => Haptics.selectionAsync()}
         onPlaceholderIndexChange={() => Haptics.selectionAsync()}
@@ -121,21 +131,7 @@ export function RowList({ header, language, rows, scroller }: RowListProps): Rea
       />
     </View>
   );
-}
-
-function AddRowButton({ section, rows }: { section: RowSection; rows: RecipeRows }): ReactElement {
-  const styles = useStyles();
-  const { rowName, maxRowCount } = SECTIONS[section];
-  const isFull = rows.rowIds[section].length >= maxRowCount;
-  return (
-    <AddButton
-      label={isFull ? `Limit of ${maxRowCount} reached` : `Add ${rowName}`}
-      isDisabled={isFull}
-      onPress={() => rows.actions.addBlankRow(section)}
-      style={styles.addButton}
-    />
-  );
-}
+});
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
