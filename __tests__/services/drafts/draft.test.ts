@@ -1,10 +1,11 @@
+import { SAMPLE_TRANSCRIPTS } from '../../../dev/standIns/sampleTranscripts';
 import { BLANK_FORM_VALUES, createRecipeCard } from '../../../src/schemas/recipeForm';
 import { getRowText, parseIngredientRow, parseStepRow } from '../../../src/schemas/recipeFormRows';
 import { extendDraft, getDraftFormValues, isBlankDraft } from '../../../src/services/drafts/draft';
 import { buildDraft, PANCAKE_TRANSCRIPT } from '../../support/buildDraft';
 
-function buildReviewedDraft(transcript = PANCAKE_TRANSCRIPT) {
-  const draft = buildDraft({ transcript });
+function buildReviewedDraft(transcript = PANCAKE_TRANSCRIPT, language = 'en-US') {
+  const draft = buildDraft({ transcript, language });
   return { ...draft, formValues: getDraftFormValues(draft) };
 }
 
@@ -12,7 +13,30 @@ function appendSpeech(draft, speech: string) {
   return extendDraft(draft, `${draft.transcript} ${speech}`).formValues;
 }
 
+function summarizeCard({ title, servings, ingredients, steps }) {
+  return {
+    title,
+    servings,
+    ingredients: ingredients.map(getRowText).sort(),
+    steps: steps.map(getRowText),
+  };
+}
+
 describe('extendDraft', () => {
+  it.each(Object.entries(SAMPLE_TRANSCRIPTS))(
+    'gives an unedited %s card the rows of one dictation, wherever it resumes',
+    (language, transcript) => {
+      const expected = summarizeCard(getDraftFormValues(buildDraft({ transcript, language })));
+
+      const summaries = [...transcript.matchAll(/[ 。]/g)].map(({ index }) => {
+        const draft = buildReviewedDraft(transcript.slice(0, index), language);
+        return summarizeCard(extendDraft(draft, transcript).formValues);
+      });
+
+      expect(summaries).toEqual(summaries.map(() => expected));
+    }
+  );
+
   it('keeps the edited details and the photo', () => {
     const draft = buildReviewedDraft();
     const details = {
