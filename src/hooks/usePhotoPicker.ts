@@ -6,7 +6,7 @@ import { showToast } from '../utils/toast';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
-interface PhotoPickerControls {
+export interface PhotoPickerControls {
   isPicking: boolean;
   pickPhoto(origin: PhotoOrigin): void;
 }

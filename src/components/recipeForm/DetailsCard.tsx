@@ -1,4 +1,3 @@
-import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -7,16 +6,15 @@ import { MAX_FONT_SCALE, spacing, textStyles } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { Card, Stepper, Text } from '../ui';
 import { FieldErrors } from './FieldErrors';
-import { PhotoField } from './PhotoField';
+import { PhotoField, type PhotoFieldProps } from './PhotoField';
 import { RuledField } from './RuledField';
 import { TagsField } from './TagsField';
 
-interface DetailsCardProps {
+interface DetailsCardProps extends PhotoFieldProps {
   householdId: string | null;
-  savedPhoto: ImageSource | null;
 }
 
-export function DetailsCard({ householdId, savedPhoto }: DetailsCardProps): ReactElement {
+export function DetailsCard({ householdId, ...photoProps }: DetailsCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -31,7 +29,7 @@ export function DetailsCard({ householdId, savedPhoto }: DetailsCardProps): Reac
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
           style={textStyles.heading}
         />
-        <PhotoField savedPhoto={savedPhoto} />
+        <PhotoField {...photoProps} />
       </View>
       <FieldErrors names={['title']} />
       <View style={[styles.row, styles.wrappingRow]}>

@@ -2,15 +2,19 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import type { PhotoPickerControls } from '../../hooks/usePhotoPicker';
 import { useSession } from '../../hooks/useSession';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
 import { createThemedStyles, MAX_FONT_SCALE, radius, useColors } from '../../theme';
 import { ActionSheet, Icon, Text, Touchable, type SheetAction } from '../ui';
 
+export interface PhotoFieldProps extends PhotoPickerControls {
+  savedPhoto: ImageSource | null;
+}
+
 const PHOTO_SIZE = 76;
 
-export function PhotoField({ savedPhoto }: { savedPhoto: ImageSource | null }): ReactElement {
+export function PhotoField({ savedPhoto, isPicking, pickPhoto }: PhotoFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { photoDirectory } = useSession();
@@ -18,7 +22,6 @@ export function PhotoField({ savedPhoto }: { savedPhoto: ImageSource | null }): 
   const { value: photoChange, onChange } = useController<RecipeFormValues, 'photoChange'>({
     name: 'photoChange',
   }).field;
-  const { isPicking, pickPhoto } = usePhotoPicker((fileName) => onChange({ fileName }));
   const pickedPhotoUri = photoChange?.fileName
     ? photoDirectory.getFileUri(photoChange.fileName)
     : null;

@@ -13,6 +13,7 @@ import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useListScroller } from '../../hooks/useListScroller';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useRecipeRows, type RowActions } from '../../hooks/useRecipeRows';
 import { useSession } from '../../hooks/useSession';
 import {
@@ -70,6 +71,9 @@ export function RecipeForm({
     formState: { isDirty, isSubmitting },
   } = form;
   const { rowIds, activeRow, removal, actions } = useRecipeRows(form, language);
+  const { isPicking, pickPhoto } = usePhotoPicker((fileName) =>
+    form.setValue('photoChange', { fileName }, { shouldDirty: true })
+  );
   const scroller = useListScroller<RowListItem>();
   const detailsRef = useRef<View>(null);
   const [isSaved, setIsSaved] = useState(false);
@@ -91,6 +95,10 @@ export function RecipeForm({
   }, [isSaved]);
 
   async function saveValues(values: RecipeFormValues): Promise<void> {
+    if (isPicking) {
+      showToast('Your photo is still loading. Save again in a moment.', { tone: 'info' });
+      return;
+    }
     try {
       const fileName = values.photoChange?.fileName;
       const photoUri = fileName && photoDirectory.getFileUri(fileName);
@@ -123,11 +131,16 @@ export function RecipeForm({
       <>
         {renderHeader?.(actions.appendRow)}
         <View ref={detailsRef} collapsable={false}>
-          <DetailsCard householdId={householdId} savedPhoto={savedPhoto} />
+          <DetailsCard
+            householdId={householdId}
+            savedPhoto={savedPhoto}
+            isPicking={isPicking}
+            pickPhoto={pickPhoto}
+          />
         </View>
       </>
     ),
-    [actions, householdId, renderHeader, savedPhoto]
+    [actions, householdId, isPicking, pickPhoto, renderHeader, savedPhoto]
   );
 
   return (

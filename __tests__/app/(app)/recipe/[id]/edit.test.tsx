@@ -183,6 +183,44 @@ it('stores a camera photo on Save', async () => {
   expect(session.photoDirectory.getFileUri(localPhoto.fileName)).toBe(PHOTO_URI);
 });
 
+it('stores the second photo if it replaces the first before Save', async () => {
+  const { loadSavedRecipe, services, session } = await renderEdit();
+  services.photoPicker.store.setState({ photoUri: 'file:///first.jpg' });
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+  services.photoPicker.store.setState({ photoUri: PHOTO_URI });
+
+  await pressButton('Change photo');
+  await pressButton('Take a photo');
+  await pressButton('Save');
+
+  const { localPhoto } = await loadSavedRecipe();
+  expect(session.photoDirectory.getFileUri(localPhoto.fileName)).toBe(PHOTO_URI);
+});
+
+it('does not save while the picked photo is loading', async () => {
+  const { recipe, services } = await renderEdit();
+  jest.spyOn(services.photoPicker, 'pickPhoto').mockReturnValueOnce(new Promise(() => {}));
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/photo is still loading/)).toBeOnTheScreen();
+  expect(screen).toHavePathname(`/recipe/${recipe.id}/edit`);
+});
+
+it('asks before discarding a picked photo', async () => {
+  const { services } = await renderEdit();
+  services.photoPicker.store.setState({ photoUri: PHOTO_URI });
+  await pressButton('Add photo');
+  await pressButton('Take a photo');
+
+  await pressButton('Cancel');
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+});
+
 it('offers Settings if the camera is denied', async () => {
   const { services } = await renderEdit();
   services.photoPicker.store.setState({ isCameraAllowed: false });
