@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { createAccount } from './support/accounts';
+import { API_URL } from './support/environment';
 import { setNetworkMode, test } from './support/fixtures';
+import { expectPhotoHeight, uploadRecipeWithPhoto } from './support/photos';
 import { fetchRecipeTitles, uploadRecipe } from './support/recipes';
 import { openRecipeEditor } from './support/recipeScreen';
 
@@ -29,6 +31,25 @@ test('an offline edit that loses a conflict can be restored from its notice', as
   await offlinePage.getByRole('button', { name: 'Restore this version' }).click();
 
   await expect(onlinePage.getByRole('heading', { name: 'Waffles' })).toBeVisible();
+});
+
+test('a photo from another device shows offline without having been opened', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  await uploadRecipeWithPhoto(account);
+  const page = await openDevice(account);
+  // The card switches from the server's thumbnail to the stored file once the download is complete.
+  await expectPhotoHeight(page, 1600);
+
+  await setNetworkMode(page, 'offline');
+  // expo-image bypasses the network stand-in.
+  await page.route(`${API_URL}/photos/**`, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: 'Ciabatta' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Ciabatta' })).toBeVisible();
+  await expectPhotoHeight(page, 1600);
 });
 
 test('a recipe that exceeds the quota stays on the phone and syncs after an upgrade', async ({

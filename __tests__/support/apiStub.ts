@@ -29,14 +29,22 @@ export function createApiStub() {
   const receivedRequests: ReceivedRequest[] = [];
 
   return {
-    /** Answers with `body`, or with 204 if it is undefined. The latest matching stub applies. */
+    /**
+     * Answers with `body` as JSON, or with 204 if it is undefined. A function can also return a
+     * `Response`. The latest matching stub applies.
+     */
     stub<M extends Method, P extends Path<M>, Body = MethodResponse<ApiClient, M, P>>(
       method: M,
       path: P,
-      body?: NoInfer<Body> | ((request: StubbedRequest) => NoInfer<Body | Promise<Body>>)
+      body?:
+        | NoInfer<Body>
+        | ((request: StubbedRequest) => NoInfer<Body | Response | Promise<Body | Response>>)
     ) {
       async function createResponse(request: StubbedRequest) {
         const data = typeof body === 'function' ? await (body as CallableFunction)(request) : body;
+        if (data instanceof Response) {
+          return data;
+        }
         return data === undefined ? new Response(null, { status: 204 }) : createJson(data, 200);
       }
       stubs.unshift({ method, path, createResponse });
@@ -47,8 +55,7 @@ export function createApiStub() {
         if (reason === 'offline') {
           throw new TypeError('Network request failed');
         }
-        // The client acts on `reason`, not on the status code.
-        return createJson({ reason, message: `Stubbed ${reason}.` }, 400);
+        return createErrorResponse(reason);
       }
       stubs.unshift({ method, path, createResponse });
     },
@@ -71,6 +78,11 @@ export function createApiStub() {
 }
 
 export type ApiStub = ReturnType<typeof createApiStub>;
+
+export function createErrorResponse(reason: ErrorReason) {
+  // The client acts on `reason`, not on the status code.
+  return createJson({ reason, message: `Stubbed ${reason}.` }, 400);
+}
 
 function createJson(data: unknown, status: number) {
   const headers = { 'Content-Type': 'application/json' };

@@ -2,7 +2,7 @@ import { createNodeSessionManager, type NodeSessionManager } from '../../dev/sta
 import { recipeRecordType } from '../../src/services/recipes/recipeRecordType';
 import type { RecipeResponse } from '../../src/services/recipes/recipeRequests';
 import type { Recipe } from '../../src/types/recipe';
-import { createApiStub, type ApiStub } from './apiStub';
+import { createApiStub, type ApiStub, type StubbedRequest } from './apiStub';
 import { buildChangePage, buildRecipe, buildUser } from './factories';
 import { seedRecords } from './testDatabase';
 
@@ -30,15 +30,17 @@ export function buildRecipeResponse(
   return { recipe, lastMutationId, changedElsewhere: false, superseded: null, ...overrides };
 }
 
+export function buildAcceptedSave({ body, params }: StubbedRequest): RecipeResponse {
+  return buildRecipeResponse(
+    buildRecipe({
+      ...(body.recipe as Partial<Recipe>),
+      id: params.recipeId,
+      lastMutationId: String(body.mutationId),
+    })
+  );
+}
+
 /** Makes `api` accept every save without a conflict. */
 export function stubAcceptedSaves(api: ApiStub) {
-  api.stub('put', '/recipes/{recipeId}', ({ body, params }) =>
-    buildRecipeResponse(
-      buildRecipe({
-        ...(body.recipe as Partial<Recipe>),
-        id: params.recipeId,
-        lastMutationId: String(body.mutationId),
-      })
-    )
-  );
+  api.stub('put', '/recipes/{recipeId}', buildAcceptedSave);
 }

@@ -14,13 +14,16 @@ export function createBrowserFileStorage(): FileStorage {
         await directory.importFile(URL.createObjectURL(blob), fileName);
       }
 
+      async function saveBlob(fileName: string, blob: Blob): Promise<void> {
+        await indexedDb.set(fileName, blob, blobStore);
+        await directory.importFile(URL.createObjectURL(blob), fileName);
+      }
+
       return {
         ...directory,
-        async importFile(sourceUri, fileName) {
-          const blob = await (await fetch(sourceUri)).blob();
-          await indexedDb.set(fileName, blob, blobStore);
-          await directory.importFile(URL.createObjectURL(blob), fileName);
-        },
+        importFile: async (sourceUri, fileName) =>
+          saveBlob(fileName, await (await fetch(sourceUri)).blob()),
+        writeFile: (fileName, content) => saveBlob(fileName, new Blob([content])),
         async deleteFile(fileName) {
           await indexedDb.del(fileName, blobStore);
           await directory.deleteFile(fileName);

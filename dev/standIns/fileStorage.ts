@@ -1,6 +1,6 @@
 import type { FileStorage } from '../../src/services/device/fileStorage';
 
-/** Keeps each file's source URI in place of its content. `readFile` supports `data:` URIs. */
+/** Stores a URI for each file instead of its content. `readFile` supports `data:` and `blob:`. */
 export function createMemoryFileStorage(): FileStorage {
   const directories = new Map<string, Map<string, string>>();
 
@@ -19,6 +19,8 @@ export function createMemoryFileStorage(): FileStorage {
 
       return {
         importFile: async (sourceUri, fileName) => void sourceUris.set(fileName, sourceUri),
+        writeFile: async (fileName, content) =>
+          void sourceUris.set(fileName, URL.createObjectURL(new Blob([content]))),
         getFileUri,
         readFile: async (fileName) => (await fetch(getFileUri(fileName))).blob(),
         listFileNames: async () => [...sourceUris.keys()],

@@ -45,7 +45,7 @@ export function createAppSessionManager(
       await restartQueries(queryClient, queryKey);
     },
 
-    onSyncAttempt: (hasSucceeded) => useSyncStore.setState({ isOffline: !hasSucceeded }),
+    onSyncAttempt: (outcome) => useSyncStore.setState(outcome),
 
     async onEnd(status) {
       useSessionStore.setState({ status });

@@ -11,7 +11,7 @@ export type RecipeSource = Recipe['source'];
 /** The fields that an edit replaces. */
 export type RecipeContent = Omit<ApiSchemas['RecipeVersion'], 'updatedAt'>;
 
-/** A photo that was attached on this device. */
+/** A photo file on this device, either attached here or downloaded. */
 export interface LocalPhoto {
   fileName: string;
   /** Why the last upload attempt failed. */

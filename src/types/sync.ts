@@ -29,9 +29,15 @@ export type Notice = NoticeContent & { id: number };
 
 export type RestorableNotice = Extract<Notice, { kind: 'changedElsewhere' }>;
 
-export interface SyncStatus {
-  /** Whether the last attempt to sync failed. */
+/** The result of the last attempt to sync. */
+export interface SyncOutcome {
+  /** Whether the attempt ended early, so that the local records may be outdated. */
   isOffline: boolean;
+  /** Whether a pull or a mutation got a 5xx. */
+  hasServerError: boolean;
+}
+
+export interface SyncStatus extends SyncOutcome {
   /** False until this device has pulled every scope once. */
   hasSynced: boolean;
   /** The number of records and photos that wait to be sent. */

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { loadRecipe } from '../../../src/services/database/recipeRepository';
 import { updateRecipe } from '../../../src/services/recipes/recipeActions';
 import { loadSyncStatus } from '../../../src/services/sync/syncStatus';
@@ -8,6 +7,7 @@ import {
   startTestSession,
   stubAcceptedSaves,
 } from '../../support/testSession';
+import { waitUntil } from '../../support/waitUntil';
 
 const PHOTO_URI = 'data:image/jpeg;base64,/9j/2Q==';
 const recipe = buildRecipe();
@@ -32,19 +32,6 @@ function stubSuspendedUpload(api) {
       () => new Promise((resolve) => resolveStart(() => resolve({ photoKey: 'photo-key' })))
     );
   });
-}
-
-/** Uploads run in the background, so this polls until `assertion` passes. */
-async function waitUntil(assertion: () => unknown, remainingAttemptCount = 500) {
-  try {
-    await assertion();
-  } catch (error) {
-    if (remainingAttemptCount === 0) {
-      throw error;
-    }
-    await setTimeout(10);
-    await waitUntil(assertion, remainingAttemptCount - 1);
-  }
 }
 
 function waitForStatus(database, expectedStatus) {

@@ -8,6 +8,7 @@ import { createApiStub } from '../../support/apiStub';
 import { buildRecipeContent, buildUser } from '../../support/factories';
 
 const user = buildUser();
+const otherUser = buildUser({ id: 'other-user-id', email: 'other@example.com' });
 const CREATION = {
   content: buildRecipeContent(),
   source: 'manual',
@@ -135,11 +136,35 @@ describe('after a 401', () => {
     expect(listener.onStart.mock.calls[1][1].syncStatus).toMatchObject({ pendingCount: 2 });
   });
 
+  it('reports a sign-out, which clears the caches, when another user signs in', async () => {
+    const { listener, signIn, expireSessionWithChanges } = setUpManager();
+    await expireSessionWithChanges();
+
+    await signIn(otherUser);
+
+    expect(listener.onEnd).toHaveBeenLastCalledWith('signedOut');
+  });
+
+  it.each([
+    ['keeps', 'another address', otherUser, 1],
+    ['deletes', 'the same address', { ...otherUser, email: user.email }, 0],
+  ])(
+    '%s the data when a new user id signs in with %s',
+    async (_result, _address, nextUser, expectedCount) => {
+      const { signIn, expireSessionWithChanges } = setUpManager();
+      await expireSessionWithChanges();
+
+      await signIn(nextUser);
+
+      expect(await countPersonalRecipes((await signIn()).session.database)).toBe(expectedCount);
+    }
+  );
+
   it('shows another user none of the data', async () => {
     const { signIn, expireSessionWithChanges } = setUpManager();
     await expireSessionWithChanges();
 
-    const { session, snapshot } = await signIn(buildUser({ id: 'other-user-id' }));
+    const { session, snapshot } = await signIn(otherUser);
 
     expect(await countPersonalRecipes(session.database)).toBe(0);
     expect(snapshot.syncStatus).toMatchObject({ pendingCount: 0 });

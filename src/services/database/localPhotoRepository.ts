@@ -2,13 +2,18 @@ import type { ErrorReason } from '../../types/api';
 import type { SqlExecutor } from './database';
 import { countRows } from './recordRepository';
 
-// A row of local_photos waits for upload while its photo_key is null. It stays after the upload,
-// so that the photo shows offline for as long as the recipe has that key.
+// A row of local_photos is pending upload while its photo_key is null. With a key, its file is an
+// uploaded or downloaded photo, which shows for as long as the recipe has that key.
 
 export interface PhotoUpload {
   recipeId: string;
   fileName: string;
   failureReason: ErrorReason | null;
+}
+
+export interface PhotoDownload {
+  recipeId: string;
+  photoKey: string;
 }
 
 const SELECT_PENDING_UPLOADS = `
@@ -97,7 +102,34 @@ export function markAttachmentFailed(
 }
 
 export function clearUploadFailures(executor: SqlExecutor): Promise<void> {
-  return executor.executeStatement('UPDATE local_photos SET failure_reason = NULL');
+  return executor.executeStatement(
+    'UPDATE local_photos SET failure_reason = NULL WHERE photo_key IS NULL'
+  );
+}
+
+/** Lists the recipes' photos that this device has no file for, newest recipe first. */
+export function listPendingDownloads(executor: SqlExecutor): Promise<PhotoDownload[]> {
+  return executor.queryRows(
+    `SELECT id AS recipeId, photo_key AS photoKey FROM recipes
+     WHERE photo_key IS NOT NULL AND NOT EXISTS (
+       SELECT 1 FROM local_photos AS photo
+       WHERE recipe_id = id AND (photo.photo_key IS NULL OR photo.photo_key = recipes.photo_key)
+     )
+     ORDER BY created_at DESC`
+  );
+}
+
+/** Does not replace a photo that the user attached during the download. */
+export function markDownloadCompleted(
+  executor: SqlExecutor,
+  { recipeId, photoKey }: PhotoDownload,
+  fileName: string
+): Promise<void> {
+  return executor.executeStatement(
+    `INSERT INTO local_photos (recipe_id, file_name, photo_key) VALUES (?1, ?2, ?3)
+     ON CONFLICT DO UPDATE SET file_name = ?2, photo_key = ?3 WHERE photo_key IS NOT NULL`,
+    [recipeId, fileName, photoKey]
+  );
 }
 
 /** Deletes the rows whose recipe was deleted or has another photo, once that change has synced. */

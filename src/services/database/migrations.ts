@@ -12,6 +12,7 @@ const INITIAL_SCHEMA = `
     data TEXT NOT NULL
   );
   CREATE INDEX recipes_by_scope ON recipes (household_id, created_at, id);
+  CREATE INDEX recipes_with_photo ON recipes (created_at, id, photo_key) WHERE photo_key IS NOT NULL;
 
   CREATE TABLE recipe_tags (
     recipe_row_id INTEGER NOT NULL REFERENCES recipes ON DELETE CASCADE,
@@ -21,13 +22,16 @@ const INITIAL_SCHEMA = `
   ) WITHOUT ROWID;
   CREATE INDEX recipe_tags_by_scope ON recipe_tags (household_id, tag);
 
+  -- The rowid is -recipes.row_id: results are newest first, and FTS5 is faster in ascending order.
   CREATE VIRTUAL TABLE recipe_search USING fts5 (
     trigrams, content = '', contentless_delete = 1,
     -- Splits on spaces only.
     tokenize = "unicode61 remove_diacritics 0 categories 'C* L* M* N* P* S*'"
   );
+  -- FTS5 skips non-matching rows a page at a time, so small pages speed up multi-term queries.
+  INSERT INTO recipe_search (recipe_search, rank) VALUES ('pgsz', 500);
   CREATE TRIGGER delete_recipe_search_row AFTER DELETE ON recipes BEGIN
-    DELETE FROM recipe_search WHERE rowid = old.row_id;
+    DELETE FROM recipe_search WHERE rowid = -old.row_id;
   END;
 
   CREATE TABLE local_photos (
@@ -36,6 +40,7 @@ const INITIAL_SCHEMA = `
     photo_key TEXT,
     failure_reason TEXT
   );
+  CREATE INDEX local_photos_by_key ON local_photos (photo_key);
 
   CREATE TABLE plan_entries (
     id TEXT PRIMARY KEY,
@@ -59,6 +64,7 @@ const INITIAL_SCHEMA = `
     rejection_reason TEXT,
     mutation TEXT NOT NULL
   );
+  CREATE INDEX rejected_outbox_entries ON outbox (sequence) WHERE rejection_reason IS NOT NULL;
 
   CREATE TABLE outbox_records (
     record_id TEXT NOT NULL,

@@ -94,7 +94,8 @@ export function countOutboxRecords(
 ): Promise<number> {
   return countRows(
     executor,
-    `SELECT DISTINCT record_id FROM outbox JOIN outbox_records USING (sequence)
-     WHERE rejection_reason IS ${state === 'pending' ? 'NULL' : 'NOT NULL'}`
+    `SELECT DISTINCT record_id FROM outbox_records
+     WHERE sequence ${state === 'pending' ? 'NOT IN' : 'IN'}
+       (SELECT sequence FROM outbox WHERE rejection_reason IS NOT NULL)`
   );
 }

@@ -10,7 +10,7 @@ export function saveSearchRow(
 ): Promise<void> {
   return executor.executeStatement(
     `INSERT OR REPLACE INTO recipe_search (rowid, trigrams)
-     VALUES ((SELECT row_id FROM recipes WHERE id = ?), ?)`,
+     VALUES ((SELECT -row_id FROM recipes WHERE id = ?), ?)`,
     [recipeId, trigrams]
   );
 }
@@ -24,8 +24,8 @@ export function listMatchingRecipes(
   return queryJsonRows(
     executor,
     `SELECT ${LOCAL_RECIPE_JSON} AS data
-     FROM recipe_search(?) JOIN recipes ON row_id = recipe_search.rowid
-     ORDER BY recipe_search.rowid DESC LIMIT ?`,
+     FROM recipe_search(?) JOIN recipes ON row_id = -recipe_search.rowid
+     ORDER BY recipe_search.rowid LIMIT ?`,
     [expression, limit]
   );
 }

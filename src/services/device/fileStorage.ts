@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 export interface FileDirectory {
   /** Copies the file at `sourceUri` into the directory. */
   importFile(sourceUri: string, fileName: string): Promise<void>;
+  writeFile(fileName: string, content: ArrayBuffer): Promise<void>;
   /** The URI can change when the app is updated, so persist `fileName` instead. */
   getFileUri(fileName: string): string;
   readFile(fileName: string): Promise<Blob>;
@@ -24,6 +25,8 @@ export const fileStorage: FileStorage = {
 
     return {
       importFile: (sourceUri, fileName) => new File(sourceUri).copy(new File(directory, fileName)),
+      writeFile: async (fileName, content) =>
+        new File(directory, fileName).write(new Uint8Array(content)),
       getFileUri: (fileName) => new File(directory, fileName).uri,
       readFile: async (fileName) => new File(directory, fileName),
       listFileNames: async () => directory.list().map((entry) => entry.name),

@@ -1,22 +1,15 @@
 import { ApiError, isTransientReason } from '../api/apiError';
-import { readData, type ApiClient } from '../api/client';
-import type { Database } from '../database/database';
+import { readData } from '../api/client';
 import {
   listReadyUploads,
   markUploadCompleted,
   markUploadFailed,
   type PhotoUpload,
 } from '../database/localPhotoRepository';
-import type { FileDirectory } from '../device/fileStorage';
 import { createPhotoMutation } from '../recipes/recipeMutation';
 import { recipeRecordType } from '../recipes/recipeRecordType';
 import { enqueueMutation } from '../sync/localRecords';
-
-interface UploadContext {
-  api: ApiClient;
-  database: Database;
-  photoDirectory: FileDirectory;
-}
+import { transferPhotos, type PhotoContext } from './photoTransfers';
 
 interface UploadListener {
   /** Called when a photo is on the server and the mutation that attaches it is in the outbox. */
@@ -24,31 +17,33 @@ interface UploadListener {
   onFailure: () => void;
 }
 
-/** Uploads the queued photos, except rejected ones, in turn. Throws at the first transient failure. */
+/** Uploads the queued photos, except rejected ones. */
 export async function uploadPhotos(
-  context: UploadContext,
+  context: PhotoContext,
+  signal: AbortSignal,
   { onUpload, onFailure }: UploadListener
 ): Promise<void> {
   const uploads = (await listReadyUploads(context.database)).filter(
     ({ failureReason }) => failureReason === null || isTransientReason(failureReason)
   );
-  for (const upload of uploads) {
+  await transferPhotos(uploads, signal, async (upload) => {
     try {
       await uploadPhoto(context, upload);
       onUpload();
-    } catch (error) {
-      const reason = error instanceof ApiError ? error.reason : 'invalid_photo';
-      await markUploadFailed(context.database, upload, reason);
+    } catch (cause) {
+      const error =
+        cause instanceof ApiError
+          ? cause
+          : new ApiError('invalid_photo', `Cannot upload ${upload.fileName}.`, { cause });
+      await markUploadFailed(context.database, upload, error.reason);
       onFailure();
-      if (isTransientReason(reason)) {
-        throw error;
-      }
+      throw error;
     }
-  }
+  });
 }
 
 async function uploadPhoto(
-  { api, database, photoDirectory }: UploadContext,
+  { api, database, photoDirectory }: PhotoContext,
   upload: PhotoUpload
 ): Promise<void> {
   const formData = new FormData();

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
-import type { Account } from '../../types/account';
+import type { Account, User } from '../../types/account';
 import type { ApiSchemas } from '../../types/api';
+import type { SyncOutcome } from '../../types/sync';
 import { loadAccount, mergeAccount } from '../database/accountRepository';
 import { loadSetting, saveSetting } from '../database/settingsRepository';
 import type { Credentials } from '../device/credentialStorage';
@@ -31,10 +32,12 @@ export interface SessionListener {
   onStart(session: Session, snapshot: SessionSnapshot): void;
   /** Called after the database has changed. A local write waits for it. */
   onChange(snapshot: SessionSnapshot): Promise<void>;
-  onSyncAttempt(hasSucceeded: boolean): void;
+  onSyncAttempt(outcome: SyncOutcome): void;
   /** `expired` follows a 401, and leaves the account's data on the device. */
   onEnd(status: 'signedOut' | 'expired'): Promise<void>;
 }
+
+type ExpiredSession = Session & Pick<User, 'email'>;
 
 type SessionServices = Pick<
   Services,
@@ -49,7 +52,7 @@ export function createSessionManager(
   const mutex = new Mutex();
   let activeSession: Session | null = null;
   // Deleting the account revokes the token, so a 401 can arrive just before `signOut` is called.
-  let expiredSession: Session | null = null;
+  let expiredSession: ExpiredSession | null = null;
 
   async function startSession(credentials: Credentials, storage: AccountStorage): Promise<void> {
     // Requests that are in flight when a session ends still call these.
@@ -60,9 +63,9 @@ export function createSessionManager(
           await listener.onChange(snapshot);
         }
       },
-      onSyncAttempt(hasSucceeded) {
+      onSyncAttempt(outcome) {
         if (session === activeSession) {
-          listener.onSyncAttempt(hasSucceeded);
+          listener.onSyncAttempt(outcome);
         }
       },
       onUnauthorized: () => void mutex.runExclusive(() => expireSession(session)),
@@ -99,12 +102,27 @@ export function createSessionManager(
 
   async function signIn({ token, user }: ApiSchemas['SignInResponse']): Promise<void> {
     await closeSession();
+    await releaseExpiredSession(user);
     const storage = await openAccountStorage(services, user.id);
     const household = (await loadSetting(storage.database, 'account'))?.household ?? null;
     await saveSetting(storage.database, 'account', { user, household });
     const credentials = { userId: user.id, token };
     await credentialStorage.saveCredentials(credentials);
     await startSession(credentials, storage);
+  }
+
+  /** Another account's unsynced changes stay on the device, unless that account was deleted. */
+  async function releaseExpiredSession(nextUser: User): Promise<void> {
+    const session = expiredSession;
+    expiredSession = null;
+    if (session === null || session.userId === nextUser.id) {
+      return;
+    }
+    await listener.onEnd('signedOut');
+    // An address gets a new user id only after its account is deleted.
+    if (nextUser.email !== null && nextUser.email === session.email) {
+      await session.deleteStorage();
+    }
   }
 
   async function signOut(): Promise<void> {
@@ -122,7 +140,8 @@ export function createSessionManager(
   /** Keeps the credentials, so that after a restart the data can still be resumed or deleted. */
   async function expireSession(session: Session): Promise<void> {
     if (session === activeSession) {
-      expiredSession = session;
+      const { user } = await loadAccount(session.database);
+      expiredSession = { ...session, email: user.email };
       await Promise.all([closeSession(), listener.onEnd('expired')]);
     }
   }

@@ -26,6 +26,8 @@ export interface RecordType<
   selectRecords(page: ChangePage): Item[];
   /** Returns the ids of all records that `mutation` can create, change or delete. */
   getRecordIds(mutation: Mutation): string[];
+  /** Returns the ids of other records whose earlier mutations must reach the server first. */
+  getDependencyIds?(mutation: Mutation): string[];
   /** Returns the record `id` as it is after `mutation`. Null means that it does not exist. */
   applyMutation(mutation: Mutation, id: string, record: Item | null): Item | null;
   sendMutation(context: SyncContext, mutation: Mutation): Promise<Result>;

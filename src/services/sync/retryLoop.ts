@@ -7,11 +7,15 @@ export interface RetryLoop {
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-/** Runs `task` on request, never concurrently, and retries it with backoff while it throws. */
-export function createRetryLoop(task: () => Promise<void>): RetryLoop {
+/**
+ * Runs `task` on request, never concurrently, and retries it with backoff while it throws.
+ * `signal` aborts when the loop stops.
+ */
+export function createRetryLoop(task: (signal: AbortSignal) => Promise<void>): RetryLoop {
+  const controller = new AbortController();
+  const { signal } = controller;
   let lastRun = Promise.resolve();
   let isRunQueued = false;
-  let isStopped = false;
   let failureCount = 0;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -26,11 +30,11 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
   async function attemptTask(): Promise<void> {
     isRunQueued = false;
     clearTimeout(retryTimeoutId);
-    if (isStopped) {
+    if (signal.aborted) {
       return;
     }
     try {
-      await task();
+      await task(signal);
       failureCount = 0;
     } catch {
       scheduleRetry();
@@ -38,7 +42,7 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
   }
 
   function scheduleRetry(): void {
-    if (isStopped) {
+    if (signal.aborted) {
       return;
     }
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
@@ -50,7 +54,7 @@ export function createRetryLoop(task: () => Promise<void>): RetryLoop {
   return {
     runTask,
     stop() {
-      isStopped = true;
+      controller.abort();
       clearTimeout(retryTimeoutId);
     },
   };

@@ -1,8 +1,10 @@
-import type { ChangePage } from '../../types/sync';
+import type { ChangePage, SyncOutcome } from '../../types/sync';
+import { hasErrorReason } from '../api/apiError';
 import type { SqlExecutor } from '../database/database';
 import { clearUploadFailures } from '../database/localPhotoRepository';
 import { loadSetting, saveSetting } from '../database/settingsRepository';
-import type { FileDirectory } from '../device/fileStorage';
+import { downloadPhotos } from '../photos/downloadPhotos';
+import type { PhotoContext } from '../photos/photoTransfers';
 import { uploadPhotos } from '../photos/uploadPhotos';
 import { pullChanges } from './pullChanges';
 import { pushMutations } from './pushMutations';
@@ -22,57 +24,81 @@ export interface SyncEngine {
 export interface SyncListener {
   /** Called after the database has changed. Must not reject. */
   onChange(): Promise<void>;
-  onSyncAttempt(hasSucceeded: boolean): void;
+  onSyncAttempt(outcome: SyncOutcome): void;
 }
 
-/** Photos have their own loop, so that a slow upload never delays text. */
+/** Uploads and downloads have their own loops, so that a slow photo never delays text. */
 export function createSyncEngine(
-  context: SyncContext & { photoDirectory: FileDirectory },
+  context: SyncContext & PhotoContext,
   listener: SyncListener
 ): SyncEngine {
   const { database } = context;
   const recordLoop = createRetryLoop(runSyncCycle);
-  const photoLoop = createRetryLoop(runUploadCycle);
-  let shouldResendRejected = false;
+  const uploadLoop = createRetryLoop((signal) =>
+    uploadPhotos(context, signal, { onUpload: handleUpload, onFailure: reportChange })
+  );
+  const downloadLoop = createRetryLoop((signal) => downloadPhotos(context, signal, reportChange));
+  /** The access key with which the rejected mutations were last resent. */
   let lastAccessKey: string | null = null;
+  let shouldCheckDownloads = true;
 
-  const reportChange = (): void => void listener.onChange();
-
-  async function runSyncCycle(): Promise<void> {
-    try {
-      await pushAndPull();
-    } catch (error) {
-      listener.onSyncAttempt(false);
-      throw error;
-    }
-    listener.onSyncAttempt(true);
-    void photoLoop.runTask();
+  function reportChange(): void {
+    void listener.onChange();
   }
 
-  async function pushAndPull(): Promise<void> {
-    const includesRejected = shouldResendRejected;
-    shouldResendRejected = false;
-    await pushMutations(context, { includesRejected, onChange: reportChange });
+  function handleRecordChange(): void {
+    shouldCheckDownloads = true;
+    reportChange();
+  }
 
-    const accessKey = getAccessKey(await pullChanges(context, reportChange));
+  function handleUpload(): void {
+    reportChange();
+    void recordLoop.runTask();
+  }
+
+  async function runSyncCycle(): Promise<void> {
+    const isPushComplete = await pushAndPull().catch((error: unknown) => {
+      const hasServerError = hasErrorReason(error, 'server_error');
+      listener.onSyncAttempt({ isOffline: true, hasServerError });
+      throw error;
+    });
+    listener.onSyncAttempt({ isOffline: false, hasServerError: !isPushComplete });
+
+    void uploadLoop.runTask();
+    if (shouldCheckDownloads) {
+      shouldCheckDownloads = false;
+      void downloadLoop.runTask();
+    }
+    if (!isPushComplete) {
+      throw new Error('A mutation got a 5xx response and needs a retry.');
+    }
+  }
+
+  /** Returns false if a mutation got a 5xx. */
+  async function pushAndPull(): Promise<boolean> {
+    let isPushComplete = await pushMutations(context, handleRecordChange, {
+      includesRejected: false,
+      skipsFailures: false,
+    });
+
+    const accessKey = getAccessKey(await pullChanges(context, handleRecordChange));
     if (!(await loadSetting(database, 'hasSynced'))) {
       await saveSetting(database, 'hasSynced', true);
       await listener.onChange();
     }
-    if (accessKey !== lastAccessKey) {
-      await pushMutations(context, { includesRejected: true, onChange: reportChange });
+
+    // The pull succeeded, so a repeated 5xx is specific to its mutation and not an outage.
+    const includesRejected = accessKey !== lastAccessKey;
+    if (includesRejected || !isPushComplete) {
+      isPushComplete = await pushMutations(context, handleRecordChange, {
+        includesRejected,
+        skipsFailures: true,
+      });
+    }
+    if (isPushComplete && includesRejected) {
       lastAccessKey = accessKey;
     }
-  }
-
-  function runUploadCycle(): Promise<void> {
-    return uploadPhotos(context, {
-      onUpload() {
-        reportChange();
-        void recordLoop.runTask();
-      },
-      onFailure: reportChange,
-    });
+    return isPushComplete;
   }
 
   return {
@@ -85,13 +111,14 @@ export function createSyncEngine(
     syncRecords: recordLoop.runTask,
     async retryRejected() {
       await clearUploadFailures(database);
-      reportChange();
-      shouldResendRejected = true;
+      handleRecordChange();
+      lastAccessKey = null;
       await recordLoop.runTask();
     },
     stop() {
       recordLoop.stop();
-      photoLoop.stop();
+      uploadLoop.stop();
+      downloadLoop.stop();
     },
   };
 }

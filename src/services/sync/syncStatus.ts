@@ -1,10 +1,10 @@
-import type { SyncStatus } from '../../types/sync';
+import type { SyncOutcome, SyncStatus } from '../../types/sync';
 import type { SqlExecutor } from '../database/database';
 import { countFailedUploads, countPendingUploads } from '../database/localPhotoRepository';
 import { countOutboxRecords } from '../database/outboxRepository';
 import { loadSetting } from '../database/settingsRepository';
 
-export type StoredSyncStatus = Omit<SyncStatus, 'isOffline'>;
+export type StoredSyncStatus = Omit<SyncStatus, keyof SyncOutcome>;
 
 export async function loadSyncStatus(executor: SqlExecutor): Promise<StoredSyncStatus> {
   return {

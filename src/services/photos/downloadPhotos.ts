@@ -1,0 +1,29 @@
+import { readData } from '../api/client';
+import { listPendingDownloads, markDownloadCompleted } from '../database/localPhotoRepository';
+import { transferPhotos, type PhotoContext } from './photoTransfers';
+
+/** Stores the photos that were attached on other devices, so that they show offline. */
+export async function downloadPhotos(
+  { api, database, photoDirectory }: PhotoContext,
+  signal: AbortSignal,
+  onChange: () => void
+): Promise<void> {
+  let hasStoredPhotos = false;
+  try {
+    await transferPhotos(await listPendingDownloads(database), signal, async (download) => {
+      const { photoKey } = download;
+      const jpeg = await readData(
+        api.GET('/photos/{photoKey}', { params: { path: { photoKey } }, parseAs: 'arrayBuffer' })
+      );
+      const fileName = `${photoKey}.jpg`;
+      await photoDirectory.writeFile(fileName, jpeg);
+      await markDownloadCompleted(database, download, fileName);
+      hasStoredPhotos = true;
+    });
+  } finally {
+    // Once per run, because each call refetches every open query.
+    if (hasStoredPhotos) {
+      onChange();
+    }
+  }
+}
