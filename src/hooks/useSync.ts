@@ -42,9 +42,9 @@ export function useDiscardRejectedRecipe(): UseMutationResult<void, Error, strin
   return useSyncedMutation(discardRejectedRecipe);
 }
 
-export function useKeepRejectedRecipe(): UseMutationResult<Recipe, Error, Recipe> {
+export function useKeepRejectedRecipe(): UseMutationResult<Recipe, Error, LocalRecipe> {
   const { userId } = useSession();
-  return useSyncedMutation((transaction, recipe: Recipe) =>
+  return useSyncedMutation((transaction, recipe: LocalRecipe) =>
     keepRejectedRecipe(transaction, userId, recipe)
   );
 }

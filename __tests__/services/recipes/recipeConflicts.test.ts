@@ -4,6 +4,7 @@ import { deleteRecipe, updateRecipe } from '../../../src/services/recipes/recipe
 import { restoreNotice } from '../../../src/services/recipes/recipeRecovery';
 import { buildRecipe, buildRecipeContent } from '../../support/factories';
 import {
+  buildAcceptedSave,
   buildRecipeResponse,
   startTestSession,
   stubAcceptedSaves,
@@ -84,6 +85,38 @@ it('brings back a deleted recipe, with a notice, when a later edit overrides the
 
   expect(await loadRecipe(database, recipe.id)).toMatchObject({ title: 'Crêpes' });
   expect(await listNotices(database)).toMatchObject([{ kind: 'deletionOverridden' }]);
+});
+
+describe('several offline edits of one recipe', () => {
+  async function syncOfflineEdits(buildResponse) {
+    const { api, session, database, sync } = await startTestSession({ recipes: [recipe] });
+    for (const title of ['First', 'Second', 'Third']) {
+      const baseRecipe = await loadRecipe(database, recipe.id);
+      await updateRecipe(session, { baseRecipe, content: { ...baseRecipe, title } });
+    }
+    await sync.syncRecords();
+    api.stub('put', '/recipes/{recipeId}', buildResponse);
+    await sync.syncRecords();
+    return listNotices(database);
+  }
+
+  it('yield one notice, with the last edit, if they all lose', async () => {
+    const notices = await syncOfflineEdits(({ body }) =>
+      buildRecipeResponse(remoteRecipe, { changedElsewhere: true, superseded: body.recipe })
+    );
+
+    expect(notices).toMatchObject([{ recipe: { title: 'Third' } }]);
+  });
+
+  it('yield one notice, with the other version, if the first wins', async () => {
+    const notices = await syncOfflineEdits((request) => {
+      const isConflict = request.body.baseMutationId === recipe.lastMutationId;
+      const superseded = isConflict ? remoteRecipe : null;
+      return { ...buildAcceptedSave(request), changedElsewhere: isConflict, superseded };
+    });
+
+    expect(notices).toMatchObject([{ recipe: { title: 'Crêpes' } }]);
+  });
 });
 
 describe('Undo, when another device has replaced the deleted version', () => {

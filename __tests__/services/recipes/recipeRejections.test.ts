@@ -1,3 +1,7 @@
+import {
+  countPendingUploads,
+  markDownloadCompleted,
+} from '../../../src/services/database/localPhotoRepository';
 import { listNotices } from '../../../src/services/database/noticeRepository';
 import { listRejectedRecipes, loadRecipe } from '../../../src/services/database/recipeRepository';
 import {
@@ -133,6 +137,28 @@ it('turns a rejected edit of a former household into a personal recipe', async (
     householdId: null,
   });
   expect(await loadRecipe(database, formerHouseholdRecipe.id)).toBeNull();
+});
+
+it('uploads the stored photo again for the personal copy of a rejected recipe', async () => {
+  const householdRecipe = { ...formerHouseholdRecipe, photoKey: 'photo-key' };
+  const { database } = await syncRejectedEdit(householdRecipe, 'not_shared');
+  const download = { recipeId: householdRecipe.id, photoKey: 'photo-key' };
+  await markDownloadCompleted(database, download, 'photo.jpg');
+
+  await keepRejectedRecipe(database, TEST_USER_ID, await loadRecipe(database, householdRecipe.id));
+
+  expect(await countPendingUploads(database)).toBe(1);
+});
+
+it('resends a rejected recipe on reconnect if Retry was pressed offline', async () => {
+  const { api, database, sync } = await syncRejectedEdit(recipe, 'quota');
+  api.stubError('put', '/recipes/{recipeId}', 'offline');
+  await sync.retryRejected();
+
+  stubAcceptedSaves(api);
+  await sync.syncRecords();
+
+  expect(await loadSyncStatus(database)).toMatchObject({ rejectedCount: 0 });
 });
 
 it('rolls back a rejected deletion, with a notice', async () => {

@@ -23,6 +23,16 @@ export function buildConflictNotice(
   return { kind: kind === 'save' ? 'deletedElsewhere' : 'deletionOverridden', title: recipe.title };
 }
 
+/** Whether another device's change won over `mutation`. Also correct for a replayed response. */
+export function hasLostConflict(
+  { kind, recipe }: ContentMutation,
+  { changedElsewhere, superseded }: RecipeResponse
+): boolean {
+  return kind === 'save'
+    ? superseded !== null && hasEqualContent(superseded, recipe)
+    : changedElsewhere && superseded === null;
+}
+
 /** Undo brings back the server's last version, which may not be the one that this device deleted. */
 function isSupersededUndo(mutation: ContentMutation, response: RecipeResponse): boolean {
   return (

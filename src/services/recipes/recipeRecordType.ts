@@ -13,7 +13,7 @@ import { loadRecord } from '../database/recordRepository';
 import { indexRecipeText } from '../search/recipeSearch';
 import { SERVER_COPIES_TABLE } from '../sync/localRecords';
 import type { MutationResult, RecordType } from '../sync/recordType';
-import { buildConflictNotice } from './conflictNotices';
+import { buildConflictNotice, hasLostConflict } from './conflictNotices';
 import { applyRecipeMutation, type ContentMutation, type RecipeMutation } from './recipeMutation';
 import { sendRecipeRequest, type RecipeResponse } from './recipeRequests';
 
@@ -24,6 +24,9 @@ export const recipeRecordType: RecordType<Recipe, RecipeMutation, RecipeResult> 
   tableName: 'recipes',
   selectRecords: (page) => page.recipes,
   getRecordIds: (mutation) => [mutation.recipeId],
+  // The server takes a copy's photo from the original.
+  getDependencyIds: (mutation) =>
+    mutation.kind === 'save' && mutation.recipe.copiedFromId ? [mutation.recipe.copiedFromId] : [],
   applyMutation: (mutation, _id, recipe) => applyRecipeMutation(mutation, recipe),
 
   async sendMutation({ api, database }, mutation) {
@@ -39,10 +42,7 @@ export const recipeRecordType: RecordType<Recipe, RecipeMutation, RecipeResult> 
       // The next pull brings the server's count, but the network can fail before it.
       await incrementDictationCount(transaction);
     }
-    const notice = buildConflictNotice(mutation, result);
-    if (notice !== null) {
-      await insertNotice(transaction, notice);
-    }
+    await reportConflict(transaction, mutation, result);
     await deleteRejectedPredecessors(transaction, mutation);
   },
 
@@ -74,7 +74,27 @@ export const recipeRecordType: RecordType<Recipe, RecipeMutation, RecipeResult> 
   },
 };
 
-/** Mutations are sent in order, so the entries before the one being sent are rejected ones. */
+/**
+ * A losing version that the user has since replaced needs no notice: its successor meets the same
+ * conflict and reports it, so several offline edits of a recipe yield one notice.
+ */
+async function reportConflict(
+  transaction: SqlExecutor,
+  mutation: ContentMutation,
+  response: RecipeResponse
+): Promise<void> {
+  const notice = buildConflictNotice(mutation, response);
+  if (notice === null) {
+    return;
+  }
+  const entries = await listRecordOutboxEntries<ContentMutation>(transaction, mutation.recipeId);
+  const isReplaced = entries.some((entry) => entry.mutation.baseMutationId === mutation.mutationId);
+  if (!(isReplaced && hasLostConflict(mutation, response))) {
+    await insertNotice(transaction, notice);
+  }
+}
+
+/** A recipe's mutations are sent in order, so its entries before the current one are rejected. */
 async function listRejectedPredecessors(
   executor: SqlExecutor,
   { recipeId, mutationId }: ContentMutation

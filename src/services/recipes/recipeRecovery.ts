@@ -1,6 +1,7 @@
-import type { Recipe } from '../../types/recipe';
+import type { LocalRecipe, Recipe } from '../../types/recipe';
 import type { RestorableNotice } from '../../types/sync';
 import type { SqlExecutor } from '../database/database';
+import { saveLocalPhoto } from '../database/localPhotoRepository';
 import { deleteNotice } from '../database/noticeRepository';
 import { deleteOutboxEntry, listRecordOutboxEntries } from '../database/outboxRepository';
 import { rebuildRecord } from '../sync/localRecords';
@@ -36,8 +37,13 @@ export async function discardRejectedRecipe(transaction: SqlExecutor, id: string
 export async function keepRejectedRecipe(
   transaction: SqlExecutor,
   ownerId: string,
-  recipe: Recipe
+  recipe: LocalRecipe
 ): Promise<Recipe> {
   await discardRejectedRecipe(transaction, recipe.id);
-  return copyRecipe(transaction, ownerId, { recipe, householdId: null });
+  const copy = await copyRecipe(transaction, ownerId, { recipe, householdId: null });
+  if (recipe.localPhoto !== null) {
+    // The server copies no photo from an original that the user cannot read, so upload it again.
+    await saveLocalPhoto(transaction, copy.id, recipe.localPhoto.fileName);
+  }
+  return copy;
 }
