@@ -28,11 +28,14 @@ const stepArbitrary = fc.record({
     }))
   ),
   choice: fc.nat(1000),
-  // After its action, the device stays offline, syncs completely, or loses the connection midway.
+  // After its action, the device stays offline, syncs, loses the connection midway, or gets 502s.
   connection: fc.oneof(
     fc.constant(null),
     fc.constant(STABLE_CONNECTION),
-    fc.record({ requestLimit: fc.integer({ min: 1, max: 3 }), losesLastResponse: fc.boolean() })
+    fc.record({ requestLimit: fc.integer({ min: 1, max: 3 }), losesLastResponse: fc.boolean() }),
+    fc
+      .array(fc.constantFrom('before', 'after', null, null), { minLength: 6 })
+      .map((serverErrors) => ({ ...STABLE_CONNECTION, serverErrors }))
   ),
 });
 

@@ -9,6 +9,8 @@ export interface Connection {
   /** The number of requests that reach the server before the connection drops. */
   requestLimit: number;
   losesLastResponse: boolean;
+  /** For each request in turn: whether it gets a 502, before or after the server handles it. */
+  serverErrors?: ('before' | 'after' | null)[];
 }
 
 export const STABLE_CONNECTION: Connection = { requestLimit: Infinity, losesLastResponse: false };
@@ -19,17 +21,26 @@ export async function startDevice(handle: string, clockSkewMs: number) {
   let connection = NO_CONNECTION;
 
   const sessionManager = createNodeSessionManager(API_URL, async (request, init) => {
-    const { requestLimit, losesLastResponse } = connection;
+    const { requestLimit, losesLastResponse, serverErrors = [] } = connection;
     if (requestLimit === 0) {
       throw new TypeError('The request was lost.');
     }
-    connection = { requestLimit: requestLimit - 1, losesLastResponse };
+    connection = {
+      requestLimit: requestLimit - 1,
+      losesLastResponse,
+      serverErrors: serverErrors.slice(1),
+    };
+    if (serverErrors[0] === 'before') {
+      return new Response(null, { status: 502 });
+    }
     const response = await fetch(await skewTimestamps(request as Request, clockSkewMs), init);
     if (requestLimit === 1 && losesLastResponse) {
       await response.text();
       throw new TypeError('The response was lost.');
     }
-    return response;
+    return serverErrors[0] === 'after'
+      ? new Response(await response.text(), { status: 502 })
+      : response;
   });
   await sessionManager.signIn(await createTestSession(API_URL, { handle }));
   const { getSession, closeSession } = sessionManager;
