@@ -4,7 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SheetProvider, ToastHost } from '../src/components/ui';
+import { TimerBar } from '../src/components/timers/TimerBar';
+import { ScreenAccessoryContext, SheetProvider, ToastHost } from '../src/components/ui';
 import { useStackScreenOptions } from '../src/hooks/useStackScreenOptions';
 import { useSessionStore } from '../src/stores/sessionStore';
 import { useFontsReady } from '../src/theme';
@@ -28,7 +29,9 @@ export default function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <SheetProvider>
-          <RootStack />
+          <ScreenAccessoryContext value={<TimerBar />}>
+            <RootStack />
+          </ScreenAccessoryContext>
         </SheetProvider>
         <ToastHost />
         <StatusBar style="auto" />

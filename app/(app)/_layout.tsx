@@ -1,8 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CookingHost } from '../../src/components/timers/CookingHost';
-import { TimerBar } from '../../src/components/timers/TimerBar';
-import { ScreenAccessoryContext } from '../../src/components/ui';
 import { useReceiptSync } from '../../src/hooks/useBilling';
 import { useStackScreenOptions } from '../../src/hooks/useStackScreenOptions';
 
@@ -14,12 +12,12 @@ export default function SignedInLayout(): ReactElement {
   useReceiptSync();
 
   return (
-    <ScreenAccessoryContext value={<TimerBar />}>
+    <>
       <CookingHost />
       <Stack screenOptions={screenOptions}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="dictate" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
-    </ScreenAccessoryContext>
+    </>
   );
 }

@@ -10,6 +10,7 @@ import { persistStore } from './persistStore';
 import { createBrowserPhotoPicker } from './photoPicker';
 import { browserShareSheet } from './shareSheet';
 import { browserSqlDriver } from './sqlDriver';
+import './preview.css';
 
 export function createBrowserServices(apiUrl: string): Services & StandIns {
   const standIns = createStandIns(window.fetch.bind(window));
