@@ -1,10 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
-import { readData } from '../src/services/api/client';
-import { createId } from '../src/utils/ids';
 import { createAccount, type TestAccount } from './support/accounts';
 import { test } from './support/fixtures';
 import { openMenuRow } from './support/menu';
+import { expectPhotoHeight, uploadRecipeWithPhoto } from './support/photos';
 import { fetchRecipeTitles, uploadRecipe } from './support/recipes';
 
 /** Creates Ada, who is a friend of `reader` and has the recipe "Focaccia". */
@@ -15,28 +13,6 @@ async function createFriend(reader: TestAccount, { shareCookbook, ...accountOpti
   await ada.api.POST('/friends/requests', { body: { handle: reader.handle } });
   await reader.api.POST('/friends/requests', { body: { handle: ada.handle } });
   return ada;
-}
-
-/** Creates the recipe "Ciabatta" with a photo, and returns the photo's key. */
-async function uploadRecipeWithPhoto(account: TestAccount) {
-  const recipeId = await uploadRecipe(account, { title: 'Ciabatta' });
-  const formData = new FormData();
-  formData.append('photo', new Blob([await readFile('e2e/fixtures/rotatedPhotoWithGps.jpg')]));
-  const { photoKey } = await readData(
-    account.api.POST('/photos', { body: { photo: '' }, bodySerializer: () => formData })
-  );
-  await readData(
-    account.api.PUT('/recipes/{recipeId}/photo', {
-      params: { path: { recipeId } },
-      body: { mutationId: createId(), photoKey },
-    })
-  );
-  return photoKey;
-}
-
-async function expectPhotoHeight(page: Page, expectedHeight: number) {
-  const image = page.getByTestId('recipe-photo').locator('img').last();
-  await expect(image).toHaveJSProperty('naturalHeight', expectedHeight);
 }
 
 async function openFriendCookbook(page: Page) {

@@ -19,10 +19,10 @@ export default function FriendCookbookScreen(): ReactElement {
 
   async function loadNextPage(): Promise<void> {
     // A query runs one fetch at a time, and the grid reports its end only once.
-    if (isRefetching) {
-      await query.refetch({ cancelRefetch: false });
+    const { error } = isRefetching ? await query.refetch({ cancelRefetch: false }) : query;
+    if (!isRejection(error)) {
+      await query.fetchNextPage({ cancelRefetch: false });
     }
-    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderContent(): ReactElement {
