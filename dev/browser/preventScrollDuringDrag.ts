@@ -1,0 +1,8 @@
+import { isDragActive } from '../../src/components/planner/dragState';
+
+/** Unlike a native scroll view, a browser scrolls during an active touch gesture, and cancels it. */
+export function preventScrollDuringDrag(): void {
+  document.addEventListener('touchmove', (event) => isDragActive() && event.preventDefault(), {
+    passive: false,
+  });
+}
