@@ -178,6 +178,8 @@ def _fill_shopping_list(user: User, household_id: UUID) -> None:
             language="en-US",
             recipe_id=None,
             recipe_title=None,
+            week_start=None,
+            is_cleared=False,
             created_at=get_current_time(),
         )
         for quantity, unit, name in HOUSEHOLD_SHOPPING_ITEMS

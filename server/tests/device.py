@@ -63,6 +63,8 @@ def build_shopping_item(**fields):
         "language": "en-US",
         "recipeId": None,
         "recipeTitle": None,
+        "weekStart": None,
+        "isCleared": False,
         "createdAt": "2026-12-24T18:00:00Z",
     } | fields
 

@@ -4,6 +4,7 @@ from io import BytesIO
 from types import SimpleNamespace
 
 import pytest
+from sqlalchemy import text
 from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
@@ -74,3 +75,8 @@ def test_no_connection_is_held_while_apple_responds(client, apple_server, observ
     client.post("/auth/apple", json=body)
 
     assert observer.connection_counts == {0}
+
+
+def test_postgres_ends_an_abandoned_transaction_after_a_minute(open_session):
+    with open_session() as session:
+        assert session.scalar(text("SHOW idle_in_transaction_session_timeout")) == "1min"

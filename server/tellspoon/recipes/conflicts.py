@@ -6,7 +6,7 @@ from pydantic import JsonValue
 
 from tellspoon.clock import get_current_time
 from tellspoon.database import session
-from tellspoon.recipes.models import Recipe, RecipeConflict
+from tellspoon.recipes.models import Recipe, RecipeConflict, RecipeSource
 from tellspoon.recipes.queries import load_recipe
 from tellspoon.recipes.schemas import RecipeMutation, RecipeVersion, SaveRecipeMutation
 from tellspoon.scopes import Caller
@@ -24,6 +24,8 @@ def resolve_conflict(
     """Return whether a save or deletion replaces `stored`, and record any conflict between them."""
     if mutation.base_mutation_id == stored.last_mutation_id:
         return True
+    if _is_repeated_household_copy(stored, mutation):
+        return False
 
     is_later = updated_at > stored.updated_at
     is_recreation = mutation.base_mutation_id is None and stored.deleted_at is not None
@@ -54,6 +56,13 @@ def record_conflict(
             superseded=superseded.model_dump(mode="json") if superseded else None,
         )
     )
+
+
+def _is_repeated_household_copy(stored: Recipe, mutation: RecipeMutation) -> bool:
+    """Devices derive the id of a household copy, so several of them can create the same one."""
+    is_creation = isinstance(mutation, SaveRecipeMutation) and mutation.base_mutation_id is None
+    is_household_copy = stored.source == RecipeSource.COPIED and stored.household_id is not None
+    return is_creation and is_household_copy and stored.deleted_at is None
 
 
 def _get_visible_content(version: RecipeVersion | None) -> dict[str, JsonValue] | None:

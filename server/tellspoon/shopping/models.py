@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import Index, PrimaryKeyConstraint
@@ -23,5 +23,9 @@ class ShoppingItem(SyncedRecord):
     # No foreign key: an item stays on the list when its recipe is deleted.
     recipe_id: Mapped[UUID | None]
     recipe_title: Mapped[str | None]
+    # The Monday of the planned week that added the item.
+    week_start: Mapped[date | None]
     is_checked: Mapped[bool] = mapped_column(default=False)
+    # The app hides a cleared item, and skips it when its week is added again.
+    is_cleared: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

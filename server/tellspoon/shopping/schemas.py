@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
@@ -17,6 +18,8 @@ class ShoppingItemInput(IngredientSchema):
     language: LanguageTag
     recipe_id: UUID | None
     recipe_title: Title | None
+    week_start: date | None
+    is_cleared: StrictBool
     created_at: DeviceTime
 
 

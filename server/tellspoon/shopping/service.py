@@ -54,6 +54,8 @@ def _upsert_items(caller: Caller, scope: Scope, items: list[ShoppingItemInput]) 
                 "language": incoming.language,
                 "recipe_id": incoming.recipe_id,
                 "recipe_title": incoming.recipe_title,
+                "week_start": incoming.week_start,
+                "is_cleared": incoming.is_cleared,
                 "revision": incoming.revision,
                 "is_checked": stays_checked,
             },

@@ -101,6 +101,19 @@ def test_creation_with_the_id_of_a_deleted_recipe_raises_no_notice(device, recip
     assert get_outcome(response) == ("Imported", False, None)
 
 
+def test_repeated_household_copy_keeps_the_edits_made_since_the_first(
+    factory, device, paid_device, shared_household
+):
+    copy = factory.create_recipe(device.user, shared_household, source="copied")
+    paid_device.edit_recipe(copy, title="Edited")
+
+    response = device.save_recipe(
+        copy.id, build_envelope(), source="copied", householdId=shared_household.id
+    )
+
+    assert get_outcome(response) == ("Edited", False, None)
+
+
 def test_replay_repeats_the_notice(device, recipe):
     device.edit_recipe(recipe, title="Theirs")
     envelope = build_envelope(recipe.last_mutation_id)

@@ -147,3 +147,13 @@ def test_duplicate_ids_are_refused_by_field(device):
     response = device.change_shopping_list(upserted=[build_shopping_item()] * 2)
 
     assert list(response.json["fields"]) == ["upserted"]
+
+
+def test_upsert_updates_the_week_and_the_cleared_flag(device):
+    item = build_shopping_item()
+    device.change_shopping_list(upserted=[item])
+
+    device.change_shopping_list(upserted=[item | {"weekStart": "2027-02-08", "isCleared": True}])
+
+    (stored_item,) = device.pull_page()["shoppingItems"]
+    assert (stored_item["weekStart"], stored_item["isCleared"]) == ("2027-02-08", True)
