@@ -29,7 +29,7 @@ const INITIAL_SCHEMA = `
     tokenize = "unicode61 remove_diacritics 0 categories 'C* L* M* N* P* S*'"
   );
   -- FTS5 skips non-matching rows a page at a time, so small pages speed up multi-term queries.
-  INSERT INTO recipe_search (recipe_search, rank) VALUES ('pgsz', 500);
+  INSERT INTO recipe_search (recipe_search, rank) VALUES ('pgsz', 1000);
   CREATE TRIGGER delete_recipe_search_row AFTER DELETE ON recipes BEGIN
     DELETE FROM recipe_search WHERE rowid = -old.row_id;
   END;

@@ -69,7 +69,7 @@ function buildGroupExpression(field: SearchField, terms: string[]): string {
       (term) => `(${encodeQueryTerm(term, field)} NOT ${buildTermExpression(term, earlierFields)})`
     )
     .join(' OR ');
-  return `(${anyNewTerm}) AND ${allTerms}`;
+  return terms.length === 1 ? anyNewTerm : `(${anyNewTerm}) AND ${allTerms}`;
 }
 
 function buildTermExpression(term: string, fields: SearchField[]): string {
