@@ -1,6 +1,9 @@
 import { createNodeSessionManager, type NodeSessionManager } from '../../dev/standIns/nodeSession';
+import { loadRecipe } from '../../src/services/database/recipeRepository';
+import { updateRecipe } from '../../src/services/recipes/recipeActions';
 import { recipeRecordType } from '../../src/services/recipes/recipeRecordType';
 import type { RecipeResponse } from '../../src/services/recipes/recipeRequests';
+import type { Session } from '../../src/services/session/session';
 import type { Recipe } from '../../src/types/recipe';
 import { createApiStub, type ApiStub, type StubbedRequest } from './apiStub';
 import { buildChangePage, buildRecipe, buildUser } from './factories';
@@ -20,6 +23,13 @@ export async function startTestSession({ recipes = [] }: { recipes?: Recipe[] } 
   const session = sessionManager.getSession();
   await seedRecords(session.database, recipeRecordType, recipes);
   return { api, sessionManager, session, database: session.database, sync: session.sync };
+}
+
+/** Saves `title` over the stored version, and waits for a sync attempt. */
+export async function renameRecipe(session: Session, id: string, title: string) {
+  const baseRecipe = (await loadRecipe(session.database, id))!;
+  await updateRecipe(session, { baseRecipe, content: { ...baseRecipe, title } });
+  await session.sync.syncRecords();
 }
 
 export function buildRecipeResponse(

@@ -55,15 +55,25 @@ it('describes a network failure as "Offline — try again"', async () => {
   expect(await api.GET('/me').catch(getErrorMessage)).toBe('Offline — try again');
 });
 
-it.each([
-  ['the headers', () => new Promise(() => undefined)],
-  ['the body', async () => new Response(new ReadableStream())],
-])('aborts a request after 10 seconds of waiting for %s', async (_part, getResponse) => {
-  const sendRequest = jest.fn().mockImplementation(getResponse);
-  const onError = jest.fn();
-  createClient(sendRequest).GET('/me').catch(onError);
+const STALLED_RESPONSES = {
+  headers: () => new Promise(() => undefined),
+  body: async () => new Response(new ReadableStream()),
+};
 
-  await jest.advanceTimersByTimeAsync(9999);
+it.each([
+  ['/me', 10_000, 'headers'],
+  ['/me', 10_000, 'body'],
+  ['/changes', 10_000, 'headers'],
+  ['/changes', 60_000, 'body'],
+  ['/photos/key', 60_000, 'headers'],
+])('aborts GET %s after %i ms of waiting for the %s', async (path, timeoutMs, stalledPart) => {
+  const sendRequest = jest.fn().mockImplementation(STALLED_RESPONSES[stalledPart]);
+  const onError = jest.fn();
+  createClient(sendRequest)
+    .GET(path as '/me')
+    .catch(onError);
+
+  await jest.advanceTimersByTimeAsync(timeoutMs - 1);
   expect(onError).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
 

@@ -6,6 +6,7 @@ import { buildRecipe, buildRecipeContent } from '../../support/factories';
 import {
   buildAcceptedSave,
   buildRecipeResponse,
+  renameRecipe,
   startTestSession,
   stubAcceptedSaves,
 } from '../../support/testSession';
@@ -91,10 +92,8 @@ describe('several offline edits of one recipe', () => {
   async function syncOfflineEdits(buildResponse) {
     const { api, session, database, sync } = await startTestSession({ recipes: [recipe] });
     for (const title of ['First', 'Second', 'Third']) {
-      const baseRecipe = await loadRecipe(database, recipe.id);
-      await updateRecipe(session, { baseRecipe, content: { ...baseRecipe, title } });
+      await renameRecipe(session, recipe.id, title);
     }
-    await sync.syncRecords();
     api.stub('put', '/recipes/{recipeId}', buildResponse);
     await sync.syncRecords();
     return listNotices(database);

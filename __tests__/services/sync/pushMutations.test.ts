@@ -2,20 +2,14 @@ import { loadRecipe } from '../../../src/services/database/recipeRepository';
 import { updateRecipe } from '../../../src/services/recipes/recipeActions';
 import { loadSyncStatus } from '../../../src/services/sync/syncStatus';
 import { buildRecipe } from '../../support/factories';
-import { startTestSession, stubAcceptedSaves } from '../../support/testSession';
+import { renameRecipe, startTestSession, stubAcceptedSaves } from '../../support/testSession';
 
 const recipe = buildRecipe({ photoKey: 'photo-key' });
 
-async function renameRecipe(session, title: string) {
-  const baseRecipe = await loadRecipe(session.database, recipe.id);
-  await updateRecipe(session, { baseRecipe, content: { ...baseRecipe, title } });
-  await session.sync.syncRecords();
-}
-
 it('replays offline edits in order, each based on the one before', async () => {
   const { api, session, sync } = await startTestSession({ recipes: [recipe] });
-  await renameRecipe(session, 'First');
-  await renameRecipe(session, 'Second');
+  await renameRecipe(session, recipe.id, 'First');
+  await renameRecipe(session, recipe.id, 'Second');
 
   stubAcceptedSaves(api);
   await sync.syncRecords();
@@ -34,7 +28,7 @@ it.each(['offline', 'rate_limited', 'server_error'])(
     const { api, session, database } = await startTestSession({ recipes: [recipe] });
     api.stubError('put', '/recipes/{recipeId}', reason);
 
-    await renameRecipe(session, 'Waffles');
+    await renameRecipe(session, recipe.id, 'Waffles');
 
     expect(await loadSyncStatus(database)).toMatchObject({ pendingCount: 1, rejectedCount: 0 });
   }
@@ -42,7 +36,7 @@ it.each(['offline', 'rate_limited', 'server_error'])(
 
 it('sends the same mutation id on every attempt', async () => {
   const { api, session, sync } = await startTestSession({ recipes: [recipe] });
-  await renameRecipe(session, 'Waffles');
+  await renameRecipe(session, recipe.id, 'Waffles');
 
   await sync.syncRecords();
 
@@ -53,7 +47,7 @@ it('sends the same mutation id on every attempt', async () => {
 it('keeps later pending changes of a record when it rolls back a rejected mutation', async () => {
   const { api, session, database, sync } = await startTestSession({ recipes: [recipe] });
   await updateRecipe(session, { baseRecipe: recipe, content: recipe, photoUri: null });
-  await renameRecipe(session, 'Waffles');
+  await renameRecipe(session, recipe.id, 'Waffles');
 
   api.stubError('put', '/recipes/{recipeId}/photo', 'not_shared');
   await sync.syncRecords();

@@ -1,21 +1,20 @@
 import { loadRecipe } from '../../../src/services/database/recipeRepository';
 import { planRecordType } from '../../../src/services/plans/planRecordType';
-import { copyRecipe, updateRecipe } from '../../../src/services/recipes/recipeActions';
+import { copyRecipe } from '../../../src/services/recipes/recipeActions';
 import { enqueueMutation } from '../../../src/services/sync/localRecords';
 import { createSyncEngine } from '../../../src/services/sync/syncEngine';
 import { loadSyncStatus } from '../../../src/services/sync/syncStatus';
 import { createErrorResponse } from '../../support/apiStub';
 import { buildChangePage, buildRecipe, TEST_USER_ID } from '../../support/factories';
-import { buildAcceptedSave, startTestSession, stubAcceptedSaves } from '../../support/testSession';
+import {
+  buildAcceptedSave,
+  renameRecipe,
+  startTestSession,
+  stubAcceptedSaves,
+} from '../../support/testSession';
 
 const failingRecipe = buildRecipe();
 const otherRecipe = buildRecipe();
-
-async function renameRecipe(session, id: string, title: string) {
-  const baseRecipe = await loadRecipe(session.database, id);
-  await updateRecipe(session, { baseRecipe, content: { ...baseRecipe, title } });
-  await session.sync.syncRecords();
-}
 
 /** Starts a session whose outbox has an edit, titled "Failing", that always gets a 5xx. */
 async function startFailingSession() {

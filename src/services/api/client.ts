@@ -11,8 +11,14 @@ interface Authorization {
   onUnauthorized?: () => void;
 }
 
+/** Both count from the start of the request. */
+interface Timeouts {
+  headersMs: number;
+  bodyMs: number;
+}
+
 const REQUEST_TIMEOUT_MS = 10_000;
-const PHOTO_TRANSFER_TIMEOUT_MS = 60_000;
+const LARGE_TRANSFER_TIMEOUT_MS = 60_000;
 
 export function getAuthorizationHeaders(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
@@ -27,9 +33,7 @@ export function createApiClient(
     baseUrl: apiUrl,
     headers: authorization && getAuthorizationHeaders(authorization.token),
     async fetch(request) {
-      const isPhotoTransfer = request.url.startsWith(`${apiUrl}/photos`);
-      const timeoutMs = isPhotoTransfer ? PHOTO_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
-      const response = await sendWithTimeout(sendRequest, request, timeoutMs);
+      const response = await sendWithTimeouts(sendRequest, request, getTimeouts(apiUrl, request));
       if (response.ok) {
         return response;
       }
@@ -51,23 +55,40 @@ export async function readData<Data>(call: Promise<{ data?: Data }>): Promise<Da
   return data;
 }
 
-async function sendWithTimeout(
+function getTimeouts(apiUrl: string, { url }: Request): Timeouts {
+  if (url.startsWith(`${apiUrl}/photos`)) {
+    return { headersMs: LARGE_TRANSFER_TIMEOUT_MS, bodyMs: LARGE_TRANSFER_TIMEOUT_MS };
+  }
+  if (url.startsWith(`${apiUrl}/changes`)) {
+    // On a slow connection, a full page would exceed the request timeout at every attempt.
+    return { headersMs: REQUEST_TIMEOUT_MS, bodyMs: LARGE_TRANSFER_TIMEOUT_MS };
+  }
+  return { headersMs: REQUEST_TIMEOUT_MS, bodyMs: REQUEST_TIMEOUT_MS };
+}
+
+async function sendWithTimeouts(
   sendRequest: typeof fetch,
   request: Request,
-  timeoutMs: number
+  { headersMs, bodyMs }: Timeouts
 ): Promise<Response> {
   const controller = new AbortController();
   const { signal } = controller;
   const timeout = new Promise<never>((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error(`Timed out after ${timeoutMs} ms.`)));
+    signal.addEventListener('abort', () =>
+      reject(new Error(`Timed out (headers ${headersMs} ms, body ${bodyMs} ms).`))
+    );
   });
-  const timeoutId = setTimeout(() => controller.abort(), timeoutMs);
+  const headersTimeoutId = setTimeout(() => controller.abort(), headersMs);
+  const bodyTimeoutId = setTimeout(() => controller.abort(), bodyMs);
   try {
-    return await Promise.race([sendRequest(request, { signal }).then(bufferResponse), timeout]);
+    const response = await Promise.race([sendRequest(request, { signal }), timeout]);
+    clearTimeout(headersTimeoutId);
+    return await Promise.race([bufferResponse(response), timeout]);
   } catch (cause) {
     throw new ApiError('offline', `${request.method} ${request.url} got no response.`, { cause });
   } finally {
-    clearTimeout(timeoutId);
+    clearTimeout(headersTimeoutId);
+    clearTimeout(bodyTimeoutId);
   }
 }
 

@@ -3,7 +3,7 @@ import { hasEqualContent } from './recipeContent';
 import type { ContentMutation } from './recipeMutation';
 import type { RecipeResponse } from './recipeRequests';
 
-/** Returns null if the accepted `mutation` met no change from another device. */
+/** Returns null if the accepted `mutation` conflicted with no change from another device. */
 export function buildConflictNotice(
   mutation: ContentMutation,
   response: RecipeResponse

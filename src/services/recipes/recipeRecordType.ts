@@ -75,7 +75,7 @@ export const recipeRecordType: RecordType<Recipe, RecipeMutation, RecipeResult> 
 };
 
 /**
- * A losing version that the user has since replaced needs no notice: its successor meets the same
+ * A losing version that the user has since replaced needs no notice: its successor has the same
  * conflict and reports it, so several offline edits of a recipe yield one notice.
  */
 async function reportConflict(
