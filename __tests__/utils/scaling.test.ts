@@ -13,6 +13,10 @@ it.each([
   [0.75, 'cup', 2, '1½ cups'],
   [250, 'g', 4 / 3, '333 g'],
   [1, null, 0.5, '½'],
+  [3.5, 'tbsp', 13 / 12, '3¾ tbsp'],
+  [1, 'cup', 6 / 5, '1¼ cups'],
+  [1.5, 'cup', 11 / 10, '1⅔ cups'],
+  [1, 'kg', 6 / 5, '1.2 kg'],
 ])('displays %f %s scaled by %f as "%s"', (quantity, unit, scale, expectedText) => {
   const [ingredient] = scaleIngredients([buildIngredient({ quantity, unit })], scale, 'en-US');
 

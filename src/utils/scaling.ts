@@ -1,8 +1,21 @@
-import { formatAmount, formatQuantity, parseQuantity, parseUnit } from '../parser';
+import { formatAmount, formatQuantity, isMetricUnit, parseQuantity, parseUnit } from '../parser';
 import type { Ingredient } from '../types/recipe';
 
 /** Two bounds joined by a dash or one word, then an optional unit: "2-3", "two to three tbsp". */
 const RANGE_PATTERN = /^([^\s–-]+)(?:\s*[–-]\s*|\s+(?!x\s)\p{L}+\s+)(\S+)(.*)$/u;
+
+/** The largest relative error that rounding to a fraction may introduce. */
+const ROUNDING_TOLERANCE = 0.045;
+
+/** Rounds a non-metric result to eighths or thirds, the sizes of measuring cups and spoons. */
+function scaleQuantity(quantity: number, unit: string | null, scale: number): number {
+  const exactQuantity = quantity * scale;
+  const getError = (value: number): number => Math.abs(value / exactQuantity - 1);
+  const nearestEighth = Math.round(exactQuantity * 8) / 8;
+  const nearestThird = Math.round(exactQuantity * 3) / 3;
+  const fraction = getError(nearestThird) < getError(nearestEighth) ? nearestThird : nearestEighth;
+  return !isMetricUnit(unit) && getError(fraction) <= ROUNDING_TOLERANCE ? fraction : exactQuantity;
+}
 
 /** The parser stores a range as its lower bound, with the whole range in `note`. */
 function findUpperBound({ quantity, unit, note }: Ingredient, language: string): number | null {
@@ -18,10 +31,10 @@ function scaleIngredient(ingredient: Ingredient, scale: number, language: string
     return ingredient;
   }
   const { unit, note } = ingredient;
-  const quantity = ingredient.quantity * scale;
+  const quantity = scaleQuantity(ingredient.quantity, unit, scale);
   const upperBound = findUpperBound(ingredient, language);
   if (upperBound !== null) {
-    const upperAmount = formatAmount(upperBound * scale, unit, language);
+    const upperAmount = formatAmount(scaleQuantity(upperBound, unit, scale), unit, language);
     return {
       ...ingredient,
       quantity,
