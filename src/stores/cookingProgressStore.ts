@@ -42,11 +42,6 @@ export function updateCookingProgress(recipe: Recipe, changes: Partial<CookingPr
   }));
 }
 
-/** Returns to the first step and unchecks the ingredients. Keeps the scale. */
-export function resetCookingProgress(recipe: Recipe): void {
-  updateCookingProgress(recipe, { stepIndex: 0, checkedIngredientIds: [] });
-}
-
 export function removeExpiredProgress(): void {
   const entries = Object.entries(useCookingProgressStore.getState());
   const liveEntries = entries.filter(

@@ -14,6 +14,9 @@ export const lightColors = {
   dangerSurface: '#FDE7E1',
   success: '#35693A',
   highlight: '#FCE7A2',
+  switchThumb: '#FFFFFF',
+  switchTrackOff: '#8C8576',
+  switchTrackOn: '#35693A',
   backdrop: 'rgba(26, 26, 29, 0.5)',
 };
 
@@ -36,6 +39,9 @@ export const darkColors: Colors = {
   dangerSurface: '#42221E',
   success: '#9BCB93',
   highlight: '#5F4D17',
+  switchThumb: '#FFFFFF',
+  switchTrackOff: '#756F63',
+  switchTrackOn: '#549A58',
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 
@@ -48,6 +54,8 @@ export const drawingColors = {
   green: '#86B06E',
   blue: '#7FAFC4',
   brown: '#DDA66B',
+  orange: '#F09A4A',
+  darkBrown: '#96593A',
 };
 
 export const lightTints = {

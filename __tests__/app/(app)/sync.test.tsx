@@ -61,6 +61,16 @@ describe('a notice', () => {
     expect(screen.getByTestId('highlight')).toHaveTextContent('Crêpes');
   });
 
+  it('lists the current lines that restoring would remove', async () => {
+    const supersededRecipe = { ...recipe, ingredients: recipe.ingredients.slice(0, 1) };
+    await renderNotice('/sync', { ...conflictNotice, recipe: supersededRecipe });
+
+    await pressButton('View other version');
+
+    expect(screen.getByText('Restoring removes these lines')).toBeOnTheScreen();
+    expect(screen.getByText('• 1 egg')).toBeOnTheScreen();
+  });
+
   it('restores the superseded version', async () => {
     const { database } = await renderNotice('/sync', conflictNotice);
     await pressButton('View other version');
@@ -132,6 +142,20 @@ describe('a rejected recipe', () => {
 });
 
 describe('a failed photo upload', () => {
+  const photoUri = 'data:image/jpeg;base64,/9j/2Q==';
+
+  it('leads to Edit if the server rejected the photo', async () => {
+    const { api, session } = await renderApp({ url: `/recipe/${recipe.id}`, recipes: [recipe] });
+    api.stub('get', '/changes', buildChangePage());
+    api.stubError('post', '/photos', 'invalid_photo');
+    await act(() => updateRecipe(session, { baseRecipe: recipe, content: recipe, photoUri }));
+    await screen.findByText('Photo not uploaded');
+
+    await pressButton('Change photo');
+
+    expect(screen).toHavePathname(`/recipe/${recipe.id}/edit`);
+  });
+
   it.each([
     ['Cookbook', '/', 'Photo not uploaded'],
     ['Recipe', `/recipe/${recipe.id}`, 'Photo not uploaded'],
@@ -139,7 +163,6 @@ describe('a failed photo upload', () => {
   ])('is reported on %s', async (_screenName, url, expectedText) => {
     const { api, session } = await renderApp({ url, recipes: [recipe] });
     api.stub('get', '/changes', buildChangePage());
-    const photoUri = 'data:image/jpeg;base64,/9j/2Q==';
 
     await act(() => updateRecipe(session, { baseRecipe: recipe, content: recipe, photoUri }));
 

@@ -1,3 +1,5 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { loadSetting, saveSetting } from '../../../src/services/database/settingsRepository';
 import { MAX_TIMER_COUNT } from '../../../src/services/timers/timer';
@@ -7,6 +9,8 @@ import { buildRecipe } from '../../support/factories';
 import { pressButton } from '../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 import { setAppState } from '../../support/setAppState';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const recipe = buildRecipe();
 const recipeUrl = `/recipe/${recipe.id}`;
@@ -186,6 +190,27 @@ describe('alarm', () => {
     expect(listNotifications()).toEqual([]);
   });
 
+  it('can be stopped while a sheet stays open', async () => {
+    const { isAlarmRinging } = await renderTimers({ url: recipeUrl });
+    await pressButton('More actions');
+    await advanceSeconds(180);
+
+    await pressButton(/Stop timer/);
+
+    expect(isAlarmRinging()).toBe(false);
+    expect(screen.getByText('Delete recipe')).toBeOnTheScreen();
+  });
+
+  it('can be stopped on a screen outside the signed-in layout', async () => {
+    const { isAlarmRinging } = await renderTimers();
+    act(() => router.navigate('/privacy'));
+    await advanceSeconds(180);
+
+    await pressButton(/Stop timer/);
+
+    expect(isAlarmRinging()).toBe(false);
+  });
+
   it('ends the alarm in the background', async () => {
     const { isAlarmRinging } = await renderTimers();
     await advanceSeconds(180);
@@ -231,6 +256,18 @@ describe('permissions', () => {
 
       expect(scheduleNotification).toHaveBeenCalledTimes(1);
       expect(screen.queryByText(bannerTitle)).toBeNull();
+    }
+  );
+
+  it.each([
+    ['keeps the screen awake', 'denied', true],
+    ['lets the screen lock', 'granted', false],
+  ])(
+    '%s while a timer runs with notifications %s',
+    async (_behavior, permission, isWakeLockExpected) => {
+      await renderTimers({ permission });
+
+      expect(useKeepAwake.mock.calls.length > 0).toBe(isWakeLockExpected);
     }
   );
 

@@ -20,6 +20,15 @@ it('runs the action and hides the toast', async () => {
   expect(screen.queryByText('Recipe deleted')).toBeNull();
 });
 
+it('hides on a press without running the action', async () => {
+  await renderToast({ action: undoAction });
+
+  fireEvent.press(screen.getByText('Recipe deleted'));
+
+  expect(undoAction.onPress).not.toHaveBeenCalled();
+  expect(screen.queryByText('Recipe deleted')).toBeNull();
+});
+
 it.each([
   ['hides a plain toast', {}, 0],
   ['still shows a toast with an action', { action: undoAction }, 1],

@@ -1,29 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  resetCookingProgress,
-  updateCookingProgress,
-  useCookingProgress,
-} from '../../stores/cookingProgressStore';
+import { useCookingProgress } from '../../stores/cookingProgressStore';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';
-import { showToast } from '../../utils/toast';
 import { Header, IconButton, ProgressBar, Text } from '../ui';
 import { IngredientSheetButton } from './IngredientSheetButton';
+import { resetProgressWithUndo } from './resetProgressWithUndo';
 
 export function CookModeHeader({ recipe }: { recipe: Recipe }): ReactElement {
-  const { stepIndex, checkedIngredientIds } = useCookingProgress(recipe);
+  const progress = useCookingProgress(recipe);
+  const { stepIndex, checkedIngredientIds } = progress;
   const hasProgress = stepIndex > 0 || checkedIngredientIds.length > 0;
 
   function handleReset(): void {
-    resetCookingProgress(recipe);
-    showToast('Back at the start', {
-      tone: 'info',
-      action: {
-        label: 'Undo',
-        onPress: () => updateCookingProgress(recipe, { stepIndex, checkedIngredientIds }),
-      },
-    });
+    resetProgressWithUndo(recipe, progress, 'Back at the start');
   }
 
   return (

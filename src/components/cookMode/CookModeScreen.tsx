@@ -4,23 +4,20 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import { getTimerId } from '../../services/timers/timer';
-import {
-  resetCookingProgress,
-  updateCookingProgress,
-  useCookingProgress,
-} from '../../stores/cookingProgressStore';
+import { updateCookingProgress, useCookingProgress } from '../../stores/cookingProgressStore';
 import { spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';
 import { navigateBack } from '../../utils/navigation';
-import { showToast } from '../../utils/toast';
 import { ExpandedTimerBar } from '../timers/TimerBar';
 import { Button, EmptyState, Header, Screen } from '../ui';
 import { CookModeHeader } from './CookModeHeader';
 import { CookModeStep } from './CookModeStep';
+import { resetProgressWithUndo } from './resetProgressWithUndo';
 import { SwipeView } from './SwipeView';
 
 export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
-  const { stepIndex } = useCookingProgress(recipe);
+  const progress = useCookingProgress(recipe);
+  const { stepIndex } = progress;
   const step = recipe.steps[stepIndex];
   const isLastStep = stepIndex === recipe.steps.length - 1;
   useScreenWakeLock();
@@ -36,8 +33,7 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
 
   function finishCooking(): void {
     navigateBack(`/recipe/${recipe.id}`);
-    resetCookingProgress(recipe);
-    showToast('All done. Enjoy!');
+    resetProgressWithUndo(recipe, progress, 'All done. Enjoy!');
   }
 
   if (!step) {

@@ -24,9 +24,10 @@ export function CookModeStep({ recipe, step }: { recipe: Recipe; step: Step }): 
 
   return (
     <View style={styles.step}>
-      <Text style={step.text.length > MAX_SHORT_TEXT_LENGTH ? styles.longText : styles.shortText}>
+      <Text variant={step.text.length > MAX_SHORT_TEXT_LENGTH ? 'longStep' : 'shortStep'}>
         {step.text}
       </Text>
+      {isTimedStep(step) && <StepTimer recipe={recipe} step={step} />}
       {scale !== 1 && (
         <Text variant="bodySmall" color="secondary">
           {formatScaleNotice(recipe, scale)}
@@ -35,7 +36,6 @@ export function CookModeStep({ recipe, step }: { recipe: Recipe; step: Step }): 
       {stepIngredients.length > 0 && (
         <IngredientChecklist recipe={recipe} ingredients={stepIngredients} />
       )}
-      {isTimedStep(step) && <StepTimer recipe={recipe} step={step} />}
     </View>
   );
 }
@@ -63,7 +63,5 @@ function StepTimer({ recipe, step }: { recipe: Recipe; step: TimedStep }): React
 
 const styles = StyleSheet.create({
   step: { gap: spacing.md, padding: spacing.md },
-  shortText: { fontSize: 28, lineHeight: 38 },
-  longText: { fontSize: 23, lineHeight: 33 },
   startButton: { minHeight: 64 },
 });

@@ -5,7 +5,8 @@ import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
 import { formatTotalTime } from '../../utils/durations';
-import { Badge, Card, Text, Touchable } from '../ui';
+import { formatTagSummary } from '../../utils/formatTagSummary';
+import { Badge, Card, Icon, Text, Touchable } from '../ui';
 import { RecipePicture } from './RecipePicture';
 
 interface RecipeCardProps extends Pick<ImageProps, 'cachePolicy'> {
@@ -19,25 +20,28 @@ export function RecipeCard({ recipe, cachePolicy, onPress }: RecipeCardProps): R
   const totalTime = formatTotalTime(recipe);
   const syncProblemLabel = getSyncProblemLabel(recipe);
   return (
-    <Touchable onPress={onPress} style={styles.card}>
+    <Touchable onPress={onPress} style={styles.touchTarget}>
       <Card hasPadding={false} style={styles.card}>
-        <RecipePicture
-          recipeId={recipe.id}
-          source={photoSource}
-          cachePolicy={cachePolicy}
-          style={styles.picture}
-        />
         <View style={styles.caption}>
           <Text variant="label" numberOfLines={3}>
             {recipe.title}
           </Text>
           {recipe.tags.length > 0 && (
-            <Text variant="bodySmall" color="secondary" numberOfLines={1}>
-              {recipe.tags.join(', ')}
+            <Text variant="bodySmall" color="secondary">
+              {formatTagSummary(recipe.tags)}
             </Text>
           )}
+        </View>
+        <View>
+          <RecipePicture
+            recipe={recipe}
+            source={photoSource}
+            cachePolicy={cachePolicy}
+            style={styles.picture}
+          />
           {totalTime !== null && (
             <View style={styles.totalTime}>
+              <Icon name="time-outline" size={13} />
               <Text variant="caption">{totalTime}</Text>
             </View>
           )}
@@ -60,9 +64,12 @@ function getSyncProblemLabel(recipe: Recipe | RecipeSummary): string | null {
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    card: { flexGrow: 1 },
+    touchTarget: { flexGrow: 1 },
+    // Reversed, so that screen readers read the title before the total time.
+    card: { flexGrow: 1, flexDirection: 'column-reverse' },
     picture: { width: '100%', aspectRatio: 5 / 4 },
     caption: {
+      flexGrow: 1,
       paddingHorizontal: 12,
       paddingVertical: 10,
       borderTopWidth: 1,
@@ -71,7 +78,11 @@ const useStyles = createThemedStyles((colors) =>
     totalTime: {
       position: 'absolute',
       right: 0,
-      bottom: '100%',
+      // Covers the caption's top border.
+      bottom: -1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 3,
       paddingHorizontal: spacing.sm,
       paddingTop: 3,
       borderTopWidth: 1,

@@ -1,8 +1,8 @@
 import type { ImageProps } from 'expo-image';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
-import { spacing } from '../../theme';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { spacing, useIsLargeText } from '../../theme';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
 import { Skeleton, SkeletonGroup } from '../ui';
 import { RecipeCard } from './RecipeCard';
@@ -16,17 +16,13 @@ interface RecipeGridProps<Item>
   onPressRecipe: (recipe: Item) => void;
 }
 
-/** Above this system font scale, a half-width card fits too little of its title. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
-
 export function RecipeGrid<Item extends Recipe | RecipeSummary>({
   recipes,
   onPressRecipe,
   cachePolicy,
   ...listProps
 }: RecipeGridProps<Item>): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const columnCount = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
   return (

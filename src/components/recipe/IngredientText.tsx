@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatAmount } from '../../parser';
-import { spacing } from '../../theme';
+import { spacing, textStyles } from '../../theme';
 import type { Ingredient } from '../../types/recipe';
 import { Text } from '../ui';
 
@@ -12,6 +12,9 @@ interface IngredientTextProps {
   isChecked?: boolean;
 }
 
+/** An amount that leaves the name less than this width wraps below it. */
+const MIN_NAME_WIDTH_EM = 7;
+
 /** The name and note on the left, and the amount on the right. */
 export function IngredientText({
   ingredient,
@@ -21,14 +24,14 @@ export function IngredientText({
 }: IngredientTextProps): ReactElement {
   const { quantity, unit, name, note } = ingredient;
   const color = isChecked ? 'secondary' : 'ink';
+  const variant = isLarge ? 'bodyLarge' : 'body';
+  const { fontScale } = useWindowDimensions();
+  const minNameWidth = MIN_NAME_WIDTH_EM * textStyles[variant].fontSize * fontScale;
+  const amount = formatAmount(quantity, unit, language);
   return (
     <View style={styles.row}>
-      <View style={styles.name}>
-        <Text
-          variant={isLarge ? 'bodyLarge' : 'body'}
-          color={color}
-          style={isChecked && styles.checked}
-        >
+      <View style={[styles.name, { flexBasis: minNameWidth }]}>
+        <Text variant={variant} color={color} style={isChecked && styles.checked}>
           {name}
         </Text>
         {note ? (
@@ -37,14 +40,11 @@ export function IngredientText({
           </Text>
         ) : null}
       </View>
-      <Text
-        variant={isLarge ? 'heading' : 'label'}
-        color={color}
-        align="right"
-        style={styles.amount}
-      >
-        {formatAmount(quantity, unit, language)}
-      </Text>
+      {amount !== '' && (
+        <Text variant={variant} color={color} align="right" style={styles.amount}>
+          {amount}
+        </Text>
+      )}
     </View>
   );
 }
@@ -58,8 +58,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: 10,
   },
-  // An amount that needs more than the remaining width wraps below the name.
-  name: { flexGrow: 1, flexBasis: '50%' },
+  name: { flexGrow: 1, flexShrink: 1 },
   amount: { marginLeft: 'auto' },
   checked: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { createThemedStyles, MAX_FONT_SCALE, radius, spacing } from '../../theme';
+import { createThemedStyles, radius, spacing } from '../../theme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
 
 interface RecipeActionButtonProps {
@@ -22,9 +22,7 @@ export function RecipeActionButton({
   return (
     <Touchable aria-label={accessibleName} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} size={20} />
-      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-        {label}
-      </Text>
+      <Text variant="caption">{label}</Text>
     </Touchable>
   );
 }

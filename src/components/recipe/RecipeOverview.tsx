@@ -41,9 +41,10 @@ export function RecipeOverview({ recipe, cachePolicy }: RecipeOverviewProps): Re
         {title}
       </Text>
       <RecipePicture
-        recipeId={recipe.id}
+        recipe={recipe}
         source={photoSource}
-        placeholder={thumbnailSource}
+        // expo-image caches a placeholder on disk, whatever the `cachePolicy`.
+        placeholder={cachePolicy === 'memory' ? null : thumbnailSource}
         cachePolicy={cachePolicy}
         style={[styles.picture, photoSource ? styles.photo : styles.drawing]}
       />

@@ -17,7 +17,7 @@ export function RecipeScreen({ recipe }: { recipe: LocalRecipe }): ReactElement 
       header={<Header actions={<RecipeHeaderActions recipe={recipe} />} />}
       footer={<RecipeActionBar recipe={recipe} />}
     >
-      <RecipeSyncBanner recipeId={recipe.id} />
+      <RecipeSyncBanner recipe={recipe} />
       <RecipeBody
         recipe={recipe}
         scale={progress.scale}

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import type { SearchField, SearchGroup } from '../../types/search';
+import type { SearchField, SearchGroup, SearchResult } from '../../types/search';
 import { Button, Text } from '../ui';
 import { SearchResultRow } from './SearchResultRow';
 
@@ -12,18 +13,28 @@ const GROUP_TITLES: Record<SearchField, string> = {
 };
 
 interface SearchResultListProps {
+  /** A change resets the scroll offset. */
+  query: string;
   groups: SearchGroup[];
   emptyState: ReactElement;
   onShowMore: () => void;
 }
 
 export function SearchResultList({
+  query,
   groups,
   emptyState,
   onShowMore,
 }: SearchResultListProps): ReactElement {
+  const listRef = useRef<SectionList<SearchResult, SearchGroup>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [query]);
+
   return (
     <SectionList
+      ref={listRef}
       sections={groups.map((group) => ({ ...group, key: group.field, data: group.results }))}
       keyExtractor={(result) => result.recipe.id}
       renderSectionHeader={({ section }) => (

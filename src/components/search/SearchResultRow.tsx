@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { createThemedStyles, radius, spacing, useIsLargeText } from '../../theme';
 import type { SearchField, SearchResult } from '../../types/search';
 import { formatTotalTime } from '../../utils/durations';
+import { formatTagSummary } from '../../utils/formatTagSummary';
 import { openRecipe } from '../../utils/navigation';
 import { RecipePicture } from '../cookbook/RecipePicture';
 import { HighlightedText, Icon, Text, Touchable } from '../ui';
@@ -18,17 +19,22 @@ export function SearchResultRow({
   result: { recipe, snippet },
 }: SearchResultRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const photoSource = usePhotoSource(recipe, 'thumbnail');
-  const description = [formatTotalTime(recipe), ...recipe.tags].filter(Boolean).join(' · ');
+  const description = [formatTotalTime(recipe), formatTagSummary(recipe.tags)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Touchable onPress={() => openRecipe(recipe)} style={styles.row}>
-      <RecipePicture recipeId={recipe.id} source={photoSource} style={styles.picture} />
+      {!isLargeText && (
+        <RecipePicture recipe={recipe} source={photoSource} style={styles.picture} />
+      )}
       <View style={styles.text}>
         {field === 'title' ? (
           <>
             <HighlightedText variant="label" segments={snippet} />
             {description !== '' && (
-              <Text variant="bodySmall" color="secondary" numberOfLines={1}>
+              <Text variant="bodySmall" color="secondary">
                 {description}
               </Text>
             )}
@@ -66,15 +72,13 @@ const useStyles = createThemedStyles((colors) =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
-    picture: { width: 80 },
+    picture: { width: 80, borderRightWidth: 1, borderRightColor: colors.outline },
     text: {
       flex: 1,
       justifyContent: 'center',
       gap: 2,
       paddingHorizontal: 12,
       paddingVertical: 10,
-      borderLeftWidth: 1,
-      borderLeftColor: colors.outline,
     },
     scope: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   })

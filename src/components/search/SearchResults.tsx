@@ -44,6 +44,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
 
   return (
     <SearchResultList
+      query={query}
       groups={query === '' ? [] : (search.data ?? [])}
       emptyState={renderEmptyState()}
       onShowMore={() => setPagination({ query, limit: limit + LIMIT_INCREMENT })}

@@ -1,24 +1,25 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRecipe } from '../../hooks/useRecipes';
 import { useNotices } from '../../hooks/useSync';
 import { getReasonMessage } from '../../services/api/errorMessages';
+import type { LocalRecipe } from '../../types/recipe';
 import { Banner } from '../ui';
 import { NoticeBanner } from './NoticeBanner';
 import { RejectedRecipeBanner } from './RejectedRecipeBanner';
 import { useRetryAction } from './useRetryAction';
 
 /** The conflicts, rejection and photo upload failure of one recipe, if it has any. */
-export function RecipeSyncBanner({ recipeId }: { recipeId: string }): ReactElement | null {
-  const { data: recipe } = useRecipe(recipeId);
+export function RecipeSyncBanner({ recipe }: { recipe: LocalRecipe }): ReactElement {
   const { data: notices = [] } = useNotices();
   const retryAction = useRetryAction();
-  if (!recipe) return null;
-
   const conflictNotice = notices.find(
-    (notice) => notice.kind === 'changedElsewhere' && notice.recipe.id === recipeId
+    (notice) => notice.kind === 'changedElsewhere' && notice.recipe.id === recipe.id
   );
   const photoFailureReason = recipe.localPhoto?.failureReason;
+  const editAction = {
+    label: 'Change photo',
+    onPress: () => router.navigate(`/recipe/${recipe.id}/edit`),
+  };
   return (
     <>
       {conflictNotice && <NoticeBanner key={conflictNotice.id} notice={conflictNotice} />}
@@ -37,7 +38,7 @@ export function RecipeSyncBanner({ recipeId }: { recipeId: string }): ReactEleme
               ? 'It’s saved on this phone and uploads once you’re online.'
               : getReasonMessage(photoFailureReason)
           }
-          actions={[retryAction]}
+          actions={photoFailureReason === 'offline' ? [retryAction] : [editAction, retryAction]}
         />
       )}
     </>

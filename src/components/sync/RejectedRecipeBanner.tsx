@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useServices } from '../../hooks/useServices';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
 import { useDiscardRejectedRecipe, useKeepRejectedRecipe } from '../../hooks/useSync';
 import { getReasonMessage } from '../../services/api/errorMessages';
 import type { LocalRecipe, Recipe } from '../../types/recipe';
@@ -20,20 +20,21 @@ export function RejectedRecipeBanner({
   title,
   onCopySaved,
 }: RejectedRecipeBannerProps): ReactElement | null {
-  const { dialogs } = useServices();
+  const runConfirmedAction = useConfirmedAction();
   const discardRecipe = useDiscardRejectedRecipe();
   const keepRecipe = useKeepRejectedRecipe();
   const retryAction = useRetryAction();
   if (recipe.rejectionReason === null) return null;
 
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
+  function confirmDiscard(): Promise<void> {
+    return runConfirmedAction({
       title: 'Discard what didn’t sync?',
       message: `Your latest changes to “${recipe.title}” will be lost. If it’s a new recipe, it will be deleted.`,
       confirmLabel: 'Discard',
       isDestructive: true,
+      onConfirm: () => discardRecipe.mutateAsync(recipe.id),
+      successMessage: 'Changes discarded',
     });
-    if (isConfirmed) showOutcomeToast(discardRecipe.mutateAsync(recipe.id), 'Changes discarded');
   }
 
   function getRecoveryAction(): BannerAction {

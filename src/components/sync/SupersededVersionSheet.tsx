@@ -6,7 +6,7 @@ import { useRestoreNotice } from '../../hooks/useSync';
 import { formatRecipeText } from '../../parser';
 import type { Recipe } from '../../types/recipe';
 import type { RestorableNotice } from '../../types/sync';
-import { Button, Card, HighlightedText, Sheet, Text } from '../ui';
+import { Banner, Button, Card, HighlightedText, Sheet, Text } from '../ui';
 import { showOutcomeToast } from './showOutcomeToast';
 
 interface SupersededVersionSheetProps {
@@ -37,6 +37,9 @@ export function SupersededVersionSheet({
 function VersionComparison({ supersededRecipe }: { supersededRecipe: Recipe }): ReactElement {
   const { data: currentRecipe } = useRecipe(supersededRecipe.id);
   const currentLines = new Set(formatRecipeSections(currentRecipe ?? supersededRecipe).flat());
+  const supersededSections = formatRecipeSections(supersededRecipe);
+  const supersededLines = new Set(supersededSections.flat());
+  const removedLines = [...currentLines].filter((line) => !supersededLines.has(line));
   return (
     <>
       <Text variant="bodySmall" color="secondary" align="center">
@@ -46,7 +49,7 @@ function VersionComparison({ supersededRecipe }: { supersededRecipe: Recipe }): 
           : 'Marked lines differ from the current recipe.'}
       </Text>
       <Card>
-        {formatRecipeSections(supersededRecipe).map((lines, sectionIndex) => (
+        {supersededSections.map((lines, sectionIndex) => (
           <View key={sectionIndex}>
             {lines.map((line, lineIndex) => (
               <HighlightedText
@@ -58,6 +61,9 @@ function VersionComparison({ supersededRecipe }: { supersededRecipe: Recipe }): 
           </View>
         ))}
       </Card>
+      {removedLines.length > 0 && (
+        <Banner title="Restoring removes these lines" message={removedLines.join('\n')} />
+      )}
     </>
   );
 }

@@ -14,6 +14,8 @@ interface SyncSummary {
 /** Describes the most severe condition in the status. */
 export function summarizeSyncStatus({
   isOffline,
+  hasServerError,
+  hasSynced,
   pendingCount,
   rejectedCount,
   failedPhotoCount,
@@ -26,6 +28,16 @@ export function summarizeSyncStatus({
       color: 'danger',
       title: `${formatCount(failedCount, 'change')} didn’t sync`,
       description: 'Nothing is lost. Everything is still saved on this phone.',
+    };
+  }
+  if (hasServerError) {
+    return {
+      isSynced: false,
+      icon: 'alert-circle-outline',
+      color: 'secondary',
+      title: 'Syncing is delayed',
+      description:
+        'Tellspoon is having trouble and keeps trying. Your changes are saved on this phone.',
     };
   }
   if (pendingCount > 0) {
@@ -44,6 +56,15 @@ export function summarizeSyncStatus({
       color: 'secondary',
       title: 'You’re offline',
       description: 'Your cookbook still works. Changes from elsewhere arrive once you’re online.',
+    };
+  }
+  if (!hasSynced) {
+    return {
+      isSynced: false,
+      icon: 'cloud-download-outline',
+      color: 'secondary',
+      title: 'Getting your recipes',
+      description: 'They appear in your cookbook as they arrive.',
     };
   }
   return {

@@ -1,14 +1,19 @@
 import { useEffect, type ReactElement } from 'react';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePersistedStore } from '../../hooks/usePersistedStore';
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import {
   useNotificationTaps,
   useTimerAlarm,
   useTimerClock,
   useTimerNotifications,
 } from '../../hooks/useTimerEffects';
+import { useTimers } from '../../hooks/useTimers';
+import { getTimerStatus, isAlarmDue } from '../../services/timers/timer';
 import { removeExpiredProgress, useCookingProgressStore } from '../../stores/cookingProgressStore';
-import { useTimerStore } from '../../stores/timerStore';
+import { useTimerClockStore, useTimerStore } from '../../stores/timerStore';
+import { FinishedTimerOverlay } from './FinishedTimerOverlay';
 
 /** Restores the account's timers and cooking progress, and runs the timers. Mount it once. */
 export function CookingHost(): ReactElement | null {
@@ -23,13 +28,33 @@ export function CookingHost(): ReactElement | null {
   }, [isInForeground, isProgressLoaded]);
 
   // Before the timers are loaded, the effects would remove their notifications.
-  return areTimersLoaded ? <TimerEffects /> : null;
+  if (!areTimersLoaded) {
+    return null;
+  }
+  return (
+    <>
+      <TimerEffects />
+      <FinishedTimerOverlay />
+    </>
+  );
 }
 
-function TimerEffects(): null {
+function TimerEffects(): ReactElement | null {
   useTimerClock();
   useTimerNotifications();
   useNotificationTaps();
   useTimerAlarm();
+
+  const permission = useNotificationPermission();
+  const timers = useTimers();
+  const hasPendingAlarm = useTimerClockStore(({ now }) =>
+    timers.some((timer) => getTimerStatus(timer, now) === 'running' || isAlarmDue(timer, now))
+  );
+  // Without notifications only the in-app alarm rings, and auto-lock would suspend it.
+  return permission === 'denied' && hasPendingAlarm ? <ScreenWakeLock /> : null;
+}
+
+function ScreenWakeLock(): null {
+  useScreenWakeLock();
   return null;
 }

@@ -106,7 +106,7 @@ const useStyles = createThemedStyles((colors) =>
     finishedCard: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     time: { flex: 1 },
-    actions: { marginTop: spacing.sm },
-    action: { flex: 1 },
+    actions: { flexWrap: 'wrap', marginTop: spacing.sm },
+    action: { flexGrow: 1, minWidth: '45%' },
   })
 );

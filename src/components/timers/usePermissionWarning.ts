@@ -12,7 +12,7 @@ const WARNINGS: Partial<Record<NotificationPermission, PermissionWarning>> = {
   denied: {
     title: 'Notifications are off',
     message:
-      'Timers only ring while Tellspoon is open. Allow notifications to hear them with your phone locked.',
+      'Timers only ring while Tellspoon is open, so the screen stays on. Allow notifications to hear them with your phone locked.',
     summary: 'Rings only while Tellspoon is open',
   },
   inexact: {

@@ -3,15 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createThemedStyles, radius } from '../../theme';
+import { useSheetRegistration } from './SheetProvider';
 
 interface BaseSheetProps extends BottomSheetProps {
   onClose: () => void;
+  /** Hides the screen behind the sheet from screen readers. */
+  isModal?: boolean;
 }
 
 /** A themed `BottomSheet` that closes on a downward pan and on Android's back action. */
-export function BaseSheet(props: BaseSheetProps): ReactElement {
+export function BaseSheet({ isModal, ...props }: BaseSheetProps): ReactElement {
   const styles = useStyles();
   useBackHandler(props.onClose);
+  useSheetRegistration(isModal ? 'modal' : 'nonModal');
   return (
     <BottomSheet
       // The default, true, merges the whole content into one element for VoiceOver.

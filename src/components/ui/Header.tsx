@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { navigateBack } from '../../utils/navigation';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -74,13 +74,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <Text
-        role="heading"
-        variant="display"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-        style={styles.title}
-      >
+      <Text role="heading" variant="display" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       <View style={styles.actions}>{actions}</View>
@@ -92,13 +86,7 @@ function CenteredTitle({ title }: { title?: string }): ReactElement {
   return (
     <View style={styles.title}>
       {title ? (
-        <Text
-          role="heading"
-          variant="heading"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-        >
+        <Text role="heading" variant="heading" align="center" numberOfLines={1}>
           {title}
         </Text>
       ) : null}
@@ -111,8 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 60,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
   formHeader: { paddingLeft: 0, paddingRight: spacing.md },
   tabHeader: { paddingLeft: spacing.md, paddingRight: spacing.sm },

@@ -19,6 +19,7 @@ interface IconButtonProps {
   /** The diameter in points. */
   size?: number;
   isDisabled?: boolean;
+  'aria-valuetext'?: string;
 }
 
 export function IconButton({
@@ -29,11 +30,13 @@ export function IconButton({
   color = BUTTON_CONTENT_COLORS[variant],
   size = MIN_TOUCH_SIZE,
   isDisabled,
+  'aria-valuetext': accessibleValue,
 }: IconButtonProps): ReactElement {
   const variantStyles = useButtonVariantStyles();
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={accessibleValue}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, variantStyles[variant], { width: size, height: size }]}

@@ -7,7 +7,8 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, MAX_FONT_SCALE, spacing } from '../../theme';
+import { MaxFontScaleContext } from './Text';
 
 /** An element that every `Screen` lays out between its content and its footer or the tab bar. */
 export const ScreenAccessoryContext = createContext<ReactNode>(null);
@@ -47,7 +48,7 @@ export function Screen({
       style={styles.screen}
     >
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
-        {header}
+        <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>{header}</MaxFontScaleContext>
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={bottomBarHeight + FOCUSED_INPUT_MARGIN}
@@ -65,8 +66,10 @@ export function Screen({
           offset={{ opened: tabBarHeight ?? insets.bottom }}
           onLayout={(event) => setBottomBarHeight(event.nativeEvent.layout.height)}
         >
-          {!isAccessoryHidden && accessory}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>
+            {!isAccessoryHidden && accessory}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </MaxFontScaleContext>
         </KeyboardStickyView>
       </View>
     </KeyboardAvoidingView>

@@ -6,10 +6,9 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { createThemedStyles, MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { BaseSheet } from './BaseSheet';
 import { IconButton } from './IconButton';
-import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -42,7 +41,6 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  useSheetRegistration();
 
   return (
     <>
@@ -63,13 +61,23 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
-        <BaseSheet onClose={onClose} topInset={insets.top + spacing.lg}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={styles.header}>
-              <Text role="heading" variant="heading" align="center" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
+        <BaseSheet isModal onClose={onClose} topInset={insets.top + spacing.lg}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+            {/* A sticky child's style moves to a wrapper, so the row needs its own view. */}
+            <View>
+              <View style={styles.header}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  align="center"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
             </View>
             <View
               style={[styles.content, { marginBottom: Math.max(insets.bottom, keyboardHeight) }]}
@@ -86,7 +94,14 @@ function SheetOverlay({ title, onClose, children }: Omit<SheetProps, 'isOpen'>):
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.backdrop },
-    header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: spacing.sm,
+      // Leaves the sheet's border visible.
+      marginHorizontal: 1,
+      backgroundColor: colors.background,
+    },
     title: { flex: 1, marginLeft: MIN_TOUCH_SIZE },
     content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.sm },
   })

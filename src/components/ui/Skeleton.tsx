@@ -54,6 +54,6 @@ export function Skeleton({ height, width = '100%' }: SkeletonProps): ReactElemen
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     group: { gap: spacing.md },
-    block: { flexShrink: 1, borderRadius: radius.lg, backgroundColor: colors.mutedSurface },
+    block: { flexShrink: 1, borderRadius: radius.lg, backgroundColor: colors.divider },
   })
 );

@@ -17,6 +17,7 @@ interface StepperProps {
   icon?: IconName;
 }
 
+/** The buttons expose the value too, because VoiceOver does not support `aria-live`. */
 export function Stepper({
   label,
   value,
@@ -32,6 +33,7 @@ export function Stepper({
       <IconButton
         icon="remove"
         label={`Decrease ${label}`}
+        aria-valuetext={valueText}
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
@@ -42,6 +44,7 @@ export function Stepper({
       <IconButton
         icon="add"
         label={`Increase ${label}`}
+        aria-valuetext={valueText}
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />

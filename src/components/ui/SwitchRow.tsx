@@ -27,9 +27,9 @@ export function SwitchRow({
           value={isChecked}
           disabled={isDisabled}
           onValueChange={onChange}
-          thumbColor={colors.surface}
-          trackColor={{ false: colors.secondary, true: colors.success }}
-          ios_backgroundColor={colors.secondary}
+          thumbColor={colors.switchThumb}
+          trackColor={{ false: colors.switchTrackOff, true: colors.switchTrackOn }}
+          ios_backgroundColor={colors.switchTrackOff}
         />
       }
     />

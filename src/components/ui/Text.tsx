@@ -1,12 +1,19 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import {
+  fontFamilies,
   MAX_FONT_SCALE,
+  MAX_FONT_SIZE,
   textStyles,
   useColors,
   type ColorName,
   type TextVariant,
 } from '../../theme';
+
+/** The upper bound of the system font scale for every `Text` in a subtree. */
+export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE.default);
+
+const FRACTION_PATTERN = /([¼½¾])/;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,14 +26,38 @@ export function Text({
   color = 'ink',
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const textStyle = textStyles[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE.default}
-      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_FONT_SIZE / textStyle.fontSize)}
+      style={[textStyle, { color: colors[color], textAlign: align }, style]}
       {...props}
-    />
+    >
+      {textStyle.fontFamily === fontFamilies.body ? styleFractions(children) : children}
+    </NativeText>
   );
 }
+
+/** Sets ¼, ½ and ¾ in the system font: Shanti's are so large that "1½" looks like "11/2". */
+function styleFractions(node: ReactNode): ReactNode {
+  if (Array.isArray(node)) return Children.map(node, styleFractions);
+  if (typeof node !== 'string' || !FRACTION_PATTERN.test(node)) return node;
+  return node.split(FRACTION_PATTERN).map((part, index) =>
+    FRACTION_PATTERN.test(part) ? (
+      <NativeText key={index} style={styles.fraction}>
+        {part}
+      </NativeText>
+    ) : (
+      part
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  fraction: { fontFamily: 'System' },
+});

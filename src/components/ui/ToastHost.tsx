@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles, radius, spacing } from '../../theme';
@@ -35,7 +35,10 @@ function ToastContent({
   const styles = useStyles();
   if (!text1) return null;
   return (
-    <View
+    // The toast covers the header's buttons, so a press dismisses it.
+    <Pressable
+      accessible={false}
+      onPress={() => hide()}
       aria-hidden={!isVisible}
       style={[
         styles.toast,
@@ -59,7 +62,7 @@ function ToastContent({
           }}
         />
       )}
-    </View>
+    </Pressable>
   );
 }
 

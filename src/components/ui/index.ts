@@ -25,7 +25,7 @@ export { Screen, ScreenAccessoryContext } from './Screen';
 export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { SheetProvider } from './SheetProvider';
+export { AboveSheetsPortal, SheetProvider } from './SheetProvider';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';

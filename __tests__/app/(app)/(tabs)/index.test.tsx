@@ -24,17 +24,28 @@ async function saveRecipe(session, title) {
 beforeEach(() => selectCookbookScope(null));
 
 describe('the grid', () => {
-  it('invites the cook to dictate when it is empty', async () => {
+  it('shows the empty state without recipes', async () => {
     await renderApp();
 
     expect(screen.getByText('No recipes yet — tap the mic and describe a dish.')).toBeOnTheScreen();
   });
 
-  it('does not call the cookbook empty when the first pull has failed', async () => {
+  it('shows no empty state when the first pull has failed', async () => {
     await renderApp({ prepare: ({ database }) => saveSetting(database, 'hasSynced', false) });
 
     expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
     expect(screen.queryByText(/No recipes yet/)).toBeNull();
+  });
+
+  it('does not report a server error in the first pull as offline', async () => {
+    await renderApp({
+      async prepare({ api, database }) {
+        api.stubError('get', '/changes', 'server_error');
+        await saveSetting(database, 'hasSynced', false);
+      },
+    });
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 
   it('shows the total time and tags on a card', async () => {

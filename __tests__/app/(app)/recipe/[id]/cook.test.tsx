@@ -104,6 +104,15 @@ it('starts at the first step with nothing checked after Finish', async () => {
   expect(screen.getByRole('checkbox', { name: 'flour, 2 cups' })).not.toBeChecked();
 });
 
+it('returns to the last step when Finish is undone', async () => {
+  await renderCookMode({ stepIndex: 2 });
+  await pressButton('Finish');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
+});
+
 it('returns to the step when Start over is undone', async () => {
   await renderCookMode({ stepIndex: 2 });
   await pressButton('Start over');

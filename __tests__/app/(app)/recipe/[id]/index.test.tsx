@@ -64,6 +64,17 @@ describe('content', () => {
     expect(screen.queryByRole('button', { name: 'Start cooking' })).toBeNull();
   });
 
+  it('loads the recipe on Retry after a database error', async () => {
+    const { session } = await renderRecipe({}, { url: '/' });
+    const queryRows = jest.spyOn(session.database, 'queryRows').mockRejectedValue(new Error());
+    await pressButton(/Pancakes/);
+    queryRows.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('heading', { name: 'Pancakes' })).toBeOnTheScreen();
+  });
+
   it('leads from a missing recipe to the cookbook', async () => {
     await renderRecipe({}, { recipes: [] });
     expect(screen.getByText('This recipe is gone')).toBeOnTheScreen();
@@ -81,6 +92,16 @@ describe('scaling', () => {
     await pressButton('Increase servings');
 
     expect(screen.getByText('2½ cups')).toBeOnTheScreen();
+  });
+
+  it('exposes the selected servings on the stepper buttons', async () => {
+    await renderRecipe({ servings: 4 });
+
+    await pressButton('Increase servings');
+
+    expect(screen.getByRole('button', { name: 'Increase servings' })).toHaveAccessibilityValue({
+      text: '5',
+    });
   });
 
   it('keeps step text, times and notes, and says so', async () => {

@@ -1,0 +1,28 @@
+import { render, screen } from '@testing-library/react-native';
+import { Screen, Text } from '../../../src/components/ui';
+
+it('sets the fraction of a mixed number in the system font', () => {
+  render(<Text>1½ cups</Text>);
+
+  expect(screen.getByText('1½ cups')).toContainElement(screen.getByText('½'));
+  expect(screen.getByText('½')).toHaveStyle({ fontFamily: 'System' });
+});
+
+it.each([
+  ['body', 2],
+  ['display', 40 / 30],
+])('limits the font scale of the %s variant to %f', (variant, expectedScale) => {
+  render(<Text variant={variant}>Pancakes</Text>);
+
+  expect(screen.getByText('Pancakes')).toHaveProp('maxFontSizeMultiplier', expectedScale);
+});
+
+it.each([
+  ['header', 1.3],
+  ['children', 2],
+  ['footer', 1.3],
+])('limits the font scale in the %s of a screen to %f', (propName, expectedScale) => {
+  render(<Screen {...{ [propName]: <Text>Pancakes</Text> }} />);
+
+  expect(screen.getByText('Pancakes')).toHaveProp('maxFontSizeMultiplier', expectedScale);
+});

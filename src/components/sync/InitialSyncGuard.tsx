@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useRetrySync, useSyncStatus } from '../../hooks/useSync';
+import { ErrorState } from '../ui';
+
+interface InitialSyncGuardProps {
+  skeleton: ReactElement;
+  offlineMessage: string;
+  children: ReactElement;
+}
+
+/** Withholds an empty state until the first pull completes: the server may still have records. */
+export function InitialSyncGuard({
+  skeleton,
+  offlineMessage,
+  children,
+}: InitialSyncGuardProps): ReactElement {
+  const { hasSynced, isOffline, hasServerError } = useSyncStatus();
+  const retrySync = useRetrySync();
+  if (hasSynced) return children;
+  if (!isOffline) return skeleton;
+  return (
+    <ErrorState
+      isOffline={!hasServerError}
+      message={hasServerError ? undefined : offlineMessage}
+      isRetrying={retrySync.isPending}
+      onRetry={retrySync.mutate}
+    />
+  );
+}
