@@ -10,8 +10,19 @@ import { splitAtTimers, splitSentences } from '../written/sentences';
 const MAX_NAME_WORD_COUNT = 3;
 const MAX_TITLE_TERM_COUNT = 10;
 
+/** Returns the start of the food in a space-delimited "鶏肉200g", or `index` if there is none. */
+function findAttachedFoodStart(terms: TermList, index: number): number {
+  if (!terms.getTags(index).amount || terms.getTerm(index + 1).separator === '') return index;
+  const minIndex = terms.skipBackward(index, (tags) => tags.unknown);
+  let from = index;
+  while (from > minIndex && terms.getTerm(from).separator === '') from -= 1;
+  return from;
+}
+
 /** Returns the words next to the amount at `index`: those after it, or else those before it. */
 function findAdjacentWords(sentence: TermList, index: number, minIndex: number): Term[] {
+  const attachedFrom = Math.max(minIndex, findAttachedFoodStart(sentence, index));
+  if (attachedFrom < index) return sentence.slice(attachedFrom, index);
   const from = sentence.skipForward(index + 1, (tags) => tags.of);
   const to = sentence.skipForward(from, (tags) => tags.unknown);
   const start = Math.max(
@@ -57,9 +68,8 @@ export function parseFallbackRecipe(text: string, lexicon: Lexicon): RecipeDraft
   const titleTo = terms.items.findIndex(
     ({ tags }) => tags.sentenceEnd || tags.amount || tags.duration || tags.listCue
   );
-  const title = joinTerms(
-    terms.slice(0, Math.min(titleTo < 0 ? Infinity : titleTo, MAX_TITLE_TERM_COUNT))
-  );
+  const nameTo = titleTo < 0 ? terms.length : findAttachedFoodStart(terms, titleTo);
+  const title = joinTerms(terms.slice(0, Math.min(nameTo, MAX_TITLE_TERM_COUNT)));
   // Words that run into an amount stay in the body too, since they may be its food or its verb.
   const { tags: boundary } = terms.getTerm(titleTo);
   const isOwnSentence =

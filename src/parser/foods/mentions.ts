@@ -157,6 +157,14 @@ export function matchMention(terms: TermList, from: number, syntax: Syntax): Men
   return mention;
 }
 
+/** Whether `mention` is one of the foods in "a teaspoon each of cumin, mace and coriander". */
+function hasDistributedAmount(terms: TermList, mention: Mention): boolean {
+  if (mention.quantity === null) return false;
+  const isInherited = !terms.hasTerm(mention, (tags) => tags.amount);
+  const context = { from: mention.from - 1, to: mention.from + 2 };
+  return isInherited || terms.hasTerm(context, (tags) => tags.distributive);
+}
+
 /** Completes `mention` with what the cook said once for it and for the mention before it. */
 function resolveEllipsis(
   terms: TermList,
@@ -172,16 +180,12 @@ function resolveEllipsis(
     }
     return;
   }
-  if (previous.to !== terms.skipBackward(mention.from, (tags) => isPause(tags) || tags.and)) return;
+  const isCoordinated =
+    previous.to === terms.skipBackward(mention.from, (tags) => isPause(tags) || tags.and);
   // "the butter, sugar and eggs"
-  mention.isDefinite ||= previous.isDefinite && syntax.headPosition === 'last';
-  // "a teaspoon each of cumin and coriander"
-  const isInherited = !terms.hasTerm(previous, (tags) => tags.amount);
-  const around = { from: previous.from - 1, to: previous.from + 2 };
-  if (
-    previous.quantity !== null &&
-    (isInherited || terms.hasTerm(around, (tags) => tags.distributive))
-  ) {
+  mention.isDefinite ||= isCoordinated && previous.isDefinite && syntax.headPosition === 'last';
+  const sharesAmount = isCoordinated && hasDistributedAmount(terms, previous);
+  if (sharesAmount || terms.getTags(mention.from - 1).sameAmount) {
     mention.quantity = previous.quantity;
     mention.unit = previous.unit;
   }

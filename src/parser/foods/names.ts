@@ -32,6 +32,8 @@ function continuesName(
   if (terms.getTerm(index).key === key) return false;
   const isSameGroup = terms.getTerm(index).groups.some((group) => groups.includes(group));
   if (syntax.headPosition === 'first') {
+    // "800 g de abóbora cabotiá, um alho"
+    if (hasAmount && isEdible(previous) && terms.hasCommaNear(index)) return true;
     return tags.variety || (previous.hypernym && !tags.seasoning && (hasAmount || isSameGroup));
   }
   if (tags.foodPart || tags.extract || previous.variety || (tags.hypernym && isSameGroup))

@@ -52,6 +52,8 @@ const GRAMMAR_TAGS = {
   titleCue: false,
   /** A verb whose object is made, not bought: form. */
   shapingCue: false,
+  /** A verb whose object is a food: add, sprinkle with. */
+  additionCue: false,
   /** Starts a list of ingredients: you need. */
   listCue: false,
   /** Starts the method: directions. */
@@ -60,6 +62,8 @@ const GRAMMAR_TAGS = {
   stepLabel: false,
   /** Heads a written section that holds neither ingredients nor steps: notes, nutrition. */
   notesCue: false,
+  /** The label of a control that is copied along with a web page: jump to recipe. */
+  pageControl: false,
   /** Precedes a number of servings: serves. */
   servingsCue: false,
   /** Follows a number of servings: people. */
@@ -79,7 +83,8 @@ const GRAMMAR_TAGS = {
   approximation: false,
   /** Stands between a number and its unit: more, extra. */
   additional: false,
-
+  /** Repeats the previous amount: the same of. */
+  sameAmount: false,
   /** Applies one amount to several foods: each. */
   distributive: false,
   /** Joins the bounds of a range: to. */
@@ -108,6 +113,8 @@ const NOUN_TAGS = {
   water: false,
   /** Usually made during the recipe: batter, sauce. */
   product: false,
+  /** Heads a part of a written recipe when it is alone on its line: filling. */
+  component: false,
   /** Suggests a title: soup, pie. */
   dish: false,
   equipment: false,

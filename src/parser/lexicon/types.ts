@@ -1,5 +1,6 @@
 import type { UnitId } from '../units';
 import type { AdjectiveTag, GrammarTag, NounTag, Tags } from './tags';
+import type { WordIndex } from './wordIndex';
 
 /**
  * Lower-case entries separated by commas. A slash separates alternatives for one word:
@@ -109,25 +110,19 @@ export interface PhraseNode {
   children: Map<string, PhraseNode> | null;
 }
 
-export interface VerbIndex {
-  /** Maps each form, with and without accents, to whether it is an infinitive. */
-  forms: Map<string, boolean>;
-  prefixes: string[];
-  suffixes: string[];
-}
+export type VerbForm = 'infinitive' | 'conjugated';
 
 /** A `LexiconSource` indexed for look-up. */
 export interface Lexicon {
   syntax: Syntax;
   labels: Labels;
-  phrases: PhraseNode;
-
-  verbs: VerbIndex;
+  words: WordIndex;
+  verbPrefixes: string[];
+  verbSuffixes: string[];
   unitSymbols: Map<string, UnitId>;
   /** The words that a compound number can consist of, by first letter, longest first. */
   numberMorphemes: Map<string, string[]>;
   /** The endings of singular and plural nouns, without accents, longest first. */
   nounEndings: string[];
-
   groupsByHypernym: Map<string, string[]>;
 }

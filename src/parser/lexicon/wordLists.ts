@@ -1,3 +1,4 @@
+import { removeAccents } from '../text';
 import type { InflectionRules, WordList } from './types';
 
 export type Inflector = (word: string) => string[];
@@ -28,6 +29,10 @@ export function expandWordList(list: WordList): string[] {
 /** Splits `phrase` where the tokenizer does: at spaces, at hyphens and after apostrophes. */
 export function splitPhrase(phrase: string): string[] {
   return phrase.match(/[^\s'.-]+'?|\./g) ?? [];
+}
+
+export function getPhraseKey(words: string[]): string {
+  return removeAccents(words.join(' '));
 }
 
 /** Returns a function that lists the inflected forms of a word, without the word itself. */

@@ -1,6 +1,6 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isDeterminer, isPause } from '../terms/predicates';
+import { endsClause, isDeterminer, isNoun, isPause } from '../terms/predicates';
 import type { TermList } from '../terms/termList';
 import { isTimer } from './timers';
 
@@ -25,6 +25,14 @@ function findLeadStart(terms: TermList, index: number): number {
   return linkIndex < index && !terms.getTags(from).discourse ? linkIndex : from;
 }
 
+/** Whether the subject of a dependent clause ends before `index`: "until the onions", "or it". */
+function followsDependentSubject(terms: TermList, index: number): boolean {
+  const subject = terms.getTags(index - 1);
+  const hasArticle = (isNoun(subject) || subject.unknown) && terms.getTags(index - 2).definite;
+  const link = terms.getTags(index - (hasArticle ? 3 : 2));
+  return (hasArticle || subject.object) && (link.subordinator || link.condition || link.or);
+}
+
 /** Returns where the clause of the verb at `index` starts, or null if it continues a clause. */
 function findVerbClauseStart(terms: TermList, index: number): number | null {
   const from = findLeadStart(terms, index);
@@ -33,6 +41,7 @@ function findVerbClauseStart(terms: TermList, index: number): number | null {
   const hasSubject = terms.hasTerm({ from, to: index }, (tags) => tags.subject);
   if (previous.subordinator || previous.condition || previous.or) return null;
   if (hasSubject) return from;
+  if (followsDependentSubject(terms, from)) return null;
   // "let the dough rest"
   const governor = terms.getTags(terms.skipBackward(from, canBeInObject) - 1);
   const isComplement =
@@ -77,6 +86,8 @@ function findClauseStart(terms: TermList, index: number, syntax: Syntax): number
   }
   const isFinal = tags.finalVerb && !next.subject && (!previous.subject || previous.object);
   if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
+  // A finite verb ends a dependent clause: "bis er Blasen wirft".
+  if (syntax.hasFinalInfinitives && endsClause(next) && !endsClause(previous)) return null;
   const isGerund = syntax.gerundEnding && terms.getTerm(index).key.endsWith(syntax.gerundEnding);
   return isGerund && !previous.preverb ? null : findVerbClauseStart(terms, index);
 }

@@ -70,8 +70,9 @@ export function selectCandidates(
     const followsList = !isListed && candidates[MIN_LIST_LENGTH - 1]?.isListed;
     for (const mention of mentions) {
       const { nameTerms, quantity, unit } = mention;
-      // After a list, a count of an unlisted noun is a count of portions: "roll 2 strands".
-      if (followsList && unit === null && !nameTerms.some(({ tags }) => isEdible(tags))) continue;
+      // After a list, an unlisted noun is a synonym or a portion: "roll 2 strands".
+      const isKnown = nameTerms.some(({ tags }) => isEdible(tags) && !tags.unknown);
+      if (followsList && unit === null && !isKnown) continue;
       const [first, second] = nameTerms;
       const productKey = first?.tags.product && !second ? first.key : null;
       if (productKey && quantity === null && productKeys.has(productKey)) continue;

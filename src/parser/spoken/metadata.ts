@@ -1,5 +1,5 @@
 import { createTags, type Tags } from '../lexicon/tags';
-import { isAdjective, isNoun, isPause } from '../terms/predicates';
+import { isAdjective, isMeasure, isNoun, isPause } from '../terms/predicates';
 import { updateTerm, type Term, type TermRange } from '../terms/term';
 import { TermList } from '../terms/termList';
 import type { RecipeMetadata } from '../types';
@@ -36,12 +36,7 @@ function matchServings(terms: TermList, index: number, isOpening: boolean): Meta
     : isBareCount && (cue.servingsCue || (cue.for && (isOpening || isCued || noun.sentenceEnd)));
   if (!isServingCount) return null;
   const to = noun.servingsNoun ? nounIndex + 1 : index + 1;
-  return {
-    field: 'servings',
-    value: Math.floor(value),
-    from,
-    to,
-  };
+  return { field: 'servings', value: Math.floor(value), from, to };
 }
 
 /** Matches "prep time is 10 minutes" or "20 minutes of cooking time". */
@@ -63,15 +58,25 @@ function matchTime(terms: TermList, index: number, previousTo: number): Metadata
       to: Math.max(index, cueIndex) + 1,
     };
   }
-  // "10 minutes to prep and 30 minutes to cook"
+  return null;
+}
+
+/** Matches the end of "10 minutes to prep and 30 to cook", with or without its time unit. */
+function matchPairedCookTime(
+  terms: TermList,
+  index: number,
+  previousTo: number
+): MetadataMatch | null {
+  const { tags, unit, value } = terms.getTerm(index);
   const followsPrepTime =
     terms.getTags(previousTo - 1).prepTimeCue && terms.skipBackward(index, isLeadIn) <= previousTo;
-  if (!followsPrepTime || indexAfter === index + 1) return null;
+  const hasPurpose = terms.getTags(index + 1).preposition && !terms.getTags(index + 2).food;
+  if (!followsPrepTime || !hasPurpose || value === null || unit !== null) return null;
   return {
     field: 'cookMin',
-    value: Math.round(value / 60),
+    value: Math.round(tags.duration ? value / 60 : value),
     from: previousTo,
-    to: Math.min(indexAfter + 1, terms.length),
+    to: Math.min(index + 3, terms.length),
   };
 }
 
@@ -86,6 +91,7 @@ export function extractMetadata(terms: TermList): { metadata: RecipeMetadata; te
     let match: MetadataMatch | null = null;
     if (term.tags.amount) match = matchServings(terms, index, isOpening);
     if (term.tags.duration) match = matchTime(terms, index, previousTo);
+    if (isMeasure(term.tags)) match ??= matchPairedCookTime(terms, index, previousTo);
     if (!match || metadata[match.field] !== null) {
       isOpening &&= term.unit === null || !term.tags.amount;
       remaining.push(term);

@@ -1,5 +1,6 @@
 import { findMentions } from '../foods/mentions';
 import { attachTrailingAmounts } from '../foods/trailingAmounts';
+import { tagUnlistedFoods } from '../foods/unlistedFoods';
 import type { Lexicon } from '../lexicon/types';
 import { readTerms } from '../terms/readTerms';
 import { joinTerms } from '../terms/term';
@@ -23,7 +24,8 @@ export function parseSpokenRecipe(text: string, lexicon: Lexicon): RecipeDraft {
   const { metadata, terms } = extractMetadata(fluentTerms);
   const title = findTitle(terms, syntax);
   const titleTerms = terms.slice(title.from, title.to);
-  const { body, unusedSpans } = removeOpening(terms, title.announcement);
+  const { remainder, unusedSpans } = removeOpening(terms, title.announcement);
+  const body = tagUnlistedFoods(remainder, syntax);
   const mentions = attachTrailingAmounts(body, findMentions(body, syntax));
   const { clauses, unusedGaps } = resolveListGaps(body, findClauses(body, mentions, syntax));
   const candidates = selectCandidates(body, clauses, titleTerms);

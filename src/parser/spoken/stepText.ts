@@ -14,7 +14,7 @@ export function isLeadingPadding(tags: Tags): boolean {
 
 function isTrailingPadding(tags: Tags): boolean {
   if (tags.manner || tags.preposition) return false;
-  return isConnective(tags) || tags.subordinator;
+  return isConnective(tags) || tags.subordinator || (tags.hesitation && !tags.verb);
 }
 
 function isArticle(tags: Tags): boolean {

@@ -14,7 +14,7 @@ interface StepGroup {
 
 /** The most terms that a step may have if it spans each kind of clause boundary. */
 const STEP_LENGTHS = { sentence: 0, sequence: 0, verb: 6, conjunction: 28 };
-/** A timed clause counts as this many more terms, since it usually deserves its own step. */
+/** A timer counts as this many terms, which keeps a timed step short. */
 const TIMER_WEIGHT = 11;
 
 function getBoundaryKind(terms: TermList, { from }: Clause): keyof typeof STEP_LENGTHS {
@@ -62,7 +62,7 @@ function startsStep(
     !terms.hasTerm(clause, (tags) => tags.verb || tags.unknown || tags.preposition || isNoun(tags))
   )
     return false;
-  const timerWeight = clause.timerSeconds === null ? 0 : TIMER_WEIGHT;
+  const timerWeight = (clause.timerSeconds ?? group.timerSeconds) === null ? 0 : TIMER_WEIGHT;
   return group.termCount + clause.to - clause.from + timerWeight > STEP_LENGTHS[boundaryKind];
 }
 

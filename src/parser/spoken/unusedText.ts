@@ -20,7 +20,7 @@ export function findUnusedSpans(terms: TermList, ranges: TermRange[]): Span[] {
 export function removeOpening(
   terms: TermList,
   announcement: TermRange
-): { body: TermList; unusedSpans: Span[] } {
+): { remainder: TermList; unusedSpans: Span[] } {
   const range = { from: 0, to: announcement.from };
   const preamble = terms.slice(0, announcement.from);
   const rest = terms.slice(announcement.to);
@@ -28,11 +28,11 @@ export function removeOpening(
   const hasAmount = preamble.some(({ tags, unit }) => tags.amount && unit !== null);
   const hasInstruction = hasVerb && terms.hasTerm(range, (tags) => tags.duration || tags.equipment);
   if (hasAmount || hasInstruction) {
-    return { body: new TermList([...preamble, ...rest]), unusedSpans: [] };
+    return { remainder: new TermList([...preamble, ...rest]), unusedSpans: [] };
   }
   const isAnecdote = hasVerb || terms.hasTerm(range, (tags) => tags.aside || tags.food);
   return {
-    body: new TermList(rest),
+    remainder: new TermList(rest),
     unusedSpans: isAnecdote ? findUnusedSpans(terms, [range]) : [],
   };
 }

@@ -41,7 +41,16 @@ function followsSubject({ terms, index }: VerbContext): boolean {
 }
 
 /** "the top", "2 g butter" */
-function followsDeterminer({ terms, index, tags }: VerbContext): boolean {
+function followsDeterminer({ terms, index, tags, previous, next }: VerbContext): boolean {
+  // In "heat the oven to 220 rub it", the number is a setting.
+  if (
+    previous.cardinal &&
+    terms.getTags(index - 2).preposition &&
+    startsObject(next) &&
+    !next.amount
+  ) {
+    return false;
+  }
   const determiner = terms.getTags(terms.skipBackward(index, isAdjective) - 1);
   if (hasNominalMeaning(tags)) return isDeterminer(determiner) || determiner.amount;
   // Spanish "la" and English "that" are also pronouns.

@@ -141,8 +141,11 @@ function matchAmountSum(terms: TermList, from: number): TermMatch | null {
   const part = terms.getTerm(index);
   // In "figs 1 kg and 200 g sugar", the first amount belongs to the food before it.
   const isTrailing = terms.getTags(terms.skipBackward(from, isPause) - 1).food;
-  if (part.unit !== subunit.unit || part.value === null || isTrailing) return null;
-  return terms.mergeRange({ from, to: index + 1 }, { value: value + part.value / subunit.count });
+  const omitsUnit = part.tags.cardinal && part.unit === null && terms.getTags(index + 1).of;
+  if ((part.unit !== subunit.unit && !omitsUnit) || part.value === null || isTrailing) return null;
+  // "Un chilo e due di carne" counts tenths.
+  const divisor = omitsUnit && part.value < 10 && unit !== 'lb' ? 10 : subunit.count;
+  return terms.mergeRange({ from, to: index + 1 }, { value: value + part.value / divisor });
 }
 
 /** Classifies each remaining number as a setting or as an amount, and merges it with its unit. */

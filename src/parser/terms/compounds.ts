@@ -5,12 +5,12 @@ import type { Token } from './tokenize';
 
 const MAX_COMPOUND_LENGTH = 48;
 const MIN_COMPONENT_LENGTH = 3;
-const MAX_UNSPACED_UNIT_LENGTH = 7;
+const MAX_UNSPACED_WORD_LENGTH = 7;
 const UNSPACED_SCRIPT = /^[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
 const INHERITED_TAGS: Tag[] = ['food', 'product', 'dish', 'equipment', 'shape', 'water', 'extract'];
 
 function findWordEntry(word: string, lexicon: Lexicon): LexiconEntry | null {
-  return lexicon.phrases.children?.get(word)?.entry ?? null;
+  return lexicon.words.findPhrases(word)?.entry ?? null;
 }
 
 /** Returns the number words that `word` consists of: "zweihundert" is "zwei" and "hundert". */
@@ -24,32 +24,42 @@ function splitNumberWord(word: string, lexicon: Lexicon): string[] | null {
 }
 
 /** Separates the unit from the text after it in a script without spaces: "克面粉". */
-function splitLeadingUnit(word: string, lexicon: Lexicon): string[] | null {
-  for (let length = Math.min(word.length - 1, MAX_UNSPACED_UNIT_LENGTH); length > 0; length -= 1) {
+function splitLeadingUnit(word: string, lexicon: Lexicon): string[] {
+  for (let length = Math.min(word.length - 1, MAX_UNSPACED_WORD_LENGTH); length > 0; length -= 1) {
     const prefix = word.slice(0, length);
     if (findWordEntry(prefix, lexicon)) return [prefix, word.slice(length)];
   }
-  return null;
+  return [word];
 }
 
-function findComponents(token: Token, followsDigits: boolean, lexicon: Lexicon): string[] | null {
-  const word = token.normalized;
-  const isUnspaced = followsDigits && UNSPACED_SCRIPT.test(word);
+/** Separates a conjunction or a cue from the text before it in a script without spaces: "面粉和". */
+function splitTrailingLink(word: string, lexicon: Lexicon): string[] {
+  for (let length = Math.min(word.length - 1, MAX_UNSPACED_WORD_LENGTH); length > 0; length -= 1) {
+    const tags = findWordEntry(word.slice(-length), lexicon)?.tags;
+    if (tags?.and || tags?.listCue) return [word.slice(0, -length), word.slice(-length)];
+  }
+  return [word];
+}
+
+function findComponents(tokens: Token[], index: number, lexicon: Lexicon): string[] | null {
+  const word = tokens[index]?.normalized ?? '';
+  const isUnspaced = UNSPACED_SCRIPT.test(word);
   const canBeNumber = lexicon.syntax.hasCompoundNumbers && word.length <= MAX_COMPOUND_LENGTH;
-  if (!(isUnspaced || canBeNumber) || lexicon.phrases.children?.has(word)) return null;
-  return isUnspaced ? splitLeadingUnit(word, lexicon) : splitNumberWord(word, lexicon);
+  if (!(isUnspaced || canBeNumber) || lexicon.words.findPhrases(word)) return null;
+  if (!isUnspaced) return splitNumberWord(word, lexicon);
+  const parts = tokens[index - 1]?.kind === 'digits' ? splitLeadingUnit(word, lexicon) : [word];
+  const precedesDigits = tokens[index + 1]?.kind === 'digits';
+  return precedesDigits ? parts.flatMap((part) => splitTrailingLink(part, lexicon)) : parts;
 }
 
 /** Splits each word that joins numbers or units into one token for each component. */
 export function splitCompounds(tokens: Token[], lexicon: Lexicon): Token[] {
   const result: Token[] = [];
-  let followsDigits = false;
-  for (const token of tokens) {
-    const components = token.kind === 'word' && findComponents(token, followsDigits, lexicon);
-    followsDigits = token.kind === 'digits';
+  tokens.forEach((token, tokenIndex) => {
+    const components = token.kind === 'word' && findComponents(tokens, tokenIndex, lexicon);
     if (!components) {
       result.push(token);
-      continue;
+      return;
     }
     let { start, separator } = token;
     components.forEach((normalized, index) => {
@@ -59,7 +69,7 @@ export function splitCompounds(tokens: Token[], lexicon: Lexicon): Token[] {
       start = end;
       separator = '';
     });
-  }
+  });
   return result;
 }
 

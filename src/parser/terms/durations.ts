@@ -1,6 +1,7 @@
 import { createTags } from '../lexicon/tags';
+import { hasNominalMeaning } from './ambiguousVerbs';
 import { findUpperCountEnd, matchTrailingFraction } from './numbers';
-import { isAdjective, isEdible } from './predicates';
+import { endsClause, isAdjective, isEdible } from './predicates';
 import type { TermMatch } from './term';
 import type { TermList } from './termList';
 
@@ -82,18 +83,18 @@ function matchClockDuration(terms: TermList, from: number): DurationMatch | null
   return { seconds, unitSeconds, to: from + (unit.tags.timeUnit ? 2 : 1) };
 }
 
-/** Matches "another ten" or "ten more" at the end of a clause, shortly after a time unit. */
+/** Matches "another ten" or "ten more" that ends a clause, if it is round or follows a time. */
 function matchEllipticalMinutes(terms: TermList, from: number): DurationMatch | null {
   const { tags, value } = terms.getTerm(from);
   if (!tags.number || value === null || value < 2) return null;
   const to = terms.getTags(from + 1).additional ? from + 2 : from + 1;
   if (to === from + 1 && !terms.getTags(from - 1).additional) return null;
   const next = terms.getTags(to);
-  if (!(next.punctuation || next.and || next.sequence || next.subordinator)) return null;
-  const unit = terms.getTags(
-    terms.skipBackward(from, (other) => !other.timeUnit && !other.unit) - 1
-  );
-  return unit.timeUnit
+  if (!endsClause(next) && !next.subordinator && (!next.verb || hasNominalMeaning(next)))
+    return null;
+  const unitIndex = terms.skipBackward(from, (other) => !other.timeUnit && !other.unit) - 1;
+  const isRoundNumber = value % 5 === 0 && value < SUBUNITS_PER_UNIT;
+  return isRoundNumber || terms.getTags(unitIndex).timeUnit
     ? { seconds: value * SECONDS_PER_MINUTE, unitSeconds: SECONDS_PER_MINUTE, to }
     : null;
 }

@@ -1,5 +1,5 @@
 import { addVerbTags, createTags, NO_TAGS, type Tags } from '../lexicon/tags';
-import type { Lexicon, LexiconEntry, PhraseNode, VerbIndex } from '../lexicon/types';
+import type { Lexicon, LexiconEntry, VerbForm } from '../lexicon/types';
 import { removeAccents } from '../text';
 import { findCompoundNounEntry } from './compounds';
 import type { Term, TermMatch } from './term';
@@ -40,17 +40,19 @@ function readDigits(digits: string, decimalSeparator: string): LexiconEntry {
   return createEntry(digits, INTEGER_OR_DECIMAL, value);
 }
 
-/** Returns whether `word` is an infinitive, or undefined if it is no verb with an affix. */
-function findAffixedVerb(word: string, verbs: VerbIndex): boolean | undefined {
-  const { forms, prefixes, suffixes } = verbs;
-  const prefix = prefixes.find(
-    (item) => word.startsWith(item) && forms.has(word.slice(item.length))
+/** Returns the form of `word` if it is a verb, alone or with a prefix or a suffix. */
+function findVerbForm(word: string, lexicon: Lexicon): VerbForm | undefined {
+  const { words, verbPrefixes, verbSuffixes } = lexicon;
+  let form = words.findVerbForm(word);
+  for (const prefix of verbPrefixes) {
+    if (!form && word.startsWith(prefix)) form = words.findVerbForm(word.slice(prefix.length));
+  }
+  if (form) return form;
+  const hasSuffix = verbSuffixes.some(
+    (suffix) =>
+      word.endsWith(suffix) && words.findVerbForm(removeAccents(word.slice(0, -suffix.length)))
   );
-  if (prefix) return forms.get(word.slice(prefix.length));
-  const hasSuffix = suffixes.some(
-    (item) => word.endsWith(item) && forms.has(removeAccents(word.slice(0, -item.length)))
-  );
-  return hasSuffix ? false : undefined;
+  return hasSuffix ? 'conjugated' : undefined;
 }
 
 function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
@@ -60,13 +62,10 @@ function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
     return createEntry(text, SYMBOL_TAGS.find(([symbols]) => symbols.includes(text))?.[1] ?? PAUSE);
   }
   const key = removeAccents(normalized);
-  const isInfinitive =
-    lexicon.verbs.forms.get(normalized) ?? findAffixedVerb(normalized, lexicon.verbs);
-  if (isInfinitive !== undefined) {
-    return createEntry(
-      key,
-      addVerbTags(NO_TAGS, isInfinitive && lexicon.syntax.hasFinalInfinitives)
-    );
+  const verbForm = findVerbForm(normalized, lexicon);
+  if (verbForm) {
+    const isFinal = verbForm === 'infinitive' && lexicon.syntax.hasFinalInfinitives;
+    return createEntry(key, addVerbTags(NO_TAGS, isFinal));
   }
   const { adverbEnding } = lexicon.syntax;
   if (adverbEnding && text === normalized && text.endsWith(adverbEnding))
@@ -87,19 +86,24 @@ function matchPhrase(
   from: number,
   lexicon: Lexicon
 ): TermMatch | null {
-  let match: TermMatch | null = null;
-  let node: PhraseNode | undefined = lexicon.phrases;
-  let text = '';
-  for (let index = from, token = tokens[index]; token; index += 1, token = tokens[index]) {
-    node = node.children?.get(token.normalized);
-    if (!node) break;
-    text += index === from ? token.text : token.separator + token.text;
-    if (!node.entry) continue;
-    match = { term: createTerm(first, node.entry), to: index + 1 };
-    match.term.text = text;
-    match.term.end = token.end;
+  let entry: LexiconEntry | null = null;
+  let to = from;
+  let node = lexicon.words.findPhrases(first.normalized);
+  for (let index = from + 1; node; index += 1) {
+    if (node.entry) {
+      entry = node.entry;
+      to = index;
+    }
+    node = node.children?.get(tokens[index]?.normalized ?? '');
   }
-  return match;
+  if (!entry) return null;
+  const term = createTerm(first, entry);
+  if (to === from + 1) return { term, to };
+  for (const token of tokens.slice(from + 1, to)) {
+    term.text += token.separator + token.text;
+    term.end = token.end;
+  }
+  return { term, to };
 }
 
 /** Whether `token` is the rest of the unlisted word before it: "shepherd's", "T65". */

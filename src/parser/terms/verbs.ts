@@ -8,13 +8,15 @@ import { TermList } from './termList';
 const UNKNOWN = createTags('unknown');
 const VERB = createTags('verb');
 const FINAL_VERB = createTags('verb', 'finalVerb');
+const VERB_CUES = ['shapingCue', 'additionCue'] as const;
 
 /** Whether the unlisted word at `index` looks like an infinitive that ends its clause. */
 function isUnlistedFinalVerb(terms: TermList, index: number): boolean {
   const term = terms.getTerm(index);
   const next = terms.getTags(index + 1);
-  // A German infinitive ends in "n"; so can a participle, which has "ge".
-  const isInfinitive = term.key.endsWith('n') && !term.key.includes('ge') && !isCapitalized(term);
+  // A German infinitive ends in "en", "eln" or "ern"; so can a participle, which has "ge".
+  const isInfinitive =
+    /e[lr]?n$/.test(term.key) && !term.key.includes('ge') && !isCapitalized(term);
   return isInfinitive && (endsClause(next) || next.finalVerb);
 }
 
@@ -28,6 +30,8 @@ function isClitic(tags: Tags): boolean {
 function isUnlistedLeadingVerb(terms: TermList, index: number, syntax: Syntax): boolean {
   const previous = terms.getTags(index - 1);
   const next = terms.getTags(index + 1);
+  // "pilam-se"
+  if (isClitic(next) && terms.getTerm(index + 1).separator === '-') return true;
   if (syntax.headPosition === 'first' && isClitic(previous)) return next.definite || next.amount;
   const hasObject = startsObject(next) && !next.indefinite && !terms.getTags(index + 2).punctuation;
   return index > 0 && endsClause(previous) && hasObject;
@@ -49,7 +53,7 @@ function resolveListedVerb(terms: TermList, index: number, syntax: Syntax): Tags
   if (!isUsedAsVerb(terms, index, syntax)) return removeVerbTags(tags);
   if (!hasNominalMeaning(tags)) return tags;
   const verbTags = tags.finalVerb ? FINAL_VERB : VERB;
-  return tags.shapingCue ? addTag(verbTags, 'shapingCue') : verbTags;
+  return VERB_CUES.filter((cue) => tags[cue]).reduce(addTag, verbTags);
 }
 
 /** Decides, from its neighbours, whether each ambiguous or unlisted word is a verb. */

@@ -108,7 +108,8 @@ function readExtractLine(terms: TermList, lexicon: Lexicon): ParsedIngredient | 
 /** A term between the amount and the name that belongs in the note: "plus 1 tbsp", "chopped". */
 function isNamePrefix(tags: Tags): boolean {
   const isLink = tags.and || tags.or || tags.of || tags.additional || tags.punctuation;
-  return !isEdible(tags) && (isLink || isNoteWord(tags) || tags.amount || tags.setting);
+  const isNote = isNoteWord(tags) || tags.remark || tags.amount || tags.setting;
+  return !isEdible(tags) && (isLink || isNote);
 }
 
 function readPlainLine(terms: TermList, lexicon: Lexicon): ParsedIngredient {

@@ -1,5 +1,5 @@
-import type { Tags } from '../lexicon/tags';
-import { isEdible } from '../terms/predicates';
+import { isEdible, isMeasure, isNoun } from '../terms/predicates';
+import { isCapitalized, type TagPredicate } from '../terms/term';
 import type { TermList } from '../terms/termList';
 import type { Line } from './lines';
 
@@ -8,8 +8,12 @@ export type Section = 'ingredients' | 'steps' | 'unused';
 const MAX_HEADING_WORD_COUNT = 5;
 const MAX_TITLE_WORD_COUNT = 14;
 const MAX_UNQUANTIFIED_WORD_COUNT = 6;
+const SENTENCE_END = /[.!。]$/;
+const URL_LINE = /^(?:https?:\/\/|www\.)\S+$/;
+/** The buttons with which a web page scales a recipe: "1x 2x 3x". */
+const SCALE_BUTTONS_LINE = /^(?:[\d½./]{1,3}x ?)+$/i;
 
-function hasTag(terms: TermList, predicate: (tags: Tags) => boolean): boolean {
+function hasTag(terms: TermList, predicate: TagPredicate): boolean {
   return terms.items.some(({ tags }) => predicate(tags));
 }
 
@@ -26,12 +30,31 @@ export function readHeading(line: Line, words: TermList): Section | null {
   return first.notesCue ? 'unused' : null;
 }
 
-/** Whether `line` names one component of the dish: "For the sauce:". */
-export function isSubheading(line: Line, words: TermList): boolean {
+/** Whether `line` is a link or a control that was copied along with a web page. */
+export function isPageControl(line: Line, words: TermList): boolean {
+  if (line.marker !== null || line.indent > 0) return false;
+  const hasLabel = words.getTags(0).pageControl && !hasTag(words, isNoun);
+  return hasLabel || URL_LINE.test(line.text) || SCALE_BUTTONS_LINE.test(line.text);
+}
+
+/** Whether `line` names one component of the dish: "For the sauce:", "Filling". */
+export function isSubheading(line: Line, words: TermList, nextLine: Line | undefined): boolean {
   if (line.marker !== null) return line.marker === 'heading';
-  const isLabel =
-    line.text.endsWith(':') || (words.getTags(0).for && !hasTag(words, (tags) => tags.amount));
-  return isLabel && words.length <= MAX_HEADING_WORD_COUNT;
+  if (!nextLine || words.length > MAX_HEADING_WORD_COUNT) return false;
+  if (line.text.endsWith(':')) return !hasTag(words, (tags) => tags.duration);
+  if (hasTag(words, isMeasure) || SENTENCE_END.test(line.text)) return false;
+  const isComponent = words.items.every(({ tags }) => tags.component || tags.definite);
+  // A food before the first numbered step is the last ingredient.
+  const isFood = hasTag(words, (tags) => tags.food || tags.unknown) && !words.getTags(0).verb;
+  const headsList = nextLine.marker === 'bullet' || (nextLine.marker === 'number' && !isFood);
+  const isLabel = isCapitalized(words.getTerm(0)) && (isComponent || headsList);
+  return words.getTags(0).for || isLabel;
+}
+
+/** Whether `words` are a greeting or a sign-off of a message: "love you xx". */
+function isSmallTalk(words: TermList): boolean {
+  const isAboutCooking = hasTag(words, (tags) => tags.verb || isNoun(tags) || isMeasure(tags));
+  return !isAboutCooking && hasTag(words, (tags) => tags.discourse || tags.subject || tags.aside);
 }
 
 /** Whether a line under the ingredients heading starts a method that has no heading. */
@@ -53,10 +76,11 @@ export function inferSection(
   words: TermList,
   earlier: Record<Section, Line[]>
 ): Section {
+  if (line.marker === null && isSmallTalk(words)) return 'unused';
   const isSentence = hasTag(words, (tags) => tags.verb || tags.duration);
   const hasSteps = earlier.steps.length > 0;
   const isShort = words.length <= MAX_UNQUANTIFIED_WORD_COUNT;
-  const endsSentence = /[.!。]$/.test(line.text);
+  const endsSentence = SENTENCE_END.test(line.text);
   const first = words.getTags(0);
   const isQuantified = first.amount && !first.indefinite;
   const isInstruction = isSentence && (hasSteps || endsSentence);

@@ -6,16 +6,16 @@ import { readTerms } from '../terms/readTerms';
 import { joinNotes } from '../text';
 import type { ParsedIngredient, ParsedStep, RecipeDraft } from '../types';
 import { readIngredientLine } from './ingredientLine';
-import { isNestedLine, splitLines, type Line } from './lines';
-import { findSections, type IngredientLine } from './sections';
+import { isNestedLine, splitLines } from './lines';
+import { findSections, type IngredientLine, type ItemLine } from './sections';
 import { splitAtTimers, splitSentences } from './sentences';
 import { readMarkedStep } from './timerMarks';
 
 const MIN_UNMARKED_INGREDIENT_COUNT = 2;
 
 /** Joins each line that continues a step (indented, or wrapped mid-sentence) to that step. */
-function joinContinuationLines(lines: Line[]): Line[] {
-  const items: Line[] = [];
+function joinContinuationLines(lines: ItemLine[]): ItemLine[] {
+  const items: ItemLine[] = [];
   for (const line of lines) {
     const previous = items.at(-1);
     const isNested = isNestedLine(line, previous);
@@ -23,7 +23,7 @@ function joinContinuationLines(lines: Line[]): Line[] {
       /^[\p{Ll}\d]/u.test(line.text) &&
       /^\p{Lu}/u.test(previous?.text ?? '') &&
       !'.!?'.includes(previous?.text.at(-1) ?? '');
-    if (previous && (isNested || (isWrapped && line.marker === null))) {
+    if (previous && line.component === null && (isNested || (isWrapped && line.marker === null))) {
       previous.text += (isNested ? '\n' : ' ') + line.fullText;
     } else {
       items.push({ ...line });
@@ -52,6 +52,13 @@ export function readSteps(text: string, isListItem: boolean, lexicon: Lexicon): 
   return splitSentences(terms).flatMap((sentence) => splitAtTimers(text, sentence));
 }
 
+/** Reads the steps of a line, with its subheading before the first: "Sauce: Melt the butter." */
+function readStepLine({ text, marker, component }: ItemLine, lexicon: Lexicon): ParsedStep[] {
+  return readSteps(text, marker !== null, lexicon).map((step, index) =>
+    component && index === 0 ? { ...step, text: `${component}: ${step.text}` } : step
+  );
+}
+
 /** Parses a recipe that is laid out in lines, or returns null if `text` is running text. */
 export function parseWrittenRecipe(text: string, lexicon: Lexicon): RecipeDraft | null {
   if (!/[\r\n]/.test(text)) return null;
@@ -62,9 +69,7 @@ export function parseWrittenRecipe(text: string, lexicon: Lexicon): RecipeDraft 
   if (!hasLayout && lines.ingredients.length < MIN_UNMARKED_INGREDIENT_COUNT) return null;
   if (lines.ingredients.length + lines.steps.length === 0 && !lines.hasIngredientsHeading)
     return null;
-  const steps = joinContinuationLines(lines.steps).flatMap((line) =>
-    readSteps(line.text, line.marker !== null, lexicon)
-  );
+  const steps = joinContinuationLines(lines.steps).flatMap((line) => readStepLine(line, lexicon));
   const overflow = lines.ingredients.splice(LIMITS.ingredientCount);
   const ingredients =
     lines.ingredients.length > 0 || lines.hasIngredientsHeading

@@ -1,22 +1,24 @@
 import type { Lexicon } from '../lexicon/types';
 import { extractMetadata } from '../spoken/metadata';
-
-import { readTerms } from '../terms/readTerms';
-import { TermList } from '../terms/termList';
+import type { TermList } from '../terms/termList';
 import type { RecipeMetadata } from '../types';
+import { analyzeLines, type AnalyzedLine } from './analyzeLines';
 import {
   inferSection,
+  isPageControl,
   isSubheading,
   isTitleLine,
-  readHeading,
   startsMethod,
   type Section,
 } from './lineKinds';
-import { isNestedLine, type Line } from './lines';
+import type { Line } from './lines';
 
-export interface IngredientLine extends Line {
+export interface ItemLine extends Line {
   /** The subheading above the line: "For the sauce". */
   component: string | null;
+}
+
+export interface IngredientLine extends ItemLine {
   /** The line holds a whole list: "Ingredients: 2 eggs, salt". */
   isInlineList: boolean;
 }
@@ -24,30 +26,13 @@ export interface IngredientLine extends Line {
 interface WrittenSections {
   title: string;
   ingredients: IngredientLine[];
-  steps: Line[];
+  steps: ItemLine[];
   unused: Line[];
   metadata: RecipeMetadata;
   tags: string[];
   /** Whether a heading, a list or a field shows that the text is laid out as a recipe. */
   hasLayout: boolean;
   hasIngredientsHeading: boolean;
-}
-
-interface AnalyzedLine {
-  line: Line;
-  terms: TermList;
-  /** `terms` without punctuation. */
-  words: TermList;
-  heading: Section | null;
-}
-
-function analyzeLines(lines: Line[], lexicon: Lexicon): AnalyzedLine[] {
-  return lines.map((line, index) => {
-    const terms = readTerms(line.text, lexicon);
-    const words = new TermList(terms.items.filter(({ tags }) => !tags.punctuation));
-    const heading = isNestedLine(line, lines[index - 1]) ? null : readHeading(line, words);
-    return { line, terms, words, heading };
-  });
 }
 
 /** Reads a line such as "Serves 4 | Prep time: 10 min" into `sections`. Returns whether it is one. */
@@ -75,32 +60,47 @@ function readFields(
   return true;
 }
 
+/** Adds an ingredient or a step. The subheading above it is then no longer unused. */
+function addItem(
+  { line, words }: AnalyzedLine,
+  section: 'ingredients' | 'steps',
+  subheading: Line | null,
+  sections: WrittenSections
+): void {
+  const isFirstItem = sections.unused.at(-1) === subheading;
+  if (isFirstItem) sections.unused.pop();
+  const component = subheading?.text.replace(/ ?:$/, '') ?? null;
+  if (section === 'steps') {
+    sections.steps.push({ ...line, component: isFirstItem ? component : null });
+    return;
+  }
+  const isInlineList = words.getTags(0).listCue && line.marker === null;
+  sections.ingredients.push({ ...line, component, isInlineList });
+}
+
 /** Adds each of `rows`, which follow the title, to its field or its section of `sections`. */
 function assignLines(rows: AnalyzedLine[], sections: WrittenSections, lexicon: Lexicon): void {
   // With an ingredients heading further down, the first lines are an introduction.
   let section: Section | null = sections.hasIngredientsHeading ? 'unused' : null;
   let subheading: Line | null = null;
-  for (const { line, terms, words, heading } of rows) {
+  for (const [index, row] of rows.entries()) {
+    const { line, terms, words, heading } = row;
     const isInList = section === 'ingredients' || section === 'steps';
     const isListItem = isInList && !heading && (line.marker !== null || line.indent > 0);
     const hasFields = !isListItem && readFields(line, terms, sections, lexicon);
     sections.hasLayout ||= hasFields;
     if (heading) section = heading;
     if (heading || hasFields) continue;
-    if (section === 'ingredients' && startsMethod(line, words)) section = 'steps';
-    const lineSection = section ?? inferSection(line, words, sections);
-    if ((section ?? 'ingredients') === 'ingredients' && isSubheading(line, words)) {
-      // A subheading is unused until an ingredient takes it as a note.
-      subheading = line;
+    if (section === 'unused' || isPageControl(line, words)) {
       sections.unused.push(line);
-    } else if (lineSection === 'ingredients') {
-      if (sections.unused.at(-1) === subheading) sections.unused.pop();
-      const component = subheading?.text.replace(/ ?:$/, '') ?? null;
-      const isInlineList = words.getTags(0).listCue && line.marker === null;
-      sections.ingredients.push({ ...line, component, isInlineList });
-    } else {
-      sections[lineSection].push(line);
+      continue;
     }
+    if (section === 'ingredients' && startsMethod(line, words)) section = 'steps';
+    const continuesStep = section === 'steps' && line.indent > 0;
+    if (!continuesStep && isSubheading(line, words, rows[index + 1]?.line)) subheading = line;
+    const lineSection = section ?? inferSection(line, words, sections);
+    if (line === subheading || lineSection === 'unused') sections.unused.push(line);
+    else addItem(row, lineSection, subheading, sections);
   }
 }
 

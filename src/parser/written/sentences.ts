@@ -28,7 +28,7 @@ export function splitSentences(terms: TermList): TermList[] {
 }
 
 function createStep(text: string, timerSeconds: number | null): ParsedStep {
-  return { text: capitalizeText(text.trim()), timerSeconds };
+  return { text: capitalizeText(text.trim().replace(/[,，、،]$/, '')), timerSeconds };
 }
 
 /** Turns a sentence of `source` into one step for each of its timers, with its words unchanged. */

@@ -96,5 +96,11 @@ export const grammar: LexiconSource['grammar'] = {
   manner: `fein, grob, frisch, dünn, leicht, sehr, gut`,
   remark: `nach geschmack/belieben/bedarf, optional,
     zum braten/anbraten/ausbacken/frittieren/bestreuen/bestäuben/bestreichen/garnieren/servieren/einfetten/abschmecken/wälzen/panieren/ausrollen,
-    für die form/pfanne/arbeitsfläche, aus der dose/mühle, aus dem glas`,
+    für die form/pfanne/arbeitsfläche, aus der dose/mühle, aus dem glas, n. b.`,
+  pageControl: `zum rezept springen, drucken, rezept drucken/speichern, anzeige, werbung,
+    auf die einkaufsliste`,
+  additionCue: `zugeben, dazugeben, hinzufügen, hinzugeben, unterrühren, unterheben, einrühren,
+    würzen, abschmecken, bestreuen, garnieren, verfeinern, servieren`,
+  sameAmount: `genauso/ebenso/gleich viel, die gleiche/selbe menge, dieselbe menge,
+    der gleichen menge`,
 };

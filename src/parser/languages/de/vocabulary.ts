@@ -31,6 +31,7 @@ export const nouns: LexiconSource['nouns'] = {
     panade, püree, brei, fett, saft, schale, kern, haut, strunk, gewürz, würfel, scheibe, streifen,
     stück, ring, spalte, hälfte, platte, blatt, röschen, stift, knödel, kloß, klöße, spätzle,
     schnitzel, brühe`,
+  component: `teig, boden, füllung, belag, guss, glasur, streusel, soße, sauce, dressing, marinade`,
   dish: `suppe, eintopf, topf, pfanne, salat, auflauf, gratin, gulasch, ragout, frikassee,
     geschnetzeltes, braten, schnitzel, roulade, frikadelle, bulette, klops, laibchen, laberl,
     pflanzerl, knödel, kloß, klöße, nockerl, nocken, spätzle, spatzen, fleckerl, maultasche, puffer,
@@ -97,7 +98,8 @@ export const verbs: Verbs = {
     zerlassen, spritzen, tunken, marmorieren, hüllen, blubbern, schnibbeln, brutzeln, zerstoßen,
     sprudeln, schwellen, spießen, abrunden, leeren, rieseln, bohren, baden, tränken, zünden,
     filetieren, entgräten, entstielen, klären, legieren, mehlieren, montieren, parieren, plattieren,
-    schleifen, sautieren, tranchieren, wallen, walken, sieben`,
+    schleifen, sautieren, tranchieren, wallen, walken, sieben, zugeben, dazugeben, hinzufügen,
+    hinzugeben, unterrühren, unterheben, einrühren, abschmecken`,
   conjugation: {
     en: ['e', 'st', 't', ''],
     ten: ['te', 'test', 'tet'],

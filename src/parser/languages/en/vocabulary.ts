@@ -36,6 +36,8 @@ export const nouns: LexiconSource['nouns'] = {
     meatball, burger, patty, cake, loaf, soup, salad, curry, seasoning, seed, leaf, bone, shell,
     skin, flesh, pulp, foam, froth, scum, steam, lump, bubble, peak, crackling, pickle, wrap, toast,
     egg wash`,
+  component: `batter, dough, pastry, crust, base, sponge, cake, filling, topping, icing, frosting,
+    glaze, sauce, dressing, marinade, garnish, salad`,
   dish: `soup, stew, chowder, bisque, broth, gumbo, jambalaya, chili, chilli, curry, casserole,
     hotpot, bake, traybake, gratin, roast, pot roast, stir fry, salad, slaw, coleslaw, sandwich,
     toastie, wrap, burger, slider, taco, burrito, enchilada, quesadilla, fajita, nachos, pizza,
@@ -159,7 +161,7 @@ export const verbs: Verbs = {
   irregularForms: ``,
   phrases: `deep/shallow/pan/air fry, pressure/slow cook, dry roast, blind bake, top and tail,
     lid on, lid off, in go/goes, in with, cut/stamp out, shape/form/roll/divide into,
-    shape/form/roll/divide it into, stir fry, egg wash`,
+    shape/form/roll/divide it into, stir fry, egg wash, go/goes in with`,
   prefixes: `re, pre`,
   suffixes: ``,
 };

@@ -116,4 +116,10 @@ export const grammar: LexiconSource['grammar'] = {
     para freír/decorar/servir/espolvorear/acompañar/engrasar/adornar/rebozar/empanizar/untar/pintar/barnizar,
     por/a la mitad, al medio, de tamaño medio, sin hueso/piel/cáscara/semillas/espinas,
     con hueso/piel/cáscara`,
+  pageControl: `ir/saltar a la receta, imprimir, guardar receta, publicidad`,
+  additionCue: `añadir, añade, añades, añado, añadimos, añada, agregar, agrega, agregas, agregás,
+    agrego, agregamos, agregue, echa, echas, echo, echamos, incorpora, incorporas, espolvorea,
+    espolvoreas, sazona, sazonas, aliña, servir, sirve, sirves, sirvo, servimos, sirven, acompaña,
+    acompañas`,
+  sameAmount: `otro tanto de, la misma cantidad de, lo mismo de, igual cantidad de`,
 };

@@ -32,6 +32,7 @@ export const nouns: LexiconSource['nouns'] = {
     vinagreta, adobo, marinada, almíbar, jarabe, caramelo, bechamel, merengue, glaseado, cobertura,
     betún, puré, pasta, crema, caldo, caldillo, base, jugo, grasa, espuma, grumo, piel, hueso,
     semilla, pepita, pulpa, hoja, corazón, mermelada, tortilla, galleta, bizcocho`,
+  component: `masa, base, relleno, cobertura, glaseado, salsa, marinada, aliño`,
   dish: `sopa, caldo, consomé, crema, puré, potaje, cocido, puchero, guiso, guisado, estofado,
     caldereta, fabada, marmitako, gazpacho, salmorejo, ajoblanco, ensalada, ensaladilla, salpicón,
     ceviche, aguachile, cóctel, tortilla, revuelto, paella, fideuá, risotto, pisto, escalivada,

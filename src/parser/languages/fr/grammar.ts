@@ -97,4 +97,9 @@ export const grammar: LexiconSource['grammar'] = {
     à température ambiante, pour servir/décorer/garnir/frire/saupoudrer/dorer,
     pour le moule/plat/service, pour la friture/dorure/décoration/déco/poêle,
     en deux/trois/quatre/six/huit, en robe des champs`,
+  pageControl: `aller à la recette, imprimer, publicité, la suite après cette publicité`,
+  additionCue: `ajouter, ajoute, ajoutes, ajoutez, rajoute, rajoutes, incorpore, incorporez,
+    saupoudre, saupoudres, saupoudrez, parsème, parsèmes, parsemez, assaisonne, assaisonnes,
+    assaisonnez, servir, sers, sert, servez`,
+  sameAmount: `autant de/d', pareil de/d', la même quantité/chose de/d', le même poids de/d'`,
 };

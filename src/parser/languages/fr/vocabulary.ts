@@ -33,6 +33,7 @@ export const nouns: LexiconSource['nouns'] = {
     sirop, caramel, béchamel, roux, crème, ganache, glaçage, meringue, purée, compote, confiture,
     bouillon, jus, gras, graisse, écume, grumeau, peau, noyau, pépin, graine, chair, feuille, cœur,
     queue, os, croûte, biscuit, boule, filet, rouleau, carré, boulette`,
+  component: `pâte, garniture, farce, appareil, glaçage, sauce, marinade`,
   dish: `soupe, potage, velouté, bouillon, bisque, bouillabaisse, chaudrée, salade, taboulé, gratin,
     tian, ratatouille, piperade, poêlée, purée, tartiflette, aligot, fondue, quiche, tarte,
     tartelette, tourte, tourtière, pissaladière, pizza, cake, pâté, terrine, rillettes, cretons,

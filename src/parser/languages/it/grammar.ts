@@ -104,4 +104,11 @@ export const grammar: LexiconSource['grammar'] = {
   remark: `quanto basta, q.b, qb, a piacere, facoltativo, facoltativa, a temperatura ambiente,
     per friggere/decorare/guarnire/servire/spolverare/spolverizzare/ungere/spennellare/impanare,
     per lo stampo, per la teglia, a metà`,
+  pageControl: `vai alla ricetta, stampa/salva ricetta, pubblicità,
+    aggiungi alla lista della spesa`,
+  additionCue: `aggiungere, aggiungi, aggiungo, aggiungete, aggiungiamo, aggiunge, unire, unisci,
+    unisco, unite, uniamo, condire, condisci, condisco, condite, spolvera, spolverate, cospargi,
+    cospargete, servire, servi, servo, servite`,
+  sameAmount: `altrettanto, altrettanta, altrettanto/altrettanti di, la stessa quantità di,
+    lo stesso peso di`,
 };

@@ -95,4 +95,10 @@ export const grammar: LexiconSource['grammar'] = {
   remark: `a gosto, q.b, qb, quanto baste, opcional, se quiser, em/à temperatura ambiente,
     para/pra fritar/untar/polvilhar/decorar/servir/pincelar/empanar/enfeitar/acompanhar/regar/refogar,
     ao meio, sem osso/pele/casca/caroço/sementes/espinhas, com casca/osso/pele`,
+  pageControl: `ir para a receita, imprimir, salvar receita, publicidade,
+    continua após a publicidade`,
+  additionCue: `juntar, junta, juntas, junte, adicionar, adiciona, adiciono, adicione, acrescentar,
+    acrescenta, acrescento, acrescente, tempera, temperas, tempere, polvilha, polvilhe, salpica,
+    salpique, servir, serve, serves, sirva, sirvo, come`,
+  sameAmount: `outro tanto de, a mesma quantidade/medida de, o mesmo de, o mesmo tanto de`,
 };
