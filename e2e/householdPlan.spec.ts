@@ -28,6 +28,11 @@ async function addDish(page: Page, title: string, weekday: string) {
   await expect(page.getByText(`Added to ${weekday}`)).toBeVisible();
 }
 
+async function selectPersonalPlan(page: Page) {
+  await page.getByRole('button', { name: 'Plan to show' }).click();
+  await page.getByRole('button', { name: 'My plan' }).click();
+}
+
 async function shareWeek(page: Page) {
   await page.getByRole('button', { name: 'Week actions' }).click();
   await page.getByRole('button', { name: 'Share to household' }).click();
@@ -110,8 +115,7 @@ test('Share to household merges the personal week once', async ({ openDevice }) 
   await uploadWeek(owner, { Monday: ['Pie'] });
   const ownerPage = await openPlanner(await openDevice(owner));
   const memberPage = await openPlanner(await openDevice(member));
-  await ownerPage.getByRole('button', { name: 'Plan to show' }).click();
-  await ownerPage.getByRole('button', { name: 'My plan' }).click();
+  await selectPersonalPlan(ownerPage);
 
   acceptNextDialog(ownerPage);
   await shareWeek(ownerPage);
@@ -122,4 +126,30 @@ test('Share to household merges the personal week once', async ({ openDevice }) 
   acceptNextDialog(ownerPage);
   await shareWeek(ownerPage);
   await expectWeek(memberPage, { Monday: ['Soup', 'Pie'], Friday: ['Stew'] });
+});
+
+test('a week shared from two offline phones is merged once', async ({ openDevice }) => {
+  const { owner, householdId } = await createPlannedHousehold({ Monday: ['Soup'] });
+  await uploadWeek(owner, { Tuesday: ['Pie'] });
+  const firstPage = await openPlanner(await openDevice(owner));
+  const secondPage = await openPlanner(await openDevice(owner));
+  await setNetworkMode(firstPage, 'offline');
+  // Only the second phone has this entry, so it shows when that phone has synced.
+  await uploadWeek(owner, { Friday: ['Stew'] });
+  await selectPersonalPlan(firstPage);
+  await selectPersonalPlan(secondPage);
+  await expectWeek(secondPage, { Tuesday: ['Pie'], Friday: ['Stew'] });
+  await setNetworkMode(secondPage, 'offline');
+
+  for (const page of [firstPage, secondPage]) {
+    acceptNextDialog(page);
+    await shareWeek(page);
+    await setNetworkMode(page, 'online');
+  }
+
+  await expect
+    .poll(() => fetchWeek(owner, householdId))
+    .toEqual({ Monday: ['Soup'], Tuesday: ['Pie'], Friday: ['Stew'] });
+  const params = { query: { scopeId: householdId, cursor: 0 } };
+  expect((await owner.api.GET('/changes', { params })).data?.recipes).toHaveLength(3);
 });

@@ -1,9 +1,16 @@
 import { countRows } from '../../../src/services/database/recordRepository';
 import { listRecipesToCopy, shareEntries } from '../../../src/services/plans/householdSharing';
-import { addEntry } from '../../../src/services/plans/planActions';
+import { addEntry, clearWeek, moveEntry } from '../../../src/services/plans/planActions';
+import { deleteRecipe } from '../../../src/services/recipes/recipeActions';
 import type { PlanEntry } from '../../../src/types/plan';
 import { buildRecipe, TEST_HOUSEHOLD_ID as householdId } from '../../support/factories';
-import { buildFullDay, buildPlanEntry, MONDAY, TUESDAY } from '../../support/planFactories';
+import {
+  buildFullDay,
+  buildPlanEntry,
+  MONDAY,
+  NEXT_MONDAY,
+  TUESDAY,
+} from '../../support/planFactories';
 import { startPlanSession } from '../../support/planSession';
 
 const privateSoup = buildRecipe({ title: 'Soup' });
@@ -45,6 +52,67 @@ it('adds no entry and no copy the second time', async () => {
 
   expect(await describeWeek(householdId)).toEqual(['Mon Soup', 'Tue Soup']);
   expect(await countCopies()).toBe(1);
+});
+
+it('creates the same entries and the same copy on two devices', async () => {
+  const idsByDevice = [];
+
+  for (const device of [await startSession(soupEntries), await startSession(soupEntries)]) {
+    await device.shareWeek();
+    const entries = await device.loadEntries(householdId);
+    idsByDevice.push(entries.map(({ id, recipeId }) => ({ id, recipeId })));
+  }
+
+  expect(idsByDevice[0]).toHaveLength(2);
+  expect(idsByDevice[1]).toEqual(idsByDevice[0]);
+});
+
+describe('sharing a week again', () => {
+  async function startSharedSession() {
+    const planSession = await startSession([soupEntries[0]!]);
+    await planSession.shareWeek();
+    const [sharedEntry] = await planSession.loadEntries(householdId);
+    return { ...planSession, sharedEntry: sharedEntry! };
+  }
+
+  it('does not reuse the id of a removed entry', async () => {
+    const { shareWeek, runAction, loadEntries, sharedEntry } = await startSharedSession();
+    await runAction((context) => clearWeek(context, MONDAY), householdId);
+
+    await shareWeek();
+
+    const [entry] = await loadEntries(householdId);
+    expect(entry!.id).not.toBe(sharedEntry.id);
+  });
+
+  it('replaces an entry that was moved to another date', async () => {
+    const { shareWeek, runAction, describeWeek, sharedEntry } = await startSharedSession();
+    await runAction((context) => moveEntry(context, sharedEntry, NEXT_MONDAY), householdId);
+
+    await shareWeek();
+
+    expect(await describeWeek(householdId)).toEqual(['Mon Soup']);
+  });
+
+  it('does not reuse the id of a deleted copy', async () => {
+    const { shareWeek, session, loadEntries, sharedEntry } = await startSharedSession();
+    await deleteRecipe(session, sharedEntry.recipe);
+
+    await shareWeek();
+
+    const [entry] = await loadEntries(householdId);
+    expect(entry!.recipeId).not.toBe(sharedEntry.recipeId);
+  });
+});
+
+it('shares both entries of a recipe that is planned twice on a day', async () => {
+  const { shareWeek, describeWeek } = await startSession(
+    [0, 1].map((position) => buildPlanEntry({ recipeId: privateSoup.id, position }))
+  );
+
+  await shareWeek();
+
+  expect(await describeWeek(householdId)).toEqual(['Mon Soup', 'Mon Soup']);
 });
 
 it('matches each household entry with only one personal entry of the same dish', async () => {

@@ -79,6 +79,8 @@ const INITIAL_SCHEMA = `
     data TEXT NOT NULL
   );
 
+  CREATE TABLE removed_ids (id TEXT PRIMARY KEY) WITHOUT ROWID;
+
   CREATE TABLE sync_cursors (
     scope_id TEXT PRIMARY KEY,
     cursor INTEGER NOT NULL

@@ -1,13 +1,13 @@
 import type { PlanEntryWithRecipe } from '../../types/plan';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
-import { createId } from '../../utils/ids';
 import { isDayFull } from '../../utils/planDays';
 import type { SqlExecutor } from '../database/database';
 import { listDayEntries } from '../database/planRepository';
 import { findCopyId } from '../database/recipeRepository';
+import { deriveUnusedId } from '../database/recordIdRepository';
 import { copyRecipe } from '../recipes/recipeActions';
 import { enqueuePlanChanges, getNextPosition, type PlanContext } from './planChanges';
-import type { PlanMutation } from './planRecordType';
+import { planRecordType, type PlanMutation } from './planRecordType';
 
 export type RecipeReference = Pick<RecipeSummary, 'id' | 'householdId' | 'title'>;
 
@@ -53,7 +53,7 @@ export async function shareEntries(
   context: PlanContext,
   personalEntries: PlanEntryWithRecipe[]
 ): Promise<PlanEntryWithRecipe[]> {
-  const { transaction, householdId } = context;
+  const { transaction, userId, householdId } = context;
   const added: PlanMutation['added'] = [];
   const skippedEntries: PlanEntryWithRecipe[] = [];
   const matchedIds = new Set<string>();
@@ -73,7 +73,16 @@ export async function shareEntries(
       skippedEntries.push(personalEntry);
     } else {
       const recipeId = await resolvePlannableRecipeId(context, recipe);
-      added.push({ id: createId(), recipeId, date, position: getNextPosition(dayEntries) });
+      // Two offline devices derive the same id, and the server ignores the second addition.
+      const occurrenceIndex = dayEntries.filter((entry) => entry.recipeId === recipeId).length;
+      const key = `${date}/${recipeId}/${occurrenceIndex}`;
+      const id = await deriveUnusedId(
+        transaction,
+        planRecordType.tableName,
+        householdId ?? userId,
+        key
+      );
+      added.push({ id, recipeId, date, position: getNextPosition(dayEntries) });
     }
   }
 

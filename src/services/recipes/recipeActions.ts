@@ -3,6 +3,7 @@ import { createId } from '../../utils/ids';
 import type { SqlExecutor } from '../database/database';
 import { copyLocalPhoto, deleteLocalPhoto, saveLocalPhoto } from '../database/localPhotoRepository';
 import { insertNotice } from '../database/noticeRepository';
+import { deriveUnusedId } from '../database/recordIdRepository';
 import { loadRecord } from '../database/recordRepository';
 import { importPhotoFile } from '../photos/photoFiles';
 import type { Session } from '../session/session';
@@ -134,9 +135,14 @@ export async function copyRecipe(
   ownerId: string,
   { recipe, householdId }: RecipeCopy
 ): Promise<Recipe> {
+  // Two offline devices derive the same id, so the household gets one copy.
+  const id =
+    householdId === null
+      ? createId()
+      : await deriveUnusedId(transaction, recipeRecordType.tableName, householdId, recipe.id);
   const copy = {
     ...getRecipeContent(recipe),
-    id: createId(),
+    id,
     ownerId,
     householdId,
     source: 'copied' as const,

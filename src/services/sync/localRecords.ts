@@ -5,6 +5,7 @@ import {
   hasOutboxEntries,
   listRecordOutboxEntries,
 } from '../database/outboxRepository';
+import { markIdRemoved } from '../database/recordIdRepository';
 import { deleteRecord, loadRecord, saveRecord } from '../database/recordRepository';
 import type { RecordType } from './recordType';
 
@@ -69,6 +70,7 @@ async function writeRecord(
 ): Promise<void> {
   if (record === null) {
     await deleteRecord(transaction, recordType.tableName, id);
+    await markIdRemoved(transaction, id);
   } else {
     await saveRecord(transaction, recordType.tableName, record);
     await recordType.indexRecord?.(transaction, record);
