@@ -1,0 +1,31 @@
+import type { KeywordTable } from '../types';
+
+/** Loanwords that name the same dish in every language. */
+export const INTERNATIONAL_KEYWORDS: KeywordTable = {
+  soup: `minestrone, gazpacho, bouillabaisse, borscht, harira, chorba`,
+  stew: `curry, goulash, tagine, tajine, cassoulet, bourguignon, stroganoff, korma, tikka masala,
+    chili con carne, chilli con carne, chili sin carne, coq au vin, ragù`,
+  pasta: `spaghetti, linguine, tagliatelle, fettuccine, pappardelle, penne, rigatoni, fusilli,
+    orecchiette, bucatini, macaroni, carbonara, bolognese, amatriciana, puttanesca, cacio e pepe`,
+  noodles: `ramen, udon, soba, yakisoba, pho, laksa, pad thai, chow mein, lo mein`,
+  rice: `risotto, paella, biryani, pilaf, nasi goreng`,
+  salad: `coleslaw, tabbouleh, panzanella`,
+  casserole: `lasagne, lasagna, gratin, moussaka, cannelloni, enchilada, crumble`,
+  meat: `steak`,
+  vegetables: `ratatouille`,
+  eggs: `omelette, frittata, shakshuka`,
+  pizza: `pizza`,
+  taco: `taco, fajita, quesadilla, burrito`,
+  burger: `burger, hamburger, cheeseburger`,
+  sandwich: `sandwich, croque monsieur`,
+  pancakes: `pancake, crêpe, blini`,
+  bread: `focaccia, ciabatta, baguette, brioche`,
+  cake: `cheesecake`,
+  pie: `quiche`,
+  biscuits: `cookie`,
+  dessert: `tiramisu, mousse, panna cotta, sorbet`,
+  drink: `smoothie, milkshake, mojito, sangria, spritz, caipirinha, lassi`,
+  jar: `chutney, pesto, vinaigrette, mayonnaise, aioli, chimichurri, kimchi`,
+  meatless: `tofu, seitan, tempeh, vegan`,
+  other: `poke`,
+};

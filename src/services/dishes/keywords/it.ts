@@ -1,0 +1,33 @@
+import type { DishVocabulary } from '../types';
+
+export const ITALIAN_VOCABULARY: DishVocabulary = {
+  headPosition: 'first',
+  hasCompounds: false,
+  pluralSuffixes: ['s'],
+  prepositions: `con, senza, in, a, al, alla, allo, all, alle, ai, agli, per`,
+  keywords: {
+    soup: `zuppa, minestra, vellutata, brodo, ribollita, pasta e fagioli, pasta e ceci`,
+    stew: `spezzatino, stufato, brasato, cacciucco, peposo`,
+    pasta: `pasta, trofie, tonnarelli, bigoli, pici, tagliolini, maccheroni, paccheri`,
+    rice: `riso, risi`,
+    salad: `insalata`,
+    casserole: `parmigiana, pasta al forno`,
+    fish: `pesce, baccalà, salmone, tonno, orata, branzino, merluzzo, trota, sarde, alici`,
+    poultry: `pollo, tacchino, anatra, faraona`,
+    meat: `manzo, maiale, agnello, vitello, bistecca, tagliata, arista, scaloppine, saltimbocca,
+      cotolette, cotoletta, ossobuco, polpettone`,
+    vegetables: `verdure, caponata, peperonata`,
+    eggs: `uova, uovo`,
+    sandwich: `panino, tramezzino, tramezzini`,
+    bread: `pane`,
+    cake: `torta, ciambellone, pan di spagna`,
+    pie: `crostata, torta salata, torta rustica, torta pasqualina, pastiera`,
+    biscuits: `biscotti, cantucci, amaretti, frollini`,
+    dessert: `gelato, sorbetto, budino, zabaione, semifreddo, granita, zuppa inglese`,
+    drink: `limonata, frullato`,
+    jar: `marmellata, confettura, salsa, sugo, giardiniera`,
+    other: `polpette, crocchette, frittelle, fegatini, pasta frolla, pasta sfoglia, pasta brisée,
+      pasta di mandorle, torta di patate`,
+    meatless: `vegano, vegana, soia`,
+  },
+};
