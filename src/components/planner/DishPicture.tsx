@@ -11,5 +11,5 @@ interface DishPictureProps {
 
 export function DishPicture({ recipe, style }: DishPictureProps): ReactElement {
   const source = usePhotoSource(recipe, 'thumbnail');
-  return <RecipePicture recipeId={recipe.id} source={source} style={style} />;
+  return <RecipePicture recipe={recipe} source={source} style={style} />;
 }
