@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, radius, spacing, useTints } from '../../theme';
-import { RECIPE_DRAWINGS } from '../cookbook/recipeDrawings';
+import { BAKED_GOODS_DRAWINGS } from '../cookbook/drawings/bakedGoods';
 import { Card, Icon, LineDrawing, Text } from '../ui';
 
 const EXAMPLE_INGREDIENTS = [
@@ -23,7 +23,7 @@ export function WelcomeIllustration(): ReactElement {
       </View>
       <Card hasPadding={false} style={styles.card}>
         <View style={[styles.picture, { backgroundColor: tints.yellow }]}>
-          <LineDrawing drawing={RECIPE_DRAWINGS.mixingBowl} size={104} />
+          <LineDrawing drawing={BAKED_GOODS_DRAWINGS.pancakes} size={104} />
         </View>
         <View style={styles.cardText}>
           <Text allowFontScaling={false} variant="heading">

@@ -2,35 +2,35 @@ import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTints } from '../../theme';
+import type { RecipeSummary } from '../../types/recipe';
 import { selectByHash } from '../../utils/selectByHash';
-import { LineDrawing, type Drawing } from '../ui';
-import { RECIPE_DRAWINGS } from './recipeDrawings';
+import { LineDrawing } from '../ui';
+import { selectRecipeDrawing } from './drawings/selectRecipeDrawing';
 
 interface RecipePictureProps extends Pick<ImageProps, 'cachePolicy' | 'placeholder'> {
-  recipeId: string;
+  recipe: RecipeSummary;
   source: ImageSource | null;
   style: StyleProp<ViewStyle>;
 }
 
 /** The photo over a drawing, which stays visible while the photo loads or if it is unavailable. */
 export function RecipePicture({
-  recipeId,
+  recipe,
   source,
   style,
   ...imageProps
 }: RecipePictureProps): ReactElement {
-  const backgroundColor = selectByHash(Object.values(useTints()), recipeId);
-  const drawing = selectByHash<Drawing>(Object.values(RECIPE_DRAWINGS), recipeId);
+  const backgroundColor = selectByHash(Object.values(useTints()), recipe.id);
   return (
     <View aria-hidden style={[styles.picture, { backgroundColor }, style]}>
       <View style={[StyleSheet.absoluteFill, styles.drawing]}>
-        <LineDrawing drawing={drawing} size="84%" />
+        <LineDrawing drawing={selectRecipeDrawing(recipe)} size="84%" />
       </View>
       {source && (
         <Image
           testID="recipe-photo"
           source={source}
-          recyclingKey={recipeId}
+          recyclingKey={recipe.id}
           placeholderContentFit="cover"
           transition={150}
           style={StyleSheet.absoluteFill}
