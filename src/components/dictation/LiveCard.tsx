@@ -7,7 +7,8 @@ import { extendDraft, getDraftFormValues } from '../../services/drafts/draft';
 import { createThemedStyles, spacing } from '../../theme';
 import type { Draft } from '../../types/draft';
 import { formatDuration } from '../../utils/durations';
-import { IngredientSummary, StepSummary } from '../recipeForm/RowSummaries';
+import { IngredientSummary } from '../recipe/IngredientSummary';
+import { StepSummary } from '../recipeForm/RowSummaries';
 import { Badge, Card, Text } from '../ui';
 
 interface LiveCardProps {

@@ -8,9 +8,10 @@ import {
 } from '../../schemas/recipeFormRows';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { RowPosition } from '../../utils/recipeRows';
+import { IngredientSummary } from '../recipe/IngredientSummary';
 import { Icon, Touchable } from '../ui';
 import { FieldErrors } from './FieldErrors';
-import { IngredientSummary, StepSummary } from './RowSummaries';
+import { StepSummary } from './RowSummaries';
 import { getRowFieldPaths, SECTIONS } from './sections';
 
 interface CollapsedRowProps extends RowPosition {

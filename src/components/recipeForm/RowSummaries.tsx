@@ -1,36 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/durations';
 import { Badge, Text } from '../ui';
-
-interface IngredientSummaryProps {
-  name: string;
-  note: string | null;
-  amount: string;
-  onAmountPress?: () => void;
-}
-
-export function IngredientSummary({
-  name,
-  note,
-  amount,
-  onAmountPress,
-}: IngredientSummaryProps): ReactElement {
-  return (
-    <View style={styles.row}>
-      <Text style={styles.text}>
-        {name}
-        {note ? <Text color="secondary">, {note}</Text> : null}
-      </Text>
-      <Pressable accessible={false} hitSlop={12} onPress={onAmountPress} style={styles.amount}>
-        <Text variant="label" align="right">
-          {amount}
-        </Text>
-      </Pressable>
-    </View>
-  );
-}
 
 interface StepSummaryProps {
   index: number;
@@ -63,7 +35,6 @@ export function TimerBadge({ seconds }: { seconds: number }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   text: { flex: 1, gap: spacing.xs },
-  amount: { maxWidth: '45%' },
   stepNumber: { minWidth: spacing.md },
   timer: { flexDirection: 'row' },
 });
