@@ -3,6 +3,7 @@ import { registerApp } from '../src/bootstrap/registerApp';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
 import { getDevApiUrl } from './apiUrl';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { preventScrollDuringDrag } from './browser/preventScrollDuringDrag';
 import { BillingSection } from './panel/BillingSection';
 import { CameraSection } from './panel/CameraSection';
 import { DevPanel } from './panel/DevPanel';
@@ -15,6 +16,7 @@ function registerBrowserApp(): void {
   const services = createBrowserServices(getDevApiUrl());
   window.standIns = services;
   LogBox.ignoreLogs(['BackHandler is not supported on web']);
+  preventScrollDuringDrag();
   registerApp(
     services,
     <DevPanel>
