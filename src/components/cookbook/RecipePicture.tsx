@@ -2,13 +2,13 @@ import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTints } from '../../theme';
-import type { RecipeSummary } from '../../types/recipe';
+import type { Recipe } from '../../types/recipe';
 import { selectByHash } from '../../utils/selectByHash';
 import { LineDrawing } from '../ui';
 import { selectRecipeDrawing } from './drawings/selectRecipeDrawing';
 
 interface RecipePictureProps extends Pick<ImageProps, 'cachePolicy' | 'placeholder'> {
-  recipe: RecipeSummary;
+  recipe: Pick<Recipe, 'id' | 'title' | 'language'>;
   source: ImageSource | null;
   style: StyleProp<ViewStyle>;
 }

@@ -1,6 +1,6 @@
 import { findDishType } from '../../../services/dishes/findDishType';
 import type { DishType } from '../../../services/dishes/types';
-import type { RecipeSummary } from '../../../types/recipe';
+import type { Recipe } from '../../../types/recipe';
 import { selectByHash } from '../../../utils/selectByHash';
 import type { Drawing } from '../../ui';
 import { BAKED_GOODS_DRAWINGS } from './bakedGoods';
@@ -15,7 +15,11 @@ const DISH_DRAWINGS: Record<DishType, Drawing> = {
 };
 
 /** Selects the dish that `title` names, or else kitchenware that is constant for `id`. */
-export function selectRecipeDrawing({ id, title, language }: RecipeSummary): Drawing {
+export function selectRecipeDrawing({
+  id,
+  title,
+  language,
+}: Pick<Recipe, 'id' | 'title' | 'language'>): Drawing {
   const dishType = findDishType(title, language);
   return dishType
     ? DISH_DRAWINGS[dishType]
