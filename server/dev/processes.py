@@ -80,6 +80,7 @@ def run_celery_process(settings: Settings) -> Iterator[None]:
         [sys.executable, "-m", "celery", *arguments],
         cwd=SERVER_DIRECTORY,
         env=build_environment(settings),
+        stdout=subprocess.DEVNULL,
     ) as process:
         try:
             yield

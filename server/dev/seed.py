@@ -41,13 +41,13 @@ PERSONAL_WEEK = [
     ["Sunday buttermilk pancakes", "Lemon and thyme roast chicken"],
 ]
 HOUSEHOLD_WEEK = [
-    [],
-    [],
-    [],
+    ["Chickpea and spinach stew"],
+    ["Sausage and pepper traybake"],
+    ["Leek and potato soup"],
     [],
     ["Friday night fish tacos"],
-    ["Slow beef ragù", "Apple and blackberry crumble"],
-    [],
+    ["Slow beef ragù"],
+    ["Leek and potato soup", "Apple and blackberry crumble"],
 ]
 
 # Quantity, unit and name. The items have no recipe, so adding the sample week duplicates none.
@@ -72,6 +72,7 @@ def seed_database() -> None:
     robin.share_cookbook = True
     send_request(sam.id, "robin")
     accept_request(robin.id, sam.id)
+    send_request(get_or_create_sample_user("priya").id, "sam")
     household = create_household(sam.id, "Maple Street kitchen")
     join_household(alex.id, household.invite_code)
 
@@ -180,6 +181,7 @@ def _fill_shopping_list(user: User, household_id: UUID) -> None:
             recipe_title=None,
             week_start=None,
             is_cleared=False,
+            is_edited=False,
             created_at=get_current_time(),
         )
         for quantity, unit, name in HOUSEHOLD_SHOPPING_ITEMS

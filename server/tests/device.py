@@ -65,6 +65,7 @@ def build_shopping_item(**fields):
         "recipeTitle": None,
         "weekStart": None,
         "isCleared": False,
+        "isEdited": False,
         "createdAt": "2026-12-24T18:00:00Z",
     } | fields
 

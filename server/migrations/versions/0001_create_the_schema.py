@@ -258,6 +258,7 @@ def upgrade() -> None:
         sa.Column("week_start", sa.Date(), nullable=True),
         sa.Column("is_checked", sa.Boolean(), nullable=False),
         sa.Column("is_cleared", sa.Boolean(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("household_id", sa.Uuid(), nullable=True),

@@ -38,7 +38,7 @@ def list_friends() -> FriendList:
 @limit_handle_lookups
 def search_handle(query: HandleQuery) -> HandleSearchResult:
     """Find a user by exact handle."""
-    return service.search_handle(get_current_user_id(), query.handle)
+    return service.search_handle(query.handle)
 
 
 @blueprint.post("/requests")

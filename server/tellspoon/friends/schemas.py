@@ -1,18 +1,7 @@
-from enum import StrEnum, auto
 from uuid import UUID
 
 from tellspoon.schemas import Schema
 from tellspoon.users.schemas import Handle, Profile
-
-
-class Relation(StrEnum):
-    """Another user's relation to the caller, as shown to the caller."""
-
-    NONE = auto()
-    SELF = auto()
-    FRIEND = auto()
-    INCOMING = auto()
-    OUTGOING = auto()
 
 
 class Friend(Profile):
@@ -31,7 +20,6 @@ class HandleQuery(Schema):
 
 class HandleSearchResult(Schema):
     user: Profile | None
-    relation: Relation
 
 
 class FriendRequest(Schema):

@@ -4,6 +4,7 @@ Declining blocks silently: its requester cannot tell a declined request from a p
 addressee never sees it again.
 """
 
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, case, select
@@ -11,10 +12,19 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, case, select
 from tellspoon.database import session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.friends.models import Friendship, FriendshipStatus
-from tellspoon.friends.schemas import Friend, FriendList, HandleSearchResult, Relation
+from tellspoon.friends.schemas import Friend, FriendList, HandleSearchResult
 from tellspoon.scopes import load_caller, lock_scopes, notify_users
 from tellspoon.users.models import User
 from tellspoon.users.schemas import Profile
+
+
+class Relation(StrEnum):
+    """Another user's relation to the caller, as shown to the caller."""
+
+    NONE = auto()
+    FRIEND = auto()
+    INCOMING = auto()
+    OUTGOING = auto()
 
 
 def list_friends(user_id: UUID) -> FriendList:
@@ -35,14 +45,8 @@ def list_friends(user_id: UUID) -> FriendList:
     return result
 
 
-def search_handle(user_id: UUID, handle: str) -> HandleSearchResult:
-    user = session.scalar(select(User).filter_by(handle=handle))
-    if user is None:
-        return HandleSearchResult(user=None, relation=Relation.NONE)
-    if user.id == user_id:
-        return HandleSearchResult(user=Profile.model_validate(user), relation=Relation.SELF)
-    relation = _get_relation(_find_friendship(user_id, user.id), user_id)
-    return HandleSearchResult(user=Profile.model_validate(user), relation=relation)
+def search_handle(handle: str) -> HandleSearchResult:
+    return HandleSearchResult(user=session.scalar(select(User).filter_by(handle=handle)))
 
 
 def send_request(user_id: UUID, handle: str) -> None:

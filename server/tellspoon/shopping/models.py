@@ -28,4 +28,6 @@ class ShoppingItem(SyncedRecord):
     is_checked: Mapped[bool] = mapped_column(default=False)
     # The app hides a cleared item, and skips it when its week is added again.
     is_cleared: Mapped[bool] = mapped_column(default=False)
+    # The app does not overwrite an edited item when its week is added again.
+    is_edited: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

@@ -20,6 +20,7 @@ class ShoppingItemInput(IngredientSchema):
     recipe_title: Title | None
     week_start: date | None
     is_cleared: StrictBool
+    is_edited: StrictBool
     created_at: DeviceTime
 
 

@@ -56,6 +56,7 @@ def _upsert_items(caller: Caller, scope: Scope, items: list[ShoppingItemInput]) 
                 "recipe_title": incoming.recipe_title,
                 "week_start": incoming.week_start,
                 "is_cleared": incoming.is_cleared,
+                "is_edited": incoming.is_edited,
                 "revision": incoming.revision,
                 "is_checked": stays_checked,
             },

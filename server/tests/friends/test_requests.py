@@ -44,29 +44,12 @@ def test_search_returns_only_the_public_profile(ada, ben, sign_in, handle):
     response = sign_in(ada).get("/friends/search", query_string={"handle": handle})
 
     profile = {"id": str(ben.id), "handle": "ben_cook", "displayName": "Ben"}
-    assert response.json == {"user": profile, "relation": "none"}
+    assert response.json == {"user": profile}
 
 
 @pytest.mark.parametrize("handle", ["ben", "cook", "ben_coo_"])
 def test_search_matches_whole_handles_only(ada, ben, sign_in, handle):
     assert sign_in(ada).get(f"/friends/search?handle={handle}").json["user"] is None
-
-
-@pytest.mark.parametrize(
-    ("status", "expected_relations"),
-    [
-        (FriendshipStatus.PENDING, ("outgoing", "incoming")),
-        (FriendshipStatus.ACCEPTED, ("friend", "friend")),
-        (FriendshipStatus.DECLINED, ("outgoing", "none")),
-    ],
-)
-def test_search_reports_the_relation(ada, ben, factory, sign_in, status, expected_relations):
-    factory.create_friendship(ada, ben, status)
-
-    requester_result = sign_in(ada).get("/friends/search?handle=ben_cook").json
-    addressee_result = sign_in(ben).get("/friends/search?handle=ada").json
-
-    assert (requester_result["relation"], addressee_result["relation"]) == expected_relations
 
 
 def test_21st_search_in_a_minute_is_refused(rate_limited_user, sign_in):

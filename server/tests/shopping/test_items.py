@@ -149,11 +149,13 @@ def test_duplicate_ids_are_refused_by_field(device):
     assert list(response.json["fields"]) == ["upserted"]
 
 
-def test_upsert_updates_the_week_and_the_cleared_flag(device):
+@pytest.mark.parametrize(
+    ("field", "value"), [("weekStart", "2027-02-08"), ("isCleared", True), ("isEdited", True)]
+)
+def test_upsert_replaces_the_stored_field(device, field, value):
     item = build_shopping_item()
     device.change_shopping_list(upserted=[item])
 
-    device.change_shopping_list(upserted=[item | {"weekStart": "2027-02-08", "isCleared": True}])
+    device.change_shopping_list(upserted=[item | {field: value}])
 
-    (stored_item,) = device.pull_page()["shoppingItems"]
-    assert (stored_item["weekStart"], stored_item["isCleared"]) == ("2027-02-08", True)
+    assert device.pull_page()["shoppingItems"][0][field] == value

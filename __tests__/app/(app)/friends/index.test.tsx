@@ -33,7 +33,7 @@ async function enableSharing() {
 describe('handle search', () => {
   it('searches for the normalized handle', async () => {
     const { api } = await renderFriends();
-    api.stub('get', '/friends/search', { user: robin, relation: 'none' });
+    api.stub('get', '/friends/search', { user: robin });
 
     await searchHandle(' @Robin');
 
@@ -44,7 +44,7 @@ describe('handle search', () => {
 
   it('sends a request to the match', async () => {
     const { api } = await renderFriends();
-    api.stub('get', '/friends/search', { user: robin, relation: 'none' });
+    api.stub('get', '/friends/search', { user: robin });
     api.stub('post', '/friends/requests', buildFriendList({ outgoing: [robin] }));
     await searchHandle('robin');
 
@@ -59,9 +59,9 @@ describe('handle search', () => {
     ['friend', robin, { friends: [robin] }, /Already your friend/],
     ['incoming', robin, { incoming: [robin] }, /Sent you a request/],
     ['outgoing', robin, { outgoing: [robin] }, /Already asked/],
-  ] as const)('has no Add for relation %s', async (relation, user, friendList, expectedStatus) => {
+  ] as const)('has no Add for relation %s', async (_relation, user, friendList, expectedStatus) => {
     const { api } = await renderFriends(friendList);
-    api.stub('get', '/friends/search', { user, relation });
+    api.stub('get', '/friends/search', { user });
 
     await searchHandle(user.handle!);
 
@@ -71,7 +71,7 @@ describe('handle search', () => {
 
   it('offers a request again once the pending one is cancelled', async () => {
     const { api } = await renderFriends({ outgoing: [robin] });
-    api.stub('get', '/friends/search', { user: robin, relation: 'outgoing' });
+    api.stub('get', '/friends/search', { user: robin });
     api.stub('delete', '/friends/requests/{userId}', buildFriendList());
     await searchHandle('robin');
 
@@ -82,7 +82,7 @@ describe('handle search', () => {
 
   it('says when nobody has the handle', async () => {
     const { api } = await renderFriends();
-    api.stub('get', '/friends/search', { user: null, relation: 'none' });
+    api.stub('get', '/friends/search', { user: null });
 
     await searchHandle('rob');
 
