@@ -118,6 +118,31 @@ test('a week that two members add offline, one after a Shuffle, is listed once',
   }
 });
 
+test('a week that one member has shopped for is not listed again for another', async ({
+  openDevice,
+}) => {
+  const { owner, member, householdId } = await createMembers();
+  const ingredients = [buildIngredient({ quantity: 2, name: 'leeks' })];
+  const recipeId = await uploadRecipe(owner, { householdId, title: 'Soup', ingredients });
+  await uploadPlanEntries(owner, householdId, [{ recipeId, date: getCalendarDate(new Date()) }]);
+  const memberPage = await openList(await openDevice(member));
+  const ownerPage = await openDevice(owner);
+  await openPlanner(ownerPage);
+  await expect(ownerPage.getByLabel('Move or remove')).toHaveCount(1);
+  await ownerPage.getByRole('button', { name: 'Add week to shopping list' }).click();
+  await ownerPage.getByRole('button', { name: 'View' }).click();
+  await checkRow(memberPage, 'Leeks');
+  await memberPage.getByRole('button', { name: 'Clear checked' }).click();
+  await expect(ownerPage.getByRole('heading', { name: 'Nothing to buy' })).toBeVisible();
+  await ownerPage.getByRole('button', { name: 'Back' }).click();
+
+  await ownerPage.getByRole('button', { name: 'Add week to shopping list' }).click();
+
+  await expect(ownerPage.getByText('Nothing new to buy for this week')).toBeVisible();
+  await ownerPage.getByRole('button', { name: 'Add all again' }).click();
+  await expectRows(memberPage, { 'Leeks: 2, for Soup': false });
+});
+
 test('Undo of "Clear checked" restores the items for the whole household', async ({
   openDevice,
 }) => {

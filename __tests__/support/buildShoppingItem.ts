@@ -15,7 +15,10 @@ export function buildShoppingItem(
     householdId: null,
     recipeId: null,
     recipeTitle: null,
+    weekStart: null,
     isChecked: false,
+    isCleared: false,
+    isEdited: false,
     createdAt: '2027-02-08T10:00:00Z',
     ...overrides,
   };

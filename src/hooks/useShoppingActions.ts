@@ -1,7 +1,8 @@
 import * as Haptics from 'expo-haptics';
 import { useMemo } from 'react';
 import {
-  removeItems,
+  clearItems,
+  clearList,
   restoreItems,
   setItemsChecked,
   upsertItems,
@@ -15,11 +16,12 @@ import { showToast } from '../utils/toast';
 import { showErrorToast } from './showErrorToast';
 import { useSession } from './useSession';
 
-/** Only `addItems` rejects on failure. The other actions show an error toast. */
+/** Only `saveItems` rejects on failure. The other actions show an error toast. */
 interface ShoppingActions {
-  addItems: (items: ShoppingItemInput[]) => Promise<void>;
+  saveItems: (items: ShoppingItemInput[]) => Promise<void>;
   setRowChecked: (row: ShoppingRow, isChecked: boolean) => void;
   removeWithUndo: (items: ShoppingItem[], message: string) => void;
+  clearListWithUndo: (items: ShoppingItem[]) => void;
   copyToHousehold: (items: ShoppingItem[], household: HouseholdSummary) => void;
 }
 
@@ -29,14 +31,17 @@ export function useShoppingActions(householdId: string | null): ShoppingActions 
 }
 
 function createShoppingActions(sync: SyncEngine, householdId: string | null): ShoppingActions {
-  function undoRemoval(items: ShoppingItem[]): void {
-    sync
-      .commitChanges((transaction) => restoreItems(transaction, householdId, items))
-      .catch(showErrorToast);
+  function showUndoToast(items: ShoppingItem[], message: string): void {
+    function undoRemoval(): void {
+      sync
+        .commitChanges((transaction) => restoreItems(transaction, householdId, items))
+        .catch(showErrorToast);
+    }
+    showToast(message, { action: { label: 'Undo', onPress: undoRemoval } });
   }
 
   return {
-    addItems: (items) =>
+    saveItems: (items) =>
       sync.commitChanges((transaction) => upsertItems(transaction, householdId, items)),
 
     setRowChecked({ items }, isChecked) {
@@ -47,15 +52,24 @@ function createShoppingActions(sync: SyncEngine, householdId: string | null): Sh
     },
 
     removeWithUndo(items, message) {
-      const action = { label: 'Undo', onPress: () => undoRemoval(items) };
       sync
-        .commitChanges((transaction) => removeItems(transaction, householdId, items))
-        .then(() => showToast(message, { action }), showErrorToast);
+        .commitChanges((transaction) => clearItems(transaction, householdId, items))
+        .then(() => showUndoToast(items, message), showErrorToast);
+    },
+
+    clearListWithUndo(items) {
+      sync
+        .commitChanges((transaction) => clearList(transaction, householdId, items))
+        .then(() => showUndoToast(items, 'List cleared'), showErrorToast);
     },
 
     copyToHousehold(items, household) {
-      // Derived ids make a repeated copy idempotent.
-      const copies = items.map((item) => ({ ...item, id: deriveId(household.id, item.id) }));
+      // Derived ids make a repeated copy idempotent. A copy is not part of the household's plan.
+      const copies = items.map((item) => ({
+        ...item,
+        id: deriveId(household.id, item.id),
+        weekStart: null,
+      }));
       sync
         .commitChanges((transaction) => upsertItems(transaction, household.id, copies))
         .then(() => {

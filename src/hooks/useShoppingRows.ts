@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listShoppingItems } from '../services/database/shoppingRepository';
+import { listVisibleItems } from '../services/database/shoppingRepository';
 import { mergeItems } from '../services/shopping/mergeItems';
 import { useShoppingScopeStore } from '../stores/shoppingScopeStore';
 import type { ShoppingRow } from '../types/shopping';
@@ -15,6 +15,6 @@ export function useShoppingHouseholdId(): string | null {
 
 export function useShoppingRows(householdId: string | null): UseQueryResult<ShoppingRow[]> {
   return useSyncedQuery(['shoppingRows', householdId], async (database) =>
-    mergeItems(await listShoppingItems(database, householdId))
+    mergeItems(await listVisibleItems(database, householdId))
   );
 }

@@ -53,6 +53,35 @@ it('explains how to fill an empty list', async () => {
   expect(screen.getByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
 });
 
+it('shows a skeleton during the first sync', async () => {
+  await renderList([], {
+    prepare({ api, database }) {
+      api.stub('get', '/changes', () => new Promise(() => {}));
+      return saveSetting(database, 'hasSynced', false);
+    },
+  });
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('does not call the list empty while offline before the first sync', async () => {
+  await renderList([], { prepare: ({ database }) => saveSetting(database, 'hasSynced', false) });
+
+  expect(screen.getByText(/Your list will arrive/)).toBeOnTheScreen();
+});
+
+it('loads the list on Retry after a failed query', async () => {
+  const { database } = await renderList([], {
+    prepare: ({ database }) =>
+      database.executeStatement('ALTER TABLE shopping_items RENAME TO renamed'),
+  });
+  await database.executeStatement('ALTER TABLE renamed RENAME TO shopping_items');
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('heading', { name: 'Nothing to buy' })).toBeOnTheScreen();
+});
+
 it('shows a merged row with the recipes that need it', async () => {
   await renderList([soupLeeks, pieLeek]);
 
@@ -104,6 +133,14 @@ describe('typed items', () => {
     expect(screen.getByLabelText('Add items')).toHaveDisplayValue('');
   });
 
+  it('adds every line of a pasted list', async () => {
+    await renderList([]);
+
+    await submitText('milk\n2 lemons');
+
+    expect(getRowLabels()).toEqual(['Lemons: 2', 'Milk']);
+  });
+
   it('parses in the dictation language', async () => {
     await renderList([], {
       prepare: ({ database }) => saveSetting(database, 'dictationLanguage', 'de-DE'),
@@ -135,6 +172,60 @@ describe('typed items', () => {
     await submitText('milk');
 
     expect(screen.getByLabelText('Add items')).toHaveDisplayValue('milk');
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  async function editRow(rowName: string, fieldLabel: string, text: string) {
+    await pressButton(`Details of ${rowName}`);
+    await pressButton('Edit');
+    await typeText(fieldLabel, text);
+    await pressButton('Save');
+  }
+
+  it('changes the amount for one recipe', async () => {
+    await renderList([soupLeeks, pieLeek]);
+
+    await editRow('Leeks', 'For Soup', '4 leeks');
+
+    expect(getRowLabels()).toEqual(['Leeks: 5, for Soup, for Pie']);
+  });
+
+  it('shows a note that was typed into a recipe’s item', async () => {
+    await renderList([soupLeeks]);
+
+    await editRow('Leeks', 'For Soup', '2 leeks (organic)');
+
+    expect(getRowLabels()).toEqual(['Leeks: 2 (organic), for Soup']);
+  });
+
+  it('renames a typed item', async () => {
+    await renderList([buildShoppingItem('mlik')]);
+
+    await editRow('Mlik', 'Amount and item', '2 l milk');
+
+    expect(getRowLabels()).toEqual(['Milk: 2 l']);
+  });
+
+  it.each([
+    ['a blank line', ' ', /Type an item, like/],
+    ['an overlong line', 'x'.repeat(121), /up to 120 characters/],
+  ])('rejects %s', async (_case, text, expectedMessage) => {
+    await renderList([soupLeeks]);
+
+    await editRow('Leeks', 'For Soup', text);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('keeps the text if the write fails', async () => {
+    const { session } = await renderList([soupLeeks]);
+    jest.spyOn(session.sync, 'commitChanges').mockRejectedValue(new Error('Disk is full.'));
+
+    await editRow('Leeks', 'For Soup', '4 leeks');
+
+    expect(screen.getByLabelText('For Soup')).toHaveDisplayValue('4 leeks');
     expect(screen.getByRole('alert')).toBeOnTheScreen();
   });
 });

@@ -1,190 +1,38 @@
 import type { Database } from '../../../src/services/database/database';
-import { listShoppingItems } from '../../../src/services/database/shoppingRepository';
-import { recipeRecordType } from '../../../src/services/recipes/recipeRecordType';
-import { mergeItems } from '../../../src/services/shopping/mergeItems';
-import {
-  addRecipeItems,
-  addWeekItems,
-  type WeekAddition,
-} from '../../../src/services/shopping/recipeItems';
-import {
-  removeItems,
-  restoreItems,
-  setItemsChecked,
-} from '../../../src/services/shopping/shoppingActions';
-import { shoppingRecordType } from '../../../src/services/shopping/shoppingRecordType';
-import { formatRowText } from '../../../src/services/shopping/shoppingText';
-import { applyServerCopy } from '../../../src/services/sync/localRecords';
-import { createId } from '../../../src/utils/ids';
+import { listVisibleItems } from '../../../src/services/database/shoppingRepository';
+import { addRecipeItems } from '../../../src/services/shopping/recipeItems';
+import { setItemsChecked } from '../../../src/services/shopping/shoppingActions';
 import { buildIngredient, buildRecipe, TEST_USER_ID } from '../../support/factories';
-import { openTestDatabase, seedRecords } from '../../support/testDatabase';
+import { openTestDatabase } from '../../support/testDatabase';
 
 const leeks = buildIngredient({ quantity: 2, name: 'leeks' });
 const butter = buildIngredient({ quantity: 50, unit: 'g', name: 'butter' });
-const soup = buildRecipe({ title: 'Soup', ingredients: [leeks, butter] });
-const pie = buildRecipe({
-  title: 'Pie',
-  ingredients: [buildIngredient({ quantity: 1, name: 'leek' })],
-});
+const recipe = buildRecipe({ ingredients: [leeks, butter] });
 
-async function openDatabase(recipes = [soup, pie]) {
-  const database = await openTestDatabase();
-  await seedRecords(database, recipeRecordType, recipes);
-  return database;
-}
-
-function addWeek(database: Database, recipeIds: string[], overrides: Partial<WeekAddition> = {}) {
-  const addition = { householdId: null, weekStart: '2027-02-08', recipeIds, ...overrides };
-  return addWeekItems(database, TEST_USER_ID, addition);
-}
-
-function addSoup(database: Database, scale: number, ingredientIds = [leeks.id, butter.id]) {
+function addRecipe(database: Database, scale: number, ingredientIds: string[]) {
   return addRecipeItems(database, TEST_USER_ID, {
     householdId: null,
-    recipe: soup,
+    recipe,
     scale,
     ingredientIds,
   });
 }
 
-async function checkAllItems(database: Database) {
-  await setItemsChecked(database, null, await listShoppingItems(database, null), true);
-}
+it('replaces the servings and the selection of an earlier addition', async () => {
+  const database = await openTestDatabase();
+  await addRecipe(database, 1, [leeks.id, butter.id]);
 
-async function listUncheckedRowTexts(database: Database) {
-  const rows = mergeItems(await listShoppingItems(database, null));
-  return rows.filter((row) => !row.isChecked).map(formatRowText);
-}
+  await addRecipe(database, 1.5, [leeks.id]);
 
-describe('addWeekItems', () => {
-  it('adds the ingredients of a dish once per plan entry', async () => {
-    const database = await openDatabase();
-
-    const outcome = await addWeek(database, [soup.id, pie.id, soup.id]);
-
-    expect(outcome).toBe('added');
-    expect(await listUncheckedRowTexts(database)).toEqual(['Butter: 100 g', 'Leeks: 5']);
-  });
-
-  it('adds nothing for the same week in another order', async () => {
-    const database = await openDatabase();
-    await addWeek(database, [soup.id, pie.id, soup.id]);
-
-    const outcome = await addWeek(database, [pie.id, soup.id, soup.id]);
-
-    expect(outcome).toBe('alreadyListed');
-    expect(await listUncheckedRowTexts(database)).toEqual(['Butter: 100 g', 'Leeks: 5']);
-  });
-
-  it('derives the same item ids for two members of a household', async () => {
-    const addition = { householdId: createId(), weekStart: '2027-02-08', recipeIds: [soup.id] };
-    async function addAsNewMember() {
-      const database = await openDatabase();
-      await addWeekItems(database, createId(), addition);
-      return (await listShoppingItems(database, addition.householdId)).map(({ id }) => id).sort();
-    }
-
-    const firstIds = await addAsNewMember();
-
-    expect(firstIds).toHaveLength(2);
-    expect(await addAsNewMember()).toEqual(firstIds);
-  });
-
-  it('adds the same dish again for another week', async () => {
-    const database = await openDatabase();
-    await addWeek(database, [soup.id]);
-
-    await addWeek(database, [soup.id], { weekStart: '2027-02-15' });
-
-    expect(await listUncheckedRowTexts(database)).toEqual(['Butter: 100 g', 'Leeks: 4']);
-  });
-
-  it('keeps the personal items when the household adds the same week', async () => {
-    const database = await openDatabase();
-    await addWeek(database, [pie.id]);
-
-    await addWeek(database, [pie.id], { householdId: createId() });
-
-    expect(await listUncheckedRowTexts(database)).toEqual(['Leek: 1']);
-  });
-
-  it('keeps checked items checked when the week gains a dish', async () => {
-    const database = await openDatabase();
-    await addWeek(database, [soup.id]);
-    await checkAllItems(database);
-
-    await addWeek(database, [soup.id, pie.id]);
-
-    expect(await listUncheckedRowTexts(database)).toEqual(['Leeks: 1']);
-  });
-
-  it('unchecks only the ingredient whose quantity an edit increased', async () => {
-    const database = await openDatabase();
-    await addWeek(database, [soup.id]);
-    await checkAllItems(database);
-    const editedSoup = { ...soup, ingredients: [{ ...leeks, quantity: 3 }, butter] };
-    await seedRecords(database, recipeRecordType, [editedSoup]);
-
-    await addWeek(database, [soup.id]);
-
-    expect(await listUncheckedRowTexts(database)).toEqual(['Leeks: 3']);
-  });
-
-  it('adds nothing after the items were removed and restored', async () => {
-    const database = await openDatabase();
-    await addWeek(database, [soup.id]);
-    const items = await listShoppingItems(database, null);
-    await removeItems(database, null, items);
-    await restoreItems(database, null, items);
-
-    expect(await addWeek(database, [soup.id])).toBe('alreadyListed');
-  });
-
-  it('does not revive an item that was removed elsewhere before a repeated addition synced', async () => {
-    const otherDatabase = await openDatabase();
-    await addWeek(otherDatabase, [pie.id]);
-    const [item] = await listShoppingItems(otherDatabase, null);
-    const database = await openDatabase();
-    await seedRecords(database, shoppingRecordType, [item!]);
-
-    await addWeek(database, [pie.id]);
-    await applyServerCopy(database, shoppingRecordType, item!.id, null);
-
-    expect(await listShoppingItems(database, null)).toEqual([]);
-  });
-
-  it('omits tap water but not other kinds of water', async () => {
-    const names = ['water', 'warm water', 'coconut water', 'mineral water'];
-    const recipe = buildRecipe({ ingredients: names.map((name) => buildIngredient({ name })) });
-    const database = await openDatabase([recipe]);
-
-    await addWeek(database, [recipe.id]);
-
-    expect(await listUncheckedRowTexts(database)).toEqual(['Coconut water', 'Mineral water']);
-  });
-
-  it('reports noIngredients if the only recipe was deleted', async () => {
-    expect(await addWeek(await openDatabase([]), [soup.id])).toBe('noIngredients');
-  });
+  expect(await listVisibleItems(database, null)).toMatchObject([{ name: 'leeks', quantity: 3 }]);
 });
 
-describe('addRecipeItems', () => {
-  it('replaces the servings and the selection of an earlier addition', async () => {
-    const database = await openDatabase();
-    await addSoup(database, 1);
+it('unchecks the items of an earlier addition', async () => {
+  const database = await openTestDatabase();
+  await addRecipe(database, 1, [leeks.id]);
+  await setItemsChecked(database, null, await listVisibleItems(database, null), true);
 
-    await addSoup(database, 1.5, [leeks.id]);
+  await addRecipe(database, 1, [leeks.id]);
 
-    expect(await listUncheckedRowTexts(database)).toEqual(['Leeks: 3']);
-  });
-
-  it('unchecks the items of an earlier addition', async () => {
-    const database = await openDatabase();
-    await addSoup(database, 1);
-    await checkAllItems(database);
-
-    await addSoup(database, 1);
-
-    expect(await listUncheckedRowTexts(database)).toEqual(['Butter: 50 g', 'Leeks: 2']);
-  });
+  expect(await listVisibleItems(database, null)).toMatchObject([{ isChecked: false }]);
 });

@@ -18,7 +18,7 @@ interface ChecklistProps {
 /** The rows of one list by aisle. A checked row keeps its position, so a second tap reverts it. */
 export function Checklist({ householdId, header }: ChecklistProps): ReactElement {
   const { data: rows = [], isPending, isError, refetch } = useShoppingRows(householdId);
-  const { setRowChecked, removeWithUndo } = useShoppingActions(householdId);
+  const { saveItems, setRowChecked, removeWithUndo } = useShoppingActions(householdId);
   const [selectedRowKey, setSelectedRowKey] = useState<string | null>(null);
   const selectedRow = rows.find(({ key }) => key === selectedRowKey);
   // Another member can remove the row. Its sheet must not reopen when that food is added again.
@@ -59,6 +59,7 @@ export function Checklist({ householdId, header }: ChecklistProps): ReactElement
       {selectedRow && (
         <RowDetailsSheet
           row={selectedRow}
+          onSave={saveItems}
           onRemove={({ items, name }) => removeWithUndo(items, `${name} removed`)}
           onClose={() => setSelectedRowKey(null)}
         />

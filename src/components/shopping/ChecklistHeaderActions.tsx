@@ -16,7 +16,7 @@ export function ChecklistHeaderActions({
   const { shareSheet } = useServices();
   const household = useHouseholdSummary();
   const { data: rows = [] } = useShoppingRows(householdId);
-  const { copyToHousehold, removeWithUndo } = useShoppingActions(householdId);
+  const { clearListWithUndo, copyToHousehold, removeWithUndo } = useShoppingActions(householdId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRecipeSheetOpen, setIsRecipeSheetOpen] = useState(false);
   const items = rows.flatMap((row) => row.items);
@@ -55,7 +55,7 @@ export function ChecklistHeaderActions({
     label: 'Clear the whole list',
     icon: 'trash-outline',
     isDestructive: true,
-    onPress: () => removeWithUndo(items, 'List cleared'),
+    onPress: () => clearListWithUndo(items),
   });
 
   return (

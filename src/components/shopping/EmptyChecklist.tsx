@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRetrySync, useSyncStatus } from '../../hooks/useSync';
-import { AddButton, EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../ui';
+import { InitialSyncGuard } from '../sync/InitialSyncGuard';
+import { AddButton, EmptyState, Skeleton, SkeletonGroup } from '../ui';
 
 export function ChecklistSkeleton(): ReactElement {
   return (
@@ -15,34 +15,22 @@ export function ChecklistSkeleton(): ReactElement {
 }
 
 export function EmptyChecklist(): ReactElement {
-  const { hasSynced, isOffline } = useSyncStatus();
-  const retrySync = useRetrySync();
-
-  // Until the first pull completes, an empty local table does not mean an empty list.
-  if (!hasSynced) {
-    return isOffline ? (
-      <ErrorState
-        isOffline
-        message="Your list will arrive once you’re back online. You can already add to it."
-        isRetrying={retrySync.isPending}
-        onRetry={retrySync.mutate}
-      />
-    ) : (
-      <ChecklistSkeleton />
-    );
-  }
-
   return (
-    <EmptyState
-      drawing="basket"
-      title="Nothing to buy"
-      message="Type an item below, tap Shop on a recipe, or add a week from the planner."
+    <InitialSyncGuard
+      skeleton={<ChecklistSkeleton />}
+      offlineMessage="Your list will arrive once you’re back online. You can already add to it."
     >
-      <AddButton
-        label="Open the planner"
-        icon="calendar-outline"
-        onPress={() => router.dismissTo('/planner')}
-      />
-    </EmptyState>
+      <EmptyState
+        drawing="basket"
+        title="Nothing to buy"
+        message="Type an item below, tap Shop on a recipe, or add a week from the planner."
+      >
+        <AddButton
+          label="Open the planner"
+          icon="calendar-outline"
+          onPress={() => router.dismissTo('/planner')}
+        />
+      </EmptyState>
+    </InitialSyncGuard>
   );
 }

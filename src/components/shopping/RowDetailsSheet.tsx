@@ -1,18 +1,34 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useRecipe } from '../../hooks/useRecipes';
 import { formatAmount } from '../../parser';
 import type { ShoppingItem, ShoppingRow } from '../../types/shopping';
 import { openRecipe } from '../../utils/navigation';
 import { Button, ListGroup, ListRow, Sheet } from '../ui';
+import { RowEditForm } from './RowEditForm';
 
 interface RowDetailsSheetProps {
   row: ShoppingRow;
+  onSave: (editedItems: ShoppingItem[]) => Promise<void>;
   onRemove: (row: ShoppingRow) => void;
   onClose: () => void;
 }
 
-/** Lists the items that `row` merges, and removes the row. */
-export function RowDetailsSheet({ row, onRemove, onClose }: RowDetailsSheetProps): ReactElement {
+/** Lists the items that `row` merges, and edits or removes them. */
+export function RowDetailsSheet({
+  row,
+  onSave,
+  onRemove,
+  onClose,
+}: RowDetailsSheetProps): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  if (isEditing) {
+    return (
+      <Sheet title={row.name} isOpen onClose={onClose}>
+        <RowEditForm row={row} onSave={onSave} onDone={onClose} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet title={row.name} isOpen onClose={onClose}>
       <ListGroup>
@@ -24,6 +40,12 @@ export function RowDetailsSheet({ row, onRemove, onClose }: RowDetailsSheetProps
           )
         )}
       </ListGroup>
+      <Button
+        label="Edit"
+        variant="secondary"
+        icon="create-outline"
+        onPress={() => setIsEditing(true)}
+      />
       <Button
         label="Remove from list"
         variant="destructive"

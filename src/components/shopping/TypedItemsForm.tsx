@@ -18,20 +18,17 @@ interface TypedItemsFormProps {
 }
 
 const MAX_NAMES_IN_TOAST = 3;
-const MAX_SINGLE_LINE_LENGTH = 26;
-const MAX_LINE_COUNT = 3;
 
 export function TypedItemsForm({ householdId, language }: TypedItemsFormProps): ReactElement {
   const styles = useStyles();
   const { data: rows = [] } = useShoppingRows(householdId);
-  const { addItems } = useShoppingActions(householdId);
+  const { saveItems } = useShoppingActions(householdId);
   const { control, handleSubmit, setValue, setError, clearErrors } = useForm({
     resolver: zodResolver(createTypedItemsSchema(language)),
     defaultValues: { text: '' },
     reValidateMode: 'onSubmit',
   });
   const { field, fieldState } = useController({ control, name: 'text' });
-  const isSingleLine = field.value.length <= MAX_SINGLE_LINE_LENGTH && !field.value.includes('\n');
   useDiscardConfirmation(field.value.trim() !== '');
 
   const submitForm = handleSubmit(async ({ text }) => {
@@ -40,7 +37,7 @@ export function TypedItemsForm({ householdId, language }: TypedItemsFormProps): 
     // Clearing before the write preserves whatever is typed while the write is pending.
     setValue('text', '');
     try {
-      await addItems(items);
+      await saveItems(items);
       const names = items.map(({ name }) => name).join(', ');
       showToast(`Added ${items.length > MAX_NAMES_IN_TOAST ? `${items.length} items` : names}`);
     } catch (error) {
@@ -68,10 +65,10 @@ export function TypedItemsForm({ householdId, language }: TypedItemsFormProps): 
             onSubmitEditing={() => field.value !== '' && submitForm()}
             // A single-line input would replace the line breaks of a pasted list with spaces.
             multiline
-            numberOfLines={isSingleLine ? 1 : MAX_LINE_COUNT}
             submitBehavior={field.value === '' ? 'blurAndSubmit' : 'submit'}
             enterKeyHint="done"
             autoCapitalize="none"
+            style={styles.input}
           />
         </View>
         <IconButton
@@ -90,6 +87,7 @@ export function TypedItemsForm({ householdId, language }: TypedItemsFormProps): 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    input: { maxHeight: 112 },
     field: {
       flex: 1,
       flexDirection: 'row',

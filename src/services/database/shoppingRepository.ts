@@ -14,3 +14,11 @@ export function listShoppingItems(
     [householdId]
   );
 }
+
+/** Like `listShoppingItems`, without the cleared items. */
+export async function listVisibleItems(
+  executor: SqlExecutor,
+  householdId: string | null
+): Promise<ShoppingItem[]> {
+  return (await listShoppingItems(executor, householdId)).filter((item) => !item.isCleared);
+}

@@ -10,8 +10,9 @@ function getRowKey({ name, language }: ShoppingItem): string {
 }
 
 /** Omits a recipe's preparation note ("diced"), but not one that describes the product. */
-function getProductNote({ note, unit, recipeId }: ShoppingItem): string | null {
-  const describesProduct = recipeId === null || isContainerUnit(unit) || /\p{N}/u.test(note ?? '');
+function getProductNote({ note, unit, recipeId, isEdited }: ShoppingItem): string | null {
+  const describesProduct =
+    recipeId === null || isEdited || isContainerUnit(unit) || /\p{N}/u.test(note ?? '');
   return describesProduct ? note : null;
 }
 

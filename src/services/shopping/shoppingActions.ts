@@ -22,9 +22,9 @@ function enqueueChanges(
   });
 }
 
-function selectInputFields(item: ShoppingItemInput): ShoppingItemInput {
-  const { id, name, quantity, unit, note, language, recipeId, recipeTitle, createdAt } = item;
-  return { id, name, quantity, unit, note, language, recipeId, recipeTitle, createdAt };
+function selectInputFields(item: ShoppingItemInput & Partial<ShoppingItem>): ShoppingItemInput {
+  const { householdId: _householdId, isChecked: _isChecked, ...input } = item;
+  return input;
 }
 
 export async function upsertItems(
@@ -38,33 +38,59 @@ export async function upsertItems(
   }
 }
 
-export function setItemsChecked(
+export async function setItemsChecked(
   transaction: SqlExecutor,
   householdId: string | null,
   items: ShoppingItemInput[],
   isChecked: boolean
 ): Promise<void> {
+  if (items.length === 0) return;
   const checked = items.map(({ id }) => ({ id, isChecked }));
-  return enqueueChanges(transaction, householdId, { checked });
+  await enqueueChanges(transaction, householdId, { checked });
 }
 
-export function removeItems(
+export async function deleteItems(
   transaction: SqlExecutor,
   householdId: string | null,
   items: ShoppingItemInput[]
 ): Promise<void> {
-  return enqueueChanges(transaction, householdId, { removedIds: items.map(({ id }) => id) });
+  if (items.length === 0) return;
+  await enqueueChanges(transaction, householdId, { removedIds: items.map(({ id }) => id) });
 }
 
-/** Reverts `removeItems`. The ids stay the same, so adding their week again adds no duplicates. */
+/** Marks the items of a week as cleared, so that adding it again skips them. Deletes the others. */
+export async function clearItems(
+  transaction: SqlExecutor,
+  householdId: string | null,
+  items: ShoppingItem[]
+): Promise<void> {
+  const unplannedItems = items.filter((item) => item.weekStart === null);
+  const clearedItems = items
+    .filter((item) => item.weekStart !== null)
+    .map((item) => ({ ...item, isCleared: true }));
+  await deleteItems(transaction, householdId, unplannedItems);
+  await upsertItems(transaction, householdId, clearedItems);
+}
+
+/** Clears the checked `items` and deletes the unchecked ones, which their week can add again. */
+export async function clearList(
+  transaction: SqlExecutor,
+  householdId: string | null,
+  items: ShoppingItem[]
+): Promise<void> {
+  const checkedItems = items.filter((item) => item.isChecked);
+  const uncheckedItems = items.filter((item) => !item.isChecked);
+  await clearItems(transaction, householdId, checkedItems);
+  await deleteItems(transaction, householdId, uncheckedItems);
+}
+
+/** Reverts `clearItems` or `clearList`. The items keep their ids and check marks. */
 export async function restoreItems(
   transaction: SqlExecutor,
   householdId: string | null,
   items: ShoppingItem[]
 ): Promise<void> {
-  await upsertItems(transaction, householdId, items);
   const checkedItems = items.filter((item) => item.isChecked);
-  if (checkedItems.length > 0) {
-    await setItemsChecked(transaction, householdId, checkedItems, true);
-  }
+  await upsertItems(transaction, householdId, items);
+  await setItemsChecked(transaction, householdId, checkedItems, true);
 }

@@ -3,7 +3,12 @@ import { readData } from '../api/client';
 import { insertNotice } from '../database/noticeRepository';
 import type { RecordType } from '../sync/recordType';
 
-/** Mirrors the server: an item stays checked unless its quantity grew or its unit changed. */
+/** Quantities in different units are not compared, so a new unit counts as an increase. */
+export function isAmountIncreased(previous: ShoppingItemInput, next: ShoppingItemInput): boolean {
+  return next.unit !== previous.unit || (next.quantity ?? 0) > (previous.quantity ?? 0);
+}
+
+/** Mirrors the server: an item stays checked unless its amount increased. */
 function applyUpsert(
   item: ShoppingItem | null,
   input: ShoppingItemInput,
@@ -12,8 +17,7 @@ function applyUpsert(
   if (item === null) {
     return { ...input, householdId, isChecked: false };
   }
-  const isChecked =
-    item.isChecked && input.unit === item.unit && (input.quantity ?? 0) <= (item.quantity ?? 0);
+  const isChecked = item.isChecked && !isAmountIncreased(item, input);
   return { ...input, householdId, isChecked, createdAt: item.createdAt };
 }
 

@@ -21,6 +21,9 @@ export function parseTypedItems(
       language,
       recipeId: null,
       recipeTitle: null,
+      weekStart: null,
+      isCleared: false,
+      isEdited: false,
       createdAt: new Date().toISOString(),
     };
   });
