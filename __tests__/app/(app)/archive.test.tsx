@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { createMemoryInputFile } from '../../../dev/standIns/archiveFiles';
 import { createId } from '../../../src/utils/ids';
 import { buildRecipeNode, buildZip, encodeJson } from '../../support/archiveFactories';
@@ -72,6 +73,12 @@ it('shows an imported recipe in the cookbook', async () => {
   await pressButton('Open my cookbook');
 
   expect(screen.getByRole('button', { name: /Tomato soup/ })).toBeVisible();
+});
+
+it('announces a finished import to screen readers', async () => {
+  await importFile(encodeJson(buildRecipeNode()));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Import finished');
 });
 
 it('lists every recipe that exceeds the quota, and offers Pro', async () => {

@@ -30,12 +30,12 @@ export function ArchiveActions({
       <ArchiveCard
         icon="archive-outline"
         title="Keep a copy"
-        message={`${subject}, with photos and transcripts, in one zip that other recipe apps can read too.`}
+        message={`${subject}, with photos and transcripts, in one zip that you can import again on any account.`}
       >
         {isOffline && (
           <Banner
             icon="cloud-offline-outline"
-            message="You’re offline, so the zip gets only the photos that were added on this phone."
+            message="You’re offline, so the zip gets only the photos that are already on this phone."
           />
         )}
         <Button

@@ -16,7 +16,7 @@ export function ArchiveCard({ icon, title, message, children }: ArchiveCardProps
     <Card>
       <View style={styles.heading}>
         <Icon name={icon} />
-        <Text role="heading" aria-live="polite" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" style={styles.title}>
           {title}
         </Text>
       </View>

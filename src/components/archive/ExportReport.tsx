@@ -15,6 +15,8 @@ interface ExportReportProps {
   onClose: () => void;
 }
 
+const TITLE = 'Your zip is ready';
+
 export function ExportReport({ result, onRetry, onClose }: ExportReportProps): ReactElement {
   const { archiveFiles } = useServices();
   const sharing = useMutation({
@@ -23,10 +25,13 @@ export function ExportReport({ result, onRetry, onClose }: ExportReportProps): R
   });
 
   return (
-    <ArchiveLayout footer={<Button label="Done" variant="secondary" onPress={onClose} />}>
+    <ArchiveLayout
+      announcement={TITLE}
+      footer={<Button label="Done" variant="secondary" onPress={onClose} />}
+    >
       <ArchiveCard
         icon="checkmark-circle-outline"
-        title="Your zip is ready"
+        title={TITLE}
         message={`${result.fileName} holds ${formatContents(result)}. Save it somewhere safe: Tellspoon doesn’t keep it.`}
       >
         <Button

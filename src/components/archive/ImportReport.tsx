@@ -48,12 +48,16 @@ const GROUPS_BY_REASON: Record<ImportOmission['reason'], { title: string; explan
 export function ImportReport({ result, onClose }: ImportReportProps): ReactElement {
   const { recipeCount, omissions } = result;
   const hasNewRecipes = recipeCount > 0;
+  const title = hasNewRecipes ? 'Import finished' : 'Nothing was added';
 
   return (
-    <ArchiveLayout footer={<Button label="Done" variant="secondary" onPress={onClose} />}>
+    <ArchiveLayout
+      announcement={title}
+      footer={<Button label="Done" variant="secondary" onPress={onClose} />}
+    >
       <ArchiveCard
         icon={hasNewRecipes ? 'checkmark-circle-outline' : 'information-circle-outline'}
-        title={hasNewRecipes ? 'Import finished' : 'Nothing was added'}
+        title={title}
         message={
           hasNewRecipes
             ? `Added ${formatContents(result)} to My cookbook.`

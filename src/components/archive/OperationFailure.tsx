@@ -19,7 +19,7 @@ export function OperationFailure({
   onClose,
 }: OperationFailureProps): ReactElement {
   return (
-    <ArchiveLayout>
+    <ArchiveLayout announcement={title}>
       <EmptyState drawing="brokenEgg" title={title} message={getArchiveErrorMessage(error)}>
         <Button label={retryLabel} onPress={onRetry} />
         <Button label="Not now" variant="plain" onPress={onClose} />

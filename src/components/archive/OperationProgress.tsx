@@ -22,7 +22,10 @@ export function OperationProgress({ progress, onCancel }: OperationProgressProps
   useScreenWakeLock();
 
   return (
-    <ArchiveLayout footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}>
+    <ArchiveLayout
+      announcement={TITLES_BY_STAGE[stage]}
+      footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
+    >
       <ArchiveCard
         icon={stage === 'exporting' ? 'archive-outline' : 'download-outline'}
         title={TITLES_BY_STAGE[stage]}

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 import type { ExportResult, ProgressReporter } from '../../types/archive';
 import type { LocalRecipe } from '../../types/recipe';
@@ -15,7 +15,6 @@ type ExportSummary = Omit<ExportResult, 'uri' | 'fileName'>;
 
 /** The number of photos that are downloaded, and held in memory, at a time. */
 export const PHOTO_BATCH_SIZE = 4;
-/** Importers of Nextcloud Cookbook's layout look for this name. */
 const PHOTO_FILE_NAME = 'full.jpg';
 const MAX_SLUG_LENGTH = 40;
 

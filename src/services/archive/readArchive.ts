@@ -1,4 +1,5 @@
 import type { ImportOmission, PhotoOmissionReason, ProgressReporter } from '../../types/archive';
+import { groupByKey } from '../../utils/groupByKey';
 import { LIMITS } from '../../utils/limits';
 import type { InputFile } from '../device/archiveFiles';
 import { isJsonEntry, listArchiveEntries } from './archiveEntries';
@@ -33,7 +34,7 @@ export async function readArchive(
   const entries = isZip ? await listArchiveEntries(file, reportProgress) : [];
   const jsonEntries = isZip ? entries.filter(isJsonEntry) : [createFileEntry(file)];
   const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
-  const jsonCounts = countEntriesByDirectory(jsonEntries);
+  const jsonEntriesByDirectory = groupByKey(jsonEntries, ({ path }) => getDirectoryPath(path));
   const candidates: ImportCandidate[] = [];
   const omissions: ImportOmission[] = [];
   let recipeCount = 0;
@@ -53,7 +54,7 @@ export async function readArchive(
     }
 
     const isOnlyRecipeInDirectory =
-      nodes.length === 1 && jsonCounts.get(getDirectoryPath(path)) === 1;
+      nodes.length === 1 && jsonEntriesByDirectory.get(getDirectoryPath(path))?.length === 1;
     const location = { jsonPath: path, entriesByPath, isOnlyRecipeInDirectory };
     for (const [nodeIndex, node] of nodes.entries()) {
       const nodeProgress = { completedCount: nodeIndex, totalCount: nodes.length };
@@ -88,13 +89,4 @@ function tryParseRecipeNodes(bytes: Uint8Array): JsonObject[] | null {
   } catch {
     return null;
   }
-}
-
-function countEntriesByDirectory(entries: ZipEntry[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { path } of entries) {
-    const directoryPath = getDirectoryPath(path);
-    counts.set(directoryPath, (counts.get(directoryPath) ?? 0) + 1);
-  }
-  return counts;
 }

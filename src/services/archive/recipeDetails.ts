@@ -1,5 +1,7 @@
-import { isPast, milliseconds, parseISO } from 'date-fns';
 import { millisecondsInMinute, secondsInMinute } from 'date-fns/constants';
+import { isPast } from 'date-fns/isPast';
+import { milliseconds } from 'date-fns/milliseconds';
+import { parseISO } from 'date-fns/parseISO';
 import { parse as parseIsoDuration } from 'tinyduration';
 import { parseTimerSeconds } from '../../parser';
 import type { ArchivedContent } from '../../schemas/archive';

@@ -4,9 +4,8 @@ import type { ByteSource } from '../device/archiveFiles';
 import { ArchiveError } from './archiveError';
 import { ARCHIVE_LIMITS } from './archiveLimits';
 
-// This module reads the central directory itself. fflate's `unzipSync` needs the whole file in
-// memory, and its streaming `Unzip` ends an entry at any bytes that equal a zip signature, which
-// a large set of photos contains by chance. Field offsets follow PKWARE's APPNOTE, section 4.3.
+// This module reads the central directory itself, because the libraries that docs/export.md lists
+// give no random access on Hermes. Field offsets follow PKWARE's APPNOTE, section 4.3.
 
 export interface ZipEntry {
   path: string;
