@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { createThemedStyles, MAX_FONT_SCALE, radius, spacing } from '../../theme';
 import type { ToastOptions } from '../../utils/toast';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 const TOAST_CONFIG: ToastConfig = {
   success: (params) => <ToastContent icon="checkmark-circle" {...params} />,
@@ -17,7 +17,11 @@ const TOAST_CONFIG: ToastConfig = {
 /** Displays the toasts of `showToast`. Render it once, after the root layout's other children. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />;
+  return (
+    <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />
+    </MaxFontScaleContext>
+  );
 }
 
 interface ToastContentProps extends ToastConfigParams<Pick<ToastOptions, 'action'>> {

@@ -29,7 +29,7 @@ export { AboveSheetsPortal, SheetProvider } from './SheetProvider';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
-export { Text } from './Text';
+export { MaxFontScaleContext, Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
