@@ -138,7 +138,7 @@ test('a week that one member has shopped for is not listed again for another', a
 
   await ownerPage.getByRole('button', { name: 'Add week to shopping list' }).click();
 
-  await expect(ownerPage.getByText('Nothing new to buy for this week')).toBeVisible();
+  await expect(ownerPage.getByText('Nothing new to buy')).toBeVisible();
   await ownerPage.getByRole('button', { name: 'Add all again' }).click();
   await expectRows(memberPage, { 'Leeks: 2, for Soup': false });
 });

@@ -27,7 +27,7 @@ export function useAddWeekToShoppingList(): (addition: WeekAddition) => void {
           showToast('There’s nothing to buy for this week', { tone: 'info' });
         } else if (outcome === 'alreadyCleared') {
           const onPress = (): void => addWeek({ ...addition, includesClearedItems: true });
-          showToast('Nothing new to buy for this week', {
+          showToast('Nothing new to buy', {
             tone: 'info',
             action: { label: 'Add all again', onPress },
           });

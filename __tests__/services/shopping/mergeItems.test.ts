@@ -26,7 +26,7 @@ it.each([
   [['500 g flour', '1 kg flour'], 'Flour: 1.5 kg'],
   [['600 g flour', '600 g flour'], 'Flour: 1.2 kg'],
   [['0.5 kg flour', '200 g flour'], 'Flour: 700 g'],
-  [['750 ml milk', '1 l milk'], 'Milk: 1.75 l'],
+  [['750 ml milk', '1 l milk'], 'Milk: 1.75 L'],
   [['1 cup milk', '100 ml milk'], 'Milk: 340 ml'],
   [['3 cups milk', '3 cups milk'], 'Milk: 6 cups'],
   [['1 tbsp sugar', '3 tsp sugar'], 'Sugar: 2 tbsp'],

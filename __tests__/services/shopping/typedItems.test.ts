@@ -20,6 +20,7 @@ it.each([
   ['en-US', '- milk\r\n- 500g flour\r\n', ['Flour: 500 g', 'Milk']],
   ['en-US', '1. milk\n2. eggs\n3.', ['Eggs', 'Milk']],
   ['en-US', '• milk\n•', ['Milk']],
+  ['en-US', '[ ] milk\n[x] eggs', ['Eggs', 'Milk']],
   ['de-DE', '1,5 l Milch, zwei Zitronen und Brot', ['Brot', 'Milch: 1,5 l', 'Zitronen: 2']],
   ['es-ES', 'medio kilo de harina y dos limones', ['Harina: 0,5 kg', 'Limones: 2']],
   ['nl-NL', 'melk, 2 citroenen', ['Citroenen: 2', 'Melk']],
@@ -38,6 +39,8 @@ it.each([
   ['one and a half cups sugar', 'Sugar: 1½ cups'],
   ['sweet and sour sauce', 'Sweet and sour sauce'],
   ['half and half', 'Half and half'],
+  ['7up', '7up'],
+  ['2 cans 7up', '7up: 2 cans'],
   ['AA batteries', 'AA batteries'],
   ['🍋', '🍋'],
 ])('reads %j as one item', (text, expected) => {

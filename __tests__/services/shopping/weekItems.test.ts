@@ -5,7 +5,6 @@ import {
 } from '../../../src/services/database/shoppingRepository';
 import { recipeRecordType } from '../../../src/services/recipes/recipeRecordType';
 import { mergeItems } from '../../../src/services/shopping/mergeItems';
-import { addWeekItems, type WeekAddition } from '../../../src/services/shopping/weekItems';
 import {
   clearItems,
   clearList,
@@ -15,6 +14,7 @@ import {
 } from '../../../src/services/shopping/shoppingActions';
 import { shoppingRecordType } from '../../../src/services/shopping/shoppingRecordType';
 import { formatRowText } from '../../../src/services/shopping/shoppingText';
+import { addWeekItems, type WeekAddition } from '../../../src/services/shopping/weekItems';
 import { applyServerCopy } from '../../../src/services/sync/localRecords';
 import { createId } from '../../../src/utils/ids';
 import { buildIngredient, buildRecipe, TEST_USER_ID } from '../../support/factories';
