@@ -24,6 +24,5 @@ export function refineUnit(unit: UnitId, nameTerms: Term[]): UnitId {
   const unitsByGroup = UNITS_BY_FOOD_GROUP[unit];
   if (!unitsByGroup || nameTerms.some(({ tags }) => tags.extract)) return unit;
   const [group = ''] = nameTerms.flatMap(({ groups }) => groups);
-  const isPreserve = group === 'sweeteners' && nameTerms.some(({ tags }) => tags.dish);
-  return unit === 'glass' && isPreserve ? 'jar' : (unitsByGroup[group] ?? unit);
+  return unitsByGroup[group] ?? unit;
 }

@@ -28,12 +28,9 @@ function continuesName(
   if (!isEdible(tags)) return false;
   if (terms.getTerm(index).separator === '-') return true;
   if (syntax.hasCompoundNouns) return false;
-  const { key, groups } = terms.getTerm(index - 1);
-  if (terms.getTerm(index).key === key) return false;
+  const { groups } = terms.getTerm(index - 1);
   const isSameGroup = terms.getTerm(index).groups.some((group) => groups.includes(group));
   if (syntax.headPosition === 'first') {
-    // "800 g de abóbora cabotiá, um alho"
-    if (hasAmount && isEdible(previous) && terms.hasCommaNear(index)) return true;
     return tags.variety || (previous.hypernym && !tags.seasoning && (hasAmount || isSameGroup));
   }
   if (tags.foodPart || tags.extract || previous.variety || (tags.hypernym && isSameGroup))

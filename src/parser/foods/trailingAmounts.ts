@@ -2,6 +2,7 @@ import type { Tags } from '../lexicon/tags';
 import { isPause } from '../terms/predicates';
 import type { TermList } from '../terms/termList';
 import { joinNotes } from '../text';
+import { refineUnit } from './foodUnits';
 import type { Mention } from './mentions';
 
 function isAmountLink(tags: Tags): boolean {
@@ -11,14 +12,18 @@ function isAmountLink(tags: Tags): boolean {
 /** Returns the index of an amount directly after `mention`, or null. */
 function findAmountAfter(terms: TermList, mention: Mention): number | null {
   const index = terms.skipForward(mention.to, isAmountLink);
-  return terms.getTags(index).amount ? index : null;
+  if (terms.getTags(index).amount) return index;
+  // "Oh, the cocoa! Six spoonfuls."
+  const isOwnSentence = terms.getTags(index).sentenceEnd && terms.getTags(index + 2).punctuation;
+  return isOwnSentence && terms.getTags(index + 1).amount ? index + 1 : null;
 }
 
 /** Whether the amount at `index`, which starts no mention, is complete without a noun. */
 function isFreeAmount(terms: TermList, index: number): boolean {
   const { tags, unit, value } = terms.getTerm(index);
   const next = terms.getTags(index + 1);
-  if (value === null || tags.indefinite || next.intervalCue || next.of) return false;
+  if (value === null || next.of) return false;
+  if (tags.indefinite) return next.sentenceEnd && isPause(terms.getTags(index - 1));
   return unit !== null || next.punctuation || next.and || next.amount || next.methodCue;
 }
 
@@ -35,9 +40,7 @@ function findAmountChains(terms: TermList, mentions: Mention[]): boolean[] {
     if (next?.from !== amountIndex) {
       startsChain[index] = isFreeAmount(terms, amountIndex);
     } else if (!terms.getTags(amountIndex + 1).of) {
-      const isNextFood = next.nameTerms.some(({ tags }) => tags.food || tags.water);
-      const followsAmount = mention.quantity !== null && mentions[index - 1]?.to === mention.from;
-      startsChain[index] = startsChain[index + 1] === true || (!isNextFood && followsAmount);
+      startsChain[index] = startsChain[index + 1] === true;
     }
   }
   return startsChain;
@@ -59,14 +62,16 @@ export function attachTrailingAmounts(terms: TermList, mentions: Mention[]): Men
     const opensList = terms.getTags(leadFrom - 1).listCue && amountIndex === mention.to;
     const continuesPattern =
       (lostAmount || (opensList && unit !== null)) && !terms.getTags(amountIndex + 1).of;
-    // "150 of ham, 150 grams" repeats the number to add its unit.
-    const addsUnit = mention.quantity === value && unit !== null;
-    const lacksAmount = mention.unit === null && (mention.quantity === null || addsUnit);
-    if (!lacksAmount || !(startsChain[index] || (continuesPattern && mention.quantity === null))) {
-      return mention;
-    }
+    const hasAmount = mention.unit !== null || mention.quantity !== null;
+    if (hasAmount || !(startsChain[index] || continuesPattern)) return mention;
     claimedIndex = amountIndex;
     const to = amountIndex + 1;
-    return { ...mention, to, quantity: value, unit, note: joinNotes(note, mention.note) };
+    return {
+      ...mention,
+      to,
+      quantity: value,
+      unit: unit && refineUnit(unit, mention.nameTerms),
+      note: joinNotes(note, mention.note),
+    };
   });
 }

@@ -9,18 +9,20 @@ const MAX_NAME_WORD_COUNT = 2;
 /** A word between a verb and its object: "the", "a little", "chopped". */
 function isObjectLead(tags: Tags): boolean {
   if (tags.with || tags.verb || isNoun(tags)) return false;
-  return tags.quantifier || tags.of || (tags.definite && !tags.preposition) || isAdjective(tags);
+  const isArticle = (tags.definite || tags.indefinite) && !tags.preposition;
+  return isArticle || tags.quantifier || tags.of || isAdjective(tags);
 }
 
 /** Whether the term at `index` takes a food as its object: "add", "season with", "salt and". */
 function governsFood(terms: TermList, index: number): boolean {
   const tags = terms.getTags(index);
-  if (tags.with) {
-    const verbIndex = terms.skipBackward(index, (other) => other.object || other.preverb) - 1;
-    return terms.getTags(verbIndex).additionCue;
-  }
-  const isCoordinated = tags.and && terms.getTags(index - 1).food;
-  return tags.additionCue || (isCoordinated && isObjectLead(terms.getTags(index + 1)));
+  if (tags.and) return terms.getTags(index - 1).food && isObjectLead(terms.getTags(index + 1));
+  const verbIndex =
+    terms.skipBackward(
+      index + 1,
+      (other) => !other.verb && (other.with || other.object || other.preverb)
+    ) - 1;
+  return terms.getTags(verbIndex).additionCue;
 }
 
 function isUnlistedFood(terms: TermList, index: number, syntax: Syntax): boolean {
@@ -39,14 +41,16 @@ function isUnlistedFood(terms: TermList, index: number, syntax: Syntax): boolean
     terms.getTags(leadIndex - 1).food &&
     endsClause(next) &&
     terms.getTags(to + 1).food;
-  return isBetweenFoods || governsFood(terms, leadIndex);
+  // "…, with lavash."
+  const isSideDish = lead.with && leadIndex === index - 1 && next.sentenceEnd;
+  return isBetweenFoods || isSideDish || governsFood(terms, leadIndex);
 }
 
 /** Tags as a food each unlisted word that stands where only a food can: "add the puntarelle". */
 export function tagUnlistedFoods(terms: TermList, syntax: Syntax): TermList {
   return new TermList(
     terms.items.map((term, index) =>
-      term.tags.unknown && isUnlistedFood(terms, index, syntax)
+      term.tags.unknown && !term.tags.nonFood && isUnlistedFood(terms, index, syntax)
         ? updateTerm(term, { tags: addTag(term.tags, 'food') })
         : term
     )

@@ -1,18 +1,9 @@
 import { removeAccents } from '../text';
-import type { Tag } from './tags';
 import type { Lexicon, LexiconSource, WordList } from './types';
 import { WordIndex } from './wordIndex';
 import { createInflector, expandWordList, getPhraseKey, splitPhrase } from './wordLists';
 
 const SECONDS_PER_TIME_UNIT = { second: 1, minute: 60, hour: 3600, day: 86_400 };
-const IMPLIED_TAGS: Partial<Record<Tag, Tag>> = {
-  of: 'preposition',
-  for: 'preposition',
-  with: 'preposition',
-  into: 'preposition',
-  causative: 'verb',
-  additionCue: 'verb',
-};
 const MAX_NOUN_ENDING_LENGTH = 3;
 
 function listEntries<Key extends string>(lists: Partial<Record<Key, WordList>>): [Key, WordList][] {
@@ -46,11 +37,7 @@ function addVocabulary(words: WordIndex, source: LexiconSource): void {
   for (const [tag, list] of listEntries(source.adjectives)) {
     words.addList(list, { tag, inflectWord: createInflector(source.adjectiveInflection) });
   }
-  for (const [tag, list] of listEntries(source.grammar)) {
-    words.addList(list, { tag });
-    const impliedTag = IMPLIED_TAGS[tag];
-    if (impliedTag) words.addList(list, { tag: impliedTag });
-  }
+  for (const [tag, list] of listEntries(source.grammar)) words.addList(list, { tag });
   words.addList(source.verbs.phrases, { tag: 'verb' });
 }
 

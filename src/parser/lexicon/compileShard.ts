@@ -25,6 +25,17 @@ export interface Shard {
   verbForms: Map<string, VerbForm>;
 }
 
+const IMPLIED_TAGS: Partial<Record<Tag, Tag>> = {
+  of: 'preposition',
+  for: 'preposition',
+  with: 'preposition',
+  into: 'preposition',
+  causative: 'verb',
+  additionCue: 'verb',
+  namingCue: 'titleCue',
+  nonFood: 'unknown',
+};
+
 function insertNode(root: PhraseNode, words: string[]): PhraseNode {
   let node = root;
   for (const word of words) {
@@ -41,7 +52,7 @@ function defineEntry(node: PhraseNode, key: string, definition: Definition): Lex
   const entry = (node.entry ??= { key, tags: NO_TAGS, value: null, unit: null, groups: [] });
   // A word listed in both numbers ("oat", "oats") has one key.
   if (entry.tags[tag] && key.length < entry.key.length) entry.key = key;
-  entry.tags = addTag(entry.tags, tag);
+  entry.tags = addTag(addTag(entry.tags, tag), IMPLIED_TAGS[tag] ?? tag);
   entry.value = value ?? entry.value;
   entry.unit = unit ?? entry.unit;
   if (group && !entry.groups.includes(group)) entry.groups = [...entry.groups, group];

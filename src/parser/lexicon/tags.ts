@@ -50,6 +50,8 @@ const GRAMMAR_TAGS = {
   aside: false,
   /** Precedes the name of the dish: making, recipe. */
   titleCue: false,
+  /** Precedes the name of the dish even after the method: we call it, that's my. */
+  namingCue: false,
   /** A verb whose object is made, not bought: form. */
   shapingCue: false,
   /** A verb whose object is a food: add, sprinkle with. */
@@ -118,6 +120,8 @@ const NOUN_TAGS = {
   /** Suggests a title: soup, pie. */
   dish: false,
   equipment: false,
+  /** Counts as `unknown` inside a name, but is no food or dish by itself: Christmas, village. */
+  nonFood: false,
   /** The result of cutting or shaping: wedge, ball. */
   shape: false,
 };

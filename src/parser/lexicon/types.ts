@@ -28,6 +28,8 @@ export interface Syntax {
   hasFinalInfinitives: boolean;
   /** An unlisted word with this ending is an adverb. */
   adverbEnding: string | null;
+  /** An unlisted word with one of these endings is a verb of narration: "prendeva". */
+  narrativeEndings: string[];
   /** A verb form with this ending continues the clause before it: "removiendo". */
   gerundEnding: string | null;
 }

@@ -61,6 +61,14 @@ function canStartClause(tags: Tags): boolean {
   return isCue || tags.verb || tags.sentenceEnd || tags.sequence || tags.condition;
 }
 
+/** Whether a finite verb is last ("bis er Blasen wirft") or second ("Darauf verteile ich"). */
+function isInsideClause(terms: TermList, index: number): boolean {
+  const next = terms.getTags(index + 1);
+  if (endsClause(terms.getTags(index - 1))) return false;
+  const from = terms.skipBackward(index, (tags) => !endsClause(tags) && !tags.verb && !tags.amount);
+  return endsClause(next) || (next.subject && from > 0 && terms.getTags(from - 1).sentenceEnd);
+}
+
 /** Returns where a clause starts because of the term at `index`, or null. */
 function findClauseStart(terms: TermList, index: number, syntax: Syntax): number | null {
   const tags = terms.getTags(index);
@@ -86,8 +94,7 @@ function findClauseStart(terms: TermList, index: number, syntax: Syntax): number
   }
   const isFinal = tags.finalVerb && !next.subject && (!previous.subject || previous.object);
   if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
-  // A finite verb ends a dependent clause: "bis er Blasen wirft".
-  if (syntax.hasFinalInfinitives && endsClause(next) && !endsClause(previous)) return null;
+  if (syntax.hasFinalInfinitives && isInsideClause(terms, index)) return null;
   const isGerund = syntax.gerundEnding && terms.getTerm(index).key.endsWith(syntax.gerundEnding);
   return isGerund && !previous.preverb ? null : findVerbClauseStart(terms, index);
 }

@@ -43,13 +43,13 @@ function isCountable({ tags, groups }: Term): boolean {
 
 function isRequiredFood(terms: TermList, { mention, isListed }: Candidate): boolean {
   const { nameTerms, quantity, unit, isDefinite, from, to } = mention;
-  const isWater = nameTerms.some(({ tags }) => tags.water);
+  const isWater = nameTerms.some(({ tags }) => tags.water) && !nameTerms.at(-1)?.tags.food;
   const lead = terms.getTags(terms.skipBackward(from, isNounLead) - 1);
   if (lead.negation && nameTerms.every(({ tags }) => tags.unknown)) return false;
   if (unit !== null) return quantity !== null || !isWater;
   const next = terms.getTags(to);
   if ((lead.shapingCue && !lead.equipment) || (next.shapingCue && next.finalVerb)) return false;
-  if (quantity !== null && !terms.getTags(from).indefinite) return true;
+  if (quantity !== null && !terms.getTags(from).indefinite) return !isWater;
   if (isWater || lead.negation || (lead.for && isDefinite)) return false;
   if (quantity !== null && (isListed || nameTerms.some(isCountable))) return true;
   if (!nameTerms.some(({ tags }) => tags.food || (isListed && tags.unknown))) return false;
@@ -64,6 +64,8 @@ export function selectCandidates(
 ): Candidate[] {
   const candidates: Candidate[] = [];
   const productKeys = new Set(titleTerms.filter(({ tags }) => tags.product).map(({ key }) => key));
+  // A title at the end of the method is still in `clauses`: "that's chocolate fudge".
+  const titleStart = titleTerms.length > 1 ? titleTerms[0]?.start : undefined;
   for (const { kind, mentions } of clauses) {
     if (kind === 'aside') continue;
     const isListed = kind === 'list';
@@ -74,6 +76,8 @@ export function selectCandidates(
       const isKnown = nameTerms.some(({ tags }) => isEdible(tags) && !tags.unknown);
       if (followsList && unit === null && !isKnown) continue;
       const [first, second] = nameTerms;
+      const isTitle = quantity === null && first?.start === titleStart;
+      if (isTitle || (first?.tags.nonFood && !isKnown)) continue;
       const productKey = first?.tags.product && !second ? first.key : null;
       if (productKey && quantity === null && productKeys.has(productKey)) continue;
       if (isRequiredFood(terms, { mention, isListed })) candidates.push({ mention, isListed });

@@ -31,9 +31,11 @@ function matchServings(terms: TermList, index: number, isOpening: boolean): Meta
   const from = terms.skipBackward(index, isLeadIn);
   const isCued = terms.hasTerm({ from, to: index }, (other) => other.servingsCue);
   const isBareCount = !tags.indefinite && !isNoun(noun) && !noun.of;
+  const isSetOff =
+    noun.sentenceEnd || terms.getTags(index - 2).sentenceEnd || terms.getTags(index - 2).dish;
   const isServingCount = noun.servingsNoun
     ? !cue.into
-    : isBareCount && (cue.servingsCue || (cue.for && (isOpening || isCued || noun.sentenceEnd)));
+    : isBareCount && (cue.servingsCue || (cue.for && (isOpening || isCued || isSetOff)));
   if (!isServingCount) return null;
   const to = noun.servingsNoun ? nounIndex + 1 : index + 1;
   return { field: 'servings', value: Math.floor(value), from, to };

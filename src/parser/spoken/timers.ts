@@ -47,15 +47,19 @@ function isAlternative(terms: TermList, index: number): boolean {
   return terms.getTags(linkIndex).or && terms.getTags(previousIndex).duration;
 }
 
+/** "a 12 hour shift", "plantão de 12 horas" */
+function describesNonFood(terms: TermList, index: number): boolean {
+  return terms.getTags(terms.getTags(index - 1).of ? index - 2 : index + 1).nonFood;
+}
+
 /** Whether the term at `index` is a duration that a cook would time. */
 export function isTimer(terms: TermList, index: number): boolean {
   const { tags, value } = terms.getTerm(index);
   if (!tags.duration || value === null) return false;
   const isInRange = value >= MIN_TIMER_SECONDS && value <= LIMITS.timerSeconds;
   const lead = terms.getTags(terms.skipBackward(index, isDurationLead) - 1);
-  return (
-    isInRange && !lead.intervalCue && !isAlternative(terms, index) && !hasUntimedCue(terms, index)
-  );
+  if (!isInRange || lead.intervalCue || describesNonFood(terms, index)) return false;
+  return !isAlternative(terms, index) && !hasUntimedCue(terms, index);
 }
 
 /** Returns the seconds of the first timer in `range`, which defaults to all of `terms`, or null. */

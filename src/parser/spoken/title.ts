@@ -1,15 +1,14 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import {
-  isAdjective,
-  isConnective,
-  isDeterminer,
-  isEdible,
-  isMeasure,
-  isNoun,
-} from '../terms/predicates';
+import { isAdjective, isConnective, isDeterminer, isMeasure, isNoun } from '../terms/predicates';
 import { isCapitalized, type TermRange } from '../terms/term';
 import type { TermList } from '../terms/termList';
+import {
+  isLatePosition,
+  weighCandidate,
+  type Position,
+  type TitleCandidate,
+} from './titleEvidence';
 import { findTitlePhrase, isTitleWord } from './titlePhrases';
 
 interface Title extends TermRange {
@@ -17,16 +16,9 @@ interface Title extends TermRange {
   announcement: TermRange;
 }
 
-/** The dish is named within this many terms of the start. */
+/** The dish is named within this many terms of the start, or of the end. */
 const MAX_OPENING_LENGTH = 48;
-/** The evidence that a noun phrase is the title. The phrase with the highest sum wins. */
-const WEIGHTS = { dishWord: 8, cue: 6, foodWord: 5, firstPhrase: 5, article: 4, setOff: 2 };
-/** The least weight of a title, by what the cook has said before it. */
-const MIN_WEIGHTS = {
-  nothing: 3,
-  verb: WEIGHTS.foodWord + WEIGHTS.cue,
-  amount: WEIGHTS.dishWord + WEIGHTS.cue,
-};
+const MAX_CLOSING_LENGTH = 24;
 
 const NO_TITLE: Title = { from: 0, to: 0, announcement: { from: 0, to: 0 } };
 
@@ -46,58 +38,42 @@ function isOpeningWord(tags: Tags): boolean {
   );
 }
 
-/** Whether a cue introduces the phrase at `from`: "making my mum's famous". */
-function hasCue(terms: TermList, from: number): boolean {
-  const index = terms.skipBackward(
-    from,
-    (tags) => !tags.titleCue && !tags.sentenceEnd && !tags.verb && !isTitleWord(tags)
-  );
-  return terms.getTags(index - 1).titleCue;
-}
-
-/** Whether a phrase of unlisted words is as likely to be a greeting, a place or an occasion. */
-function isDoubtful(terms: TermList, phrase: TermRange): boolean {
-  const previous = terms.getTags(phrase.from - 1);
-  const leadIndex = phrase.from - (previous.definite && !previous.preposition ? 2 : 1);
-  const lead = terms.getTags(leadIndex);
-  const cue = terms.getTags(leadIndex - 1);
-  // Portuguese "a" is both a preposition and an article.
-  const isArticle = lead.rangeLink && lead.definite;
-  const isAdjunct = lead.preposition && !isArticle && !(cue.titleCue && !cue.verb);
-  return isAdjunct || (phrase.to === phrase.from + 1 && !previous.definite && !previous.titleCue);
-}
-
-function weighPhrase(terms: TermList, phrase: TermRange, isFirst: boolean): number {
-  const previous = terms.getTags(phrase.from - 1);
-  const next = terms.getTags(phrase.to);
-  const isCued = hasCue(terms, phrase.from) || (next.titleCue && next.finalVerb);
-  if (previous.with && !isCued && next.finalVerb) return 0;
-  let weight = previous.punctuation && next.punctuation ? WEIGHTS.setOff : 0;
-  if (terms.hasTerm(phrase, (tags) => tags.dish)) {
-    weight += WEIGHTS.dishWord;
-  } else if (terms.hasTerm(phrase, (tags) => tags.food || (isEdible(tags) && !tags.product))) {
-    if (previous.negation || (next.finalVerb && !isCued)) return 0;
-    weight += WEIGHTS.foodWord;
-  } else if (!terms.hasTerm(phrase, (tags) => tags.unknown) || (next.finalVerb && !isCued)) {
-    return 0;
-  } else if (isDoubtful(terms, phrase)) {
-    if (isCued) return MIN_WEIGHTS.nothing + 1;
-    return isFirst ? MIN_WEIGHTS.nothing + weight : 0;
-  }
-  if (isCued) weight += WEIGHTS.cue;
-  if (isFirst) return weight + WEIGHTS.firstPhrase;
-  return previous.definite && !previous.into ? weight + WEIGHTS.article : weight;
-}
-
-/** Returns the least weight of a title that comes after the term at `index`. */
-function getMinWeightAfter(terms: TermList, index: number): number {
-  const { tags, unit } = terms.getTerm(index);
+/** Returns the position of the words after the term at `index`, which is at `position`. */
+function advancePosition(terms: TermList, index: number, position: Position): Position {
+  if (isLatePosition(position))
+    return terms.length - index > MAX_CLOSING_LENGTH ? 'body' : 'closing';
+  const { tags, unit, value } = terms.getTerm(index);
   const previous = terms.getTags(index - 1);
   const noun = terms.getTags(terms.skipForward(index + 1, isAdjective));
-  if (tags.amount && (unit !== null || (!tags.indefinite && noun.food))) return MIN_WEIGHTS.amount;
+  const measuresFood = unit === null ? !tags.indefinite && noun.food : !noun.definite;
+  if (tags.amount && value !== null && measuresFood) return 'body';
   const isCookingVerb = tags.verb && !tags.inferredVerb && !tags.titleCue && !tags.correction;
   const isInstruction = isCookingVerb && !previous.aside && !previous.subordinator;
-  return isInstruction || (tags.listCue && !noun.for) ? MIN_WEIGHTS.verb : MIN_WEIGHTS.nothing;
+  if (isInstruction || (tags.listCue && !noun.for)) return 'afterVerb';
+  return position === 'first' && !isOpeningWord(tags) ? 'opening' : position;
+}
+
+/** "Aunt Jo" */
+function isPersonName(terms: TermList, index: number, syntax: Syntax): boolean {
+  const term = terms.getTerm(index);
+  const followsRelative = terms.getTags(index - 1).aside && !syntax.hasCompoundNouns;
+  return followsRelative && term.tags.unknown && isCapitalized(term);
+}
+
+function listCandidates(terms: TermList, syntax: Syntax): TitleCandidate[] {
+  const candidates: TitleCandidate[] = [];
+  let position: Position = 'first';
+  let phraseTo = 0;
+  terms.items.forEach((term, index) => {
+    const isInScope = index >= phraseTo && (index < MAX_OPENING_LENGTH || position === 'closing');
+    if (isInScope && isTitleWord(term.tags) && !isPersonName(terms, index, syntax)) {
+      const { from, to } = findTitlePhrase(terms, index, syntax);
+      candidates.push({ from, to, position });
+      phraseTo = to;
+    }
+    position = advancePosition(terms, index, position);
+  });
+  return candidates;
 }
 
 function canBeInHeadline(tags: Tags): boolean {
@@ -115,8 +91,10 @@ function canBeInHeadline(tags: Tags): boolean {
 
 /** Matches a short first sentence that can only be a name, whatever else its words can mean. */
 function matchHeadline(terms: TermList): TermRange | null {
-  const range = { from: 0, to: terms.skipForward(0, canBeInHeadline) };
-  const first = terms.getTags(0);
+  // The duration in "15 minute noodles" is part of the name.
+  const nameFrom = terms.getTags(0).duration ? 1 : 0;
+  const range = { from: 0, to: terms.skipForward(nameFrom, canBeInHeadline) };
+  const first = terms.getTags(nameFrom);
   const last = terms.getTags(range.to - 1);
   const isHyphenated = terms.getTerm(1).separator === '-';
   const hasVerb = terms.hasTerm(range, (tags) => tags.verb);
@@ -142,32 +120,28 @@ function matchFirstSentence(terms: TermList): Title {
   return to > from && isComplete ? { from, to, announcement: { from: 0, to } } : NO_TITLE;
 }
 
-/** Finds the name of the dish in the opening words, or an empty range if there is none. */
+function findAnnouncement(terms: TermList, { from, to, position }: TitleCandidate): TermRange {
+  const announcement = { from: terms.skipBackward(from, isLeadInWord), to };
+  // In "I had a cauliflower", the title is an ingredient too.
+  const isIngredient =
+    terms.getTags(from - 1).amount &&
+    position !== 'first' &&
+    !terms.hasTerm(announcement, (tags) => tags.dish || tags.titleCue);
+  return isIngredient || isLatePosition(position) ? NO_TITLE.announcement : announcement;
+}
+
+/** Finds the name of the dish, or an empty range if the cook names none. */
 export function findTitle(terms: TermList, syntax: Syntax): Title {
   const headline = matchHeadline(terms);
   if (headline) return { ...headline, announcement: headline };
-  const firstWordIndex = terms.skipForward(0, isOpeningWord);
-  let title = NO_TITLE;
+  let best: TitleCandidate | null = null;
   let bestWeight = 0;
-  let minWeight = MIN_WEIGHTS.nothing;
-  for (let index = 0; index < Math.min(terms.length, MAX_OPENING_LENGTH); index += 1) {
-    const term = terms.getTerm(index);
-    const previous = terms.getTags(index - 1);
-    minWeight = Math.max(minWeight, getMinWeightAfter(terms, index));
-    if (minWeight > MIN_WEIGHTS.nothing && bestWeight > WEIGHTS.firstPhrase) break;
-    if (previous.sentenceEnd && bestWeight >= MIN_WEIGHTS.verb) break;
-    const isPersonName = previous.aside && term.tags.unknown && isCapitalized(term);
-    if (!isTitleWord(term.tags) || (isPersonName && !syntax.hasCompoundNouns)) continue;
-    const phrase = findTitlePhrase(terms, index, syntax);
-    const weight = weighPhrase(terms, phrase, index === firstWordIndex);
-    if (weight > bestWeight && weight >= minWeight) {
-      // In "I had a cauliflower", the title is an ingredient too.
-      const isIngredient = previous.amount && weight <= WEIGHTS.foodWord;
-      const announcement = { from: terms.skipBackward(index, isLeadInWord), to: phrase.to };
-      title = { ...phrase, announcement: isIngredient ? NO_TITLE.announcement : announcement };
-      bestWeight = weight;
-    }
-    index = phrase.to - 1;
+  for (const candidate of listCandidates(terms, syntax)) {
+    const weight = weighCandidate(terms, candidate, syntax);
+    if (weight <= bestWeight) continue;
+    best = candidate;
+    bestWeight = weight;
   }
-  return title === NO_TITLE ? matchFirstSentence(terms) : title;
+  if (!best) return matchFirstSentence(terms);
+  return { from: best.from, to: best.to, announcement: findAnnouncement(terms, best) };
 }

@@ -27,8 +27,8 @@ function matchSetting(terms: TermList, from: number): TermMatch | null {
   }
   if (terms.getTags(from + 1).dimensionLink && terms.getTags(from + 2).number) {
     const next = terms.getTerm(from + 3);
-    // "2 x 400 g tins" is an amount.
-    if (isExactUnit(next.unit)) return null;
+    // "2 x 400 g tins" is an amount, and "per tre persone" is a serving count.
+    if (isExactUnit(next.unit) || next.tags.servingsNoun) return null;
     const to = next.tags.settingNoun ? from + 4 : from + 3;
     return terms.mergeRange({ from, to }, { tags: SETTING });
   }

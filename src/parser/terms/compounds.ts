@@ -95,6 +95,7 @@ export function findCompoundNounEntry(token: Token, lexicon: Lexicon): LexiconEn
     if (token.text === word && head.tags.plural) continue;
     const tags = INHERITED_TAGS.filter((tag) => head.tags[tag]);
     if (head.tags.foodPart || head.tags.extract) tags.push('food', 'foodPart');
+    if (head.tags.nonFood) return { ...head, key: removeAccents(word) };
     if (tags.length === 0) continue;
     const modifier = word.slice(0, offset);
     const food = head.tags.food ? null : findLeadingFood(modifier, lexicon);

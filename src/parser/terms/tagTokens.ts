@@ -1,5 +1,5 @@
 import { addVerbTags, createTags, NO_TAGS, type Tags } from '../lexicon/tags';
-import type { Lexicon, LexiconEntry, VerbForm } from '../lexicon/types';
+import type { Lexicon, LexiconEntry, Syntax, VerbForm } from '../lexicon/types';
 import { removeAccents } from '../text';
 import { findCompoundNounEntry } from './compounds';
 import type { Term, TermMatch } from './term';
@@ -7,6 +7,7 @@ import type { Token } from './tokenize';
 
 const UNKNOWN = createTags('unknown');
 const INTEGER_OR_DECIMAL = createTags('digits', 'cardinal');
+const COMMON = createTags('common');
 const ADVERB = createTags('common', 'manner');
 const FRACTION = createTags('digits', 'fraction');
 const CLOCK_TIME = createTags('clockTime');
@@ -55,6 +56,11 @@ function findVerbForm(word: string, lexicon: Lexicon): VerbForm | undefined {
   return hasSuffix ? 'conjugated' : undefined;
 }
 
+function classifyEnding(word: string, { adverbEnding, narrativeEndings }: Syntax): Tags | null {
+  if (adverbEnding && word.endsWith(adverbEnding)) return ADVERB;
+  return narrativeEndings.some((ending) => word.endsWith(ending)) ? COMMON : null;
+}
+
 function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
   const { kind, normalized, text } = token;
   if (kind === 'digits') return readDigits(normalized, lexicon.labels.decimalSeparator);
@@ -67,9 +73,8 @@ function classifyUnlistedToken(token: Token, lexicon: Lexicon): LexiconEntry {
     const isFinal = verbForm === 'infinitive' && lexicon.syntax.hasFinalInfinitives;
     return createEntry(key, addVerbTags(NO_TAGS, isFinal));
   }
-  const { adverbEnding } = lexicon.syntax;
-  if (adverbEnding && text === normalized && text.endsWith(adverbEnding))
-    return createEntry(key, ADVERB);
+  const endingTags = text === normalized && classifyEnding(text, lexicon.syntax);
+  if (endingTags) return createEntry(key, endingTags);
   const compound = lexicon.syntax.hasCompoundNouns && findCompoundNounEntry(token, lexicon);
   return compound || createEntry(key, UNKNOWN);
 }

@@ -1,5 +1,4 @@
 import { createTags, type Tags } from '../lexicon/tags';
-import { isPause } from './predicates';
 import {
   joinTerms,
   updateTerm,
@@ -75,11 +74,6 @@ export class TermList {
       if (predicate(this.getTags(index))) return true;
     }
     return false;
-  }
-
-  /** Whether the recognizer wrote a comma near `index`, so that a missing one is evidence. */
-  hasCommaNear(index: number): boolean {
-    return this.hasTerm({ from: index - MAX_SCAN_LENGTH, to: index + MAX_SCAN_LENGTH }, isPause);
   }
 
   /** Merges the terms of `range` into one term with the given `fields`. */

@@ -38,6 +38,8 @@ function isUnlistedLeadingVerb(terms: TermList, index: number, syntax: Syntax): 
 }
 
 function resolveUnlistedWord(terms: TermList, index: number, syntax: Syntax): Tags {
+  const tags = terms.getTags(index);
+  if (tags.nonFood) return tags;
   if (syntax.hasFinalInfinitives) {
     return isUnlistedFinalVerb(terms, index) ? addTag(FINAL_VERB, 'inferredVerb') : UNKNOWN;
   }

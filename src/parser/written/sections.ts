@@ -1,6 +1,8 @@
 import type { Lexicon } from '../lexicon/types';
 import { extractMetadata } from '../spoken/metadata';
+import { findTitle } from '../spoken/title';
 import type { TermList } from '../terms/termList';
+import { capitalizeText } from '../text';
 import type { RecipeMetadata } from '../types';
 import { analyzeLines, type AnalyzedLine } from './analyzeLines';
 import {
@@ -104,6 +106,15 @@ function assignLines(rows: AnalyzedLine[], sections: WrittenSections, lexicon: L
   }
 }
 
+/** Reads the first line verbatim, unless it opens a message: "hey! here's that leek soup". */
+function readTitle({ line, terms }: AnalyzedLine, hasHeadings: boolean, lexicon: Lexicon): string {
+  if (line.marker === 'heading') return line.text;
+  const { discourse, titleCue } = terms.getTags(0);
+  const isMessage = !hasHeadings && (discourse || titleCue);
+  const dishName = isMessage ? terms.getText(findTitle(terms, lexicon.syntax)) : '';
+  return capitalizeText(dishName) || line.fullText;
+}
+
 /** Assigns each of `lines` to the title, a field, the ingredients or the steps. */
 export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
   const rows = analyzeLines(lines, lexicon);
@@ -122,7 +133,7 @@ export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
   if (!first) return sections;
   const { line, words, heading } = first;
   const hasTitle = headings.includes('ingredients', 1) || (!heading && isTitleLine(line, words));
-  if (hasTitle) sections.title = line.marker === 'heading' ? line.text : line.fullText;
+  if (hasTitle) sections.title = readTitle(first, sections.hasIngredientsHeading, lexicon);
   assignLines(hasTitle ? rest : rows, sections, lexicon);
   return sections;
 }

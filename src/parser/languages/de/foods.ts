@@ -11,7 +11,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       rucola, salat, schwarzwurzel, sellerie, spargel, spinat, sprosse, suppengrün, tomate, wirsing,
       wurzel, wurzelwerk, zucchini, zuckerschote, chili, chilischote, peperoni, pfefferoni, rüebli,
       härdöpfel, randen, kabis, nüsslisalat, letscho, zucchetti, topinambur, pak choi, romanesco,
-      portulak, rapunzel, rahnen, kukuruz, süßkartoffel, okra, federkohl, wirz, krautstiel`,
+      portulak, rapunzel, rahnen, kukuruz, süßkartoffel, okra, federkohl, wirz, krautstiel,
+      gschwellti, rübstiel, drillinge`,
   },
   alliums: {
     hypernyms: `gemüse`,
@@ -54,7 +55,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       hähnchenbrust, hühnerbrust, putenbrust, schweinefilet, hähnchenbrustfilet, rindergulasch,
       cervelat, landjäger, krakauer, debreziner, knacker, pinkel, brät, schwarte, gulaschfleisch,
       wildschwein, hase, wachtel, poulet, gockel, stelze, karree, beiried, lungenbraten,
-      bauchfleisch, eisbein, suppenfleisch, markknochen, würstle, würstli`,
+      bauchfleisch, eisbein, suppenfleisch, markknochen, würstle, würstli, salsiz, kalbsherz,
+      kutteln, grammeln, blunzen, niere, zunge`,
   },
   seafood: {
     hypernyms: `fisch`,

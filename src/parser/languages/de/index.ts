@@ -11,6 +11,7 @@ export const german: LexiconSource = {
     hasCompoundNumbers: true,
     hasFinalInfinitives: true,
     adverbEnding: 'weise',
+    narrativeEndings: [],
     gerundEnding: null,
   },
   grammar,

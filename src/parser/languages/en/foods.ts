@@ -22,7 +22,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       corn cob, coleslaw, sauerkraut, hash brown, tater tot, neep, tattie, tenderstem, rapini,
       broccoli rabe, delicata, kabocha, chayote, choko, lotus root, fiddlehead, ramp, amaranth,
       purslane, romanesco, hispi, little gem, snake bean, cluster bean, ash/snake/ivy gourd,
-      raw banana, heart of palm`,
+      raw banana, heart of palm, garlic scape, callaloo, yuca, amaranth leaves, breadfruit, ackee,
+      ridge/bottle/bitter/snake/ash gourd, nopales`,
   },
   alliums: {
     hypernyms: `vegetable, veg, veggie, aromatics`,
@@ -51,7 +52,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       pineapple, plum, pomegranate, prune, quince, raisin, raspberry, redcurrant, rhubarb,
       strawberry, sultana, tamarind, tangerine, watermelon, applesauce, amla, chikoo, feijoa,
       kumquat, mulberry, boysenberry, elderberry, loganberry, greengage, pawpaw, pomelo, satsuma,
-      yuzu, honeydew, rockmelon, goji berry, medjool date, maraschino cherry`,
+      yuzu, honeydew, rockmelon, goji berry, medjool date, maraschino cherry, finger lime,
+      tamarillo, loquat, soursop, calamansi, sloe, lingonberry, huckleberry, partridgeberry,
+      saskatoon`,
   },
   herbs: {
     hypernyms: `herb`,
@@ -72,7 +75,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       curry/chilli/chili/chile/garlic/onion/ginger/mustard/coriander/mango/sambar/rasam/dhania powder,
       coriander/mustard/fennel/celery/carom seed, ground coriander/ginger, kalonji, saunf, rai,
       panch phoron, kala namak, podi, baharat, berbere, tajín, aleppo pepper, adobo, annatto,
-      furikake, togarashi, cassia, everything bagel seasoning`,
+      furikake, togarashi, cassia, everything bagel seasoning, wattleseed, mahlab, sazón,
+      grains of paradise, 5 spice`,
   },
   meat: {
     hypernyms: `meat, mince, joint`,
@@ -85,7 +89,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       stew meat, veal, venison, black pudding, kangaroo, ground chuck/round, chump, topside,
       silverside, bratwurst, mortadella, soppressata, capicola, speck, nduja, bresaola, spam,
       haggis, cabanossi, kransky, saveloy, bison, elk, moose, boar, tripe, tongue, trotter,
-      osso buco, porterhouse, tri tip, filet mignon`,
+      osso buco, porterhouse, tri tip, filet mignon, tasso, boerewors, biltong, gizzard, partridge`,
   },
   poultry: {
     hypernyms: `meat, bird`,
@@ -131,7 +135,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       olive/vegetable/sunflower/canola/rapeseed/sesame/coconut/peanut/groundnut/mustard/avocado/corn/grapeseed/walnut/truffle/chilli/chili/cooking/gingelly oil,
       butter, ghee, lard, margarine, shortening, vegetable shortening, suet, copha, cooking spray,
       duck/goose/bacon fat, beef dripping, dripping, rice bran oil, crisco, dalda,
-      toasted sesame oil`,
+      toasted sesame oil,
+      macadamia/walnut/hazelnut/almond/avocado/shallot/truffle/chilli/chili oil`,
   },
   pulses: {
     hypernyms: `bean, lentil, dal, dhal, pulse`,
@@ -186,7 +191,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       cream of tartar, custard powder, yeast, nutritional yeast, sourdough starter, gelatin,
       gelatine, agar, pectin, xanthan gum, citric acid, eno, food coloring/colouring/color/colour,
       vanilla, vanilla bean/pod, almond extract/essence, rosewater, rose/kewra water,
-      orange blossom water, sprinkles, marshmallow, marzipan, fondant, cake mix, starter, levain`,
+      orange blossom water, sprinkles, marshmallow, marzipan, fondant, cake mix, starter, levain,
+      ragi/jowar/bajra/teff/sorghum/millet/cassava/chestnut flour, psyllium`,
   },
   sweeteners: {
     hypernyms: ``,
@@ -234,6 +240,6 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       teabag, matcha, cola, coke, lemonade, soda, club soda, soda/sparkling/tonic/coconut water,
       seltzer, tonic, ice, ice cube, aperol, baileys, calvados, limoncello, mezcal, ouzo, pernod,
       pimm's, schnapps, chardonnay, sauvignon blanc, pinot noir/grigio, merlot, shiraz, kombucha,
-      rooibos`,
+      rooibos, 7 up`,
   },
 };

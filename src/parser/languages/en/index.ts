@@ -11,6 +11,7 @@ export const english: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: 'ly',
+    narrativeEndings: [],
     gerundEnding: null,
   },
   grammar,

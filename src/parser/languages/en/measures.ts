@@ -80,7 +80,8 @@ export const labels: Labels = {
     ml: ['ml'],
     cl: ['cl'],
     dl: ['dl'],
-    l: ['l'],
+    // "2 l" looks like "21".
+    l: ['L'],
     tsp: ['tsp'],
     tbsp: ['tbsp'],
     cup: ['cup', 'cups'],

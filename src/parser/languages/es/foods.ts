@@ -12,7 +12,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       tomatito, verdolaga, yuca, zanahoria, zapallo, zapallito, mazorca, achicoria, borraja,
       tagarnina, arracacha, auyama, ahuyama, ayote, malanga, ñame, olluco, quelite, huauzontle,
       romerito, chilacayote, palmito, vainita, chaucha, alcaucil, betarraga, rabanito,
-      col de bruselas, kale`,
+      col de bruselas, kale, locote, salicornia, alga, cochayuyo, papa criolla, mandioca, yautía,
+      quimbombó, chiltoma, güisquil, loroco, colinabo, ajoporro, zapallo italiano, chuño`,
   },
   alliums: {
     hypernyms: `verdura`,
@@ -22,7 +23,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   chillies: {
     hypernyms: `chile`,
     members: `chile, chilito, ají, cayena, chipotle, guajillo, guindilla, habanero, jalapeño,
-      morita, ñora, pasilla, piquín, rocoto, pimiento choricero`,
+      morita, ñora, pasilla, piquín, rocoto, pimiento choricero, choricero,
+      chile ancho/poblano/serrano, chiltepín`,
   },
   mushrooms: {
     hypernyms: `seta, hongo`,
@@ -81,7 +83,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   dairy: {
     hypernyms: ``,
     members: `leche, leche condensada/evaporada, leche de coco, lechera, nata, crema, media crema,
-      yogur, yogurt, jocoque, cuajada, helado`,
+      yogur, yogurt, jocoque, cuajada, helado, crema doble, suero`,
   },
   cheese: {
     hypernyms: `queso`,
@@ -102,7 +104,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   grains: {
     hypernyms: ``,
     members: `arroz, amaranto, avena, cebada, cuscús, granola, quinoa, sémola, trigo, quinua,
-      bulgur, polenta, tapioca, gofio, mote`,
+      bulgur, polenta, tapioca, gofio, mote, maíz morocho, centeno, espelta, frangollo`,
   },
   pasta: {
     hypernyms: `pasta`,
@@ -126,7 +128,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   sweeteners: {
     hypernyms: ``,
     members: `azúcar, azúcar glas/glass, cajeta, caramelo, dulce de leche, edulcorante, melaza,
-      mermelada, miel, piloncillo, sirope, cacao, cocoa, chocolate, turrón, malvavisco`,
+      mermelada, miel, piloncillo, sirope, cacao, cocoa, chocolate, turrón, malvavisco, arequipe,
+      azúcar flor/impalpable, papelón, chancaca`,
   },
   nuts: {
     hypernyms: `frutos secos`,

@@ -11,6 +11,7 @@ export const spanish: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: 'mente',
+    narrativeEndings: ['aba', 'aban', 'ábamos', 'aron', 'ieron', 'ando', 'iendo'],
     gerundEnding: 'ndo',
   },
   grammar,

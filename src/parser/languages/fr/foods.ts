@@ -27,7 +27,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       grenade, griotte, groseille, kiwi, lime, mandarine, mangue, melon, mirabelle, myrtille,
       nectarine, noix de coco, orange, pamplemousse, pastèque, pêche, poire, pomme, prune, pruneau,
       quetsche, raisin, rhubarbe, airelle, bergamote, brugnon, kaki, kumquat, litchi, papaye,
-      goyave, reine claude, mûres sauvages, camerise, plantain`,
+      goyave, reine claude, mûres sauvages, camerise, plantain, combava, yuzu, cédrat, nèfle,
+      tamarin, sureau, banane plantain`,
   },
   herbs: {
     hypernyms: `herbe, aromate`,
@@ -52,7 +53,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       saucisson, steak, veau, volaille, haché de bœuf/porc/veau, collier, tendron, jambonneau,
       travers, onglet, rumsteck, faux filet, boulette, chapon, orignal, chevreuil, sanglier, cerf,
       lièvre, faisan, oie, pigeon, coquelet, gîte, plat de côtes, rognon, ris de veau, andouillette,
-      diot, morteau, coppa, bresaola, pepperoni, rillettes, confit de canard, palette`,
+      diot, morteau, coppa, bresaola, pepperoni, rillettes, confit de canard, palette, couenne,
+      haché porc et bœuf/veau, crépine, figatelli, ventrèche, cervelas, tripes`,
   },
   seafood: {
     hypernyms: `poisson, fruits de mer`,
@@ -86,12 +88,12 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   pulses: {
     hypernyms: ``,
     members: `fève, flageolet, gourgane, haricot, lentille, pois, pois chiche/cassé, soja, soya,
-      tofu`,
+      tofu, haricot lingot/tarbais/coco, mogette`,
   },
   grains: {
     hypernyms: ``,
     members: `riz, avoine, blé, boulgour, couscous, épeautre, gruau, orge, polenta, quinoa,
-      sarrasin, seigle, semoule, tapioca`,
+      sarrasin, seigle, semoule, tapioca, attiéké, mil, fonio, millet, crozet`,
   },
   pasta: {
     hypernyms: `pâtes`,
@@ -118,12 +120,12 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `sucre`,
     members: `sucre, sucre glace/semoule, sucre à glacer, cassonade, vergeoise, caramel, compote,
       confiture, guimauve, mélasse, miel, sirop, sirop d'érable, cacao, chocolat, chocolat au lait,
-      pralin, sucre en poudre`,
+      pralin, sucre en poudre, sucre de canne`,
   },
   nuts: {
     hypernyms: `fruits secs`,
     members: `amande, arachide, cacahuète, cajou, châtaigne, marron, noisette, noix, pacane, pignon,
-      pistache, sésame, pavot, tournesol`,
+      pistache, sésame, pavot, tournesol, noix de pécan/cajou/macadamia`,
   },
   condiments: {
     hypernyms: `sauce`,

@@ -11,6 +11,7 @@ export const french: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: 'ement',
+    narrativeEndings: ['ait', 'aient'],
     gerundEnding: null,
   },
   grammar,

@@ -11,6 +11,7 @@ export const generic: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: null,
+    narrativeEndings: [],
     gerundEnding: null,
   },
   grammar: {
@@ -79,6 +80,6 @@ export const generic: LexiconSource = {
       piece: `${units.piece}, stuks, st, stk, kpl, szt, шт, adet, 個, 个, 개`,
     },
   },
-  labels,
+  labels: { ...labels, units: { ...labels.units, l: ['l'] } },
   recognitionHints: ``,
 };

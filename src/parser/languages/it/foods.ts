@@ -10,7 +10,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       sedano, spinacio, spinacino, topinambur, valeriana, verza, zucca, zucchina, zucchino, agretti,
       barba di frate, cavolo nero/cappuccio, cavolini di bruxelles, cime di rapa, erbette,
       borragine, ortica, tarassaco, songino, misticanza, taccola, friggitello, peperoncino verde,
-      sedano rapa, pastinaca, germoglio, lampascione`,
+      sedano rapa, pastinaca, germoglio, lampascione, carosello, tenerumi, cardoncello, roveja,
+      bruscandoli`,
   },
   tomatoes: {
     hypernyms: `pomodoro`,
@@ -134,7 +135,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `salsa`,
     members: `aceto, besciamella, cappero, cetriolino, concentrato di pomodoro, ketchup, maionese,
       oliva, pesto, ragù, salsa di soia/pomodoro, senape, sottaceti, tabasco,
-      sugo di pomodoro/carne, tahina, tahini, vincotto, mostarda, rafano, salsa worcester`,
+      sugo di pomodoro/carne, tahina, tahini, vincotto, mostarda, rafano, salsa worcester, saba,
+      gomasio, miso`,
   },
   stock: {
     hypernyms: `brodo`,

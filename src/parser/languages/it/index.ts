@@ -11,6 +11,7 @@ export const italian: LexiconSource = {
     hasCompoundNumbers: true,
     hasFinalInfinitives: false,
     adverbEnding: 'mente',
+    narrativeEndings: ['ava', 'avano', 'eva', 'evano', 'avamo', 'ando', 'endo'],
     gerundEnding: null,
   },
   grammar,

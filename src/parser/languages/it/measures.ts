@@ -26,7 +26,7 @@ export const measures: Measures = {
     lb: `lb, libbra`,
     ml: `ml, millilitro`,
     cl: `cl, centilitro`,
-    dl: `dl, decilitro`,
+    dl: `dl, decilitro, deci`,
     l: `l, lt, litro`,
     tsp: `cucchiaino`,
     tbsp: `cucchiaio, cucchiaiata`,

@@ -10,7 +10,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       pepino, pimentão, pimento, quiabo, rabanete, repolho, rúcula, salsão, tomate, tomatinho,
       vagem, feijão verde, chicória, jambu, taioba, almeirão, ora pro nóbis, pequi, cabotiá, espiga,
       seleta, cará, bertalha, beldroega, couve de bruxelas, endívia, funcho, aspargos, broto,
-      rebento, cherovia, batata doce/baroa`,
+      rebento, cherovia, batata doce/baroa, abóbora cabotiá, vinagreira, serralha`,
   },
   alliums: {
     hypernyms: `legume`,
@@ -56,7 +56,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       paio, patinho, pato, pernil, peru, picanha, porco, presunto, rabada, salame, salsicha,
       torresmo, toucinho, vaca, vitela, cabra, leitão, codorna, codorniz, perdiz, javali, tender,
       chester, orelha, chispe, pé de porco, bucho, moela, cupim, lagarto, jabá, carne seca,
-      carne de sol, salpicão de porco, chambão, rojão, secretos`,
+      carne de sol, salpicão de porco, chambão, rojão, secretos, galo, capão, bode, carneiro,
+      mocotó, sangue, tripa`,
   },
   seafood: {
     hypernyms: `peixe, marisco`,
@@ -83,7 +84,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   cheese: {
     hypernyms: `queijo`,
     members: `queijo, catupiry, cheddar, cream cheese, gorgonzola, mascarpone, mozarela, mozzarella,
-      muçarela, mussarela, parmesão, provolone, requeijão, ricota, queijo creme/prato`,
+      muçarela, mussarela, parmesão, provolone, requeijão, ricota, queijo creme/prato,
+      queijo manteiga`,
   },
   fats: {
     hypernyms: `gordura`,
@@ -108,7 +110,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `pão`,
     members: `pão, pãozinho, baguete, biscoito, bolacha, broa, carcaça, torrada, tosta,
       massa folhada/quebrada, cacete, papo seco, bisnaguinha, tortilha, suspiro,
-      palitos de champanhe`,
+      palitos de champanhe, biscoito champanhe`,
   },
   crumbs: {
     hypernyms: ``,

@@ -11,6 +11,7 @@ export const portuguese: LexiconSource = {
     hasCompoundNumbers: false,
     hasFinalInfinitives: false,
     adverbEnding: 'mente',
+    narrativeEndings: ['ou', 'ava', 'avam', 'aram', 'eram', 'ando', 'endo'],
     gerundEnding: 'ndo',
   },
   grammar,

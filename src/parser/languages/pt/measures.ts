@@ -39,7 +39,7 @@ export const measures: Measures = {
     glass: `copo, copo americano, copinho, cálice, taça`,
     pinch: `pitada, pitadinha`,
     dash: `borrifo`,
-    splash: `gole, golinho, esguicho, golpe`,
+    splash: `gole, golinho, esguicho, golpe, golo`,
     drizzle: `fio, fiozinho`,
     drop: `gota, gotinha, pingo`,
     handful: `punhado, punhadinho, mão cheia, mancheia`,
