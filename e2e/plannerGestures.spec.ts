@@ -80,7 +80,7 @@ test('a drop outside the days neither moves the dish nor opens it', async ({ ope
   await expect(page).toHaveURL('/planner');
 });
 
-test('a full day refuses a drop and says why', async ({ openDevice }) => {
+test('a full day rejects a drop and says why', async ({ openDevice }) => {
   const week = { Monday: ['Soup'], Friday: SIX_TITLES };
   const page = await openPlanner(await openDevice(await createPlannedAccount(week)));
 

@@ -108,7 +108,7 @@ export async function swipeLeft(source: Locator, distance: number) {
   await mouse.up();
 }
 
-async function getCenter(locator: Locator) {
+export async function getCenter(locator: Locator) {
   const { x, y, width, height } = (await locator.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -1,11 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import {
-  hasPlanEntries,
-  listPlannableRecipes,
-  listWeekEntries,
-} from '../services/database/planRepository';
-import { searchRecipes } from '../services/search/recipeSearch';
+import { hasPlanEntries, listWeekEntries } from '../services/database/planRepository';
+import { searchPlannableRecipes } from '../services/plans/plannableRecipes';
 import type { CalendarDate, PlanEntryWithRecipe, PlanWeek } from '../types/plan';
 import type { RecipeSummary } from '../types/recipe';
 import { getCalendarDate, getWeekStart } from '../utils/calendarDates';
@@ -57,25 +53,15 @@ export function useHasPlanEntries(): UseQueryResult<boolean> {
   return useSyncedQuery(['hasPlanEntries'], hasPlanEntries);
 }
 
-/** Returns up to `limit` recipes of both cookbooks. An empty `query` matches all of them. */
 export function usePlannableRecipes(
   householdId: string | null,
   query: string,
   limit: number
 ): UseQueryResult<RecipeSummary[]> {
   const { database } = useSession();
-
-  async function loadRecipes(): Promise<RecipeSummary[]> {
-    if (query === '') {
-      return listPlannableRecipes(database, householdId, limit);
-    }
-    const groups = await searchRecipes(database, query, limit);
-    return groups.flatMap(({ results }) => results.map(({ recipe }) => recipe)).slice(0, limit);
-  }
-
   return useQuery({
     queryKey: getSyncedQueryKey('plannableRecipes', householdId, query, limit),
-    queryFn: loadRecipes,
+    queryFn: () => searchPlannableRecipes(database, householdId, query, limit),
     placeholderData: keepPreviousData,
   });
 }

@@ -36,7 +36,7 @@ it('adds an entry after the others of its day', async () => {
   expect(await describeWeek()).toEqual(['Mon Soup', 'Mon Pie']);
 });
 
-it('refuses a seventh entry and queues nothing', async () => {
+it('rejects a seventh entry and queues nothing', async () => {
   const { runAction, database } = await startSession(buildFullDay({ recipeId: soup.id }));
 
   const addition = runAction((context) => addEntry(context, pie.id, MONDAY));
@@ -45,7 +45,7 @@ it('refuses a seventh entry and queues nothing', async () => {
   expect(await countRows(database, 'SELECT 1 FROM outbox')).toBe(0);
 });
 
-it('refuses a recipe that the server has rejected, with the same reason', async () => {
+it('rejects a recipe that the server has rejected, with the same reason', async () => {
   const { runAction, api, session, sync } = await startSession();
   api.stubError('put', '/recipes/{recipeId}', 'quota');
   const recipe = await createRecipe(session, { content: pie, source: 'manual', householdId: null });
@@ -141,7 +141,7 @@ it('keeps an entry removed when a pull brings a version from before the removal'
   expect(await loadEntries()).toMatchObject([tuesdayPie]);
 });
 
-it('does not revive a removed entry when a Shuffle is undone', async () => {
+it('does not restore a removed entry when a Shuffle is undone', async () => {
   const { runAction, loadEntries, describeWeek } = await startSession();
   const [soupEntry] = await loadEntries();
   const inverseChanges = await runAction((context) => shuffleWeek(context, MONDAY));

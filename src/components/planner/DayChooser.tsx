@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday, useWeekEntries } from '../../hooks/usePlan';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import type { CalendarDate, PlanDay, PlanWeek } from '../../types/plan';
 import { formatDate } from '../../utils/calendarDates';
 import { formatDishCount, groupEntriesByDay, isDayFull } from '../../utils/planDays';
@@ -23,6 +23,7 @@ export function DayChooser({
   onChooseDate,
 }: DayChooserProps): ReactElement {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { data: entries = [] } = useWeekEntries(week);
   return (
     <View style={styles.chooser}>
@@ -32,7 +33,8 @@ export function DayChooser({
           <ListRow
             key={day.date}
             label={day.date === today ? 'Today' : formatDate(day.date, 'weekdayAndDay')}
-            value={summarizeDishes(day)}
+            description={isLargeText ? summarizeDishes(day) : undefined}
+            value={isLargeText ? undefined : summarizeDishes(day)}
             trailing={null}
             isDisabled={day.date === disabledDate || isDayFull(day.entries)}
             onPress={() => onChooseDate(day.date)}

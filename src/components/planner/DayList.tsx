@@ -1,11 +1,4 @@
-import {
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useToday } from '../../hooks/usePlan';
 import { spacing } from '../../theme';
@@ -13,7 +6,6 @@ import type { PlanDay } from '../../types/plan';
 import { DayRow } from './DayRow';
 import { EmptyDay } from './EmptyDay';
 import { EntryCard } from './EntryCard';
-import { EntryOptions } from './EntryOptions';
 
 export interface DayListHandle {
   scrollToDay: (dayIndex: number) => void;
@@ -32,8 +24,6 @@ export function DayList({ ref, days, header, isEditable, onAddDish }: DayListPro
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const rowOffsets = useRef(new Map<number, number>());
-  const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
-  const selectedEntry = days.flatMap((day) => day.entries).find(({ id }) => id === selectedEntryId);
 
   useImperativeHandle(ref, () => ({
     scrollToDay: (dayIndex) =>
@@ -63,12 +53,7 @@ export function DayList({ ref, days, header, isEditable, onAddDish }: DayListPro
             onLayout={(event) => handleRowLayout(dayIndex, event.nativeEvent.layout)}
           >
             {day.entries.map((entry) => (
-              <EntryCard
-                key={entry.id}
-                entry={entry}
-                isEditable={isEditable}
-                onOpenOptions={() => setSelectedEntryId(entry.id)}
-              />
+              <EntryCard key={entry.id} entry={entry} isEditable={isEditable} />
             ))}
             {day.entries.length === 0 && (
               <EmptyDay
@@ -80,9 +65,6 @@ export function DayList({ ref, days, header, isEditable, onAddDish }: DayListPro
           </DayRow>
         ))}
       </ScrollView>
-      {selectedEntry && (
-        <EntryOptions entry={selectedEntry} onClose={() => setSelectedEntryId(null)} />
-      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '../../theme';
+import { createThemedStyles, radius, spacing, useIsLargeText } from '../../theme';
 import type { RecipeSummary } from '../../types/recipe';
 import { Text, Touchable } from '../ui';
 import { DishPicture } from './DishPicture';
@@ -22,10 +22,11 @@ export function DishCard({
   ...buttonProps
 }: DishCardProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.card}>
       <Touchable accessibilityHint={caption} style={styles.button} {...buttonProps}>
-        <DishPicture recipe={recipe} style={styles.picture} />
+        {!isLargeText && <DishPicture recipe={recipe} style={styles.picture} />}
         <View style={styles.text}>
           <Text numberOfLines={3} style={styles.title}>
             {recipe.title}

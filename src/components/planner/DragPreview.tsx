@@ -5,13 +5,13 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { formatDate } from '../../utils/calendarDates';
 import { DishCard } from './DishCard';
-import { isDropRefused, useDragStore, type Drag } from './dragState';
+import { isDropRejected, useDragStore, type Drag } from './dragState';
 
 const PREVIEW_WIDTH = 232;
-/** The card stays above the finger, which would otherwise cover its caption. */
-const FINGER_OFFSET = 96;
+/** Offsets the card above the touch point, so that its caption stays visible. */
+const POINTER_OFFSET_Y = 96;
 
-/** The card that follows the finger during a drag. */
+/** The card that follows the pointer during a drag. */
 export function DragPreview(): ReactElement | null {
   const drag = useDragStore((state) => state.drag);
   // The portal host fills the window, so its coordinates are those of the gesture.
@@ -27,13 +27,13 @@ export function DragPreview(): ReactElement | null {
 function PreviewCard({ drag: { recipe, point } }: { drag: Drag }): ReactElement {
   const styles = useStyles();
   const targetDay = useDragStore((state) => state.targetDay);
-  const isRefused = useDragStore(isDropRefused);
+  const isRejected = useDragStore(isDropRejected);
   const minLeft = spacing.sm;
   const maxLeft = useWindowDimensions().width - PREVIEW_WIDTH - spacing.sm;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: clamp(point.get().x - PREVIEW_WIDTH / 2, minLeft, maxLeft) },
-      { translateY: point.get().y - FINGER_OFFSET },
+      { translateY: point.get().y - POINTER_OFFSET_Y },
       { rotate: '-3deg' },
     ],
   }));
@@ -41,7 +41,7 @@ function PreviewCard({ drag: { recipe, point } }: { drag: Drag }): ReactElement 
   function getCaption(): string {
     if (targetDay === null) return 'Drop it on a day';
     const weekday = formatDate(targetDay.date, 'weekday');
-    return isRefused ? `${weekday} is full` : `Drop on ${weekday}`;
+    return isRejected ? `${weekday} is full` : `Drop on ${weekday}`;
   }
 
   return (

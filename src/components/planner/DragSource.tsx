@@ -49,7 +49,7 @@ export function DragSource({
     }
   }
 
-  function trackFinger(event: PanGestureHandlerEventPayload): void {
+  function trackPointer(event: PanGestureHandlerEventPayload): void {
     'worklet';
     const { absoluteX: x, absoluteY: y, translationX, translationY } = event;
     point.set({ x, y });
@@ -64,9 +64,9 @@ export function DragSource({
       point.set({ x, y });
       scheduleOnRN(handleStart);
     })
-    .onUpdate(trackFinger)
+    .onUpdate(trackPointer)
     .onEnd((event, isCompleted) => {
-      trackFinger(event);
+      trackPointer(event);
       scheduleOnRN(handleEnd, isCompleted);
     });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import type { CalendarDate, PlanEntryWithRecipe } from '../../types/plan';
@@ -7,18 +7,19 @@ import { IconButton } from '../ui';
 import { DishCard } from './DishCard';
 import { DragSource } from './DragSource';
 import { isDragActive, useDragStore } from './dragState';
+import { EntryOptions } from './EntryOptions';
 import { SwipeToRemove } from './SwipeToRemove';
 import { usePlanActions } from './usePlanActions';
 
 interface EntryCardProps {
   entry: PlanEntryWithRecipe;
   isEditable: boolean;
-  onOpenOptions: () => void;
 }
 
 /** A planned dish. Its options button is also a drag handle. */
-export function EntryCard({ entry, isEditable, onOpenOptions }: EntryCardProps): ReactElement {
+export function EntryCard({ entry, isEditable }: EntryCardProps): ReactElement {
   const { moveEntry, removeEntry } = usePlanActions(entry.householdId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const swipeOffset = useSharedValue(0);
   const isDragged = useDragStore(({ drag }) => drag?.entry?.id === entry.id);
   const { recipe } = entry;
@@ -44,7 +45,7 @@ export function EntryCard({ entry, isEditable, onOpenOptions }: EntryCardProps):
                     icon="ellipsis-vertical"
                     color="secondary"
                     label={`Move or remove ${recipe.title}`}
-                    onPress={() => isIdle() && onOpenOptions()}
+                    onPress={() => isIdle() && setIsSheetOpen(true)}
                   />
                 </DragSource>
               )
@@ -52,6 +53,7 @@ export function EntryCard({ entry, isEditable, onOpenOptions }: EntryCardProps):
           />
         </DragSource>
       </SwipeToRemove>
+      {isSheetOpen && <EntryOptions entry={entry} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlannableRecipes } from '../../hooks/usePlan';
 import { spacing } from '../../theme';
-import type { CalendarDate } from '../../types/plan';
+import type { CalendarDate, PlanEntry } from '../../types/plan';
 import type { RecipeSummary } from '../../types/recipe';
 import { openRecipeCreation } from '../../utils/navigation';
 import { Button, ErrorState, SearchField, Text } from '../ui';
@@ -14,6 +14,7 @@ import { usePlanActions } from './usePlanActions';
 interface PickerListProps {
   householdId: string | null;
   selectedDate: CalendarDate;
+  weekEntries: PlanEntry[];
   bottomInset: number;
 }
 
@@ -22,6 +23,7 @@ const PAGE_SIZE = 40;
 export function PickerList({
   householdId,
   selectedDate,
+  weekEntries,
   bottomInset,
 }: PickerListProps): ReactElement {
   const [query, setQuery] = useState('');
@@ -66,6 +68,7 @@ export function PickerList({
           <PickerRow
             recipe={recipe}
             selectedDate={selectedDate}
+            entries={weekEntries.filter((entry) => entry.recipeId === recipe.id)}
             onAdd={(date) => addEntry(recipe, date)}
           />
         )}

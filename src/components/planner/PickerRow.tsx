@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import { MIN_TOUCH_SIZE } from '../../theme';
-import type { CalendarDate } from '../../types/plan';
+import type { CalendarDate, PlanEntry } from '../../types/plan';
 import type { RecipeSummary } from '../../types/recipe';
 import { formatDate } from '../../utils/calendarDates';
 import { formatTotalTime } from '../../utils/durations';
@@ -15,19 +15,34 @@ interface PickerRowProps {
   recipe: RecipeSummary;
   /** The date to which a tap adds the recipe. */
   selectedDate: CalendarDate;
+  /** The entries of `recipe` in the visible week. */
+  entries: PlanEntry[];
   onAdd: (date: CalendarDate) => void;
 }
 
-export function PickerRow({ recipe, selectedDate, onAdd }: PickerRowProps): ReactElement {
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+export function PickerRow({ recipe, selectedDate, entries, onAdd }: PickerRowProps): ReactElement {
   const household = useHouseholdSummary();
   const cookbookName = household && (recipe.householdId === null ? 'My cookbook' : 'Household');
+  const detail = entries.length > 0 ? describePlannedDays(entries) : formatTotalTime(recipe);
+  const lastPressTime = useRef(-Infinity);
+
+  function handlePress(): void {
+    const isDoubleTap = performance.now() - lastPressTime.current < DOUBLE_TAP_INTERVAL_MS;
+    lastPressTime.current = performance.now();
+    if (!isDoubleTap && !isDragActive()) {
+      onAdd(selectedDate);
+    }
+  }
+
   return (
     <DragSource recipe={recipe} onDrop={onAdd}>
       <DishCard
         recipe={recipe}
-        caption={[cookbookName, formatTotalTime(recipe)].filter(Boolean).join(' · ')}
+        caption={[detail, cookbookName].filter(Boolean).join(' · ')}
         aria-label={`Add ${recipe.title} to ${formatDate(selectedDate, 'weekday')}`}
-        onPress={() => !isDragActive() && onAdd(selectedDate)}
+        onPress={handlePress}
         trailing={
           <DragSource isHandle recipe={recipe} onDrop={onAdd}>
             <View aria-hidden style={styles.handle}>
@@ -38,6 +53,10 @@ export function PickerRow({ recipe, selectedDate, onAdd }: PickerRowProps): Reac
       />
     </DragSource>
   );
+}
+
+function describePlannedDays(entries: PlanEntry[]): string {
+  return `Planned ${entries.map(({ date }) => formatDate(date, 'shortWeekday')).join(', ')}`;
 }
 
 const styles = StyleSheet.create({

@@ -50,6 +50,6 @@ export function PlanScopeSelector({
 }
 
 const styles = StyleSheet.create({
-  // The width fits either label, so that the week arrows stay in place.
+  // The width fits either label, so that the week arrows do not shift.
   selector: { minWidth: 114, marginRight: 12 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAddWeekToShoppingList } from '../../hooks/useAddToShoppingList';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import type { PlanEntry, PlanWeek } from '../../types/plan';
 import { openPaywall } from '../../utils/paywall';
 import { RecipeActionButton } from '../recipe/RecipeActionButton';
@@ -21,6 +21,7 @@ export function PlannerActionBar({
   isEditable,
   onAddDishes,
 }: PlannerActionBarProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { shuffleWeek } = usePlanActions(householdId);
   const addWeekToShoppingList = useAddWeekToShoppingList();
   const recipeIds = entries.map((entry) => entry.recipeId);
@@ -42,7 +43,12 @@ export function PlannerActionBar({
         onPress={() => addWeekToShoppingList({ householdId, weekStart: startDate, recipeIds })}
       />
       {isEditable ? (
-        <Button icon="add" label="Add dishes" onPress={onAddDishes} style={styles.primaryAction} />
+        <Button
+          icon={isLargeText ? undefined : 'add'}
+          label="Add dishes"
+          onPress={onAddDishes}
+          style={styles.primaryAction}
+        />
       ) : (
         <Button
           label="Get Pro to edit"

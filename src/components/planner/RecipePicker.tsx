@@ -6,16 +6,17 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { SlideOutDown, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
-import type { CalendarDate } from '../../types/plan';
+import type { CalendarDate, PlanEntry } from '../../types/plan';
 import { formatDate } from '../../utils/calendarDates';
-import { BaseSheet, Button, Text } from '../ui';
+import { BaseSheet, Button, MaxFontScaleContext, Text } from '../ui';
 import { useDragStore } from './dragState';
 import { PickerList } from './PickerList';
 
 interface RecipePickerProps {
   householdId: string | null;
   selectedDate: CalendarDate;
-  /** The window coordinate of the sheet's top edge, unless the keyboard needs more room. */
+  weekEntries: PlanEntry[];
+  /** The window coordinate of the sheet's top edge, unless that leaves under `MIN_VISIBLE_HEIGHT`. */
   top: number;
   onClose: () => void;
 }
@@ -33,7 +34,13 @@ export function RecipePicker(props: RecipePickerProps): ReactElement | null {
   ) : null;
 }
 
-function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerProps): ReactElement {
+function PickerSheet({
+  householdId,
+  selectedDate,
+  weekEntries,
+  top,
+  onClose,
+}: RecipePickerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -60,24 +67,23 @@ function PickerSheet({ householdId, selectedDate, top, onClose }: RecipePickerPr
         enableContentPanningGesture={false}
         onClose={onClose}
       >
-        <View style={styles.header}>
-          <View style={styles.title}>
-            <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-              Add to {formatDate(selectedDate, 'weekdayAndDay')}
-            </Text>
-            <Text
-              variant="caption"
-              color="secondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-            >
-              Tap a dish, or hold and drag it.
-            </Text>
+        <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>
+          <View style={styles.header}>
+            <View style={styles.title}>
+              <Text role="heading" variant="heading">
+                Add to {formatDate(selectedDate, 'weekday')}
+              </Text>
+              <Text variant="caption" color="secondary">
+                Tap, or hold and drag.
+              </Text>
+            </View>
+            <Button label="Done" size="small" onPress={onClose} />
           </View>
-          <Button label="Done" size="small" onPress={onClose} />
-        </View>
+        </MaxFontScaleContext>
         <PickerList
           householdId={householdId}
           selectedDate={selectedDate}
+          weekEntries={weekEntries}
           bottomInset={Math.max(insets.bottom, keyboardHeight)}
         />
       </BaseSheet>

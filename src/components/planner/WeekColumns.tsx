@@ -24,8 +24,8 @@ export function WeekColumns({
   const today = useToday();
   const isDragging = useDragStore((state) => state.drag !== null);
   // On a narrow screen the margin shrinks, so that the columns stay large enough to tap.
-  const spareWidth = useWindowDimensions().width - days.length * MIN_TOUCH_SIZE;
-  const paddingHorizontal = Math.min(spacing.md - COLUMN_MARGIN, spareWidth / 2);
+  const remainingWidth = useWindowDimensions().width - days.length * MIN_TOUCH_SIZE;
+  const paddingHorizontal = Math.min(spacing.md - COLUMN_MARGIN, remainingWidth / 2);
 
   return (
     <View style={[styles.columns, { paddingHorizontal }]}>

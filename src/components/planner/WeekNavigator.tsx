@@ -1,11 +1,12 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/usePlan';
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import type { CalendarDate } from '../../types/plan';
 import {
   addCalendarDays,
+  formatDate,
   formatRelativeWeek,
   formatWeekRange,
   getWeekStart,
@@ -19,30 +20,35 @@ interface WeekNavigatorProps {
 
 export function WeekNavigator({ startDate, onChange }: WeekNavigatorProps): ReactElement {
   const today = useToday();
+
+  function selectWeek(date: CalendarDate): void {
+    onChange(date);
+    AccessibilityInfo.announceForAccessibility(`Week of ${formatDate(date, 'full')}`);
+  }
+
   return (
     <View style={styles.navigator}>
       <IconButton
         icon="chevron-back"
         label="Previous week"
-        onPress={() => onChange(addCalendarDays(startDate, -daysInWeek))}
+        onPress={() => selectWeek(addCalendarDays(startDate, -daysInWeek))}
       />
       <Touchable
-        aria-live="polite"
         accessibilityHint="Shows the current week"
-        onPress={() => onChange(getWeekStart(today))}
+        onPress={() => selectWeek(getWeekStart(today))}
         style={styles.title}
       >
-        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+        <Text variant="label" align="center">
           {formatRelativeWeek(startDate, today)}
         </Text>
-        <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+        <Text variant="caption" color="secondary" align="center">
           {formatWeekRange(startDate)}
         </Text>
       </Touchable>
       <IconButton
         icon="chevron-forward"
         label="Next week"
-        onPress={() => onChange(addCalendarDays(startDate, daysInWeek))}
+        onPress={() => selectWeek(addCalendarDays(startDate, daysInWeek))}
       />
     </View>
   );
@@ -50,5 +56,11 @@ export function WeekNavigator({ startDate, onChange }: WeekNavigatorProps): Reac
 
 const styles = StyleSheet.create({
   navigator: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  title: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  title: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
 });

@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useToday, useWeekEntries, useWeekSelection } from '../../hooks/usePlan';
-import { useNotices, useSyncStatus } from '../../hooks/useSync';
-import { spacing } from '../../theme';
+import { useNotices } from '../../hooks/useSync';
+import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { getDefaultDayIndex, groupEntriesByDay } from '../../utils/planDays';
 import { NoticeBanner } from '../sync/NoticeBanner';
-import { ErrorState, Screen, Text } from '../ui';
+import { ErrorState, MaxFontScaleContext, Screen, Text } from '../ui';
 import { DayList, type DayListHandle } from './DayList';
 import { DishListSkeleton } from './DishListSkeleton';
 import { DragPreview } from './DragPreview';
@@ -22,7 +22,6 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
   const today = useToday();
   const { week, selectStartDate, selectScope } = useWeekSelection();
   const { data: entries = [], isPending, isError, refetch } = useWeekEntries(week);
-  const { hasSynced, isOffline } = useSyncStatus();
   const rollbackNotice = useNotices().data?.find((notice) => notice.kind === 'rolledBack');
   const dayListRef = useRef<DayListHandle>(null);
   const listAreaRef = useRef<View>(null);
@@ -44,23 +43,16 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
     if (entries.length > 0) return null;
     return (
       <Text variant="label" align="center">
-        {hasSynced ? 'Drag dishes onto days.' : 'Your plan will load when you’re back online.'}
+        Drag dishes onto days.
       </Text>
     );
   }
 
-  function renderList(): ReactElement {
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (isPending || (!hasSynced && !isOffline))
-      return <DishListSkeleton style={styles.skeleton} />;
+  if (isError) {
     return (
-      <DayList
-        ref={dayListRef}
-        days={days}
-        header={renderListHeader()}
-        isEditable={isEditable}
-        onAddDish={setPickerDayIndex}
-      />
+      <Screen header={<PlannerHeader />}>
+        <ErrorState onRetry={refetch} />
+      </Screen>
     );
   }
 
@@ -79,10 +71,12 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
         </View>
       }
     >
-      <View style={styles.toolbar}>
-        <WeekNavigator startDate={week.startDate} onChange={selectStartDate} />
-        <PlanScopeSelector householdId={week.householdId} onChange={selectScope} />
-      </View>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>
+        <View style={styles.toolbar}>
+          <WeekNavigator startDate={week.startDate} onChange={selectStartDate} />
+          <PlanScopeSelector householdId={week.householdId} onChange={selectScope} />
+        </View>
+      </MaxFontScaleContext>
       <WeekColumns
         days={days}
         selectedDate={pickerDay?.date}
@@ -100,12 +94,23 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
         onLayout={() => listAreaRef.current?.measureInWindow((_left, top) => setListTop(top))}
         style={styles.listArea}
       >
-        {renderList()}
+        {isPending ? (
+          <DishListSkeleton style={styles.skeleton} />
+        ) : (
+          <DayList
+            ref={dayListRef}
+            days={days}
+            header={renderListHeader()}
+            isEditable={isEditable}
+            onAddDish={setPickerDayIndex}
+          />
+        )}
       </View>
       {pickerDay && (
         <RecipePicker
           householdId={week.householdId}
           selectedDate={pickerDay.date}
+          weekEntries={entries}
           top={listTop}
           onClose={() => setPickerDayIndex(null)}
         />
@@ -119,6 +124,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 2,
   },

@@ -8,7 +8,7 @@ import { isDayFull } from '../../utils/planDays';
 import { findDayAtPoint, type Point } from './dropTargets';
 
 export interface Drag {
-  /** Identifies the `DragSource`, so that the events of a second finger are ignored. */
+  /** Identifies the `DragSource`, so that the events of a second pointer are ignored. */
   sourceId: string;
   recipe: RecipeSummary;
   /** Absent for a recipe from the picker. */
@@ -27,7 +27,7 @@ export function isDragActive(): boolean {
   return useDragStore.getState().drag !== null;
 }
 
-export function isDropRefused({ drag, targetDay }: DragState): boolean {
+export function isDropRejected({ drag, targetDay }: DragState): boolean {
   return targetDay !== null && targetDay.date !== drag?.entry?.date && isDayFull(targetDay.entries);
 }
 
@@ -42,13 +42,13 @@ export function startDrag(drag: Drag): void {
 export function updateDrag(sourceId: string, point: Point): void {
   const { drag, targetDay } = useDragStore.getState();
   const day = findDayAtPoint(point);
-  if (drag?.sourceId === sourceId && day !== targetDay) {
+  if (drag?.sourceId === sourceId && day?.date !== targetDay?.date) {
     useDragStore.setState({ targetDay: day });
     void Haptics.selectionAsync();
   }
 }
 
-/** Returns the date under the finger, or null if there is none or it is the entry's own date. */
+/** Returns the date under the pointer, or null if there is none or it is the entry's own date. */
 export function endDrag(sourceId: string): CalendarDate | null {
   const { drag, targetDay } = useDragStore.getState();
   if (drag?.sourceId !== sourceId) {

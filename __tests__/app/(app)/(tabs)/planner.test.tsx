@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { insertNotice } from '../../../../src/services/database/noticeRepository';
+import { saveSetting } from '../../../../src/services/database/settingsRepository';
 import { planRecordType } from '../../../../src/services/plans/planRecordType';
+import { applyServerCopy } from '../../../../src/services/sync/localRecords';
 import { createId } from '../../../../src/utils/ids';
 import { buildPaidUser } from '../../../support/accountFactories';
 import { buildHouseholdSummary, buildRecipe } from '../../../support/factories';
-import { buildFullDay, buildPlanEntry, TUESDAY } from '../../../support/planFactories';
+import { buildFullDay, buildPlanEntry, NEXT_MONDAY, TUESDAY } from '../../../support/planFactories';
 import { pressButton, pressElement } from '../../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
 import { seedRecords } from '../../../support/testDatabase';
@@ -35,7 +38,7 @@ function listDishes(dayName: string) {
   const row = screen.getByLabelText(new RegExp(`^${dayName}.* February$`));
   return within(row)
     .queryAllByText(/^(Soup|Pie)$/)
-    .map((element) => element.props.children);
+    .map((element) => element.children.join(''));
 }
 
 describe('the week', () => {
@@ -54,6 +57,40 @@ describe('the week', () => {
     await renderPlanner({}, []);
 
     expect(screen.getByText('Drag dishes onto days.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['paid', buildPaidUser()],
+    ['free', {}],
+  ])('offers a %s user only Retry when the first sync fails', async (_tier, user) => {
+    await renderPlanner({
+      user,
+      prepare: ({ database }) => saveSetting(database, 'hasSynced', false),
+    });
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Add dishes|Plan your week/)).toBeNull();
+  });
+
+  it('loads on Retry after a database error', async () => {
+    const { database } = await renderPlanner();
+    const querySpy = jest.spyOn(database, 'queryRows').mockRejectedValue(new Error('I/O error'));
+    await pressButton('Next week');
+    querySpy.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Drag dishes onto days.')).toBeOnTheScreen();
+  });
+
+  it('is announced to a screen reader when it changes', async () => {
+    await renderPlanner();
+
+    await pressButton('Next week');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Week of Monday 15 February'
+    );
   });
 
   it('returns to the current one when its title is pressed', async () => {
@@ -114,7 +151,7 @@ describe('without gestures', () => {
     expect(listDishes('Wednesday')).toEqual(['Soup']);
   });
 
-  it('refuses a seventh dish with the reason', async () => {
+  it('rejects a seventh dish with the reason', async () => {
     await renderPlanner({}, buildFullDay({ recipeId: soup.id }));
     await pressButton('Add dishes');
     await pressButton(/^Monday/);
@@ -122,6 +159,28 @@ describe('without gestures', () => {
     await pressButton('Add Pie to Monday');
 
     expect(screen.getByText('That day already has 6 dishes.')).toBeOnTheScreen();
+  });
+
+  it('adds a dish once on a double tap', async () => {
+    await renderPlanner();
+    await pressButton('Add a dish to Friday');
+    const pickerRow = screen.getByRole('button', { name: 'Add Soup to Friday' });
+
+    fireEvent.press(pickerRow);
+    fireEvent.press(pickerRow);
+    await flushAsyncWork();
+    await pressButton('Done');
+
+    expect(listDishes('Friday')).toEqual(['Soup']);
+  });
+
+  it('shows in the picker the days for which a recipe is planned', async () => {
+    await renderPlanner();
+    await pressButton('Add a dish to Friday');
+
+    await pressButton('Add Soup to Friday');
+
+    expect(screen.getByText('Planned Mon, Fri')).toBeOnTheScreen();
   });
 
   it('searches the picker', async () => {
@@ -153,6 +212,22 @@ describe('without gestures', () => {
 
     await pressButton('Next week');
     expect(listDishes('Thursday 18')).toEqual(['Soup']);
+  });
+
+  it('does not reopen the options of an entry that leaves the week and returns', async () => {
+    const { session } = await renderPlanner();
+    await pressButton('Move or remove Soup');
+
+    for (const entry of [{ ...mondaySoup, date: NEXT_MONDAY }, mondaySoup]) {
+      await act(() =>
+        session.sync.commitChanges((transaction) =>
+          applyServerCopy(transaction, planRecordType, entry.id, entry)
+        )
+      );
+      await flushAsyncWork();
+    }
+
+    expect(screen.queryByText('Remove from plan')).toBeNull();
   });
 
   it('removes a dish', async () => {
