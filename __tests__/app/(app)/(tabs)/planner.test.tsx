@@ -73,8 +73,10 @@ describe('the week', () => {
   });
 
   it('loads on Retry after a database error', async () => {
-    const { database } = await renderPlanner();
-    const querySpy = jest.spyOn(database, 'queryRows').mockRejectedValue(new Error('I/O error'));
+    const { session } = await renderPlanner();
+    const querySpy = jest
+      .spyOn(session.database, 'queryRows')
+      .mockRejectedValue(new Error('I/O error'));
     await pressButton('Next week');
     querySpy.mockRestore();
 
