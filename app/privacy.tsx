@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PRIVACY_POLICY } from '../src/components/legal/legalDocuments';
-import { LegalPage } from '../src/components/legal/LegalPage';
+import { LegalScreen } from '../src/components/legal/LegalScreen';
 
-export default function PrivacyScreen(): ReactElement {
-  return <LegalPage {...PRIVACY_POLICY} />;
+export default function PrivacyRoute(): ReactElement {
+  return <LegalScreen {...PRIVACY_POLICY} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { TERMS_OF_USE } from '../src/components/legal/legalDocuments';
-import { LegalPage } from '../src/components/legal/LegalPage';
+import { LegalScreen } from '../src/components/legal/LegalScreen';
 
-export default function TermsScreen(): ReactElement {
-  return <LegalPage {...TERMS_OF_USE} />;
+export default function TermsRoute(): ReactElement {
+  return <LegalScreen {...TERMS_OF_USE} />;
 }

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { buildUser } from '../support/factories';
 import { pressButton } from '../support/pressElement';
 import { renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 
 const newUser = { handle: null, displayName: null };
 
@@ -9,7 +10,7 @@ it('saves the name with a suggested handle and opens the cookbook', async () => 
   const { api } = await renderApp({ user: newUser });
   api.stub('patch', '/me', ({ body }) => buildUser(body));
 
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Nina Pérez ');
+  await typeText('Your name', 'Nina Pérez ');
   await pressButton('Open my cookbook');
 
   expect(api.getRequests('patch', '/me')).toMatchObject([
@@ -21,8 +22,8 @@ it('saves the name with a suggested handle and opens the cookbook', async () => 
 it('stops suggesting once the handle has been edited', async () => {
   await renderApp({ user: newUser });
 
-  fireEvent.changeText(screen.getByLabelText('Handle'), 'chef');
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Nina');
+  await typeText('Handle', 'chef');
+  await typeText('Your name', 'Nina');
 
   expect(screen.getByLabelText('Handle')).toHaveDisplayValue('chef');
 });

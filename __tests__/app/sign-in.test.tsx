@@ -3,11 +3,12 @@ import { Platform } from 'react-native';
 import { buildUser } from '../support/factories';
 import { pressButton, pressElement } from '../support/pressElement';
 import { flushAsyncWork, renderApp } from '../support/renderApp';
+import { typeText } from '../support/typeText';
 
 const signInResponse = { token: 'new-token', user: buildUser() };
 
 async function submitEmail(email: string) {
-  fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
+  await typeText('E-mail address', email);
   await pressButton('E-mail me a code');
 }
 

@@ -1,9 +1,6 @@
-import {
-  createFormValues,
-  createRecipeCard,
-  createRecipeFormSchema,
-} from '../../src/schemas/recipeForm';
+import { createFormValues, createRecipeCard } from '../../src/schemas/recipeForm';
 import { parseIngredientRow, parseStepRow } from '../../src/schemas/recipeFormRows';
+import { createRecipeFormSchema } from '../../src/schemas/recipeFormValidation';
 import { buildIngredient, buildRecipeContent, buildStep } from '../support/factories';
 
 const schema = createRecipeFormSchema('en');

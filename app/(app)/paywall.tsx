@@ -1,11 +1,11 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
-import { Paywall } from '../../src/components/billing/Paywall';
+import { useCallback, type ReactElement } from 'react';
+import { PaywallScreen } from '../../src/components/billing/PaywallScreen';
 import { useIsPaid } from '../../src/hooks/useEntitlements';
 import { navigateBack } from '../../src/utils/navigation';
 import { PAYWALL_REASONS } from '../../src/utils/paywall';
 
-export default function PaywallScreen(): ReactElement {
+export default function PaywallRoute(): ReactElement {
   const params = useLocalSearchParams();
   const reason = PAYWALL_REASONS.find((knownReason) => knownReason === params.reason);
   const isPaid = useIsPaid();
@@ -19,5 +19,5 @@ export default function PaywallScreen(): ReactElement {
     }, [reason, isPaid])
   );
 
-  return <Paywall reason={reason} />;
+  return <PaywallScreen reason={reason} />;
 }

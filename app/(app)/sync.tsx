@@ -15,7 +15,7 @@ export default function SyncScreen(): ReactElement {
   const { failedPhotoCount } = useSyncStatus();
   const { data: rejectedRecipes = [] } = useRejectedRecipes();
   const { data: notices = [] } = useNotices();
-  const retrySync = useRetrySync();
+  const syncMutation = useRetrySync();
   return (
     <Screen
       header={<Header title="Sync" />}
@@ -23,8 +23,8 @@ export default function SyncScreen(): ReactElement {
         <Button
           label="Sync now"
           icon="sync-outline"
-          isLoading={retrySync.isPending}
-          onPress={retrySync.mutate}
+          isLoading={syncMutation.isPending}
+          onPress={syncMutation.mutate}
         />
       }
     >

@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 /** Calls `onBack` instead of Android's default back action while the component is mounted. */
 export function useBackHandler(onBack: () => void): void {
-  // Android calls the newest listener first, so subscribing again would overtake a sheet on top.
+  // Android calls the newest listener first, so resubscribing would preempt a newer sheet.
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

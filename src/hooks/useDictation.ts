@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
@@ -6,6 +5,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { getRecognitionHints } from '../parser';
 import { joinSegments } from '../services/speech/transcriptState';
 import type { LiveTranscript, RecognitionFailure, RecognitionSession } from '../types/speech';
+import { playHaptic } from '../utils/haptics';
 import { LIMITS } from '../utils/limits';
 import { countCodePoints } from '../utils/text';
 import { useServices } from './useServices';
@@ -45,7 +45,7 @@ export function useDictation({ initialText, language, onTextChange }: DictationO
   const sessionRef = useRef<RecognitionSession>(null);
   const volume = useSharedValue(0);
 
-  // The microphone is never open while another screen or app is in front.
+  // Recording stops when the screen loses focus or the app enters the background.
   useFocusEffect(
     useCallback(() => {
       const subscription = AppState.addEventListener('change', (status) => {
@@ -93,7 +93,7 @@ export function useDictation({ initialText, language, onTextChange }: DictationO
         volume.set(0);
         setIsRecording(false);
         setFailure(endFailure);
-        if (endFailure) void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+        if (endFailure) playHaptic('warning');
       },
     });
   }

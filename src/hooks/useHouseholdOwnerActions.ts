@@ -18,53 +18,55 @@ interface HouseholdOwnerActions {
 
 /** Each action first explains its consequences and asks for confirmation. */
 export function useHouseholdOwnerActions(household: Household): HouseholdOwnerActions {
-  const confirmAction = useConfirmedAction();
-  const regeneration = useRegenerateInviteCode();
-  const transfer = useTransferHousehold();
-  const removal = useRemoveHouseholdMember();
-  const deletion = useDeleteHousehold();
+  const runConfirmedAction = useConfirmedAction();
+  const regenerateMutation = useRegenerateInviteCode();
+  const transferMutation = useTransferHousehold();
+  const removeMutation = useRemoveHouseholdMember();
+  const deleteMutation = useDeleteHousehold();
 
   return {
-    isPending: [regeneration, transfer, removal, deletion].some(({ isPending }) => isPending),
+    isPending: [regenerateMutation, transferMutation, removeMutation, deleteMutation].some(
+      ({ isPending }) => isPending
+    ),
 
     regenerateInviteCode: () =>
-      confirmAction({
+      runConfirmedAction({
         title: 'Make a new invite code?',
         message: 'The current code stops working. Everyone who has joined stays.',
         confirmLabel: 'New code',
-        onConfirm: () => regeneration.mutateAsync(),
+        onConfirm: () => regenerateMutation.mutateAsync(),
         successMessage: 'Your new code is ready',
       }),
 
     transferOwnership: ({ id, displayName }, onSuccess) =>
-      confirmAction({
+      runConfirmedAction({
         title: `Make ${displayName} the owner?`,
         message:
           'You remain a member until you leave. New people can join only while the owner has Pro.',
         confirmLabel: 'Make owner',
-        onConfirm: () => transfer.mutateAsync(id, { onSuccess }),
+        onConfirm: () => transferMutation.mutateAsync(id, { onSuccess }),
         successMessage: `${displayName} is now the owner`,
       }),
 
     removeMember: ({ id, displayName }) =>
-      confirmAction({
+      runConfirmedAction({
         title: `Remove ${displayName}?`,
         message:
           'The recipes they added stay in the household. The invite code changes, so they can’t join again with it.',
         confirmLabel: 'Remove',
         isDestructive: true,
-        onConfirm: () => removal.mutateAsync(id),
+        onConfirm: () => removeMutation.mutateAsync(id),
         successMessage: `${displayName} has been removed`,
       }),
 
     deleteHousehold: () =>
-      confirmAction({
+      runConfirmedAction({
         title: `Delete ${household.name}?`,
         message:
           'Each recipe goes back to the person who added it. The shared plan and shopping list are deleted for everyone.',
         confirmLabel: 'Delete household',
         isDestructive: true,
-        onConfirm: () => deletion.mutateAsync(),
+        onConfirm: () => deleteMutation.mutateAsync(),
         successMessage: 'Household deleted',
       }),
   };

@@ -16,7 +16,7 @@ export interface ListScroller<Item> {
 }
 
 const VIEW_MARGIN = 8;
-/** Room below a focused input for its sibling fields, suggestions or error. */
+/** Space below a focused input for its sibling fields, suggestions or error. */
 const INPUT_MARGIN = 140;
 const RETRY_DELAY_MS = 100;
 
@@ -55,7 +55,7 @@ export function useListScroller<Item>(): ListScroller<Item> {
         onScrollOffsetChange(offset) {
           scrollOffsetRef.current = offset;
         },
-        // The item has no layout yet. Approaching it makes the list render it.
+        // The item has no layout yet. Scrolling to its estimated offset renders it.
         onScrollToIndexFailed({ index, averageItemLength }) {
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
           setTimeout(() => scrollToIndex(index), RETRY_DELAY_MS);

@@ -14,7 +14,9 @@ import {
   type RecipePageCursor,
 } from '../services/database/recipeRepository';
 import { loadQuotaUsage } from '../services/recipes/quotaUsage';
+import { searchRecipes } from '../services/search/recipeSearch';
 import type { LocalRecipe, RecipeSummary } from '../types/recipe';
+import type { SearchGroup } from '../types/search';
 import type { QuotaUsage } from '../utils/entitlements';
 import { useSession } from './useSession';
 import { getSyncedQueryKey, useSyncedQuery } from './useSyncedData';
@@ -44,6 +46,15 @@ export function useRecipeTags(householdId: string | null): UseQueryResult<string
 /** The data is null if the recipe is not on this device. */
 export function useRecipe(id: string): UseQueryResult<LocalRecipe | null> {
   return useSyncedQuery(['recipe', id], (database) => loadRecipe(database, id));
+}
+
+/** Returns up to `limit` results per group. The previous results stay while the next ones load. */
+export function useRecipeSearch(query: string, limit: number): UseQueryResult<SearchGroup[]> {
+  return useSyncedQuery(
+    ['recipeSearch', query, limit],
+    (database) => searchRecipes(database, query, limit),
+    { placeholderData: keepPreviousData }
+  );
 }
 
 export function useQuotaUsage(): UseQueryResult<QuotaUsage> {

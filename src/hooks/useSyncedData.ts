@@ -3,6 +3,7 @@ import {
   useQuery,
   type QueryKey,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Database, SqlExecutor } from '../services/database/database';
@@ -16,10 +17,15 @@ export function getSyncedQueryKey(...parts: QueryKey): QueryKey {
 /** Queries synced records in SQLite. */
 export function useSyncedQuery<Data>(
   key: QueryKey,
-  loadData: (database: Database) => Promise<Data>
+  loadData: (database: Database) => Promise<Data>,
+  options?: Pick<UseQueryOptions<Data>, 'placeholderData'>
 ): UseQueryResult<Data> {
   const { database } = useSession();
-  return useQuery({ queryKey: getSyncedQueryKey(...key), queryFn: () => loadData(database) });
+  return useQuery({
+    queryKey: getSyncedQueryKey(...key),
+    queryFn: () => loadData(database),
+    ...options,
+  });
 }
 
 /** Runs `writeChanges` in one transaction, and resolves once the open queries show the result. */

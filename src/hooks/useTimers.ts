@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { useShallow } from 'zustand/react/shallow';
 import {
   createTimer,
@@ -11,6 +10,7 @@ import {
 import { addTimer, useTimerClockStore, useTimerStore } from '../stores/timerStore';
 import type { Timer, TimerStatus } from '../types/cooking';
 import type { Recipe } from '../types/recipe';
+import { playHaptic } from '../utils/haptics';
 import { showToast } from '../utils/toast';
 import { useRequestNotificationPermission } from './useNotificationPermission';
 
@@ -61,7 +61,7 @@ export function useStepTimer(recipe: Recipe, step: TimedStep): StepTimer {
     }
     addTimer(createTimer(recipe, step, Date.now()));
     requestPermission();
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    playHaptic('mediumImpact');
   }
 
   return { timer, startTimer };

@@ -1,14 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../utils/limits';
-import { countCodePoints } from '../utils/text';
-
-function createNameSchema(requiredMessage: string, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, requiredMessage)
-    .refine((name) => countCodePoints(name) <= maxLength, `Use ${maxLength} characters or fewer.`);
-}
+import { createTextSchema } from './text';
 
 const HANDLE_LENGTH_MESSAGE = `A handle has ${LIMITS.handleMinLength} to ${LIMITS.handleMaxLength} characters.`;
 
@@ -29,13 +21,16 @@ export const handleSchema = z
   .min(LIMITS.handleMinLength, HANDLE_LENGTH_MESSAGE)
   .max(LIMITS.handleMaxLength, HANDLE_LENGTH_MESSAGE);
 
-export const displayNameSchema = createNameSchema('Enter your name.', LIMITS.displayNameLength);
+export const displayNameSchema = createTextSchema('name', LIMITS.displayNameLength).min(
+  1,
+  'Enter your name.'
+);
 
 export const profileSchema = z.object({ displayName: displayNameSchema, handle: handleSchema });
 
-export const householdNameSchema = createNameSchema(
-  'Give your household a name.',
-  LIMITS.householdNameLength
+export const householdNameSchema = createTextSchema('name', LIMITS.householdNameLength).min(
+  1,
+  'Give your household a name.'
 );
 
 /** Also accepts a pasted invitation, in which the code follows the word "code". */

@@ -124,7 +124,7 @@ it('explains an interruption and keeps the transcript', async () => {
   expect(screen.getByTestId('live-transcript')).toHaveTextContent('Pancakes. Two cups');
 });
 
-it('stops at the transcript limit and says so', async () => {
+it('stops at the transcript limit with a notice', async () => {
   const { database } = await renderDictate({ transcript: `${'a'.repeat(7000)} `.repeat(5) });
 
   await recordWords(5);

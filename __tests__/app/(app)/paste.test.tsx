@@ -46,7 +46,7 @@ it('explains that a link is not a recipe', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/That’s a link/);
 });
 
-it('refuses text past the limit and keeps it in the field', async () => {
+it('rejects text over the limit and keeps it in the field', async () => {
   const text = 'a'.repeat(20_001);
   await renderApp({ url: '/paste' });
   await typeText('Recipe text', text);

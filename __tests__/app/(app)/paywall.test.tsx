@@ -100,7 +100,7 @@ it('restores a subscription on a new phone', async () => {
   expect(screen.getByText(/Pro plan · Active until/)).toBeOnTheScreen();
 });
 
-it('says so when only a lapsed subscription can be restored', async () => {
+it('reports no active subscription when only a lapsed one can be restored', async () => {
   await renderPaywall(prepareLapsedTrial);
 
   await pressButton('Restore purchases');
@@ -144,7 +144,7 @@ it('names the store when it fails', async () => {
   expect(screen.getByText(/The store isn’t responding/)).toBeOnTheScreen();
 });
 
-it('says that purchases are unavailable in a build without a store', async () => {
+it('reports that purchases are unavailable in a build without a store', async () => {
   await renderPaywall(({ services }) => Object.assign(services.billing, unavailableBilling));
 
   expect(screen.getByText(/Purchases are not available/)).toBeOnTheScreen();

@@ -10,7 +10,7 @@ import { pressButton } from '../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 import { setAppState } from '../../support/setAppState';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake');
 
 const recipe = buildRecipe();
 const recipeUrl = `/recipe/${recipe.id}`;
@@ -98,7 +98,7 @@ describe('starting', () => {
     expect(screen.getByRole('timer')).toHaveAccessibleName('2:30');
   });
 
-  it('refuses a timer beyond the limit', async () => {
+  it('rejects a timer over the limit', async () => {
     const timers = Array.from({ length: MAX_TIMER_COUNT }, () => buildTimer());
     const { listNotifications } = await renderTimers({ url: recipeUrl, timers });
 

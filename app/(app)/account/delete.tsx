@@ -1,8 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccountDeletionAction } from '../../../src/components/account/AccountDeletionAction';
-import { QueryContent } from '../../../src/components/account/QueryContent';
-import { Banner, Button, Header, ListGroup, ListRow, Screen } from '../../../src/components/ui';
+import {
+  Banner,
+  Button,
+  Header,
+  ListGroup,
+  ListRow,
+  QueryContent,
+  Screen,
+} from '../../../src/components/ui';
 import { useTier } from '../../../src/hooks/useEntitlements';
 import { useHousehold } from '../../../src/hooks/useHousehold';
 

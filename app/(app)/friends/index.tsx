@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { QueryContent } from '../../../src/components/account/QueryContent';
 import { FriendGroups } from '../../../src/components/friends/FriendGroups';
 import { HandleSearch } from '../../../src/components/friends/HandleSearch';
 import { ShareHandleButton } from '../../../src/components/friends/ShareHandleButton';
 import { SharingSwitch } from '../../../src/components/friends/SharingSwitch';
-import { Header, Screen } from '../../../src/components/ui';
+import { Header, QueryContent, Screen } from '../../../src/components/ui';
 import { useFriendList } from '../../../src/hooks/useFriends';
 
 export default function FriendsScreen(): ReactElement {

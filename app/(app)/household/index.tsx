@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { QueryContent } from '../../../src/components/account/QueryContent';
 import { HouseholdDetails } from '../../../src/components/household/HouseholdDetails';
 import { HouseholdSetup } from '../../../src/components/household/HouseholdSetup';
-import { Header, Screen } from '../../../src/components/ui';
+import { Header, QueryContent, Screen } from '../../../src/components/ui';
 import { useHousehold } from '../../../src/hooks/useHousehold';
 
 export default function HouseholdScreen(): ReactElement {

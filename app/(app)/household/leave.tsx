@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { QueryContent } from '../../../src/components/account/QueryContent';
 import { LeaveForm } from '../../../src/components/household/LeaveForm';
-import { Header, Screen } from '../../../src/components/ui';
+import { Header, QueryContent, Screen } from '../../../src/components/ui';
 import { useLeaveOptions } from '../../../src/hooks/useHousehold';
 
 export default function LeaveHouseholdScreen(): ReactElement {

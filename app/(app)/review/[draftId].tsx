@@ -4,7 +4,7 @@ import { DraftEditor } from '../../../src/components/drafts/DraftEditor';
 import { FormFallback } from '../../../src/components/recipeForm/FormFallback';
 import { useDraftSnapshot } from '../../../src/hooks/useDrafts';
 
-export default function ReviewScreen(): ReactElement {
+export default function ReviewRoute(): ReactElement {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
   const query = useDraftSnapshot(draftId);
 

@@ -13,18 +13,18 @@ export function AccountDeletionAction({
   household: Household | null;
 }): ReactElement {
   const user = useCurrentUser();
-  const confirmAction = useConfirmedAction();
-  const deletion = useDeleteAccount();
+  const runConfirmedAction = useConfirmedAction();
+  const deleteMutation = useDeleteAccount();
   const [isTransferOpen, setIsTransferOpen] = useState(false);
   const isTransferRequired = household?.ownerId === user.id && household.members.length > 1;
 
   function deleteAccount(): Promise<void> {
-    return confirmAction({
+    return runConfirmedAction({
       title: `Delete @${user.handle} for good?`,
       message: 'Your recipes and photos can’t be brought back.',
       confirmLabel: 'Delete',
       isDestructive: true,
-      onConfirm: () => deletion.mutateAsync(),
+      onConfirm: () => deleteMutation.mutateAsync(),
       successMessage: 'Your account has been deleted',
     });
   }
@@ -51,7 +51,7 @@ export function AccountDeletionAction({
         label="Delete my account"
         variant="destructive"
         isDisabled={isTransferRequired}
-        isLoading={deletion.isPending}
+        isLoading={deleteMutation.isPending}
         onPress={deleteAccount}
       />
     </>

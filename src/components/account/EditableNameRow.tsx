@@ -1,7 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { z } from 'zod';
-import { type IconName, ListRow, Sheet } from '../ui';
-import { SingleFieldForm } from './SingleFieldForm';
+import { ListRow, Sheet, SingleFieldForm, type IconName } from '../ui';
 
 interface EditableNameRowProps {
   label: string;

@@ -1,8 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ApiSchemas } from '../../types/api';
-import { Avatar, ListRow } from '../ui';
+import { Avatar, ListRow, type ListRowProps } from '../ui';
 
-interface ProfileRowProps extends Omit<ComponentProps<typeof ListRow>, 'label' | 'description'> {
+interface ProfileRowProps extends Omit<ListRowProps, 'label' | 'description'> {
   profile: ApiSchemas['Profile'];
   /** Shown after the handle. */
   status?: string;

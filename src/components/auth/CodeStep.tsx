@@ -19,25 +19,25 @@ interface CodeStepProps {
 
 export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const [code, setCode] = useState('');
-  const signIn = useSignInWithCode();
-  const codeRequest = useRequestSignInCode();
+  const signInMutation = useSignInWithCode();
+  const resendMutation = useRequestSignInCode();
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
-  const error = signIn.error ?? codeRequest.error;
+  const error = signInMutation.error ?? resendMutation.error;
 
   useBackHandler(onBack);
 
   function handleCodeChange(newCode: string): void {
     setCode(newCode);
-    if (newCode.length === LIMITS.signInCodeLength && !signIn.isPending) {
-      signIn.mutate({ email, code: newCode });
-    } else if (newCode !== '' && signIn.isError) {
-      signIn.reset();
+    if (newCode.length === LIMITS.signInCodeLength && !signInMutation.isPending) {
+      signInMutation.mutate({ email, code: newCode });
+    } else if (newCode !== '' && signInMutation.isError) {
+      signInMutation.reset();
     }
   }
 
   function resendCode(): void {
-    signIn.reset();
-    codeRequest.mutate(email, {
+    signInMutation.reset();
+    resendMutation.mutate(email, {
       onSuccess() {
         restartCountdown();
         showToast('A new code is on its way');
@@ -51,13 +51,13 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
         We sent a {LIMITS.signInCodeLength}-digit code to <Text>{email}</Text>. It works for 10
         minutes.
       </Text>
-      <CodeField isRejected={isRejection(signIn.error)} onChange={handleCodeChange} />
+      <CodeField isRejected={isRejection(signInMutation.error)} onChange={handleCodeChange} />
       <FieldError message={error && getErrorMessage(error)} />
       <Button
         label="Sign in"
         isDisabled={code.length !== LIMITS.signInCodeLength}
-        isLoading={signIn.isPending}
-        onPress={() => signIn.mutate({ email, code })}
+        isLoading={signInMutation.isPending}
+        onPress={() => signInMutation.mutate({ email, code })}
       />
       <Button
         label={
@@ -65,7 +65,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
         }
         variant="secondary"
         isDisabled={remainingSeconds > 0}
-        isLoading={codeRequest.isPending}
+        isLoading={resendMutation.isPending}
         onPress={resendCode}
       />
       <Button label="Use another address" variant="plain" size="small" onPress={onBack} />

@@ -5,11 +5,11 @@ import { Banner } from '../ui';
 
 export function ExpiredSessionBanner(): ReactElement {
   const sessionManager = useSessionManager();
-  const confirmAction = useConfirmedAction();
+  const runConfirmedAction = useConfirmedAction();
 
   // The account may have been deleted on another device, which leaves its data on this one.
   function deleteLocalData(): Promise<void> {
-    return confirmAction({
+    return runConfirmedAction({
       title: 'Clear this account from this phone?',
       message: 'Drafts and changes that haven’t synced will be lost.',
       confirmLabel: 'Clear',

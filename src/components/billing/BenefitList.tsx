@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTints } from '../../theme';
 import { LIMITS } from '../../utils/limits';
-import { LineDrawing, Text } from '../ui';
-import { EMPTY_STATE_DRAWINGS } from '../ui/emptyStateDrawings';
+import { EMPTY_STATE_DRAWINGS, LineDrawing, Text } from '../ui';
 
 const BENEFITS = [
   {

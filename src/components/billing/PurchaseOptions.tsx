@@ -1,11 +1,11 @@
 import { monthsInYear } from 'date-fns/constants';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  type Offer,
   usePurchase,
   useRestorePurchases,
   useStartTrial,
+  type Offer,
 } from '../../hooks/useBilling';
 import { useIsPaid } from '../../hooks/useEntitlements';
 import type { Product } from '../../services/device/billing';
@@ -19,10 +19,11 @@ export function PurchaseOptions({ offer }: { offer: Offer }): ReactElement {
   const canStartTrial = !useIsPaid() && offer.isTrialAvailable;
   const [selectedId, setSelectedId] = useState<string>();
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? products[0];
-  const trial = useStartTrial();
-  const purchase = usePurchase();
-  const restoration = useRestorePurchases();
-  const isBusy = trial.isPending || purchase.isPending || restoration.isPending;
+  const trialMutation = useStartTrial();
+  const purchaseMutation = usePurchase();
+  const restoreMutation = useRestorePurchases();
+  const isPending =
+    trialMutation.isPending || purchaseMutation.isPending || restoreMutation.isPending;
 
   return (
     <>
@@ -41,9 +42,9 @@ export function PurchaseOptions({ offer }: { offer: Offer }): ReactElement {
         {canStartTrial && (
           <Button
             label={`Start ${TRIAL_DAY_COUNT}-day free trial`}
-            isDisabled={isBusy}
-            isLoading={trial.isPending}
-            onPress={trial.mutate}
+            isDisabled={isPending}
+            isLoading={trialMutation.isPending}
+            onPress={trialMutation.mutate}
           />
         )}
         {selectedProduct && (
@@ -51,9 +52,9 @@ export function PurchaseOptions({ offer }: { offer: Offer }): ReactElement {
             <Button
               label={`Subscribe for ${formatPrice(selectedProduct)}`}
               variant={canStartTrial ? 'secondary' : 'primary'}
-              isDisabled={isBusy}
-              isLoading={purchase.isPending}
-              onPress={() => purchase.mutate(selectedProduct.id)}
+              isDisabled={isPending}
+              isLoading={purchaseMutation.isPending}
+              onPress={() => purchaseMutation.mutate(selectedProduct.id)}
             />
             <Text variant="caption" color="secondary" align="center">
               {canStartTrial && 'The trial ends by itself, with no charge. '}A subscription is
@@ -66,9 +67,9 @@ export function PurchaseOptions({ offer }: { offer: Offer }): ReactElement {
           label="Restore purchases"
           variant="plain"
           size="small"
-          isDisabled={isBusy}
-          isLoading={restoration.isPending}
-          onPress={restoration.mutate}
+          isDisabled={isPending}
+          isLoading={restoreMutation.isPending}
+          onPress={restoreMutation.mutate}
         />
       </View>
     </>

@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useReachedLimit } from '../../hooks/useEntitlements';
 import type { QuotaAction } from '../../utils/entitlements';
-import { Paywall } from './Paywall';
+import { PaywallScreen } from './PaywallScreen';
 
 interface QuotaGuardProps {
   action: QuotaAction;
@@ -22,5 +22,5 @@ export function QuotaGuard({ action, children }: QuotaGuardProps): ReactNode {
   if (wasAllowed) {
     return children;
   }
-  return reachedLimit && <Paywall reason={reachedLimit} />;
+  return reachedLimit && <PaywallScreen reason={reachedLimit} />;
 }

@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { getTimerId } from '../../services/timers/timer';
 import { updateCookingProgress, useCookingProgress } from '../../stores/cookingProgressStore';
 import { spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';
+import { playHaptic } from '../../utils/haptics';
 import { navigateBack } from '../../utils/navigation';
 import { ExpandedTimerBar } from '../timers/TimerBar';
 import { Button, EmptyState, Header, Screen } from '../ui';
@@ -27,7 +27,7 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
     if (nextStep) {
       updateCookingProgress(recipe, { stepIndex: stepIndex + indexOffset });
       AccessibilityInfo.announceForAccessibility(nextStep.text);
-      void Haptics.selectionAsync();
+      playHaptic('selection');
     }
   }
 

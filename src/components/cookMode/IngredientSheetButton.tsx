@@ -4,11 +4,11 @@ import { Chip, Sheet } from '../ui';
 import { IngredientChecklist } from './IngredientChecklist';
 
 export function IngredientSheetButton({ recipe }: { recipe: Recipe }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Chip label="All ingredients" icon="list" onPress={() => setIsOpen(true)} />
-      <Sheet title="All ingredients" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Chip label="All ingredients" icon="list" onPress={() => setIsSheetOpen(true)} />
+      <Sheet title="All ingredients" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <IngredientChecklist recipe={recipe} ingredients={recipe.ingredients} />
       </Sheet>
     </>

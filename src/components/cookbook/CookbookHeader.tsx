@@ -1,51 +1,47 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { openRecipeCreation } from '../../utils/navigation';
 import { SyncIndicator } from '../sync/SyncIndicator';
-import { ActionSheet, IconButton, Wordmark } from '../ui';
+import { MenuButton, Wordmark, type SheetAction } from '../ui';
 import { RecipeQuotaCounter } from './RecipeQuotaCounter';
 
 export function CookbookHeader({ householdId }: { householdId: string | null }): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const creationActions: SheetAction[] = [
+    {
+      label: 'Dictate',
+      description: 'Say it the way you’d tell a friend',
+      icon: 'mic-outline',
+      onPress: () => openRecipeCreation('/dictate', householdId),
+    },
+    {
+      label: 'Type a recipe',
+      description: 'Start from a blank card',
+      icon: 'create-outline',
+      onPress: () => openRecipeCreation('/recipe/new', householdId),
+    },
+    {
+      label: 'Paste text',
+      description: 'From a message, note or website',
+      icon: 'clipboard-outline',
+      onPress: () => openRecipeCreation('/paste', householdId),
+    },
+  ];
+
   return (
     <View style={styles.header}>
       <Wordmark height={39} />
       <View style={styles.actions}>
         <SyncIndicator />
         <RecipeQuotaCounter />
-        <IconButton
+        <MenuButton
           icon="add"
           label="Add a recipe"
           variant="secondary"
-          onPress={() => setIsSheetOpen(true)}
+          sheetTitle={householdId ? 'Add a household recipe' : 'Add a recipe'}
+          actions={creationActions}
         />
       </View>
-      <ActionSheet
-        title={householdId ? 'Add a household recipe' : 'Add a recipe'}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        actions={[
-          {
-            label: 'Dictate',
-            description: 'Say it the way you’d tell a friend',
-            icon: 'mic-outline',
-            onPress: () => openRecipeCreation('/dictate', householdId),
-          },
-          {
-            label: 'Type a recipe',
-            description: 'Start from a blank card',
-            icon: 'create-outline',
-            onPress: () => openRecipeCreation('/recipe/new', householdId),
-          },
-          {
-            label: 'Paste text',
-            description: 'From a message, note or website',
-            icon: 'clipboard-outline',
-            onPress: () => openRecipeCreation('/paste', householdId),
-          },
-        ]}
-      />
     </View>
   );
 }

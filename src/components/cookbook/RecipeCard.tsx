@@ -1,13 +1,12 @@
 import type { ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
 import { formatTotalTime } from '../../utils/durations';
 import { formatTagSummary } from '../../utils/formatTagSummary';
 import { Badge, Card, Icon, Text, Touchable } from '../ui';
-import { RecipePicture } from './RecipePicture';
+import { RecipeThumbnail } from './RecipeThumbnail';
 
 interface RecipeCardProps extends Pick<ImageProps, 'cachePolicy'> {
   recipe: Recipe | RecipeSummary;
@@ -16,7 +15,6 @@ interface RecipeCardProps extends Pick<ImageProps, 'cachePolicy'> {
 
 export function RecipeCard({ recipe, cachePolicy, onPress }: RecipeCardProps): ReactElement {
   const styles = useStyles();
-  const photoSource = usePhotoSource(recipe, 'thumbnail');
   const totalTime = formatTotalTime(recipe);
   const syncProblemLabel = getSyncProblemLabel(recipe);
   return (
@@ -33,12 +31,7 @@ export function RecipeCard({ recipe, cachePolicy, onPress }: RecipeCardProps): R
           )}
         </View>
         <View>
-          <RecipePicture
-            recipe={recipe}
-            source={photoSource}
-            cachePolicy={cachePolicy}
-            style={styles.picture}
-          />
+          <RecipeThumbnail recipe={recipe} cachePolicy={cachePolicy} style={styles.picture} />
           {totalTime !== null && (
             <View style={styles.totalTime}>
               <Icon name="time-outline" size={13} />

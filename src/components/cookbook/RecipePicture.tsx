@@ -7,7 +7,7 @@ import { selectByHash } from '../../utils/selectByHash';
 import { LineDrawing } from '../ui';
 import { selectRecipeDrawing } from './drawings/selectRecipeDrawing';
 
-interface RecipePictureProps extends Pick<ImageProps, 'cachePolicy' | 'placeholder'> {
+export interface RecipePictureProps extends Pick<ImageProps, 'cachePolicy' | 'placeholder'> {
   recipe: Pick<Recipe, 'id' | 'title' | 'language'>;
   source: ImageSource | null;
   style: StyleProp<ViewStyle>;

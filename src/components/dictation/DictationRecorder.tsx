@@ -3,7 +3,6 @@ import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElemen
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDictation } from '../../hooks/useDictation';
 import { useDraftActions } from '../../hooks/useDrafts';
-import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import type { SpeechSetup } from '../../hooks/useSpeechSetup';
 import { extendDraft } from '../../services/drafts/draft';
 import { spacing } from '../../theme';
@@ -11,6 +10,7 @@ import type { Draft } from '../../types/draft';
 import { findClosestLanguage } from '../../utils/languageTags';
 import { navigateBack } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
+import { ScreenWakeLock } from '../ui';
 import { AutoScrollView } from './AutoScrollView';
 import { DictationControls } from './DictationControls';
 import { DictationIntro } from './DictationIntro';
@@ -51,7 +51,7 @@ export function DictationRecorder({
   const deferredText = useDeferredValue(dictation.text);
 
   const hasModel = languages.installed.includes(language);
-  // After a first refusal Android can prompt again, so it still reports `undetermined`.
+  // After a first denial Android can prompt again, so it still reports `undetermined`.
   const isDenied =
     permission === 'denied' ||
     (permission !== 'granted' && dictation.failure === 'permissionDenied');
@@ -126,11 +126,6 @@ export function DictationRecorder({
       />
     </>
   );
-}
-
-function ScreenWakeLock(): null {
-  useScreenWakeLock();
-  return null;
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import type { Draft } from '../../types/draft';
 import { formatDuration } from '../../utils/durations';
 import { IngredientSummary } from '../recipe/IngredientSummary';
-import { StepSummary } from '../recipeForm/RowSummaries';
+import { StepSummary } from '../recipeForm/StepSummary';
 import { Badge, Card, Text } from '../ui';
 
 interface LiveCardProps {

@@ -1,16 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useLanguageDownload } from '../../hooks/useSpeechSetup';
-import type { SpeechLanguages } from '../../types/speech';
 import { getLanguageName } from '../../utils/languageNames';
 import { Banner, Button, FieldError, Text } from '../ui';
-import { LanguageList } from './LanguagePicker';
-
-interface MissingModelProps {
-  language: string;
-  languages: SpeechLanguages;
-  onSelect: (language: string) => void;
-}
+import { LanguageList, type LanguageListProps } from './LanguageList';
 
 const INSTALLATION_HINT =
   Platform.OS === 'ios'
@@ -21,8 +14,8 @@ export function MissingModel({
   language,
   languages: { installed, downloadable },
   onSelect,
-}: MissingModelProps): ReactElement {
-  const download = useLanguageDownload();
+}: LanguageListProps): ReactElement {
+  const downloadMutation = useLanguageDownload();
   const languageName = getLanguageName(language);
   const isDownloadable = downloadable.includes(language);
   const hint = isDownloadable
@@ -40,16 +33,18 @@ export function MissingModel({
         <Button
           label="Download language"
           icon="download-outline"
-          isLoading={download.isPending}
-          onPress={() => download.mutate(language)}
+          isLoading={downloadMutation.isPending}
+          onPress={() => downloadMutation.mutate(language)}
         />
       )}
-      {download.isSuccess && (
+      {downloadMutation.isSuccess && (
         <Text aria-live="polite">You can dictate as soon as your phone finishes the download.</Text>
       )}
       <FieldError
         message={
-          download.isError ? 'The download didn’t work. Check your connection and try again.' : null
+          downloadMutation.isError
+            ? 'The download didn’t work. Check your connection and try again.'
+            : null
         }
       />
       {installed.length > 0 && (

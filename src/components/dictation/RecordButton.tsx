@@ -1,8 +1,8 @@
-import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { createThemedStyles, radius } from '../../theme';
+import { playHaptic } from '../../utils/haptics';
 import { IconButton } from '../ui';
 
 interface RecordButtonProps {
@@ -21,7 +21,7 @@ export function RecordButton({
   ...buttonProps
 }: RecordButtonProps): ReactElement {
   function handlePress(): void {
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    playHaptic('mediumImpact');
     onPress();
   }
 

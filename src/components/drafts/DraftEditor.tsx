@@ -13,8 +13,8 @@ import type { Draft } from '../../types/draft';
 import { LANGUAGE_CODES } from '../../utils/languageNames';
 import { navigateBack } from '../../utils/navigation';
 import { LanguagePicker } from '../dictation/LanguagePicker';
+import { ScopeSwitch } from '../household/ScopeSwitch';
 import { RecipeForm } from '../recipeForm/RecipeForm';
-import { CookbookChoice } from './CookbookChoice';
 import { TranscriptCard } from './TranscriptCard';
 
 /** The form of a dictated, pasted or typed draft. It stores every change. */
@@ -57,7 +57,9 @@ export function DraftEditor({ initialDraft }: { initialDraft: Draft }): ReactEle
   function renderHeader(appendRow: RowActions['appendRow']): ReactElement {
     return (
       <>
-        <CookbookChoice
+        <ScopeSwitch
+          label="Save to"
+          personalLabel="My cookbook"
           householdId={householdId}
           onChange={(selectedId) => updateDraft({ householdId: selectedId })}
         />

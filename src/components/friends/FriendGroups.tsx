@@ -34,7 +34,7 @@ export function FriendGroups({ friends, incoming, outgoing }: FriendList): React
               key={friend.id}
               profile={friend}
               status={friend.shareCookbook ? 'Sharing' : 'Private'}
-              onPress={() => router.push(`/friends/${friend.id}`)}
+              onPress={() => router.navigate(`/friends/${friend.id}`)}
             />
           ))}
         </ListGroup>

@@ -25,11 +25,11 @@ export function HandleMatch({
   onRequestSent,
 }: HandleMatchProps): ReactElement {
   const { userId } = useSession();
-  const { mutate, isPending } = useSendFriendRequest();
+  const requestMutation = useSendFriendRequest();
   const status = profile.id === userId ? 'That’s you' : findStatus(friendList, profile.id);
 
   function sendRequest(): void {
-    mutate(profile.handle ?? '', {
+    requestMutation.mutate(profile.handle ?? '', {
       onSuccess() {
         showToast(`Request sent to ${profile.displayName}`);
         onRequestSent();
@@ -48,7 +48,7 @@ export function HandleMatch({
               label="Add"
               aria-label={`Add ${profile.displayName}`}
               size="small"
-              isLoading={isPending}
+              isLoading={requestMutation.isPending}
               onPress={sendRequest}
             />
           )

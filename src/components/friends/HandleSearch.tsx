@@ -12,19 +12,19 @@ export function HandleSearch({ friendList }: { friendList: FriendList }): ReactE
   const { handle: ownHandle } = useCurrentUser();
   const [text, setText] = useState('');
   const [validationMessage, setValidationMessage] = useState<string>();
-  const search = useSearchHandle();
+  const searchMutation = useSearchHandle();
 
   function handleTextChange(newText: string): void {
     setText(newText);
     setValidationMessage(undefined);
-    search.reset();
+    searchMutation.reset();
   }
 
   function submitSearch(): void {
     const { data: handle, error } = handleSchema.safeParse(text);
     setValidationMessage(error?.issues[0]?.message);
     if (handle) {
-      search.mutate(handle);
+      searchMutation.mutate(handle);
     }
   }
 
@@ -39,19 +39,32 @@ export function HandleSearch({ friendList }: { friendList: FriendList }): ReactE
             onSubmitEditing={submitSearch}
           />
         </View>
-        <Button label="Find" size="small" isDisabled={search.isPending} onPress={submitSearch} />
+        <Button
+          label="Find"
+          size="small"
+          isDisabled={searchMutation.isPending}
+          onPress={submitSearch}
+        />
       </View>
-      <FieldError message={validationMessage ?? (search.error && getErrorMessage(search.error))} />
-      {search.data?.user ? (
+      <FieldError
+        message={
+          validationMessage ?? (searchMutation.error && getErrorMessage(searchMutation.error))
+        }
+      />
+      {searchMutation.data?.user ? (
         <HandleMatch
-          profile={search.data.user}
+          profile={searchMutation.data.user}
           friendList={friendList}
           onRequestSent={() => handleTextChange('')}
         />
       ) : (
-        <Text aria-live="polite" variant="bodySmall" color={search.isSuccess ? 'ink' : 'secondary'}>
-          {search.isSuccess
-            ? `Nobody has the handle @${search.variables}. Check the spelling with your friend.`
+        <Text
+          aria-live="polite"
+          variant="bodySmall"
+          color={searchMutation.isSuccess ? 'ink' : 'secondary'}
+        >
+          {searchMutation.isSuccess
+            ? `Nobody has the handle @${searchMutation.variables}. Check the spelling with your friend.`
             : `Handles must match exactly. Yours is @${ownHandle}.`}
         </Text>
       )}

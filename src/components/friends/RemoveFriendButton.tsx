@@ -7,7 +7,7 @@ import { IconButton } from '../ui';
 
 export function RemoveFriendButton({ friend }: { friend: ApiSchemas['Profile'] }): ReactElement {
   const { dialogs } = useServices();
-  const { mutate } = useRemoveFriend();
+  const removeMutation = useRemoveFriend();
 
   async function removeFriend(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -17,7 +17,7 @@ export function RemoveFriendButton({ friend }: { friend: ApiSchemas['Profile'] }
       isDestructive: true,
     });
     if (isConfirmed) {
-      mutate(friend.id);
+      removeMutation.mutate(friend.id);
       navigateBack('/friends');
     }
   }

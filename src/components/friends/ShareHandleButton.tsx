@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { showErrorToast } from '../../hooks/showErrorToast';
-import { useServices } from '../../hooks/useServices';
 import { useCurrentUser } from '../../hooks/useSession';
+import { useShareText } from '../../hooks/useShareText';
 import { IconButton } from '../ui';
 
 export function ShareHandleButton(): ReactElement {
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const { handle } = useCurrentUser();
 
   function shareHandle(): void {
     const text = `Add me on Tellspoon. Open Menu, then Friends, and find @${handle}`;
-    shareSheet.shareText({ title: 'My Tellspoon handle', text }).catch(showErrorToast);
+    shareText({ title: 'My Tellspoon handle', text });
   }
 
   return <IconButton icon="share-outline" label="Send my handle" onPress={shareHandle} />;

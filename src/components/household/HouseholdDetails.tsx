@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { type Household, useRenameHousehold } from '../../hooks/useHousehold';
+import { useRenameHousehold, type Household } from '../../hooks/useHousehold';
 import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
 import { useSession } from '../../hooks/useSession';
 import { householdNameSchema } from '../../schemas/account';
-import { selectCookbookScope } from '../../stores/cookbookScopeStore';
 import { EditableNameRow } from '../account/EditableNameRow';
+import { openCookbook } from '../cookbook/openCookbook';
 import { ListGroup, ListRow, Text } from '../ui';
 import { InviteCard } from './InviteCard';
 import { MemberList } from './MemberList';
@@ -17,11 +17,6 @@ export function HouseholdDetails({ household }: { household: Household }): React
   const { mutateAsync: renameHousehold } = useRenameHousehold();
   const { regenerateInviteCode, deleteHousehold, isPending } = useHouseholdOwnerActions(household);
   const [isTransferOpen, setIsTransferOpen] = useState(false);
-
-  function openCookbook(): void {
-    selectCookbookScope(household.id);
-    router.dismissTo('/');
-  }
 
   return (
     <>
@@ -34,7 +29,11 @@ export function HouseholdDetails({ household }: { household: Household }): React
       <InviteCard household={household} isOwner={isOwner} />
       <MemberList household={household} />
       <ListGroup>
-        <ListRow label="Open the shared cookbook" icon="book-outline" onPress={openCookbook} />
+        <ListRow
+          label="Open the shared cookbook"
+          icon="book-outline"
+          onPress={() => openCookbook(household.id)}
+        />
         {isOwner && (
           <EditableNameRow
             label="Rename household"

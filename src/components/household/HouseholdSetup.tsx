@@ -6,8 +6,7 @@ import { householdNameSchema, inviteCodeSchema } from '../../schemas/account';
 import { spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';
-import { SingleFieldForm } from '../account/SingleFieldForm';
-import { Badge, Button, Card, Text } from '../ui';
+import { Badge, Button, Card, SingleFieldForm, Text } from '../ui';
 
 /** The join and create forms, for a user without a household. */
 export function HouseholdSetup(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import type { Household } from '../../hooks/useHousehold';
-import { useServices } from '../../hooks/useServices';
+import { useShareText } from '../../hooks/useShareText';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';
@@ -17,7 +17,7 @@ interface InviteCardProps {
 
 /** The invite code, or the reason why nobody can join. */
 export function InviteCard({ household, isOwner }: InviteCardProps): ReactElement {
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const { inviteCode } = household;
 
   function copyInviteCode(): void {
@@ -26,7 +26,7 @@ export function InviteCard({ household, isOwner }: InviteCardProps): ReactElemen
 
   function shareInviteCode(): void {
     const text = `Join ${household.name} on Tellspoon. Open Menu, then Household, and enter the code ${inviteCode}`;
-    shareSheet.shareText({ title: 'Tellspoon invite', text }).catch(showErrorToast);
+    shareText({ title: 'Tellspoon invite', text });
   }
 
   if (!household.acceptsJoins) {

@@ -17,7 +17,7 @@ export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }):
   const remainingCount = getRemainingRecipeCount(useTier(), personalRecipeCount);
   const [editedSelection, setEditedSelection] = useState<string[]>();
   const selectedIds = editedSelection ?? recipes.slice(0, remainingCount).map(({ id }) => id);
-  const { mutate, isPending } = useLeaveHousehold();
+  const leaveMutation = useLeaveHousehold();
 
   function setRecipeSelected(recipeId: string, isSelected: boolean): void {
     if (!isSelected) {
@@ -30,7 +30,7 @@ export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }):
   }
 
   function leaveHousehold(): void {
-    mutate(selectedIds, {
+    leaveMutation.mutate(selectedIds, {
       onSuccess() {
         showToast('You have left the household');
         router.dismissTo('/menu');
@@ -78,7 +78,7 @@ export function LeaveForm({ initialOptions }: { initialOptions: LeaveOptions }):
             : 'Leave now'
         }
         variant="destructive"
-        isLoading={isPending}
+        isLoading={leaveMutation.isPending}
         onPress={leaveHousehold}
       />
     </>

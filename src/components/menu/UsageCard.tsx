@@ -40,13 +40,13 @@ function QuotaMeters({ recipeCount, dictationCount }: QuotaUsage): ReactElement 
   const remainingDictationCount = Math.max(0, freeDictationCount - dictationCount);
   return (
     <>
-      <Meter
+      <QuotaMeter
         label="Recipes"
         valueText={`${recipeCount} of ${freeRecipeCount}`}
         value={recipeCount}
         max={freeRecipeCount}
       />
-      <Meter
+      <QuotaMeter
         label="Dictations"
         valueText={`${remainingDictationCount} left`}
         value={dictationCount}
@@ -56,14 +56,14 @@ function QuotaMeters({ recipeCount, dictationCount }: QuotaUsage): ReactElement 
   );
 }
 
-interface MeterProps {
+interface QuotaMeterProps {
   label: string;
   valueText: string;
   value: number;
   max: number;
 }
 
-function Meter({ label, valueText, value, max }: MeterProps): ReactElement {
+function QuotaMeter({ label, valueText, value, max }: QuotaMeterProps): ReactElement {
   const color = value >= max ? 'danger' : 'ink';
   return (
     <View style={styles.meter}>

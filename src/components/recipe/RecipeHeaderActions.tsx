@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import type { Recipe } from '../../types/recipe';
-import { ActionSheet, IconButton, type SheetAction } from '../ui';
+import { IconButton, MenuButton, type SheetAction } from '../ui';
 import { useRecipeActions } from './useRecipeActions';
 
 export function RecipeHeaderActions({ recipe }: { recipe: Recipe }): ReactElement {
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const household = useHouseholdSummary();
   const { shareRecipe, copyToHousehold, deleteRecipe } = useRecipeActions(recipe);
 
@@ -29,27 +28,13 @@ export function RecipeHeaderActions({ recipe }: { recipe: Recipe }): ReactElemen
 
   return (
     <>
-      <IconButton
-        icon="share-outline"
-        label="Share as text"
-        onPress={() => shareRecipe().catch(showErrorToast)}
-      />
+      <IconButton icon="share-outline" label="Share as text" onPress={shareRecipe} />
       <IconButton
         icon="create-outline"
         label="Edit"
         onPress={() => router.navigate(`/recipe/${recipe.id}/edit`)}
       />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        title="This recipe"
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
-        actions={menuActions}
-      />
+      <MenuButton label="More actions" sheetTitle="This recipe" actions={menuActions} />
     </>
   );
 }

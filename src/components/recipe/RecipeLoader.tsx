@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRecipe } from '../../hooks/useRecipes';
 import type { LocalRecipe } from '../../types/recipe';
-import { Button, EmptyState, ErrorState, Header, Screen, Skeleton, SkeletonGroup } from '../ui';
+import { Button, EmptyState, Header, QueryFallback, Screen, Skeleton, SkeletonGroup } from '../ui';
 
 interface RecipeLoaderProps {
   recipeId: string;
@@ -11,22 +11,11 @@ interface RecipeLoaderProps {
 
 /** Renders `children` with the recipe, or a screen with the loading, error or not-found state. */
 export function RecipeLoader({ recipeId, children }: RecipeLoaderProps): ReactElement {
-  const { data: recipe, status, refetch } = useRecipe(recipeId);
-  if (recipe) {
-    return children(recipe);
-  }
+  const query = useRecipe(recipeId);
+  if (query.data) return children(query.data);
   return (
     <Screen header={<Header />}>
-      {status === 'pending' && (
-        <SkeletonGroup>
-          <Skeleton height={36} width="70%" />
-          <Skeleton height={180} />
-          <Skeleton height={28} width="50%" />
-          <Skeleton height={180} />
-        </SkeletonGroup>
-      )}
-      {status === 'error' && <ErrorState onRetry={refetch} />}
-      {status === 'success' && (
+      <QueryFallback query={query} skeleton={<RecipeSkeleton />}>
         <EmptyState
           drawing="cookbook"
           title="This recipe is gone"
@@ -34,7 +23,18 @@ export function RecipeLoader({ recipeId, children }: RecipeLoaderProps): ReactEl
         >
           <Button label="Go to cookbook" onPress={() => router.dismissTo('/')} />
         </EmptyState>
-      )}
+      </QueryFallback>
     </Screen>
+  );
+}
+
+function RecipeSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={36} width="70%" />
+      <Skeleton height={180} />
+      <Skeleton height={28} width="50%" />
+      <Skeleton height={180} />
+    </SkeletonGroup>
   );
 }

@@ -2,6 +2,7 @@ import { showErrorToast } from '../../hooks/showErrorToast';
 import { useCopyRecipe, useDeleteRecipe } from '../../hooks/useRecipeMutations';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { useShareText } from '../../hooks/useShareText';
 import { formatRecipeText } from '../../parser';
 import { findCopyId } from '../../services/database/recipeRepository';
 import type { HouseholdSummary } from '../../types/account';
@@ -10,13 +11,14 @@ import { navigateBack, openRecipe } from '../../utils/navigation';
 import { showToast } from '../../utils/toast';
 
 interface RecipeActions {
-  shareRecipe: () => Promise<void>;
+  shareRecipe: () => void;
   copyToHousehold: (household: HouseholdSummary) => Promise<void>;
   deleteRecipe: () => Promise<void>;
 }
 
 export function useRecipeActions(recipe: Recipe): RecipeActions {
-  const { dialogs, shareSheet } = useServices();
+  const { dialogs } = useServices();
+  const shareText = useShareText();
   const { database } = useSession();
   const copyMutation = useCopyRecipe();
   const deleteMutation = useDeleteRecipe();
@@ -39,8 +41,7 @@ export function useRecipeActions(recipe: Recipe): RecipeActions {
   }
 
   return {
-    shareRecipe: () =>
-      shareSheet.shareText({ title: recipe.title, text: formatRecipeText(recipe) }),
+    shareRecipe: () => shareText({ title: recipe.title, text: formatRecipeText(recipe) }),
 
     async copyToHousehold(household) {
       const existingCopyId = await findCopyId(database, recipe.id, household.id);

@@ -11,8 +11,8 @@ import type { RowPosition } from '../../utils/recipeRows';
 import { IngredientSummary } from '../recipe/IngredientSummary';
 import { Icon, Touchable } from '../ui';
 import { FieldErrors } from './FieldErrors';
-import { StepSummary } from './RowSummaries';
 import { getRowFieldPaths, SECTIONS } from './sections';
+import { StepSummary } from './StepSummary';
 
 interface CollapsedRowProps extends RowPosition {
   isLast: boolean;

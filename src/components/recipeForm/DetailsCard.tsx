@@ -7,8 +7,8 @@ import { LIMITS } from '../../utils/limits';
 import { Card, Stepper, Text } from '../ui';
 import { FieldErrors } from './FieldErrors';
 import { PhotoField, type PhotoFieldProps } from './PhotoField';
-import { RuledField } from './RuledField';
 import { TagsField } from './TagsField';
+import { UnderlinedField } from './UnderlinedField';
 
 interface DetailsCardProps extends PhotoFieldProps {
   householdId: string | null;
@@ -18,7 +18,7 @@ export function DetailsCard({ householdId, ...photoProps }: DetailsCardProps): R
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <RuledField
+        <UnderlinedField
           name="title"
           label="Title"
           placeholder="Name your dish"
@@ -75,7 +75,7 @@ function MinutesField({
   label: string;
 }): ReactElement {
   return (
-    <RuledField
+    <UnderlinedField
       name={name}
       label={`${label} min`}
       aria-label={`${label} minutes`}

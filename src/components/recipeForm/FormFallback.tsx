@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, ErrorState, Header, Screen, Skeleton, SkeletonGroup } from '../ui';
+import { Button, EmptyState, Header, QueryFallback, Screen, Skeleton, SkeletonGroup } from '../ui';
 
 interface FormFallbackProps {
   title: string;
@@ -13,18 +13,20 @@ interface FormFallbackProps {
 export function FormFallback({ title, query, missingMessage }: FormFallbackProps): ReactElement {
   return (
     <Screen header={<Header title={title} />}>
-      {query.isPending && (
-        <SkeletonGroup>
-          <Skeleton height={240} />
-          <Skeleton height={160} />
-        </SkeletonGroup>
-      )}
-      {query.isError && <ErrorState onRetry={query.refetch} />}
-      {query.isSuccess && (
+      <QueryFallback query={query} skeleton={<FormSkeleton />}>
         <EmptyState drawing="cookbook" title="Nothing here" message={missingMessage}>
           <Button label="Open cookbook" onPress={() => router.dismissTo('/')} />
         </EmptyState>
-      )}
+      </QueryFallback>
     </Screen>
+  );
+}
+
+function FormSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={240} />
+      <Skeleton height={160} />
+    </SkeletonGroup>
   );
 }

@@ -16,12 +16,8 @@ import { useListScroller } from '../../hooks/useListScroller';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useRecipeRows, type RowActions } from '../../hooks/useRecipeRows';
 import { useSession } from '../../hooks/useSession';
-import {
-  createRecipeCard,
-  createRecipeFormSchema,
-  type RecipeCard,
-  type RecipeFormValues,
-} from '../../schemas/recipeForm';
+import { createRecipeCard, type RecipeCard, type RecipeFormValues } from '../../schemas/recipeForm';
+import { createRecipeFormSchema } from '../../schemas/recipeFormValidation';
 import { showToast } from '../../utils/toast';
 import { FormHeader, Screen } from '../ui';
 import { DetailsCard } from './DetailsCard';

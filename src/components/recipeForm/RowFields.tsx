@@ -10,8 +10,8 @@ import {
 } from '../../schemas/recipeFormRows';
 import { spacing } from '../../theme';
 import { Text } from '../ui';
-import { TimerBadge } from './RowSummaries';
-import { RuledField, RuledInput } from './RuledField';
+import { TimerBadge } from './StepSummary';
+import { UnderlinedField, UnderlinedInput } from './UnderlinedField';
 
 interface IngredientFieldsProps {
   index: number;
@@ -34,14 +34,14 @@ export function IngredientFields({
   } as const;
   return (
     <>
-      <RuledField
+      <UnderlinedField
         {...sharedProps}
         name={`ingredients.${index}.name`}
         label="Ingredient"
         autoFocus={focusedField === 'name'}
       />
       <View style={styles.row}>
-        <RuledField
+        <UnderlinedField
           {...sharedProps}
           name={`ingredients.${index}.quantityText`}
           label="Quantity"
@@ -51,7 +51,7 @@ export function IngredientFields({
           autoFocus={focusedField === 'quantityText'}
           containerStyle={[styles.narrowField, { minWidth }]}
         />
-        <RuledField
+        <UnderlinedField
           {...sharedProps}
           name={`ingredients.${index}.unitText`}
           label="Unit"
@@ -60,7 +60,7 @@ export function IngredientFields({
           autoFocus={focusedField === 'unitText'}
           containerStyle={[styles.narrowField, { minWidth }]}
         />
-        <RuledField
+        <UnderlinedField
           {...sharedProps}
           name={`ingredients.${index}.note`}
           label="Note"
@@ -95,7 +95,7 @@ export function IngredientLineField({
   }
 
   return (
-    <RuledInput
+    <UnderlinedInput
       label="New ingredient"
       placeholder="2 cups flour, sifted"
       value={line}
@@ -114,7 +114,7 @@ export function StepFields({ index, language }: { index: number; language: strin
   const timerSeconds = getRowTimerSeconds(row, language);
   return (
     <>
-      <RuledField
+      <UnderlinedField
         name={`steps.${index}.text`}
         label={`Step ${index + 1}`}
         multiline

@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
@@ -8,6 +7,7 @@ import DraggableFlatList, {
 import type { ListScroller } from '../../hooks/useListScroller';
 import type { RecipeRows } from '../../hooks/useRecipeRows';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { playHaptic } from '../../utils/haptics';
 import { getDragPositions, type RowPosition, type RowSection } from '../../utils/recipeRows';
 import { AddButton, Text } from '../ui';
 import { EditableRow } from './EditableRow';
@@ -120,8 +120,8 @@ export const RowList = memo(function RowList({
         }
         ListFooterComponent={renderAddButton('steps')}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
-        onDragBegin={() => Haptics.selectionAsync()}
-        onPlaceholderIndexChange={() => Haptics.selectionAsync()}
+        onDragBegin={() => playHaptic('selection')}
+        onPlaceholderIndexChange={() => playHaptic('selection')}
         onDragEnd={handleDragEnd}
         initialNumToRender={20}
         windowSize={5}

@@ -3,16 +3,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useRecipeTags } from '../../hooks/useRecipes';
-import {
-  getTagsError,
-  mergeTags,
-  TAG_SEPARATOR_PATTERN,
-  type RecipeFormValues,
-} from '../../schemas/recipeForm';
+import { mergeTags, TAG_SEPARATOR_PATTERN, type RecipeFormValues } from '../../schemas/recipeForm';
+import { getTagsError } from '../../schemas/recipeFormValidation';
 import { spacing } from '../../theme';
 import { Chip } from '../ui';
 import { FieldErrors } from './FieldErrors';
-import { RuledField } from './RuledField';
+import { UnderlinedField } from './UnderlinedField';
 
 const COMMON_TAGS = 'Dinner, Lunch, Breakfast, Dessert, Quick, Vegetarian, Baking, Soup';
 const MAX_SUGGESTION_COUNT = 8;
@@ -42,7 +38,7 @@ export function TagsField({ householdId }: { householdId: string | null }): Reac
 
   return (
     <View style={styles.field}>
-      <RuledField
+      <UnderlinedField
         name="tagInput"
         label="Tags"
         placeholder="Add a tag"

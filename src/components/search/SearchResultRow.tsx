@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { createThemedStyles, radius, spacing, useIsLargeText } from '../../theme';
 import type { SearchField, SearchResult } from '../../types/search';
 import { formatTotalTime } from '../../utils/durations';
 import { formatTagSummary } from '../../utils/formatTagSummary';
 import { openRecipe } from '../../utils/navigation';
-import { RecipePicture } from '../cookbook/RecipePicture';
+import { RecipeThumbnail } from '../cookbook/RecipeThumbnail';
 import { HighlightedText, Icon, Text, Touchable } from '../ui';
 
 interface SearchResultRowProps {
@@ -20,15 +19,12 @@ export function SearchResultRow({
 }: SearchResultRowProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const photoSource = usePhotoSource(recipe, 'thumbnail');
   const description = [formatTotalTime(recipe), formatTagSummary(recipe.tags)]
     .filter(Boolean)
     .join(' · ');
   return (
     <Touchable onPress={() => openRecipe(recipe)} style={styles.row}>
-      {!isLargeText && (
-        <RecipePicture recipe={recipe} source={photoSource} style={styles.picture} />
-      )}
+      {!isLargeText && <RecipeThumbnail recipe={recipe} style={styles.picture} />}
       <View style={styles.text}>
         {field === 'title' ? (
           <>

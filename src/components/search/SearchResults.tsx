@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useRecipeSearch } from '../../hooks/useRecipeSearch';
-import { EmptyState, ErrorState, Skeleton, SkeletonGroup } from '../ui';
+import { useRecipeSearch } from '../../hooks/useRecipes';
+import { EmptyState, QueryFallback, Skeleton, SkeletonGroup } from '../ui';
 import { SearchResultList } from './SearchResultList';
 
 /** Few enough results per group that the later groups stay close to the top. */
@@ -11,7 +11,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   // "Show more" raises the limit for one query only.
   const [pagination, setPagination] = useState({ query, limit: INITIAL_LIMIT });
   const limit = pagination.query === query ? pagination.limit : INITIAL_LIMIT;
-  const search = useRecipeSearch(query, limit);
+  const searchQuery = useRecipeSearch(query, limit);
 
   function renderEmptyState(): ReactElement {
     if (query === '') {
@@ -23,31 +23,33 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         />
       );
     }
-    if (search.isError) return <ErrorState onRetry={search.refetch} />;
-    if (search.isPending || search.isPlaceholderData) {
-      return (
-        <SkeletonGroup>
-          <Skeleton height={26} width="40%" />
-          <Skeleton height={76} />
-          <Skeleton height={76} />
-        </SkeletonGroup>
-      );
-    }
     return (
-      <EmptyState
-        drawing="search"
-        title="No recipes found"
-        message={`Nothing matches “${query}”. Check the spelling, or try a shorter word.`}
-      />
+      <QueryFallback query={searchQuery} skeleton={<SearchSkeleton />}>
+        <EmptyState
+          drawing="search"
+          title="No recipes found"
+          message={`Nothing matches “${query}”. Check the spelling, or try a shorter word.`}
+        />
+      </QueryFallback>
     );
   }
 
   return (
     <SearchResultList
       query={query}
-      groups={query === '' ? [] : (search.data ?? [])}
+      groups={query === '' ? [] : (searchQuery.data ?? [])}
       emptyState={renderEmptyState()}
       onShowMore={() => setPagination({ query, limit: limit + LIMIT_INCREMENT })}
     />
+  );
+}
+
+function SearchSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={26} width="40%" />
+      <Skeleton height={76} />
+      <Skeleton height={76} />
+    </SkeletonGroup>
   );
 }

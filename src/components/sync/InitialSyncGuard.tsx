@@ -8,22 +8,22 @@ interface InitialSyncGuardProps {
   children: ReactElement;
 }
 
-/** Withholds an empty state until the first pull completes: the server may still have records. */
+/** Defers an empty state until the first pull completes: the server may still have records. */
 export function InitialSyncGuard({
   skeleton,
   offlineMessage,
   children,
 }: InitialSyncGuardProps): ReactElement {
   const { hasSynced, isOffline, hasServerError } = useSyncStatus();
-  const retrySync = useRetrySync();
+  const syncMutation = useRetrySync();
   if (hasSynced) return children;
   if (!isOffline) return skeleton;
   return (
     <ErrorState
       isOffline={!hasServerError}
       message={hasServerError ? undefined : offlineMessage}
-      isRetrying={retrySync.isPending}
-      onRetry={retrySync.mutate}
+      isRetrying={syncMutation.isPending}
+      onRetry={syncMutation.mutate}
     />
   );
 }

@@ -13,12 +13,12 @@ export function NextNoticeBanner(): ReactElement | null {
 }
 
 export function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
-  const dismissNotice = useDismissNotice();
+  const dismissMutation = useDismissNotice();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isRestorable = notice.kind === 'changedElsewhere';
   const dismissAction = {
     label: 'Dismiss',
-    onPress: () => showOutcomeToast(dismissNotice.mutateAsync(notice.id)),
+    onPress: () => showOutcomeToast(dismissMutation.mutateAsync(notice.id)),
   };
   const viewAction = { label: 'View other version', onPress: () => setIsSheetOpen(true) };
   return (

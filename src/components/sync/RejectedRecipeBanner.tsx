@@ -21,8 +21,8 @@ export function RejectedRecipeBanner({
   onCopySaved,
 }: RejectedRecipeBannerProps): ReactElement | null {
   const runConfirmedAction = useConfirmedAction();
-  const discardRecipe = useDiscardRejectedRecipe();
-  const keepRecipe = useKeepRejectedRecipe();
+  const discardMutation = useDiscardRejectedRecipe();
+  const keepMutation = useKeepRejectedRecipe();
   const retryAction = useRetryAction();
   if (recipe.rejectionReason === null) return null;
 
@@ -32,7 +32,7 @@ export function RejectedRecipeBanner({
       message: `Your latest changes to “${recipe.title}” will be lost. If it’s a new recipe, it will be deleted.`,
       confirmLabel: 'Discard',
       isDestructive: true,
-      onConfirm: () => discardRecipe.mutateAsync(recipe.id),
+      onConfirm: () => discardMutation.mutateAsync(recipe.id),
       successMessage: 'Changes discarded',
     });
   }
@@ -45,10 +45,10 @@ export function RejectedRecipeBanner({
       case 'not_found':
         return {
           label: 'Save to my cookbook',
-          isLoading: keepRecipe.isPending,
+          isLoading: keepMutation.isPending,
           onPress: () =>
             showOutcomeToast(
-              keepRecipe.mutateAsync(recipe).then(onCopySaved),
+              keepMutation.mutateAsync(recipe).then(onCopySaved),
               'Saved to your cookbook'
             ),
         };

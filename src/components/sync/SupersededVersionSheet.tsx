@@ -20,15 +20,15 @@ export function SupersededVersionSheet({
   isOpen,
   onClose,
 }: SupersededVersionSheetProps): ReactElement {
-  const restoreNotice = useRestoreNotice();
+  const restoreMutation = useRestoreNotice();
   return (
     <Sheet title="The other version" isOpen={isOpen} onClose={onClose}>
       <VersionComparison supersededRecipe={notice.recipe} />
       <Button
         label="Restore this version"
         icon="arrow-undo-outline"
-        isLoading={restoreNotice.isPending}
-        onPress={() => showOutcomeToast(restoreNotice.mutateAsync(notice), 'Version restored')}
+        isLoading={restoreMutation.isPending}
+        onPress={() => showOutcomeToast(restoreMutation.mutateAsync(notice), 'Version restored')}
       />
     </Sheet>
   );

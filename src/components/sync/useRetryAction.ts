@@ -2,6 +2,6 @@ import { useRetrySync } from '../../hooks/useSync';
 import type { BannerAction } from '../ui';
 
 export function useRetryAction(): BannerAction {
-  const retrySync = useRetrySync();
-  return { label: 'Retry', isLoading: retrySync.isPending, onPress: retrySync.mutate };
+  const syncMutation = useRetrySync();
+  return { label: 'Retry', isLoading: syncMutation.isPending, onPress: syncMutation.mutate };
 }

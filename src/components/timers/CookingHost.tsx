@@ -2,7 +2,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { usePersistedStore } from '../../hooks/usePersistedStore';
-import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
 import {
   useNotificationTaps,
   useTimerAlarm,
@@ -13,6 +12,7 @@ import { useTimers } from '../../hooks/useTimers';
 import { getTimerStatus, isAlarmDue } from '../../services/timers/timer';
 import { removeExpiredProgress, useCookingProgressStore } from '../../stores/cookingProgressStore';
 import { useTimerClockStore, useTimerStore } from '../../stores/timerStore';
+import { ScreenWakeLock } from '../ui';
 import { FinishedTimerOverlay } from './FinishedTimerOverlay';
 
 /** Restores the account's timers and cooking progress, and runs the timers. Mount it once. */
@@ -52,9 +52,4 @@ function TimerEffects(): ReactElement | null {
   );
   // Without notifications only the in-app alarm rings, and auto-lock would suspend it.
   return permission === 'denied' && hasPendingAlarm ? <ScreenWakeLock /> : null;
-}
-
-function ScreenWakeLock(): null {
-  useScreenWakeLock();
-  return null;
 }

@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 import { pauseTimer, resumeTimer } from '../../services/timers/timer';
 import { updateTimer } from '../../stores/timerStore';
 import type { Timer } from '../../types/cooking';
-import { IconButton } from '../ui';
-import type { ButtonVariant } from '../ui/buttonVariants';
+import { IconButton, type IconButtonProps } from '../ui';
 
-interface PauseButtonProps {
+interface PauseButtonProps extends Pick<IconButtonProps, 'variant' | 'size'> {
   timer: Timer;
-  variant?: ButtonVariant;
-  size?: number;
 }
 
 /** Pauses a running timer, or resumes a paused one. */

@@ -15,7 +15,6 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   onChangeText,
-  onBlur,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
@@ -30,10 +29,6 @@ export function FormTextField<Values extends FieldValues, Output>({
           onChangeText={(text) => {
             field.onChange(text);
             onChangeText?.(text);
-          }}
-          onBlur={(event) => {
-            field.onBlur();
-            onBlur?.(event);
           }}
           {...props}
         />

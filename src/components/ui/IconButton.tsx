@@ -9,7 +9,7 @@ import {
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: IconName;
   /** The accessible name. */
   label: string;

@@ -3,10 +3,7 @@ import { Switch } from 'react-native';
 import { useColors } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'label' | 'description' | 'icon' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'description' | 'isDisabled'> {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
-export interface TextFieldProps extends BaseInputProps {
+export interface TextFieldProps extends Omit<BaseInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   hint?: string;
   error?: string;
   prefix?: string;
-  containerStyle?: StyleProp<ViewStyle>;
 }
 
 export function TextField({
@@ -18,15 +17,12 @@ export function TextField({
   hint,
   error,
   prefix,
-  containerStyle,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.container, containerStyle]}>
+    <View style={styles.container}>
       <Text aria-hidden variant="label">
         {label}
       </Text>
@@ -34,14 +30,8 @@ export function TextField({
         {prefix ? <Text color="secondary">{prefix}</Text> : null}
         <BaseInput
           aria-label={label}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           {...inputProps}
         />
       </View>

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { buildIngredient, buildRecipe } from '../../../support/factories';
 import { pressButton } from '../../../support/pressElement';
-import { flushAsyncWork, renderApp } from '../../../support/renderApp';
+import { renderApp } from '../../../support/renderApp';
+import { typeText } from '../../../support/typeText';
 
 const croquettes = buildRecipe({
   title: 'Croquetas de Jamón',
@@ -9,9 +10,8 @@ const croquettes = buildRecipe({
   transcript: 'My aunt added cumin, but I never do.',
 });
 
-async function enterQuery(query) {
-  fireEvent.changeText(screen.getByRole('searchbox'), query);
-  await flushAsyncWork();
+function enterQuery(query) {
+  return typeText('Search recipes', query);
 }
 
 it.each([

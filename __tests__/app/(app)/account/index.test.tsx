@@ -1,15 +1,16 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { createRecipe } from '../../../../src/services/recipes/recipeActions';
 import { buildPaidUser } from '../../../support/accountFactories';
 import { buildRecipeContent, buildUser } from '../../../support/factories';
 import { pressButton } from '../../../support/pressElement';
 import { renderApp } from '../../../support/renderApp';
+import { typeText } from '../../../support/typeText';
 
 const url = '/account';
 
 async function changeName(name: string) {
   await pressButton('Change your name');
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await typeText('Name', name);
   await pressButton('Save');
 }
 

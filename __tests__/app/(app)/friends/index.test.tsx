@@ -4,6 +4,7 @@ import { buildFriendList, buildProfile } from '../../../support/accountFactories
 import { buildUser } from '../../../support/factories';
 import { pressButton } from '../../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
+import { typeText } from '../../../support/typeText';
 
 const url = '/friends';
 const robin = buildProfile('Robin');
@@ -16,7 +17,7 @@ function renderFriends(friendList = {}) {
 }
 
 async function searchHandle(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Friend’s handle'), text);
+  await typeText('Friend’s handle', text);
   await pressButton('Find');
 }
 
@@ -80,7 +81,7 @@ describe('handle search', () => {
     expect(screen.getByRole('button', { name: 'Add Robin' })).toBeEnabled();
   });
 
-  it('says when nobody has the handle', async () => {
+  it('reports a handle that has no match', async () => {
     const { api } = await renderFriends();
     api.stub('get', '/friends/search', { user: null });
 
@@ -89,7 +90,7 @@ describe('handle search', () => {
     expect(screen.getByText(/Nobody has the handle @rob\./)).toBeOnTheScreen();
   });
 
-  it('explains an impossible handle without a request', async () => {
+  it('rejects an invalid handle without a request', async () => {
     const { api } = await renderFriends();
 
     await searchHandle('Robin Lee');
@@ -162,7 +163,7 @@ it('sends the user’s handle through the share sheet', async () => {
   );
 });
 
-it('shows the offline state when the server takes 10 seconds', async () => {
+it('shows the offline state after a 10-second timeout', async () => {
   await renderApp({
     url,
     prepare: ({ services }) => services.networkMonitor.store.setState({ mode: 'unresponsive' }),

@@ -1,10 +1,11 @@
 import { setStringAsync } from 'expo-clipboard';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { inviteCodeSchema } from '../../../../src/schemas/account';
 import { buildHousehold, buildPaidUser, buildProfile } from '../../../support/accountFactories';
 import { buildUser } from '../../../support/factories';
 import { pressButton } from '../../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
+import { typeText } from '../../../support/typeText';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -24,7 +25,7 @@ function renderHousehold(household, user = sam) {
 }
 
 async function submitInviteCode(inviteCode: string) {
-  fireEvent.changeText(screen.getByLabelText('Invite code'), inviteCode);
+  await typeText('Invite code', inviteCode);
   await pressButton('Join household');
 }
 
@@ -46,13 +47,13 @@ describe('without a household', () => {
     const { api } = await renderHousehold(null, buildPaidUser('trial'));
     api.stub('post', '/household', ({ body }) => ({ ...buildHousehold(sam), ...body }));
 
-    fireEvent.changeText(screen.getByLabelText('Household name'), 'Flat 4');
+    await typeText('Household name', 'Flat 4');
     await pressButton('Create household');
 
     expect(screen.getByRole('heading', { name: 'Flat 4' })).toBeOnTheScreen();
   });
 
-  it('joins with a code as people type it', async () => {
+  it('joins with the normalized invite code', async () => {
     const { api } = await renderHousehold(null);
     api.stub('post', '/household/join', joinedHousehold);
 
@@ -66,7 +67,7 @@ describe('without a household', () => {
 
   it('keeps a typed code through a failed refetch', async () => {
     const { api, services } = await renderHousehold(null);
-    fireEvent.changeText(screen.getByLabelText('Invite code'), 'K7MP');
+    await typeText('Invite code', 'K7MP');
     api.stubError('get', '/household', 'offline');
     services.changeSocket.emitChanged();
     await flushAsyncWork();
@@ -153,7 +154,7 @@ describe('as the owner', () => {
     api.stub('patch', '/household', ({ body }) => ({ ...ownedHousehold, ...body }));
 
     await pressButton('Rename household');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Flat 4');
+    await typeText('Name', 'Flat 4');
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Flat 4' })).toBeOnTheScreen();
@@ -194,14 +195,14 @@ describe('as the owner', () => {
     expect(screen.getByRole('button', { name: 'Join household' })).toBeOnTheScreen();
   });
 
-  it('is told that invites are paused after a lapse', async () => {
+  it('shows that invites are paused after a lapse', async () => {
     await renderHousehold({ ...ownedHousehold, acceptsJoins: false });
 
     expect(screen.getByText('Invites are paused')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Copy code' })).toBeNull();
   });
 
-  it('is told when the household is full', async () => {
+  it('shows that the household is full', async () => {
     const members = Array.from({ length: 11 }, (_, index) => buildProfile(`Cook${index}`));
 
     await renderHousehold(buildHousehold(sam, ...members));

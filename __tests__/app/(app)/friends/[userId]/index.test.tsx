@@ -158,7 +158,7 @@ describe('a friend’s recipe', () => {
     expect(placeholders.filter(Boolean)).toEqual([]);
   });
 
-  it('does not reappear during a refetch after the server refused it', async () => {
+  it('does not reappear during a refetch after the server rejected it', async () => {
     const context = await renderCookbook();
     context.api.stubError('get', '/recipes/{recipeId}', 'not_shared');
     await pressButton(/Focaccia/);

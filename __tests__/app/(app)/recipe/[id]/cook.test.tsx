@@ -5,7 +5,7 @@ import { buildRecipe, buildStep } from '../../../../support/factories';
 import { pressButton, pressElement } from '../../../../support/pressElement';
 import { renderApp } from '../../../../support/renderApp';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake');
 
 const recipe = buildRecipe({
   servings: 2,

@@ -104,7 +104,7 @@ describe('scaling', () => {
     });
   });
 
-  it('keeps step text, times and notes, and says so', async () => {
+  it('leaves step text, times and notes unscaled, with a notice', async () => {
     await renderRecipe({
       servings: 1,
       cookMin: 20,

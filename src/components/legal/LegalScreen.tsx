@@ -4,7 +4,7 @@ import { spacing } from '../../theme';
 import { Header, Screen, Text } from '../ui';
 import type { LegalDocument } from './legalDocuments';
 
-export function LegalPage({ title, summary, sections }: LegalDocument): ReactElement {
+export function LegalScreen({ title, summary, sections }: LegalDocument): ReactElement {
   return (
     <Screen header={<Header title={title} />} contentStyle={styles.content}>
       <Text variant="bodyLarge">{summary}</Text>

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { hasErrorReason } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { spacing } from '../../theme';
-import { ErrorState, Skeleton, SkeletonGroup } from '../ui';
+import { ErrorState } from './ErrorState';
+import { Skeleton, SkeletonGroup } from './Skeleton';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
@@ -13,8 +14,8 @@ interface QueryContentProps<Data> {
 }
 
 /**
- * Renders the data of `query`, or its loading or error state. A failed refetch hides `children`
- * without unmounting them, so that their forms keep the user's input.
+ * Renders the data of `query`, or its loading, offline or error state. A failed refetch hides
+ * `children` without unmounting them, so that their forms keep the user's input.
  */
 export function QueryContent<Data>({
   query,

@@ -7,9 +7,8 @@ import { BillingError } from '../../services/device/billing';
 import { spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import type { PaywallReason } from '../../utils/paywall';
-import { QueryContent } from '../account/QueryContent';
 import { LegalLinks } from '../legal/LegalLinks';
-import { Badge, Banner, Header, Screen, Text } from '../ui';
+import { Badge, Banner, Header, QueryContent, Screen, Text } from '../ui';
 import { BenefitList } from './BenefitList';
 import { PurchaseOptions } from './PurchaseOptions';
 import { TypeInsteadButton } from './TypeInsteadButton';
@@ -21,7 +20,7 @@ const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
   household: 'Hosting a household is part of Pro.',
 };
 
-export function Paywall({ reason }: { reason?: PaywallReason }): ReactElement {
+export function PaywallScreen({ reason }: { reason?: PaywallReason }): ReactElement {
   const tier = useTier();
   const { name, detail } = useTierStatus();
   const offerQuery = useOffer();

@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { spacing } from '../../theme';
-import { Button, FormTextField, type TextField } from '../ui';
+import { Button } from './Button';
+import { FormTextField } from './FormTextField';
+import type { TextFieldProps } from './TextField';
 
-interface SingleFieldFormProps extends Omit<ComponentProps<typeof TextField>, 'ref'> {
+interface SingleFieldFormProps extends Omit<TextFieldProps, 'ref'> {
   schema: z.ZodType<string, string>;
   submitLabel: string;
   /** Receives the output of `schema`. A rejection is shown as the field's error. */

@@ -5,21 +5,21 @@ import type { RecipeFormValues } from '../../schemas/recipeForm';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { BaseInput, Text, type BaseInputProps } from '../ui';
 
-interface RuledInputProps extends BaseInputProps {
+interface UnderlinedInputProps extends BaseInputProps {
   label: string;
   isInvalid?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
 /** An input with a caption above it and a line below it. */
-export function RuledInput({
+export function UnderlinedInput({
   label,
   isInvalid,
   containerStyle,
   style,
   onFocus,
   ...inputProps
-}: RuledInputProps): ReactElement {
+}: UnderlinedInputProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -43,18 +43,18 @@ export function RuledInput({
   );
 }
 
-interface RuledFieldProps extends RuledInputProps {
+interface UnderlinedFieldProps extends UnderlinedInputProps {
   name: FieldPathByValue<RecipeFormValues, string>;
 }
 
-/** A `RuledInput` bound to the form. `FieldErrors` displays its error, at the parent's width. */
-export function RuledField({ name, ...inputProps }: RuledFieldProps): ReactElement {
+/** An `UnderlinedInput` bound to the form. `FieldErrors` displays its error, at the parent's width. */
+export function UnderlinedField({ name, ...inputProps }: UnderlinedFieldProps): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController<RecipeFormValues, typeof name>({ name });
   return (
-    <RuledInput
+    <UnderlinedInput
       ref={ref}
       value={value}
       onChangeText={onChange}

@@ -1,0 +1,7 @@
+import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
+
+/** `useScreenWakeLock` for a condition: the display stays on while this is rendered. */
+export function ScreenWakeLock(): null {
+  useScreenWakeLock();
+  return null;
+}
