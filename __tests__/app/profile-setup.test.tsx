@@ -1,8 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { buildUser } from '../support/factories';
-import { pressButton } from '../support/pressElement';
+import { pressButton, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { typeText } from '../support/typeText';
 
 const newUser = { handle: null, displayName: null };
 

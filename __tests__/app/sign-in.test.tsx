@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { buildUser } from '../support/factories';
-import { pressButton, pressElement } from '../support/pressElement';
+import { pressButton, pressElement, typeText } from '../support/interactions';
 import { flushAsyncWork, renderApp } from '../support/renderApp';
-import { typeText } from '../support/typeText';
 
 const signInResponse = { token: 'new-token', user: buildUser() };
 

@@ -70,6 +70,18 @@ it.each([
   expect(submitValues(buildValues({ steps: [step] })).steps[0].timerSeconds).toBe(expected);
 });
 
+it('saves a range as its lower bound, with the range in the note', () => {
+  const values = buildIngredientValues({ quantityText: '2-3', unitText: 'tsp', note: 'fine' });
+
+  expect(submitValues(values).ingredients[0]).toMatchObject({ quantity: 2, note: '2-3 tsp, fine' });
+});
+
+it('counts a range toward the length of the note', () => {
+  const values = buildIngredientValues({ quantityText: '2-3', note: 'a'.repeat(200) });
+
+  expect(getErrorPaths(values)).toEqual(['ingredients.0.note']);
+});
+
 it('omits blank rows', () => {
   const values = buildValues({
     ingredients: [parseIngredientRow('', 'en')],
@@ -119,7 +131,7 @@ it.each([
   ['quantityText', '0'],
   ['quantityText', '-2'],
   ['quantityText', '1/0'],
-  ['quantityText', '2-3'],
+  ['quantityText', '3-2'],
   ['quantityText', '1000001'],
   ['unitText', 'a'.repeat(25)],
   ['name', ''],

@@ -42,7 +42,7 @@ export interface RecipeRows {
 
 /** `rowIds` and `actions` keep their identity while rows open and close. */
 export function useRecipeRows(
-  { control, getValues }: UseFormReturn<RecipeFormValues>,
+  { control, getValues, trigger }: UseFormReturn<RecipeFormValues>,
   language: string
 ): RecipeRows {
   const {
@@ -92,7 +92,7 @@ export function useRecipeRows(
       }
     }
 
-    /** Also deletes a row that was left blank. */
+    /** Also deletes a row that was left blank, and validates the others. */
     function activateRow(nextRow: RecipeRows['activeRow']): void {
       for (const section of ['ingredients', 'steps'] as const) {
         const index = getValues(section).findIndex(
@@ -102,6 +102,7 @@ export function useRecipeRows(
       }
       setActiveRow(nextRow);
       setRemoval(null);
+      void trigger(['ingredients', 'steps']);
     }
 
     function addBlankRow(section: RowSection): void {
@@ -134,6 +135,7 @@ export function useRecipeRows(
     };
   }, [
     getValues,
+    trigger,
     language,
     insertIngredient,
     moveIngredient,

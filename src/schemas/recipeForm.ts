@@ -1,8 +1,9 @@
-import { parseQuantity, parseUnit, type ParsedRecipe } from '../parser';
+import { parseQuantity, type ParsedRecipe } from '../parser';
 import type { RecipeContent } from '../types/recipe';
 import {
   createIngredientRow,
   createStepRow,
+  getRowIngredient,
   getRowTimerSeconds,
   type IngredientRow,
   type StepRow,
@@ -65,16 +66,7 @@ export function createRecipeCard(values: RecipeFormValues, language: string): Re
     tags: mergeTags(values.tags, values.tagInput),
     ingredients: values.ingredients
       .filter((row) => row.name !== '')
-      .map(({ rowId, quantityText, unitText, name, note, initial }) => ({
-        id: rowId,
-        quantity:
-          quantityText === initial.quantityText
-            ? initial.quantity
-            : parseQuantity(quantityText, language),
-        unit: unitText === initial.unitText ? initial.unit : parseUnit(unitText, language),
-        name,
-        note: note || null,
-      })),
+      .map((row) => ({ id: row.rowId, ...getRowIngredient(row, language) })),
     steps: values.steps
       .filter((row) => row.text !== '')
       .map((row) => ({

@@ -2,7 +2,9 @@ import {
   formatQuantity,
   formatUnit,
   parseIngredientLine,
+  parseQuantity,
   parseTimerSeconds,
+  parseUnit,
   type ParsedIngredient,
   type ParsedStep,
 } from '../parser';
@@ -79,6 +81,29 @@ export function formatIngredientRow(row: IngredientRow): string {
 
 export function getRowText(row: FormRow): string {
   return 'text' in row ? row.text.trim() : formatIngredientRow(row);
+}
+
+/** Like the parser, stores a range as its lower bound, with the whole range at the start of `note`. */
+export function getRowIngredient(row: IngredientRow, language: string): ParsedIngredient {
+  const { quantityText, unitText, name, note, initial } = row;
+  const unit = unitText === initial.unitText ? initial.unit : parseUnit(unitText, language);
+  const quantity =
+    quantityText === initial.quantityText
+      ? initial.quantity
+      : parseQuantity(quantityText, language);
+  const lowerBound = quantity === null ? parseLowerBound(quantityText, language) : null;
+  if (lowerBound === null) return { quantity, unit, name, note: note || null };
+
+  const rangeNote = [formatRowAmount(row), note].filter(Boolean).join(', ');
+  return { quantity: lowerBound, unit, name, note: rangeNote };
+}
+
+/** Returns null unless `text` is an ascending range, such as "2-3". */
+function parseLowerBound(text: string, language: string): number | null {
+  const bounds = text.split(/[-–]/).map((boundText) => parseQuantity(boundText, language));
+  const [lowerBound, upperBound] = bounds;
+  const isRange = bounds.length === 2 && lowerBound && upperBound && lowerBound < upperBound;
+  return isRange ? lowerBound : null;
 }
 
 /** The initial timer stays until an edit changes the duration that the text states. */

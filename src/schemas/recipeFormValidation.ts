@@ -3,7 +3,12 @@ import { parseQuantity } from '../parser';
 import { LIMITS } from '../utils/limits';
 import { countCodePoints } from '../utils/text';
 import { mergeTags, type RecipeFormValues } from './recipeForm';
-import { formatIngredientRow, type IngredientRow, type StepRow } from './recipeFormRows';
+import {
+  formatIngredientRow,
+  getRowIngredient,
+  type IngredientRow,
+  type StepRow,
+} from './recipeFormRows';
 import { createTextSchema, formatLengthMessage } from './text';
 
 export function getTagsError(tags: string[]): string | null {
@@ -69,26 +74,28 @@ function createIngredientRowSchema(language: string): z.ZodType<IngredientRow, I
       quantityText: z.string().trim(),
       unitText: createTextSchema('unit', LIMITS.unitLength),
       name: createTextSchema('name', LIMITS.ingredientNameLength),
-      note: createTextSchema('note', LIMITS.ingredientNoteLength),
+      note: z.string().trim(),
       initial: z.custom<IngredientRow['initial']>(),
     })
     .refine((row) => row.name !== '' || formatIngredientRow(row) === '', {
       path: ['name'],
       error: 'Name this ingredient, or remove it.',
     })
+    .refine(
+      (row) =>
+        countCodePoints(getRowIngredient(row, language).note ?? '') <= LIMITS.ingredientNoteLength,
+      { path: ['note'], error: formatLengthMessage('note', LIMITS.ingredientNoteLength) }
+    )
     .superRefine((row, context) => {
       const message = getQuantityError(row, language);
       if (message) context.addIssue({ code: 'custom', path: ['quantityText'], message });
     });
 }
 
-function getQuantityError(
-  { quantityText, initial }: IngredientRow,
-  language: string
-): string | null {
-  if (quantityText === '' || quantityText === initial.quantityText) return null;
-  const quantity = parseQuantity(quantityText, language);
-  if (!quantity) return 'Enter a quantity like 2, 1.5 or 1 1/2. A range can go in the note.';
+function getQuantityError(row: IngredientRow, language: string): string | null {
+  if (row.quantityText === '' || row.quantityText === row.initial.quantityText) return null;
+  const { quantity } = getRowIngredient(row, language);
+  if (!quantity) return 'Enter a quantity like 2, 1.5, 3/4 or 2-3.';
   if (quantity > LIMITS.quantity)
     return `Enter a quantity up to ${LIMITS.quantity.toLocaleString('en')}.`;
   return null;

@@ -1,5 +1,5 @@
 export { drawingColors, type ColorName } from './colors';
-export { MIN_TOUCH_SIZE, radius, spacing } from './layout';
+export { DOUBLE_TAP_INTERVAL_MS, MIN_TOUCH_SIZE, radius, spacing } from './layout';
 export {
   fontFamilies,
   MAX_FONT_SCALE,

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { pressButton } from '../../support/pressElement';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 it('leads from an unknown link to Cookbook', async () => {

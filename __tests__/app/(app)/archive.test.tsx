@@ -4,7 +4,7 @@ import { createMemoryInputFile } from '../../../dev/standIns/archiveFiles';
 import { createId } from '../../../src/utils/ids';
 import { buildRecipeNode, buildZip, encodeJson } from '../../support/archiveFactories';
 import { buildRecipe } from '../../support/factories';
-import { pressButton } from '../../support/pressElement';
+import { pressButton } from '../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 
 /** An operation waits on a timer after it has shown its progress. */

@@ -2,8 +2,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { act, screen } from 'expo-router/testing-library';
 import { listDraftSummaries, loadDraft } from '../../../src/services/database/draftRepository';
 import { loadSetting, saveSetting } from '../../../src/services/database/settingsRepository';
-import { PANCAKE_TRANSCRIPT } from '../../support/buildDraft';
-import { pressButton } from '../../support/pressElement';
+import { PANCAKE_TRANSCRIPT } from '../../support/draftFactories';
+import { pressButton } from '../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 import { setAppState } from '../../support/setAppState';
 

@@ -2,9 +2,8 @@ import * as Clipboard from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 import { loadDraft } from '../../../src/services/database/draftRepository';
 import { buildRecipe, TEST_HOUSEHOLD_ID } from '../../support/factories';
-import { pressButton } from '../../support/pressElement';
+import { pressButton, typeText } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { typeText } from '../../support/typeText';
 
 jest.mock('expo-clipboard');
 

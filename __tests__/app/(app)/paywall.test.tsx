@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { unavailableBilling } from '../../../src/services/device/billing';
 import { openPaywall } from '../../../src/utils/paywall';
 import { stubBillingRoutes } from '../../support/accountFactories';
-import { pressButton, pressElement } from '../../support/pressElement';
+import { pressButton, pressElement } from '../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 
 const TRIAL_BUTTON = 'Start 14-day free trial';

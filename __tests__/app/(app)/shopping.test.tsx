@@ -5,10 +5,9 @@ import { useShoppingScopeStore } from '../../../src/stores/shoppingScopeStore';
 import type { ShoppingItem } from '../../../src/types/shopping';
 import { buildShoppingItem } from '../../support/buildShoppingItem';
 import { buildHouseholdSummary, buildIngredient, buildRecipe } from '../../support/factories';
-import { pressButton, pressElement } from '../../support/pressElement';
+import { pressButton, pressElement, typeText } from '../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 import { seedRecords } from '../../support/testDatabase';
-import { typeText } from '../../support/typeText';
 
 const household = buildHouseholdSummary();
 const soup = buildRecipe({

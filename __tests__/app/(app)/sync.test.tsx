@@ -9,7 +9,7 @@ import {
   buildRecipeContent,
   TEST_HOUSEHOLD_ID,
 } from '../../support/factories';
-import { pressButton } from '../../support/pressElement';
+import { pressButton } from '../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 
 const recipe = buildRecipe({ title: 'Pancakes' });

@@ -4,11 +4,11 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { loadSetting, saveSetting } from '../../../src/services/database/settingsRepository';
 import { MAX_TIMER_COUNT } from '../../../src/services/timers/timer';
 import { syncTimerNotifications } from '../../../src/services/timers/timerNotifications';
-import { buildTimer } from '../../support/buildTimer';
 import { buildRecipe } from '../../support/factories';
-import { pressButton } from '../../support/pressElement';
+import { pressButton } from '../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
 import { setAppState } from '../../support/setAppState';
+import { buildTimer } from '../../support/timerFactories';
 
 jest.mock('expo-keep-awake');
 

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { buildPaidUser, stubBillingRoutes } from '../../support/accountFactories';
 import { buildHouseholdSummary, buildRecipe } from '../../support/factories';
-import { pressButton } from '../../support/pressElement';
+import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 const twentyRecipes = Array.from({ length: 20 }, () => buildRecipe());

@@ -1,5 +1,5 @@
-import { foldText } from '../../services/search/searchText';
 import { LIMITS } from '../../utils/limits';
+import { foldText } from '../../utils/text';
 
 /** Derives a handle from `displayName`. The result can be too short, or empty. */
 export function suggestHandle(displayName: string): string {

@@ -1,25 +1,25 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
-import { getTimerId } from '../../services/timers/timer';
 import { updateCookingProgress, useCookingProgress } from '../../stores/cookingProgressStore';
-import { spacing } from '../../theme';
+import { DOUBLE_TAP_INTERVAL_MS, spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';
 import { playHaptic } from '../../utils/haptics';
 import { navigateBack } from '../../utils/navigation';
-import { ExpandedTimerBar } from '../timers/TimerBar';
 import { Button, EmptyState, Header, Screen } from '../ui';
 import { CookModeHeader } from './CookModeHeader';
 import { CookModeStep } from './CookModeStep';
 import { resetProgressWithUndo } from './resetProgressWithUndo';
-import { SwipeView } from './SwipeView';
 
 export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const progress = useCookingProgress(recipe);
   const { stepIndex } = progress;
   const step = recipe.steps[stepIndex];
   const isLastStep = stepIndex === recipe.steps.length - 1;
+  // Next has the position of "Start cooking", so a double tap on that would skip a step.
+  const isFooterEnabled = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
   useScreenWakeLock();
 
   function changeStep(indexOffset: number): void {
@@ -51,7 +51,7 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
   }
 
   const footer = (
-    <View style={styles.footer}>
+    <View style={[styles.footer, !isFooterEnabled && styles.disabledFooter]}>
       <Button
         label="Previous"
         variant="secondary"
@@ -75,18 +75,13 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
       isAccessoryHidden
     >
       {/* The key resets the scroll offset for each step. */}
-      <ScrollView key={step.id} contentContainerStyle={styles.scrollContent}>
-        <SwipeView onSwipe={changeStep}>
-          <CookModeStep recipe={recipe} step={step} />
-        </SwipeView>
-      </ScrollView>
-      <ExpandedTimerBar excludedTimerId={getTimerId(recipe.id, step.id)} />
+      <CookModeStep key={step.id} recipe={recipe} step={step} onSwipe={changeStep} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
   footer: { flexDirection: 'row', gap: spacing.sm },
+  disabledFooter: { pointerEvents: 'none' },
   button: { flex: 1, minHeight: 64 },
 });

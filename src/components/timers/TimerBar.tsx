@@ -26,7 +26,7 @@ export function TimerBar(): ReactElement | null {
 export function ExpandedTimerBar({
   excludedTimerId,
 }: {
-  excludedTimerId: string;
+  excludedTimerId: string | null;
 }): ReactElement | null {
   const { finishedTimers, unfinishedTimers } = useTimerGroups();
   const timers = [

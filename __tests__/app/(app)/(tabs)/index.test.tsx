@@ -8,7 +8,7 @@ import {
   buildRecipeContent,
   TEST_HOUSEHOLD_ID,
 } from '../../../support/factories';
-import { pressButton, pressElement } from '../../../support/pressElement';
+import { pressButton, pressElement } from '../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
 
 const pancakes = buildRecipe({ title: 'Pancakes', tags: ['breakfast'], prepMin: 5, cookMin: 15 });

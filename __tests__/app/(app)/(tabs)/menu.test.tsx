@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { buildFriendList, buildPaidUser, buildProfile } from '../../../support/accountFactories';
 import { buildRecipe } from '../../../support/factories';
-import { pressButton } from '../../../support/pressElement';
+import { pressButton } from '../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
 
 const url = '/menu';

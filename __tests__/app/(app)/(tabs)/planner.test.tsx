@@ -7,8 +7,8 @@ import { applyServerCopy } from '../../../../src/services/sync/localRecords';
 import { createId } from '../../../../src/utils/ids';
 import { buildPaidUser } from '../../../support/accountFactories';
 import { buildHouseholdSummary, buildRecipe } from '../../../support/factories';
+import { pressButton, pressElement } from '../../../support/interactions';
 import { buildFullDay, buildPlanEntry, NEXT_MONDAY, TUESDAY } from '../../../support/planFactories';
-import { pressButton, pressElement } from '../../../support/pressElement';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
 import { seedRecords } from '../../../support/testDatabase';
 

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { buildHousehold, buildPaidUser, buildProfile } from '../../../support/accountFactories';
 import { buildUser } from '../../../support/factories';
-import { pressButton } from '../../../support/pressElement';
+import { pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
 
 const sam = buildUser();

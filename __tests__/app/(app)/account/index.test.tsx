@@ -2,9 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { createRecipe } from '../../../../src/services/recipes/recipeActions';
 import { buildPaidUser } from '../../../support/accountFactories';
 import { buildRecipeContent, buildUser } from '../../../support/factories';
-import { pressButton } from '../../../support/pressElement';
+import { pressButton, typeText } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { typeText } from '../../../support/typeText';
 
 const url = '/account';
 

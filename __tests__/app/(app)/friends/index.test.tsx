@@ -2,9 +2,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Switch } from 'react-native';
 import { buildFriendList, buildProfile } from '../../../support/accountFactories';
 import { buildUser } from '../../../support/factories';
-import { pressButton } from '../../../support/pressElement';
+import { pressButton, typeText } from '../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
-import { typeText } from '../../../support/typeText';
 
 const url = '/friends';
 const robin = buildProfile('Robin');

@@ -3,9 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { inviteCodeSchema } from '../../../../src/schemas/account';
 import { buildHousehold, buildPaidUser, buildProfile } from '../../../support/accountFactories';
 import { buildUser } from '../../../support/factories';
-import { pressButton } from '../../../support/pressElement';
+import { pressButton, typeText } from '../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
-import { typeText } from '../../../support/typeText';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import { loadRecipePage } from '../../../../src/services/database/recipeRepository';
 import { buildProfile } from '../../../support/accountFactories';
 import { buildHouseholdSummary, buildRecipe } from '../../../support/factories';
-import { pressButton, pressElement } from '../../../support/pressElement';
+import { pressButton, pressElement } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
 
 const alex = buildProfile('Alex');

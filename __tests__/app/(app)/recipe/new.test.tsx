@@ -3,9 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { listDraftSummaries } from '../../../../src/services/database/draftRepository';
 import { loadRecipe } from '../../../../src/services/database/recipeRepository';
 import { buildHouseholdSummary, buildRecipe, TEST_HOUSEHOLD_ID } from '../../../support/factories';
-import { pressButton } from '../../../support/pressElement';
+import { pressButton, typeText } from '../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
-import { typeText } from '../../../support/typeText';
 
 it('parses typed lines and saves a manual recipe in the given household', async () => {
   const { database } = await renderApp({

@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { loadDraft, saveDraft } from '../../../../src/services/database/draftRepository';
 import { loadRecipe } from '../../../../src/services/database/recipeRepository';
-import { buildDraft } from '../../../support/buildDraft';
+import { buildDraft } from '../../../support/draftFactories';
 import { buildHouseholdSummary, TEST_HOUSEHOLD_ID } from '../../../support/factories';
-import { pressButton, pressElement } from '../../../support/pressElement';
+import { pressButton, pressElement, typeText } from '../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../support/renderApp';
-import { typeText } from '../../../support/typeText';
 
 const DRAFT = buildDraft();
 const ASIDE = 'My grandmother made this every winter.';

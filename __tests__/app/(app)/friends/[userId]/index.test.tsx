@@ -6,7 +6,7 @@ import {
 } from '../../../../../src/services/database/recipeRepository';
 import { buildFriendList, buildProfile } from '../../../../support/accountFactories';
 import { buildRecipe } from '../../../../support/factories';
-import { pressButton } from '../../../../support/pressElement';
+import { pressButton } from '../../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../../support/renderApp';
 
 const robin = { ...buildProfile('Robin'), shareCookbook: true };

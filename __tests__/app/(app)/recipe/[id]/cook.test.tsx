@@ -1,8 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { saveSetting } from '../../../../../src/services/database/settingsRepository';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../../../src/theme';
 import { buildRecipe, buildStep } from '../../../../support/factories';
-import { pressButton, pressElement } from '../../../../support/pressElement';
+import { pressButton, pressElement } from '../../../../support/interactions';
 import { renderApp } from '../../../../support/renderApp';
 
 jest.mock('expo-keep-awake');
@@ -31,6 +32,7 @@ async function renderCookMode(storedProgress = {}) {
     prepare: ({ database }) => saveSetting(database, 'cookingProgress', { [recipe.id]: progress }),
   });
   await pressButton(/(Start|Keep) cooking/);
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
 }
 
 it('keeps the screen awake', async () => {
@@ -46,6 +48,15 @@ it('replaces the step with the next one', async () => {
 
   expect(screen.getByText('Beat the egg for 1 minute.')).toBeOnTheScreen();
   expect(screen.queryByText('Sift the flour.')).toBeNull();
+});
+
+it('skips no step on a double tap on "Start cooking"', async () => {
+  await renderApp({ url: `/recipe/${recipe.id}`, recipes: [recipe] });
+
+  await pressButton('Start cooking');
+  await pressButton('Next');
+
+  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
 });
 
 it('goes back as far as the first step', async () => {
@@ -83,6 +94,21 @@ it('shows the timer of the step and the timers of other steps', async () => {
 
   expect(screen.getByRole('timer', { name: '1:00' })).toBeOnTheScreen();
   expect(screen.getByRole('timer', { name: '3:00' })).toBeOnTheScreen();
+});
+
+it.each([
+  [100, 0],
+  [600, 1],
+])('with the step’s timer at offset %i, has %i rows in the timer bar', async (y, expectedCount) => {
+  await renderCookMode({ stepIndex: 2 });
+  await pressButton('Start 3 min timer');
+
+  fireEvent(screen.getByText('Fry for 3 minutes.'), 'layout', {
+    nativeEvent: { layout: { height: 300 } },
+  });
+  fireEvent(screen.getByRole('timer'), 'layout', { nativeEvent: { layout: { y } } });
+
+  expect(screen.queryAllByRole('button', { name: /^Open timers/ })).toHaveLength(expectedCount);
 });
 
 it('keeps the step after leaving and returning', async () => {

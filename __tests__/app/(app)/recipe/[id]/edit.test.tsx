@@ -3,9 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { loadRecipe } from '../../../../../src/services/database/recipeRepository';
 import { createId } from '../../../../../src/utils/ids';
 import { buildRecipe } from '../../../../support/factories';
-import { pressButton } from '../../../../support/pressElement';
+import { pressButton, typeText } from '../../../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../../../support/renderApp';
-import { typeText } from '../../../../support/typeText';
 
 const PHOTO_URI = 'data:image/jpeg;base64,/9j/2Q==';
 
@@ -114,6 +113,16 @@ it('restores a removed row with Undo', async () => {
   await pressButton('Undo');
 
   expect(screen.getByRole('button', { name: 'Step 1: Mix.' })).toBeOnTheScreen();
+});
+
+it('shows the error of an invalid row as soon as it closes', async () => {
+  await renderEdit();
+  await pressButton(/^Ingredient 2/);
+  await typeText('Quantity', 'lots');
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter a quantity like/);
 });
 
 it('opens the first invalid row, and clears its error once it is fixed', async () => {

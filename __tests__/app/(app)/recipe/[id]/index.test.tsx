@@ -7,7 +7,7 @@ import {
   buildStep,
   TEST_HOUSEHOLD_ID,
 } from '../../../../support/factories';
-import { pressButton } from '../../../../support/pressElement';
+import { pressButton } from '../../../../support/interactions';
 import { renderApp } from '../../../../support/renderApp';
 
 async function renderRecipe(overrides = {}, options = {}) {
