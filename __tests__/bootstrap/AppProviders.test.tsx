@@ -1,25 +1,19 @@
 import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { buildFriendList, buildProfile } from '../support/accountFactories';
 import { buildChangePage, buildRecipe } from '../support/factories';
 import { flushAsyncWork, renderApp } from '../support/renderApp';
-
-function setAppState(status: string) {
-  for (const [eventName, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-    if (eventName === 'change') {
-      listener(status);
-    }
-  }
-}
+import { setAppState } from '../support/setAppState';
 
 const SYNC_TRIGGERS = {
-  'a socket event': (services) => services.changeSocket.emitChanged(),
-  'a reconnect'(services) {
-    services.networkMonitor.store.setState({ mode: 'offline' });
-    services.networkMonitor.store.setState({ mode: 'online' });
-  },
-  'a return to the foreground'() {
-    setAppState('background');
-    setAppState('active');
+  'a socket event': ({ changeSocket }) => act(changeSocket.emitChanged),
+  'a reconnect': ({ networkMonitor }) =>
+    act(() => {
+      networkMonitor.store.setState({ mode: 'offline' });
+      networkMonitor.store.setState({ mode: 'online' });
+    }),
+  'a return to the foreground': async () => {
+    await setAppState('background');
+    await setAppState('active');
   },
 };
 
@@ -30,7 +24,7 @@ it.each(Object.entries(SYNC_TRIGGERS))(
     const recipes = [buildRecipe({ title: 'Dal' })];
     api.stub('get', '/changes', buildChangePage({ recipes, cursor: 1 }));
 
-    act(() => triggerSync(services));
+    await triggerSync(services);
     await flushAsyncWork();
 
     expect(screen.getByText('Dal')).toBeOnTheScreen();
@@ -38,13 +32,11 @@ it.each(Object.entries(SYNC_TRIGGERS))(
 );
 
 it('refetches an open API query after a socket event', async () => {
-  const friendList = { friends: [], incoming: [], outgoing: [] };
   const { api, services } = await renderApp({
     url: '/friends',
-    prepare: (context) => context.api.stub('get', '/friends', friendList),
+    prepare: (context) => context.api.stub('get', '/friends', buildFriendList()),
   });
-  const incoming = [{ id: 'robin-id', handle: 'robin', displayName: 'Robin' }];
-  api.stub('get', '/friends', { ...friendList, incoming });
+  api.stub('get', '/friends', buildFriendList({ incoming: [buildProfile('Robin')] }));
 
   act(() => services.changeSocket.emitChanged());
 

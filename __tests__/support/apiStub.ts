@@ -23,14 +23,14 @@ interface Stub {
   createResponse: (request: StubbedRequest) => Promise<Response>;
 }
 
-/** Answers requests in place of the server. A request that has no stub fails as if offline. */
+/** A fake HTTP server. A request that has no stub fails as if offline. */
 export function createApiStub() {
   const stubs: Stub[] = [];
   const receivedRequests: ReceivedRequest[] = [];
 
   return {
     /**
-     * Answers with `body` as JSON, or with 204 if it is undefined. A function can also return a
+     * Responds with `body` as JSON, or with 204 if it is undefined. A function can also return a
      * `Response`. The latest matching stub applies.
      */
     stub<M extends Method, P extends Path<M>, Body = MethodResponse<ApiClient, M, P>>(
@@ -45,7 +45,9 @@ export function createApiStub() {
         if (data instanceof Response) {
           return data;
         }
-        return data === undefined ? new Response(null, { status: 204 }) : createJson(data, 200);
+        return data === undefined
+          ? new Response(null, { status: 204 })
+          : createJsonResponse(data, 200);
       }
       stubs.unshift({ method, path, createResponse });
     },
@@ -81,10 +83,10 @@ export type ApiStub = ReturnType<typeof createApiStub>;
 
 export function createErrorResponse(reason: ErrorReason) {
   // The client acts on `reason`, not on the status code.
-  return createJson({ reason, message: `Stubbed ${reason}.` }, 400);
+  return createJsonResponse({ reason, message: `Stubbed ${reason}.` }, 400);
 }
 
-function createJson(data: unknown, status: number) {
+function createJsonResponse(data: unknown, status: number) {
   const headers = { 'Content-Type': 'application/json' };
   return new Response(JSON.stringify(data), { status, headers });
 }

@@ -10,13 +10,13 @@ export function createTestServices(sendRequest: typeof fetch) {
   return {
     ...createStandIns(sendRequest),
     apiUrl: 'http://localhost',
-    archiveFiles: createMemoryArchiveFiles(),
-    shareSheet: { shareText: jest.fn(async () => undefined) },
     appleSignIn: { isAvailable: jest.fn(async () => false), requestCredential: jest.fn() },
+    archiveFiles: createMemoryArchiveFiles(),
     changeSocket: createFakeChangeSocket(),
-    fileStorage: createMemoryFileStorage(),
     credentialStorage: createMemoryCredentialStorage(),
     dialogs: { requestConfirmation: jest.fn(async () => true) },
+    fileStorage: createMemoryFileStorage(),
+    shareSheet: { shareText: jest.fn(async () => undefined) },
     sqlDriver: createNodeSqlDriver(),
     systemSettings: { openAppSettings: jest.fn(async () => undefined) },
   };

@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../../src/bootstrap/AppProviders';
 import type { Database } from '../../src/services/database/database';
@@ -19,11 +18,8 @@ interface RenderOptions extends AccountOptions {
   prepare?: (context: TestContext) => unknown;
 }
 
-// Jest's fake timers leave Node's timer modules alone.
+// Jest's fake timers do not replace Node's timer modules.
 const { setImmediate } = process.getBuiltinModule('timers/promises');
-
-// By default, query results reach components through a timer, which is fake here.
-notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 
 /** Renders the real routes over real SQLite, signed in by default. Enables Jest's fake timers. */
 export async function renderApp({ url = '/', prepare, ...accountOptions }: RenderOptions = {}) {

@@ -1,14 +1,17 @@
 import { setTimeout } from 'node:timers/promises';
 
+const TIMEOUT_MS = 30_000;
+const POLL_INTERVAL_MS = 10;
+
 /** Polls until `assertion` passes, for work that runs in the background. Needs real timers. */
-export async function waitUntil(assertion: () => unknown, remainingAttemptCount = 500) {
-  try {
-    await assertion();
-  } catch (error) {
-    if (remainingAttemptCount === 0) {
-      throw error;
+export async function waitUntil(assertion: () => unknown) {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    try {
+      return await assertion();
+    } catch {
+      await setTimeout(POLL_INTERVAL_MS);
     }
-    await setTimeout(10);
-    await waitUntil(assertion, remainingAttemptCount - 1);
   }
+  return assertion();
 }

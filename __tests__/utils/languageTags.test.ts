@@ -1,4 +1,3 @@
-import { getLanguageName } from '../../src/utils/languageNames';
 import { findClosestLanguage } from '../../src/utils/languageTags';
 
 const CANDIDATES = ['cmn-Hans-CN', 'de-AT', 'de-DE', 'en-AU', 'en-GB', 'en-US', 'pt-BR'];
@@ -12,13 +11,4 @@ it.each([
   ['is-IS', undefined],
 ])('finds the closest language to %s: %s', (tag, expected) => {
   expect(findClosestLanguage(tag, CANDIDATES)).toBe(expected);
-});
-
-it.each([
-  ['es-419', 'Spanish (Latin America)'],
-  ['cmn-Hant-TW', 'Mandarin (Taiwan)'],
-  ['ja-JP', 'Japanese'],
-  ['xx-YY', 'xx-YY'],
-])('names %s "%s"', (tag, expected) => {
-  expect(getLanguageName(tag)).toBe(expected);
 });

@@ -56,6 +56,7 @@ it.each([
   ['2-3 eggs', 'en-US', '4–6'],
   ['two or three eggs', 'en-US', '4–6'],
   ['1/2 to 1 cup milk', 'en-US', '1–2 cups'],
+  ['2-3 cloves garlic, minced', 'en-US', '4–6 cloves, minced'],
   ['2 bis 3 EL Öl', 'de-DE', '4–6 EL'],
   ['2 onions (2-3 cm pieces)', 'en-US', '2-3 cm pieces (not scaled)'],
   ['1 cup flour (120 g)', 'en-US', '120 g (not scaled)'],

@@ -4,12 +4,13 @@ import { createChangeSocket } from '../../src/services/sync/changeSocket';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
 import { browserArchiveFiles } from './archiveFiles';
 import { browserCredentialStorage } from './credentialStorage';
-import { browserDialogs, browserSystemSettings } from './dialogs';
+import { browserDialogs } from './dialogs';
 import { createBrowserFileStorage } from './fileStorage';
 import { persistStore } from './persistStore';
 import { createBrowserPhotoPicker } from './photoPicker';
 import { browserShareSheet } from './shareSheet';
 import { browserSqlDriver } from './sqlDriver';
+import { browserSystemSettings } from './systemSettings';
 import './preview.css';
 
 export function createBrowserServices(apiUrl: string): Services & StandIns {
@@ -22,14 +23,14 @@ export function createBrowserServices(apiUrl: string): Services & StandIns {
   return {
     ...standIns,
     apiUrl,
-    archiveFiles: browserArchiveFiles,
-    shareSheet: browserShareSheet,
-    photoPicker: createBrowserPhotoPicker(standIns.photoPicker),
     appleSignIn,
+    archiveFiles: browserArchiveFiles,
     changeSocket: createChangeSocket(apiUrl),
-    fileStorage: createBrowserFileStorage(),
     credentialStorage: browserCredentialStorage,
     dialogs: browserDialogs,
+    fileStorage: createBrowserFileStorage(),
+    photoPicker: createBrowserPhotoPicker(standIns.photoPicker),
+    shareSheet: browserShareSheet,
     sqlDriver: browserSqlDriver,
     systemSettings: browserSystemSettings,
   };

@@ -1,4 +1,4 @@
-/** Fails if an exported bundle holds a module from dev/. The argument is the export directory. */
+/** Fails if an exported bundle contains a module from dev/. The argument is the export directory. */
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -20,6 +20,6 @@ for (const platform of ['ios', 'android']) {
   const devPaths = sourcePaths.filter((sourcePath) => sourcePath.startsWith('/dev/'));
 
   assert(sourcePaths.includes('/index.ts'), `The ${platform} source map lacks /index.ts.`);
-  assert(devPaths.length === 0, `The ${platform} bundle holds ${devPaths.join(', ')}.`);
+  assert(devPaths.length === 0, `The ${platform} bundle contains ${devPaths.join(', ')}.`);
   console.log(`${platform}: ${sourcePaths.length} modules, none from dev/`);
 }

@@ -37,9 +37,7 @@ function startProcesses(): void {
   }));
   const expoCommand = {
     name: 'expo',
-    command: ['expo start dev --dev-client --port', previewPort, ...process.argv.slice(2)].join(
-      ' '
-    ),
+    command: `expo start dev --dev-client --port ${previewPort} ${process.argv.slice(2).join(' ')}`,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_PORT: apiPort },
     // Expo needs the terminal for its QR code and key commands.
     raw: true,

@@ -7,7 +7,7 @@ interface MemoryArchiveFilesState {
   sharedUris: string[];
 }
 
-export interface MemoryArchiveFiles extends ArchiveFiles {
+interface MemoryArchiveFiles extends ArchiveFiles {
   store: StoreApi<MemoryArchiveFilesState>;
   countTemporaryFiles(): number;
 }

@@ -8,23 +8,23 @@ import { createFakeSpeechRecognizer, type FakeSpeechRecognizer } from './speechR
 /** The stand-ins that the dev panel and the tests control, under their names in `Services`. */
 export interface StandIns {
   alarm: FakeAlarm;
-  notificationScheduler: FakeNotificationScheduler;
-  photoPicker: FakePhotoPicker;
-  speechRecognizer: FakeSpeechRecognizer;
   billing: FakeBilling;
   networkMonitor: FakeNetwork;
+  notificationScheduler: FakeNotificationScheduler;
+  photoPicker: FakePhotoPicker;
   sendRequest: typeof fetch;
+  speechRecognizer: FakeSpeechRecognizer;
 }
 
 export function createStandIns(sendRequest: typeof fetch): StandIns {
   const networkMonitor = createFakeNetwork(sendRequest);
   return {
     alarm: createFakeAlarm(),
-    notificationScheduler: createFakeNotificationScheduler(),
-    photoPicker: createFakePhotoPicker(),
-    speechRecognizer: createFakeSpeechRecognizer(),
     billing: createFakeBilling(),
     networkMonitor,
+    notificationScheduler: createFakeNotificationScheduler(),
+    photoPicker: createFakePhotoPicker(),
     sendRequest: networkMonitor.sendRequest,
+    speechRecognizer: createFakeSpeechRecognizer(),
   };
 }

@@ -24,7 +24,7 @@ export function App({ services, overlay }: Props): ReactElement {
   );
 }
 
-/** The session is restored above the router, out of reach of the router's own error boundary. */
+/** The session is restored above the router, outside the router's own error boundary. */
 function StartupError({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return <RootErrorBoundary error={error as Error} retry={async () => resetErrorBoundary()} />;
 }

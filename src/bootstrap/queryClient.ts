@@ -1,8 +1,11 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { getSyncedQueryKey } from '../hooks/useSyncedData';
 
+// The default scheduler is a timer, so a second tap could arrive before `isPending` disables a button.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
 export function createQueryClient(): QueryClient {
-  // Nothing pauses offline: SQLite needs no network, and an API call must fail so the screen says so.
+  // No query pauses offline: SQLite needs no network, and an API call must fail to show its error.
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },

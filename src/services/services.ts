@@ -16,21 +16,21 @@ import type { ChangeSocket } from './sync/changeSocket';
 
 /** Everything that the app needs from its environment. The entry point supplies it. */
 export interface Services {
-  apiUrl: string;
-  sendRequest: typeof fetch;
-  archiveFiles: ArchiveFiles;
-  shareSheet: ShareSheet;
   alarm: Alarm;
-  notificationScheduler: NotificationScheduler;
-  photoPicker: PhotoPicker;
-  speechRecognizer: SpeechRecognizer;
+  apiUrl: string;
   appleSignIn: AppleSignIn;
+  archiveFiles: ArchiveFiles;
   billing: Billing;
   changeSocket: ChangeSocket;
-  fileStorage: FileStorage;
   credentialStorage: CredentialStorage;
   dialogs: Dialogs;
+  fileStorage: FileStorage;
   networkMonitor: NetworkMonitor;
+  notificationScheduler: NotificationScheduler;
+  photoPicker: PhotoPicker;
+  sendRequest: typeof fetch;
+  shareSheet: ShareSheet;
+  speechRecognizer: SpeechRecognizer;
   sqlDriver: SqlDriver;
   systemSettings: SystemSettings;
 }

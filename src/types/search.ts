@@ -1,6 +1,6 @@
 import type { RecipeSummary } from './recipe';
 
-export type SearchField = 'title' | 'ingredient' | 'transcript';
+export type SearchField = 'title' | 'ingredient' | 'tag' | 'transcript';
 
 export interface SnippetSegment {
   text: string;

@@ -27,9 +27,14 @@ export function getRemainingTrialDayCount(expiresAt: string, now: Date): number 
   return Math.min(dayCount, TRIAL_DAY_COUNT);
 }
 
-/** Returns how many more personal recipes fit, which is Infinity on a paid tier. */
+/** Returns how many more personal recipes `tier` allows, which is Infinity on a paid tier. */
 export function getRemainingRecipeCount(tier: Tier, recipeCount: number): number {
   return tier === 'free' ? Math.max(0, LIMITS.freeRecipeCount - recipeCount) : Infinity;
+}
+
+/** Returns how many more dictations the free tier allows. */
+export function getRemainingDictationCount(dictationCount: number): number {
+  return Math.max(0, LIMITS.freeDictationCount - dictationCount);
 }
 
 /** Returns the limit that blocks `action`, or null if it is allowed. The server has the same rule. */
@@ -41,7 +46,7 @@ export function getReachedLimit(
   if (tier !== 'free') {
     return null;
   }
-  if (action === 'dictate' && usage.dictationCount >= LIMITS.freeDictationCount) {
+  if (action === 'dictate' && getRemainingDictationCount(usage.dictationCount) === 0) {
     return 'dictationLimit';
   }
   return getRemainingRecipeCount(tier, usage.recipeCount) === 0 ? 'recipeLimit' : null;

@@ -1,4 +1,4 @@
-/** Formats `count` with an English `noun` whose plural is regular: "1 day", "14 days". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** Formats `count` with an English noun: "1 day", "14 days". */
+export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+  return `${count} ${count === 1 ? noun : pluralNoun}`;
 }

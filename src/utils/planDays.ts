@@ -1,5 +1,6 @@
 import type { CalendarDate, PlanDay, PlanEntry, PlanEntryWithRecipe } from '../types/plan';
 import { listWeekDates } from './calendarDates';
+import { formatCount } from './formatCount';
 import { LIMITS } from './limits';
 
 /** Returns the seven days from `startDate`, including those without entries. */
@@ -18,7 +19,7 @@ export function isDayFull(dayEntries: Pick<PlanEntry, 'id'>[]): boolean {
 }
 
 export function formatDishCount(dishCount: number): string {
-  return `${dishCount} ${dishCount === 1 ? 'dish' : 'dishes'}`;
+  return formatCount(dishCount, 'dish', 'dishes');
 }
 
 /** Returns the index of the first empty day from `today` on, else of today, else of Monday. */

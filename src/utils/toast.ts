@@ -19,3 +19,7 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

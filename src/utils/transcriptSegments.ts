@@ -1,6 +1,6 @@
 import type { ParsedRecipe, Span } from '../parser';
 
-export interface TranscriptSegment {
+interface TranscriptSegment {
   text: string;
   mark: 'unused' | 'clockTime' | null;
 }

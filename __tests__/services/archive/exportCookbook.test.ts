@@ -118,7 +118,7 @@ it('deletes the partial zip when it is cancelled', async () => {
   expect(archiveFiles.countTemporaryFiles()).toBe(0);
 });
 
-it('refuses to export before the first pull is complete', async () => {
+it('rejects an export before the first pull is complete', async () => {
   const { session, api } = await startTestSession({ recipes: [buildRecipe()] });
   api.stubError('get', '/changes', 'offline');
 

@@ -172,7 +172,7 @@ describe.each([
   });
 });
 
-it('fills the free quota and lists the recipes that did not fit', async () => {
+it('fills the free quota and lists the recipes that exceed it', async () => {
   const { importBytes } = await startDevice(Array.from({ length: 19 }, () => buildRecipe()));
 
   const result = await importBytes(

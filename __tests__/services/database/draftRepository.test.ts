@@ -3,7 +3,7 @@ import { BLANK_FORM_VALUES } from '../../../src/schemas/recipeForm';
 import { listDraftSummaries, saveDraft } from '../../../src/services/database/draftRepository';
 import { deleteUnusedPhotoFiles, importPhotoFile } from '../../../src/services/photos/photoFiles';
 import { recipeRecordType } from '../../../src/services/recipes/recipeRecordType';
-import { buildDraft } from '../../support/buildDraft';
+import { buildDraft } from '../../support/draftFactories';
 import { buildRecipe } from '../../support/factories';
 import { openTestDatabase, seedRecords } from '../../support/testDatabase';
 

@@ -2,7 +2,7 @@ import { SAMPLE_TRANSCRIPTS } from '../../../dev/standIns/sampleTranscripts';
 import { BLANK_FORM_VALUES, createRecipeCard } from '../../../src/schemas/recipeForm';
 import { getRowText, parseIngredientRow, parseStepRow } from '../../../src/schemas/recipeFormRows';
 import { extendDraft, getDraftFormValues, isBlankDraft } from '../../../src/services/drafts/draft';
-import { buildDraft, PANCAKE_TRANSCRIPT } from '../../support/buildDraft';
+import { buildDraft, PANCAKE_TRANSCRIPT } from '../../support/draftFactories';
 
 function buildReviewedDraft(transcript = PANCAKE_TRANSCRIPT, language = 'en-US') {
   const draft = buildDraft({ transcript, language });

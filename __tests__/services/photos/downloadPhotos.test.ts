@@ -9,7 +9,7 @@ import { waitUntil } from '../../support/waitUntil';
 const recipe = buildRecipe({ photoKey: 'photo-key' });
 const newerRecipe = buildRecipe({ photoKey: 'newer-key', createdAt: '2027-02-01T12:00:00Z' });
 
-/** The stubbed server answers with a photo's key as its content. */
+/** The stubbed server responds with a photo's key as its content. */
 async function startPhotoSession(recipes) {
   const context = await startTestSession({ recipes });
   context.api.stub('get', '/photos/{photoKey}', ({ params }) => new Response(params.photoKey));

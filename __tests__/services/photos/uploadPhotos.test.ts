@@ -4,6 +4,7 @@ import { loadSyncStatus } from '../../../src/services/sync/syncStatus';
 import { buildRecipe } from '../../support/factories';
 import {
   buildRecipeResponse,
+  renameRecipe,
   startTestSession,
   stubAcceptedSaves,
 } from '../../support/testSession';
@@ -77,15 +78,14 @@ it('attaches an uploaded photo, and keeps its file for use offline', async () =>
 });
 
 it('syncs an edit while an upload is in flight', async () => {
-  const { api, session, sync } = await startTestSession({ recipes: [recipe] });
+  const { api, session } = await startTestSession({ recipes: [recipe] });
   stubAcceptedSaves(api);
   const [completeUpload] = await Promise.all([
     stubSuspendedUpload(api),
     setPhoto(session, PHOTO_URI),
   ]);
 
-  await updateRecipe(session, { baseRecipe: recipe, content: { ...recipe, title: 'Waffles' } });
-  await sync.syncRecords();
+  await renameRecipe(session, recipe.id, 'Waffles');
 
   expect(api.getRequests('put', '/recipes/{recipeId}')).toHaveLength(1);
   completeUpload();

@@ -1,4 +1,4 @@
-import { countRows } from '../../../src/services/database/recordRepository';
+import { countRows } from '../../../src/services/database/queries';
 import { listRecipesToCopy, shareEntries } from '../../../src/services/plans/householdSharing';
 import { addEntry, clearWeek, moveEntry } from '../../../src/services/plans/planActions';
 import { deleteRecipe } from '../../../src/services/recipes/recipeActions';
@@ -127,7 +127,7 @@ it('matches each household entry with only one personal entry of the same dish',
   expect(await describeWeek(householdId)).toEqual(['Mon Pie', 'Mon Pie']);
 });
 
-it('fills a day to the limit and returns the entries that did not fit', async () => {
+it('fills a day to the limit and returns the remaining entries', async () => {
   const lastEntry = buildPlanEntry({ recipeId: privateSoup.id, position: 1 });
   const { shareWeek, loadEntries } = await startSession([
     ...fullHouseholdMonday.slice(1),
@@ -139,7 +139,7 @@ it('fills a day to the limit and returns the entries that did not fit', async ()
   expect(await loadEntries(householdId)).toHaveLength(7);
 });
 
-it('does not copy a private recipe whose only entry did not fit', async () => {
+it('does not copy a private recipe whose only entry exceeds the day limit', async () => {
   const { shareWeek, countCopies } = await startSession([...fullHouseholdMonday, soupEntries[0]!]);
 
   await shareWeek();

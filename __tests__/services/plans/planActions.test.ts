@@ -1,5 +1,5 @@
 import { listNotices } from '../../../src/services/database/noticeRepository';
-import { countRows } from '../../../src/services/database/recordRepository';
+import { countRows } from '../../../src/services/database/queries';
 import {
   addEntry,
   clearWeek,

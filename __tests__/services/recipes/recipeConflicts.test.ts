@@ -76,7 +76,7 @@ it('reports an edit that overrode a deletion', async () => {
   ]);
 });
 
-it('brings back a deleted recipe, with a notice, when a later edit overrides the deletion', async () => {
+it('restores a deleted recipe, with a notice, when a later edit overrides the deletion', async () => {
   const { api, session, database, sync } = await startTestSession({ recipes: [recipe] });
   const response = buildRecipeResponse(remoteRecipe, { changedElsewhere: true });
   api.stub('post', '/recipes/{recipeId}/delete', response);

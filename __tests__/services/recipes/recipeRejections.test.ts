@@ -4,11 +4,7 @@ import {
 } from '../../../src/services/database/localPhotoRepository';
 import { listNotices } from '../../../src/services/database/noticeRepository';
 import { listRejectedRecipes, loadRecipe } from '../../../src/services/database/recipeRepository';
-import {
-  createRecipe,
-  deleteRecipe,
-  updateRecipe,
-} from '../../../src/services/recipes/recipeActions';
+import { createRecipe, deleteRecipe } from '../../../src/services/recipes/recipeActions';
 import {
   discardRejectedRecipe,
   keepRejectedRecipe,
@@ -23,6 +19,7 @@ import {
 } from '../../support/factories';
 import {
   buildRecipeResponse,
+  renameRecipe,
   startTestSession,
   stubAcceptedSaves,
 } from '../../support/testSession';
@@ -34,8 +31,7 @@ const formerHouseholdRecipe = buildRecipe({ householdId: TEST_HOUSEHOLD_ID });
 async function syncRejectedEdit(baseRecipe, reason) {
   const context = await startTestSession({ recipes: [baseRecipe] });
   context.api.stubError('put', '/recipes/{recipeId}', reason);
-  await updateRecipe(context.session, { baseRecipe, content: { ...baseRecipe, title: 'Waffles' } });
-  await context.sync.syncRecords();
+  await renameRecipe(context.session, baseRecipe.id, 'Waffles');
   return { ...context, rejectedRecipe: await loadRecipe(context.database, baseRecipe.id) };
 }
 
@@ -82,18 +78,11 @@ it.each([
   expect(await loadSyncStatus(database)).toMatchObject({ pendingCount: 0, rejectedCount: 0 });
 });
 
-it('replaces a rejected edit with the next one, which takes over its base', async () => {
-  const { api, session, database, sync, rejectedRecipe } = await syncRejectedEdit(
-    recipe,
-    'too_large'
-  );
+it('replaces a rejected edit with the next one, which inherits its base', async () => {
+  const { api, session, database } = await syncRejectedEdit(recipe, 'too_large');
   stubAcceptedSaves(api);
 
-  await updateRecipe(session, {
-    baseRecipe: rejectedRecipe,
-    content: { ...recipe, title: 'Blini' },
-  });
-  await sync.syncRecords();
+  await renameRecipe(session, recipe.id, 'Blini');
 
   const lastRequest = api.getRequests('put', '/recipes/{recipeId}').at(-1);
   expect(lastRequest.body.baseMutationId).toBe(recipe.lastMutationId);

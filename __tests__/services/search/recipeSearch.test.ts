@@ -16,16 +16,18 @@ async function listResults(database, query: string) {
   );
 }
 
-it('groups results by title, ingredient and transcript', async () => {
+it('groups results by title, ingredient, tag and transcript', async () => {
   const database = await openTestDatabase([
     buildRecipe({ transcript: 'Mum adds cumin too.' }),
     buildRecipe({ ingredients: [buildIngredient({ name: 'cumin', note: 'ground' })] }),
+    buildRecipe({ tags: ['dinner', 'with cumin'] }),
     buildRecipe({ title: 'Cumin lamb' }),
   ]);
 
   expect(await listResults(database, 'cumin')).toEqual([
     'title: [Cumin] lamb',
     'ingredient: [cumin], ground',
+    'tag: with [cumin]',
     'transcript: Mum adds [cumin] too.',
   ]);
 });
@@ -47,6 +49,9 @@ it.each([
   ['golabki', '[Gołąbki]'],
   ['suppe', 'Kartoffel[suppe]'],
   ["mum's", '[Mum’s] pie'],
+  ['mums curry', "[Mum's] [curry]"],
+  ["mum's", '[Mums] pie'],
+  ['oignon', 'Soupe à l’[oignon]'],
   ['p', '[P]lum and apple [p]ie'],
   ['ei', 'Fleisch mit [Ei]'],
   ['番茄', '家常[番茄]炒蛋'],

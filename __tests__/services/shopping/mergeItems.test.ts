@@ -97,3 +97,18 @@ it.each([
 ])('keeps the note of "%s" only if it describes the product', (line, source, expected) => {
   expect(mergeItems([buildShoppingItem(line, source)])).toMatchObject([{ notes: expected }]);
 });
+
+it('rounds a total in kilograms up', () => {
+  const items = [buildShoppingItem('1 kg flour'), buildShoppingItem('25 g flour')];
+
+  expect(mergeItems(items)).toMatchObject([{ amountText: '1.03 kg' }]);
+});
+
+it.each([
+  [['2-3 cloves garlic, minced'], ['2-3 cloves, minced']],
+  [['2-3 cloves garlic, minced', '3 cloves garlic'], []],
+])('shows a range only in a row with one item: %j', (lines, expectedNotes) => {
+  const items = lines.map((line) => buildShoppingItem(line, { recipeId: 'recipe-id' }));
+
+  expect(mergeItems(items)).toMatchObject([{ notes: expectedNotes }]);
+});

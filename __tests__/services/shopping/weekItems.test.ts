@@ -136,7 +136,7 @@ describe('addWeekItems', () => {
     expect(await addWeek(database, [soup.id])).toBe('alreadyListed');
   });
 
-  it('does not revive an item that was removed elsewhere before a repeated addition synced', async () => {
+  it('does not restore an item that was removed elsewhere before a repeated addition synced', async () => {
     const otherDatabase = await openDatabase();
     await addWeek(otherDatabase, [pie.id]);
     const [item] = await listShoppingItems(otherDatabase, null);

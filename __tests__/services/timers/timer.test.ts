@@ -9,8 +9,8 @@ import {
   silenceTimer,
   sortTimersByEnd,
 } from '../../../src/services/timers/timer';
-import { buildTimer } from '../../support/buildTimer';
 import { buildRecipe, buildStep } from '../../support/factories';
+import { buildTimer } from '../../support/timerFactories';
 
 describe('createTimer', () => {
   function createSecondStepTimer(text: string) {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createFakeNotificationScheduler } from '../../../dev/standIns/notifications';
 import { extendTimer, pauseTimer } from '../../../src/services/timers/timer';
 import { syncTimerNotifications } from '../../../src/services/timers/timerNotifications';
-import { buildTimer } from '../../support/buildTimer';
+import { buildTimer } from '../../support/timerFactories';
 
 afterEach(() => jest.restoreAllMocks());
 

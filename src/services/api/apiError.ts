@@ -2,12 +2,13 @@ import type { ErrorReason } from '../../types/api';
 
 /** A failed request. `message` is technical: screens show `getErrorMessage(error)` instead. */
 export class ApiError extends Error {
-  readonly reason: ErrorReason;
-
-  constructor(reason: ErrorReason, message: string, options?: ErrorOptions) {
+  constructor(
+    readonly reason: ErrorReason,
+    message: string,
+    options?: ErrorOptions
+  ) {
     super(message, options);
     this.name = 'ApiError';
-    this.reason = reason;
   }
 }
 

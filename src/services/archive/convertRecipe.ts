@@ -17,7 +17,7 @@ import {
 } from './recipeDetails';
 import type { RecipeLine } from './recipeLines';
 
-export interface RecipeText {
+interface RecipeText {
   title: string;
   ingredientLines: RecipeLine[];
   stepLines: RecipeLine[];
@@ -26,8 +26,8 @@ export interface RecipeText {
 const LANGUAGE_SAMPLE_LENGTH = 1000;
 
 /**
- * Converts another app's recipe to a card. The transcript receives the text for which a card has
- * no field or no room. The result can exceed the limits on row counts and transcript length.
+ * Converts another app's recipe to a card. The transcript receives any text that has no field or
+ * exceeds its limit. The result can exceed the limits on row counts and transcript length.
  */
 export function convertRecipe(
   node: JsonObject,

@@ -1,11 +1,11 @@
-import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 import type { ExportResult, ProgressReporter } from '../../types/archive';
 import type { LocalRecipe } from '../../types/recipe';
+import { getCalendarDate } from '../../utils/calendarDates';
 import { hasErrorReason } from '../api/apiError';
-import { readData } from '../api/client';
 import { loadRecipe } from '../database/recipeRepository';
 import type { ArchiveFiles } from '../device/archiveFiles';
+import { fetchPhoto } from '../photos/downloadPhotos';
 import type { Session } from '../session/session';
 import { loadCookbookIndex } from './cookbookIndex';
 import { serializeRecipe } from './serializeRecipe';
@@ -25,7 +25,7 @@ export async function exportCookbook(
   reportProgress: ProgressReporter
 ): Promise<ExportResult> {
   archiveFiles.deleteTemporaryFiles();
-  const fileName = `Tellspoon-${format(new Date(), 'yyyy-MM-dd')}.zip`;
+  const fileName = `Tellspoon-${getCalendarDate(new Date())}.zip`;
   const file = archiveFiles.createTemporaryFile(fileName);
   try {
     const zip = createZipWriter(file);
@@ -88,9 +88,7 @@ function createPhotoLoader({
       // On a stalled connection, every further batch would wait for the timeout.
       if (photoKey === null || consecutiveOfflineCount >= PHOTO_BATCH_SIZE) return null;
 
-      const buffer = await readData(
-        api.GET('/photos/{photoKey}', { params: { path: { photoKey } }, parseAs: 'arrayBuffer' })
-      );
+      const buffer = await fetchPhoto(api, photoKey);
       consecutiveOfflineCount = 0;
       return new Uint8Array(buffer);
     } catch (error) {

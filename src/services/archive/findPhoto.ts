@@ -6,7 +6,7 @@ import type { ZipEntry } from './zipReader';
 export type PhotoSource = Pick<ZipEntry, 'readContent'>;
 
 /** The position of a recipe within the imported file. */
-export interface RecipeLocation {
+interface RecipeLocation {
   jsonPath: string;
   entriesByPath: Map<string, ZipEntry>;
   isOnlyRecipeInDirectory: boolean;

@@ -31,7 +31,7 @@ export interface ArchivedRecipe {
 }
 
 const DEFAULT_TITLE = 'Untitled recipe';
-/** No card holds more, so a longer recipe is refused without parsing it. */
+/** A longer recipe exceeds the limits, so it is rejected without parsing it. */
 const MAX_TEXT_LENGTH = 2 * LIMITS.stepCount * LIMITS.stepTextLength;
 
 /** Returns the recipe that `node` describes, or the reason to skip it. */

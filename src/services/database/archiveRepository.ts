@@ -1,6 +1,6 @@
 import type { Recipe } from '../../types/recipe';
 import type { SqlExecutor } from './database';
-import { countRows } from './recordRepository';
+import { countRows } from './queries';
 
 export type CookbookIndex = Pick<Recipe, 'id' | 'title'>[];
 

@@ -1,12 +1,11 @@
 import type { SqlExecutor } from './database';
+import { queryColumn } from './queries';
 
 /** Returns the last revision of the scope that this device has pulled, or 0. */
 export async function loadCursor(executor: SqlExecutor, scopeId: string): Promise<number> {
-  const [row] = await executor.queryRows<{ cursor: number }>(
-    'SELECT cursor FROM sync_cursors WHERE scope_id = ?',
-    [scopeId]
-  );
-  return row?.cursor ?? 0;
+  const sql = 'SELECT cursor FROM sync_cursors WHERE scope_id = ?';
+  const [cursor] = await queryColumn<number>(executor, sql, [scopeId]);
+  return cursor ?? 0;
 }
 
 export function saveCursor(executor: SqlExecutor, scopeId: string, cursor: number): Promise<void> {

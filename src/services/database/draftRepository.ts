@@ -1,5 +1,6 @@
 import type { Draft, DraftSummary } from '../../types/draft';
 import type { SqlExecutor } from './database';
+import { queryColumn, queryJsonRows } from './queries';
 
 const EXCERPT_LENGTH = 100;
 
@@ -16,19 +17,19 @@ export function listDraftSummaries(executor: SqlExecutor): Promise<DraftSummary[
   );
 }
 
-export async function listDraftPhotoFileNames(executor: SqlExecutor): Promise<string[]> {
-  const rows = await executor.queryRows<{ fileName: string }>(
+export function listDraftPhotoFileNames(executor: SqlExecutor): Promise<string[]> {
+  return queryColumn(
+    executor,
     `SELECT data ->> '$.formValues.photoChange.fileName' AS fileName
      FROM drafts WHERE fileName IS NOT NULL`
   );
-  return rows.map((row) => row.fileName);
 }
 
 export async function loadDraft(executor: SqlExecutor, id: string): Promise<Draft | null> {
-  const [row] = await executor.queryRows<{ data: string }>('SELECT data FROM drafts WHERE id = ?', [
+  const [draft] = await queryJsonRows<Draft>(executor, 'SELECT data FROM drafts WHERE id = ?', [
     id,
   ]);
-  return row ? JSON.parse(row.data) : null;
+  return draft ?? null;
 }
 
 export function saveDraft(executor: SqlExecutor, draft: Draft): Promise<void> {

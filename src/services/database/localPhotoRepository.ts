@@ -1,6 +1,6 @@
 import type { ErrorReason } from '../../types/api';
 import type { SqlExecutor } from './database';
-import { countRows } from './recordRepository';
+import { countRows, queryColumn } from './queries';
 
 // A row of local_photos is pending upload while its photo_key is null. With a key, its file is an
 // uploaded or downloaded photo, which shows for as long as the recipe has that key.
@@ -11,7 +11,7 @@ export interface PhotoUpload {
   failureReason: ErrorReason | null;
 }
 
-export interface PhotoDownload {
+interface PhotoDownload {
   recipeId: string;
   photoKey: string;
 }
@@ -89,7 +89,7 @@ export function markUploadFailed(
   );
 }
 
-/** Returns the photo to the upload queue, after the server refused to attach `photoKey`. */
+/** Returns the photo to the upload queue, after the server rejected the attachment of `photoKey`. */
 export function markAttachmentFailed(
   executor: SqlExecutor,
   photoKey: string,
@@ -144,9 +144,6 @@ export function deleteObsoleteLocalPhotos(executor: SqlExecutor): Promise<void> 
   );
 }
 
-export async function listLocalPhotoFileNames(executor: SqlExecutor): Promise<string[]> {
-  const rows = await executor.queryRows<{ fileName: string }>(
-    'SELECT file_name AS fileName FROM local_photos'
-  );
-  return rows.map((row) => row.fileName);
+export function listLocalPhotoFileNames(executor: SqlExecutor): Promise<string[]> {
+  return queryColumn(executor, 'SELECT file_name FROM local_photos');
 }

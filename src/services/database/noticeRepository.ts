@@ -1,6 +1,6 @@
 import type { Notice, NoticeContent } from '../../types/sync';
 import type { SqlExecutor } from './database';
-import { queryJsonRows } from './recordRepository';
+import { queryJsonRows } from './queries';
 
 /** Inserts `notice`, unless an identical one exists. */
 export function insertNotice(executor: SqlExecutor, notice: NoticeContent): Promise<void> {

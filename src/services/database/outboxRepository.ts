@@ -1,7 +1,7 @@
 import type { ErrorReason } from '../../types/api';
 import type { RecordTypeName, SyncMutation } from '../../types/sync';
 import type { SqlExecutor, SqlValue } from './database';
-import { countRows } from './recordRepository';
+import { countRows, hasRows } from './queries';
 
 export interface OutboxEntry<Mutation extends SyncMutation = SyncMutation> {
   sequence: number;
@@ -68,9 +68,8 @@ export function listRecordOutboxEntries<Mutation extends SyncMutation>(
   );
 }
 
-export async function hasOutboxEntries(executor: SqlExecutor, recordId: string): Promise<boolean> {
-  const sql = 'SELECT 1 FROM outbox_records WHERE record_id = ?';
-  return (await countRows(executor, sql, [recordId])) > 0;
+export function hasOutboxEntries(executor: SqlExecutor, recordId: string): Promise<boolean> {
+  return hasRows(executor, 'SELECT 1 FROM outbox_records WHERE record_id = ?', [recordId]);
 }
 
 export function markOutboxEntryRejected(

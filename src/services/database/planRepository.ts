@@ -2,8 +2,8 @@ import type { CalendarDate, PlanEntryWithRecipe, PlanWeek } from '../../types/pl
 import type { LocalRecipe } from '../../types/recipe';
 import { getWeekEnd } from '../../utils/calendarDates';
 import type { SqlExecutor } from './database';
+import { hasRows, queryJsonRows } from './queries';
 import { LOCAL_RECIPE_JSON } from './recipeRepository';
-import { countRows, queryJsonRows } from './recordRepository';
 
 export function listWeekEntries(
   executor: SqlExecutor,
@@ -37,8 +37,8 @@ function listEntriesInRange(
   );
 }
 
-export async function hasPlanEntries(executor: SqlExecutor): Promise<boolean> {
-  return (await countRows(executor, 'SELECT 1 FROM plan_entries LIMIT 1')) > 0;
+export function hasPlanEntries(executor: SqlExecutor): Promise<boolean> {
+  return hasRows(executor, 'SELECT 1 FROM plan_entries');
 }
 
 /**

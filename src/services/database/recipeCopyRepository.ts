@@ -1,7 +1,7 @@
 import type { Recipe } from '../../types/recipe';
 import { hasEqualContent } from '../recipes/recipeContent';
 import type { SqlExecutor } from './database';
-import { queryJsonRows } from './recordRepository';
+import { queryJsonRows } from './queries';
 
 /** Lists the household recipes of `ownerId` whose content no personal recipe has, newest first. */
 export async function listHouseholdOnlyRecipes(

@@ -1,6 +1,6 @@
 import type { LocalRecipe, Recipe, RecipeSummary } from '../../types/recipe';
 import type { SqlExecutor } from './database';
-import { countRows, queryJsonRows } from './recordRepository';
+import { countRows, queryColumn, queryJsonRows } from './queries';
 
 export interface RecipeFilter {
   /** Null selects the personal cookbook. */
@@ -75,11 +75,12 @@ export async function findCopyId(
   recipeId: string,
   householdId: string | null
 ): Promise<string | null> {
-  const [row] = await executor.queryRows<{ id: string }>(
+  const [id] = await queryColumn<string>(
+    executor,
     "SELECT id FROM recipes WHERE household_id IS ? AND data ->> 'copiedFromId' = ? LIMIT 1",
     [householdId, recipeId]
   );
-  return row?.id ?? null;
+  return id ?? null;
 }
 
 export function listRejectedRecipes(executor: SqlExecutor): Promise<LocalRecipe[]> {
@@ -95,15 +96,15 @@ export function listRejectedRecipes(executor: SqlExecutor): Promise<LocalRecipe[
 }
 
 /** Lists the tags of a cookbook, most used first. */
-export async function listRecipeTags(
+export function listRecipeTags(
   executor: SqlExecutor,
   householdId: string | null
 ): Promise<string[]> {
-  const rows = await executor.queryRows<{ tag: string }>(
+  return queryColumn(
+    executor,
     'SELECT tag FROM recipe_tags WHERE household_id IS ? GROUP BY tag ORDER BY count(*) DESC, tag',
     [householdId]
   );
-  return rows.map((row) => row.tag);
 }
 
 export async function indexRecipeTags(transaction: SqlExecutor, recipe: Recipe): Promise<void> {

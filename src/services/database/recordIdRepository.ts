@@ -1,6 +1,6 @@
 import { deriveId } from '../../utils/ids';
 import type { SqlExecutor } from './database';
-import { countRows } from './recordRepository';
+import { hasRows } from './queries';
 
 export function markIdRemoved(executor: SqlExecutor, id: string): Promise<void> {
   return executor.executeStatement('INSERT OR IGNORE INTO removed_ids (id) VALUES (?)', [id]);
@@ -18,7 +18,7 @@ export async function deriveUnusedId(
 ): Promise<string> {
   const sql = `SELECT id FROM ${tableName} WHERE id = ?1 UNION SELECT id FROM removed_ids WHERE id = ?1`;
   let id = deriveId(scopeId, key);
-  while ((await countRows(executor, sql, [id])) > 0) {
+  while (await hasRows(executor, sql, [id])) {
     id = deriveId(scopeId, id);
   }
   return id;

@@ -1,27 +1,6 @@
 import type { SyncedRecord } from '../../types/sync';
-import type { SqlExecutor, SqlValue } from './database';
-
-/** Runs a query whose rows have a JSON column named `data`, and returns the parsed values. */
-export async function queryJsonRows<Value>(
-  executor: SqlExecutor,
-  sql: string,
-  parameters?: SqlValue[]
-): Promise<Value[]> {
-  const rows = await executor.queryRows<{ data: string }>(sql, parameters);
-  return rows.map((row) => JSON.parse(row.data));
-}
-
-export async function countRows(
-  executor: SqlExecutor,
-  sql: string,
-  parameters?: SqlValue[]
-): Promise<number> {
-  const [row] = await executor.queryRows<{ rowCount: number }>(
-    `SELECT count(*) AS rowCount FROM (${sql})`,
-    parameters
-  );
-  return row?.rowCount ?? 0;
-}
+import type { SqlExecutor } from './database';
+import { queryColumn, queryJsonRows } from './queries';
 
 export async function loadRecord<Item extends SyncedRecord>(
   executor: SqlExecutor,
@@ -50,16 +29,16 @@ export function deleteRecord(executor: SqlExecutor, tableName: string, id: strin
 }
 
 /** Lists the records that belong to a household other than `householdId`. */
-export async function listOtherHouseholdRecordIds(
+export function listOtherHouseholdRecordIds(
   executor: SqlExecutor,
   tableName: string,
   householdId: string | null
 ): Promise<string[]> {
   // SQLite uses the index for two ranges, but scans the table for `<>`.
-  const rows = await executor.queryRows<{ id: string }>(
+  return queryColumn(
+    executor,
     `SELECT id FROM ${tableName} WHERE household_id < ?1
      UNION ALL SELECT id FROM ${tableName} WHERE household_id > ?1`,
     [householdId ?? '']
   );
-  return rows.map((row) => row.id);
 }

@@ -1,7 +1,7 @@
 import type { LocalRecipe } from '../../types/recipe';
 import type { SqlExecutor } from './database';
+import { queryJsonRows } from './queries';
 import { LOCAL_RECIPE_JSON } from './recipeRepository';
-import { queryJsonRows } from './recordRepository';
 
 export function saveSearchRow(
   executor: SqlExecutor,

@@ -1,6 +1,7 @@
 import type { Account } from '../../types/account';
 import type { CookingProgress, Timer } from '../../types/cooking';
 import type { SqlExecutor } from './database';
+import { queryJsonRows } from './queries';
 
 export interface Settings {
   /** The user and household as the server last reported them. */
@@ -19,11 +20,9 @@ export async function loadSetting<Key extends keyof Settings>(
   executor: SqlExecutor,
   key: Key
 ): Promise<Settings[Key] | null> {
-  const [row] = await executor.queryRows<{ value: string }>(
-    'SELECT value FROM settings WHERE key = ?',
-    [key]
-  );
-  return row ? JSON.parse(row.value) : null;
+  const sql = 'SELECT value FROM settings WHERE key = ?';
+  const [value] = await queryJsonRows<Settings[Key]>(executor, sql, [key]);
+  return value ?? null;
 }
 
 export function saveSetting<Key extends keyof Settings>(

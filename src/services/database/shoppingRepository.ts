@@ -1,6 +1,6 @@
 import type { ShoppingItem } from '../../types/shopping';
 import type { SqlExecutor } from './database';
-import { queryJsonRows } from './recordRepository';
+import { queryJsonRows } from './queries';
 
 /** Lists the items of `householdId`, or the personal items if it is null, oldest first. */
 export function listShoppingItems(

@@ -5,7 +5,7 @@ import {
   signInAsync,
 } from 'expo-apple-authentication';
 
-export interface AppleCredential {
+interface AppleCredential {
   identityToken: string;
   authorizationCode: string;
   /** Apple supplies the name on the first authorization only. */

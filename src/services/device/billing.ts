@@ -33,12 +33,12 @@ export interface Billing {
 type BillingErrorReason = 'unavailable' | 'storeFailure';
 
 export class BillingError extends Error {
-  readonly reason: BillingErrorReason;
-
-  constructor(reason: BillingErrorReason, message: string) {
+  constructor(
+    readonly reason: BillingErrorReason,
+    message: string
+  ) {
     super(message);
     this.name = 'BillingError';
-    this.reason = reason;
   }
 }
 

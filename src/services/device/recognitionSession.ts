@@ -42,7 +42,7 @@ export function startRecognitionSession(options: RecognitionOptions): Recognitio
   let failure: RecognitionFailure | null = null;
   let restartCause: RecognitionFailure = 'noSpeech';
   let restartCount = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let resolveEnd: () => void;
   const endPromise = new Promise<void>((resolve) => (resolveEnd = resolve));
 
@@ -116,7 +116,7 @@ export function startRecognitionSession(options: RecognitionOptions): Recognitio
       restartCount += 1;
       // Speech during the delay is lost, so a silence causes no backoff.
       const backoffFactor = restartCause === 'noSpeech' ? 1 : restartCount;
-      timer = setTimeout(startTask, RESTART_DELAY_MS * backoffFactor);
+      timeoutId = setTimeout(startTask, RESTART_DELAY_MS * backoffFactor);
       setTranscript(applyTaskEnd(transcript));
     }
   }
@@ -127,7 +127,7 @@ export function startRecognitionSession(options: RecognitionOptions): Recognitio
     failure = cause;
     if (taskStatus === 'ended') return endSession();
 
-    timer = setTimeout(() => {
+    timeoutId = setTimeout(() => {
       nativeRecognizer.abort();
       handleTaskEnd();
     }, END_TIMEOUT_MS);
@@ -136,7 +136,7 @@ export function startRecognitionSession(options: RecognitionOptions): Recognitio
   }
 
   function endSession(): void {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     subscriptions.forEach((subscription) => subscription.remove());
     setTranscript(applyTaskEnd(transcript));
     options.onEnd(failure);

@@ -1,5 +1,5 @@
 import { parseLanguageTag } from '../../utils/languageTags';
-import { foldText } from '../search/searchText';
+import { foldText } from '../../utils/text';
 import { GERMAN_VOCABULARY } from './keywords/de';
 import { ENGLISH_VOCABULARY } from './keywords/en';
 import { SPANISH_VOCABULARY } from './keywords/es';

@@ -47,7 +47,7 @@ async function findPlannableRecipeId(
 
 /**
  * Adds to the plan of `context` each of the `personalEntries` that it does not have on that date,
- * so a second call adds nothing. Returns the entries that did not fit.
+ * so a second call adds nothing. Returns the entries that exceed the day limit.
  */
 export async function shareEntries(
   context: PlanContext,

@@ -33,7 +33,7 @@ export function hasLostConflict(
     : changedElsewhere && superseded === null;
 }
 
-/** Undo brings back the server's last version, which may not be the one that this device deleted. */
+/** Undo restores the server's last version, which may not be the one that this device deleted. */
 function isSupersededUndo(mutation: ContentMutation, response: RecipeResponse): boolean {
   return (
     mutation.kind === 'undoDelete' &&

@@ -124,7 +124,7 @@ async function undoDeletion(transaction: SqlExecutor, recipe: Recipe): Promise<v
   if (storedRecipe === null) {
     await enqueueContentMutation(transaction, 'undoDelete', recipe, recipe.lastMutationId);
   } else if (!hasEqualContent(storedRecipe, recipe)) {
-    // An edit on another device has already brought the recipe back, with other content.
+    // An edit on another device has already restored the recipe, with other content.
     await insertNotice(transaction, { kind: 'changedElsewhere', recipe });
   }
 }

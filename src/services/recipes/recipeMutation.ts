@@ -8,11 +8,11 @@ export interface ContentMutation extends SyncMutation {
   recipeId: string;
   /** The last content mutation of the version that the user changed. Null creates the recipe. */
   baseMutationId: string | null;
-  /** The version that is saved, deleted or brought back. `updatedAt` is the mutation's time. */
+  /** The version that is saved, deleted or restored. `updatedAt` is the mutation's time. */
   recipe: Recipe;
 }
 
-export interface PhotoMutation extends SyncMutation {
+interface PhotoMutation extends SyncMutation {
   kind: 'setPhoto';
   recipeId: string;
   photoKey: string | null;

@@ -5,13 +5,14 @@ import { listMatchingRecipes, saveSearchRow } from '../database/searchRepository
 import { encodeIndexTerm, encodeQueryTerm, splitTerms } from './searchText';
 import { containsTerm, extractExcerpt, highlightTerms } from './snippets';
 
-const SEARCH_FIELDS: SearchField[] = ['title', 'ingredient', 'transcript'];
+const SEARCH_FIELDS: SearchField[] = ['title', 'ingredient', 'tag', 'transcript'];
 
 /** Indexes each term once, under the first field that has it, which keeps the index small. */
 export function indexRecipeText(executor: SqlExecutor, recipe: Recipe): Promise<void> {
   const texts: Record<SearchField, string> = {
     title: recipe.title,
     ingredient: getIngredientTexts(recipe).join(' '),
+    tag: recipe.tags.join(' '),
     transcript: recipe.transcript ?? '',
   };
   const trigramsByTerm = new Map<string, string>();
@@ -80,18 +81,21 @@ function buildSnippet(recipe: Recipe, field: SearchField, terms: string[]): Snip
   switch (field) {
     case 'title':
       return highlightTerms(recipe.title, terms);
-    case 'ingredient': {
-      const matchingTexts = getIngredientTexts(recipe).filter((text) =>
-        terms.some((term) => containsTerm(text, term))
-      );
-      return highlightTerms(matchingTexts.join(' · '), terms);
-    }
+    case 'ingredient':
+      return highlightMatchingTexts(getIngredientTexts(recipe), terms);
+    case 'tag':
+      return highlightMatchingTexts(recipe.tags, terms);
     case 'transcript': {
-      const otherText = [recipe.title, ...getIngredientTexts(recipe)].join(' ');
+      const otherText = [recipe.title, ...getIngredientTexts(recipe), ...recipe.tags].join(' ');
       const transcriptTerms = terms.filter((term) => !containsTerm(otherText, term));
       return highlightTerms(extractExcerpt(recipe.transcript ?? '', transcriptTerms), terms);
     }
   }
+}
+
+function highlightMatchingTexts(texts: string[], terms: string[]): SnippetSegment[] {
+  const matchingTexts = texts.filter((text) => terms.some((term) => containsTerm(text, term)));
+  return highlightTerms(matchingTexts.join(' · '), terms);
 }
 
 function getIngredientTexts(recipe: Recipe): string[] {

@@ -1,24 +1,5 @@
 import type { SearchField } from '../../types/search';
-
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-const NON_ASCII_CHARACTERS = /[^ -~]/g;
-
-/** Characters that Unicode does not decompose, with what people type in their place. */
-const REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  đ: 'd',
-  ł: 'l',
-  ı: 'i',
-  ς: 'σ',
-  '⁄': '/',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-};
+import { foldText } from '../../utils/text';
 
 /** Whitespace and sentence punctuation, but not the separator in "1.5" or "1,5". */
 const TERM_SEPARATOR = /[\s\p{Cc};!?。、]|[.,](?!\d)/u;
@@ -29,18 +10,14 @@ const TOKEN_PATTERN = /[\p{Ll}\d]+|\S/gu;
 const TOKEN_PADDING = '!!';
 const TRIGRAM_LENGTH = 3;
 
-/** Removes case and accents. */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(COMBINING_ACCENTS, '')
-    .replace(NON_ASCII_CHARACTERS, (character) => REPLACEMENTS[character] ?? character);
+/** Also removes apostrophes, so that "mums" matches "Mum's". */
+export function foldSearchText(text: string): string {
+  return foldText(text).replaceAll("'", '');
 }
 
 /** Splits `text` into distinct folded terms. */
 export function splitTerms(text: string): string[] {
-  return [...new Set(foldText(text).split(TERM_SEPARATOR))].filter((term) => term !== '');
+  return [...new Set(foldSearchText(text).split(TERM_SEPARATOR))].filter((term) => term !== '');
 }
 
 /** A term that is shorter than a trigram matches only at the start of a token. */

@@ -1,5 +1,5 @@
 import type { SnippetSegment } from '../../types/search';
-import { foldText, isShortTerm } from './searchText';
+import { foldSearchText, isShortTerm } from './searchText';
 
 interface TextRange {
   start: number;
@@ -25,12 +25,12 @@ function findTermRanges(foldedText: string, term: string): TextRange[] {
 }
 
 export function containsTerm(text: string, term: string): boolean {
-  return findTermRanges(foldText(text), term).length > 0;
+  return findTermRanges(foldSearchText(text), term).length > 0;
 }
 
 /** Splits `text` into segments that do and do not match one of the folded `terms`. */
 export function highlightTerms(text: string, terms: string[]): SnippetSegment[] {
-  const foldedText = foldText(text);
+  const foldedText = foldSearchText(text);
   const matchFlags = new Uint8Array(foldedText.length);
   for (const { start, end } of terms.flatMap((term) => findTermRanges(foldedText, term))) {
     matchFlags.fill(1, start, end);
@@ -39,7 +39,8 @@ export function highlightTerms(text: string, terms: string[]): SnippetSegment[] 
   const segments: SnippetSegment[] = [];
   let foldedIndex = 0;
   for (const character of text) {
-    const foldedLength = character <= '~' ? 1 : foldText(character).length;
+    const isKeptAscii = character <= '~' && character !== "'";
+    const foldedLength = isKeptAscii ? 1 : foldSearchText(character).length;
     const isMatch = matchFlags[foldedIndex] === 1;
     const lastSegment = segments.at(-1);
     // A combining accent folds to nothing, and stays with its base letter.

@@ -23,12 +23,12 @@ export interface SessionManager {
 }
 
 /** The stored values that screens read synchronously. */
-export interface SessionSnapshot {
+interface SessionSnapshot {
   account: Account;
   syncStatus: StoredSyncStatus;
 }
 
-export interface SessionListener {
+interface SessionListener {
   onStart(session: Session, snapshot: SessionSnapshot): void;
   /** Called after the database has changed. A local write waits for it. */
   onChange(snapshot: SessionSnapshot): Promise<void>;
@@ -127,7 +127,7 @@ export function createSessionManager(
 
   async function signOut(): Promise<void> {
     const session = stopSession();
-    // Sign-out works offline; the token then expires on the server by itself.
+    // Sign-out works offline; the token then stays valid on the server until it expires.
     session?.api.DELETE('/auth/session').catch(() => undefined);
     await Promise.all([
       listener.onEnd('signedOut'),

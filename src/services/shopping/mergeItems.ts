@@ -1,6 +1,7 @@
-import { capitalizeText, getFoodKey, isContainerUnit } from '../../parser';
+import { capitalizeText, getFoodKey, isContainerUnit, joinNotes } from '../../parser';
 import type { ShoppingItem, ShoppingRow } from '../../types/shopping';
 import { groupByKey, type NonEmptyArray } from '../../utils/groupByKey';
+import { findUpperBound, splitNote } from '../../utils/ingredientNotes';
 import { parseLanguageTag } from '../../utils/languageTags';
 import { formatTotalAmount } from './totalAmount';
 
@@ -16,6 +17,14 @@ function getProductNote({ note, unit, recipeId, isEdited }: ShoppingItem): strin
   return describesProduct ? note : null;
 }
 
+/** The range of one item, such as "2-3 cloves", would contradict the total of several. */
+function removeRange(item: ShoppingItem): ShoppingItem {
+  const parts = splitNote(item.note).filter(
+    (part) => findUpperBound(part, item, item.language) === null
+  );
+  return { ...item, note: joinNotes(...parts) };
+}
+
 function isPluralCount({ quantity, unit }: ShoppingItem): boolean {
   return unit === null && quantity !== null && quantity > 1;
 }
@@ -27,6 +36,7 @@ function listDistinctTexts(texts: (string | null)[]): string[] {
 function createRow(key: string, items: NonEmptyArray<ShoppingItem>): ShoppingRow {
   const isChecked = items.every((item) => item.isChecked);
   const displayedItems = items.filter((item) => item.isChecked === isChecked);
+  const noteItems = displayedItems.length > 1 ? displayedItems.map(removeRange) : displayedItems;
   const { name, language } = items.find(isPluralCount) ?? items[0];
   return {
     key,
@@ -34,7 +44,7 @@ function createRow(key: string, items: NonEmptyArray<ShoppingItem>): ShoppingRow
     language,
     isChecked,
     amountText: formatTotalAmount(displayedItems, language),
-    notes: listDistinctTexts(displayedItems.map(getProductNote)),
+    notes: listDistinctTexts(noteItems.map(getProductNote)),
     recipeTitles: listDistinctTexts(displayedItems.map((item) => item.recipeTitle)),
     items,
   };

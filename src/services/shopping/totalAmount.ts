@@ -65,8 +65,12 @@ function sumAmounts(amounts: NonEmptyArray<Amount>): Amount {
   const largeUnit = LARGE_METRIC_UNITS.find(
     ({ dimension, size }) => dimension === preferredUnit.dimension && total >= size
   );
-  const { id, size } = largeUnit && isMetricUnit(preferredUnit.id) ? largeUnit : preferredUnit;
-  return { quantity: total / size, unit: id };
+  if (largeUnit && isMetricUnit(preferredUnit.id)) {
+    // Rounds up to the two displayed decimals, so that the list never shows less than is needed.
+    const roundedTotal = Math.ceil(Math.round(total) / 10) * 10;
+    return { quantity: roundedTotal / largeUnit.size, unit: largeUnit.id };
+  }
+  return { quantity: total / preferredUnit.size, unit: preferredUnit.id };
 }
 
 /** Formats the sum of `items`, with incompatible units side by side: "1.5 kg + 2 cups". */

@@ -49,7 +49,7 @@ export async function addWeekItems(
     ...listItems('insufficient'),
     ...(includesClearedItems ? listItems('cleared') : []),
   ];
-  // Resending a current item would revive it if another member has cleared it meanwhile.
+  // Resending a current item would restore it if another member has cleared it meanwhile.
   const itemsToUpsert = [...listItems('missing'), ...listItems('outdated'), ...itemsToUncheck];
   const obsoleteItems = storedItems.filter((item) => !plannedIds.has(item.id) && !item.isCleared);
   const expiredItems = allItems.filter((item) => item.weekStart !== weekStart && isExpired(item));

@@ -1,6 +1,6 @@
 import type { LiveTranscript } from '../../types/speech';
 
-export interface RecognitionResult {
+interface RecognitionResult {
   text: string;
   isFinal: boolean;
   /** iOS scores an interim result only when it is the last one of an utterance. */

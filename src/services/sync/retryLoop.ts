@@ -1,4 +1,4 @@
-export interface RetryLoop {
+interface RetryLoop {
   /** Runs the task now, or after the run in progress. Resolves when that run ends, even in failure. */
   runTask(): Promise<void>;
   stop(): void;

@@ -27,7 +27,7 @@ export interface SyncListener {
   onSyncAttempt(outcome: SyncOutcome): void;
 }
 
-/** Uploads and downloads have their own loops, so that a slow photo never delays text. */
+/** Uploads and downloads have their own loops, so that a slow transfer never delays records. */
 export function createSyncEngine(
   context: SyncContext & PhotoContext,
   listener: SyncListener
@@ -38,8 +38,8 @@ export function createSyncEngine(
     uploadPhotos(context, signal, { onUpload: handleUpload, onFailure: reportChange })
   );
   const downloadLoop = createRetryLoop((signal) => downloadPhotos(context, signal, reportChange));
-  /** The access key with which the rejected mutations were last resent. */
-  let lastAccessKey: string | null = null;
+  /** The result of `getResendKey` when the rejected mutations were last resent. */
+  let lastResendKey: string | null = null;
   let shouldCheckDownloads = true;
 
   function reportChange(): void {
@@ -81,14 +81,14 @@ export function createSyncEngine(
       skipsFailures: false,
     });
 
-    const accessKey = getAccessKey(await pullChanges(context, handleRecordChange));
+    const resendKey = getResendKey(await pullChanges(context, handleRecordChange));
     if (!(await loadSetting(database, 'hasSynced'))) {
       await saveSetting(database, 'hasSynced', true);
       await listener.onChange();
     }
 
     // The pull succeeded, so a repeated 5xx is specific to its mutation and not an outage.
-    const includesRejected = accessKey !== lastAccessKey;
+    const includesRejected = resendKey !== lastResendKey;
     if (includesRejected || !isPushComplete) {
       isPushComplete = await pushMutations(context, handleRecordChange, {
         includesRejected,
@@ -96,7 +96,7 @@ export function createSyncEngine(
       });
     }
     if (isPushComplete && includesRejected) {
-      lastAccessKey = accessKey;
+      lastResendKey = resendKey;
     }
     return isPushComplete;
   }
@@ -112,7 +112,7 @@ export function createSyncEngine(
     async retryRejected() {
       await clearUploadFailures(database);
       handleRecordChange();
-      lastAccessKey = null;
+      lastResendKey = null;
       await recordLoop.runTask();
     },
     stop() {
@@ -124,6 +124,6 @@ export function createSyncEngine(
 }
 
 /** Changes whenever the cause of a rejection may have ended: the tier, household or recipe count. */
-function getAccessKey({ user, household, cursor }: ChangePage): string {
+function getResendKey({ user, household, cursor }: ChangePage): string {
   return JSON.stringify([user.tier, household?.id, cursor]);
 }

@@ -10,3 +10,9 @@ export async function pressElement(role: string, name: string | RegExp) {
 export function pressButton(name: string | RegExp) {
   return pressElement('button', name);
 }
+
+/** Replaces the text of the input named `label`, and waits for its validation. */
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushAsyncWork();
+}
