@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { TimerBar } from '../src/components/timers/TimerBar';
 import { ScreenAccessoryContext, SheetProvider, ToastHost } from '../src/components/ui';
-import { useStackScreenOptions } from '../src/hooks/useStackScreenOptions';
+import { useStackScreenOptions } from '../src/hooks/ui/useStackScreenOptions';
 import { useSessionStore } from '../src/stores/sessionStore';
 import { useFontsReady } from '../src/theme';
 
@@ -21,9 +21,7 @@ export default function RootLayout(): ReactElement | null {
     }
   }, [areFontsReady]);
 
-  if (!areFontsReady) {
-    return null;
-  }
+  if (!areFontsReady) return null;
 
   return (
     <GestureHandlerRootView>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { OnboardingScreen } from '../src/components/auth/OnboardingScreen';
 import { ProfileForm } from '../src/components/auth/ProfileForm';
 import { Button } from '../src/components/ui';
-import { showErrorToast } from '../src/hooks/showErrorToast';
+import { showErrorToast } from '../src/hooks/ui/showErrorToast';
 import { useSessionManager } from '../src/hooks/useSession';
 
 export default function ProfileSetupScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CookingHost } from '../../src/components/timers/CookingHost';
-import { useReceiptSync } from '../../src/hooks/useBilling';
-import { useStackScreenOptions } from '../../src/hooks/useStackScreenOptions';
+import { useReceiptSync } from '../../src/hooks/billing/useBilling';
+import { useStackScreenOptions } from '../../src/hooks/ui/useStackScreenOptions';
 
 /** Keeps the tabs beneath a screen that a link or a notification opens. */
 export const unstable_settings = { anchor: '(tabs)' };

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { QuotaGuard } from '../../src/components/billing/QuotaGuard';
 import { PasteScreen } from '../../src/components/drafts/PasteScreen';
-import { usePreferredLanguage } from '../../src/hooks/usePreferredLanguage';
+import { usePreferredLanguage } from '../../src/hooks/dictation/usePreferredLanguage';
 
 export default function PasteRoute(): ReactElement {
   const { householdId = null } = useLocalSearchParams<{ householdId?: string }>();

@@ -1,7 +1,7 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { PaywallScreen } from '../../src/components/billing/PaywallScreen';
-import { useIsPaid } from '../../src/hooks/useEntitlements';
+import { useIsPaid } from '../../src/hooks/billing/useEntitlements';
 import { navigateBack } from '../../src/utils/navigation';
 import { PAYWALL_REASONS } from '../../src/utils/paywall';
 

@@ -8,7 +8,7 @@ import {
   useRejectedRecipes,
   useRetrySync,
   useSyncStatus,
-} from '../../src/hooks/useSync';
+} from '../../src/hooks/sync/useSync';
 import { formatCount } from '../../src/utils/formatCount';
 
 export default function SyncScreen(): ReactElement {

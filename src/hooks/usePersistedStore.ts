@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { StoreApi } from 'zustand';
 import { loadSetting, saveSetting, type Settings } from '../services/database/settingsRepository';
-import { showErrorToast } from './showErrorToast';
+import { showErrorToast } from './ui/showErrorToast';
 import { useSession } from './useSession';
 
 /**

@@ -40,6 +40,15 @@ it('starts the trial and shows the days left', async () => {
   expect(screen.queryByRole('button', { name: TRIAL_BUTTON })).toBeNull();
 });
 
+it('replaces the purchase options with a confirmation when the trial starts', async () => {
+  await renderPaywall();
+
+  await pressButton(TRIAL_BUTTON);
+
+  expect(screen.getByText(/nothing to pay or cancel/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Subscribe/ })).toBeNull();
+});
+
 it('offers no second trial to a store account', async () => {
   await renderPaywall(prepareLapsedTrial);
 

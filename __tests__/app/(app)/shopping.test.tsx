@@ -322,3 +322,14 @@ it('adds the selected ingredients of a recipe at the servings chosen on Recipe',
 
   expect(getRowLabels()).toEqual(['Leeks: 3, for Soup']);
 });
+
+it('rounds a scaled quantity in the accessible name of an ingredient', async () => {
+  const ingredients = [buildIngredient({ quantity: 25, unit: 'g', name: 'flour' })];
+  const recipe = buildRecipe({ servings: 6, ingredients });
+  await renderApp({ url: `/recipe/${recipe.id}`, recipes: [recipe] });
+  await pressButton('Increase servings');
+
+  await pressButton('Add to shopping list');
+
+  expect(getRowLabels()).toEqual(['29.2 g flour']);
+});

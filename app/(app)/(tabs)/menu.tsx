@@ -4,8 +4,8 @@ import { SignOutRow } from '../../../src/components/account/SignOutRow';
 import { FriendsRow } from '../../../src/components/menu/FriendsRow';
 import { UsageCard } from '../../../src/components/menu/UsageCard';
 import { ListGroup, ListRow, Screen, TabHeader } from '../../../src/components/ui';
+import { useTimers } from '../../../src/hooks/timers/useTimers';
 import { useCurrentUser, useHouseholdSummary } from '../../../src/hooks/useSession';
-import { useTimers } from '../../../src/hooks/useTimers';
 
 export default function MenuScreen(): ReactElement {
   const user = useCurrentUser();

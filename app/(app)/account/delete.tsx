@@ -10,8 +10,8 @@ import {
   QueryContent,
   Screen,
 } from '../../../src/components/ui';
-import { useTier } from '../../../src/hooks/useEntitlements';
-import { useHousehold } from '../../../src/hooks/useHousehold';
+import { useTier } from '../../../src/hooks/billing/useEntitlements';
+import { useHousehold } from '../../../src/hooks/household/useHousehold';
 
 export default function DeleteAccountScreen(): ReactElement {
   const tier = useTier();

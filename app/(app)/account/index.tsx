@@ -4,10 +4,10 @@ import { EditableNameRow } from '../../../src/components/account/EditableNameRow
 import { ProfileSummary } from '../../../src/components/account/ProfileSummary';
 import { SignOutRow } from '../../../src/components/account/SignOutRow';
 import { Header, ListGroup, ListRow, Screen } from '../../../src/components/ui';
-import { useUpdateUser } from '../../../src/hooks/useAccount';
-import { useRestorePurchases } from '../../../src/hooks/useBilling';
+import { useUpdateUser } from '../../../src/hooks/account/useAccount';
+import { useRestorePurchases } from '../../../src/hooks/billing/useBilling';
+import { useTierStatus } from '../../../src/hooks/billing/useTierStatus';
 import { useCurrentUser } from '../../../src/hooks/useSession';
-import { useTierStatus } from '../../../src/hooks/useTierStatus';
 import { displayNameSchema } from '../../../src/schemas/account';
 import { openPaywall } from '../../../src/utils/paywall';
 

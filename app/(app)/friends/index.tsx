@@ -4,7 +4,7 @@ import { HandleSearch } from '../../../src/components/friends/HandleSearch';
 import { ShareHandleButton } from '../../../src/components/friends/ShareHandleButton';
 import { SharingSwitch } from '../../../src/components/friends/SharingSwitch';
 import { Header, QueryContent, Screen } from '../../../src/components/ui';
-import { useFriendList } from '../../../src/hooks/useFriends';
+import { useFriendList } from '../../../src/hooks/friends/useFriends';
 
 export default function FriendsScreen(): ReactElement {
   const friendListQuery = useFriendList();

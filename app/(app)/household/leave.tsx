@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { LeaveForm } from '../../../src/components/household/LeaveForm';
 import { Header, QueryContent, Screen } from '../../../src/components/ui';
-import { useLeaveOptions } from '../../../src/hooks/useHousehold';
+import { useLeaveOptions } from '../../../src/hooks/household/useHousehold';
 
 export default function LeaveHouseholdScreen(): ReactElement {
   const optionsQuery = useLeaveOptions();

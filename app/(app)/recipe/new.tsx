@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { QuotaGuard } from '../../../src/components/billing/QuotaGuard';
 import { NewRecipeScreen } from '../../../src/components/drafts/NewRecipeScreen';
-import { usePreferredLanguage } from '../../../src/hooks/usePreferredLanguage';
+import { usePreferredLanguage } from '../../../src/hooks/dictation/usePreferredLanguage';
 
 export default function NewRecipeRoute(): ReactElement {
   const { householdId = null } = useLocalSearchParams<{ householdId?: string }>();

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DraftEditor } from '../../../src/components/drafts/DraftEditor';
 import { FormFallback } from '../../../src/components/recipeForm/FormFallback';
-import { useDraftSnapshot } from '../../../src/hooks/useDrafts';
+import { useDraftSnapshot } from '../../../src/hooks/dictation/useDrafts';
 
 export default function ReviewRoute(): ReactElement {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();

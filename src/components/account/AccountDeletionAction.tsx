@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
-import { useDeleteAccount } from '../../hooks/useAccount';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import type { Household } from '../../hooks/useHousehold';
+import { useState, type ReactElement } from 'react';
+import { useDeleteAccount } from '../../hooks/account/useAccount';
+import type { Household } from '../../hooks/household/useHousehold';
+import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
 import { useCurrentUser } from '../../hooks/useSession';
 import { OwnershipTransferSheet } from '../household/OwnershipTransferSheet';
 import { Banner, Button } from '../ui';

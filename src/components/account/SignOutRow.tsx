@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSignOut } from '../../hooks/useAccount';
+import { useSignOut } from '../../hooks/account/useAccount';
 import { ListRow } from '../ui';
 
 export function SignOutRow(): ReactElement {

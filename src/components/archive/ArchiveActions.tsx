@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useExportableRecipeCount } from '../../hooks/useArchive';
+import { useExportableRecipeCount } from '../../hooks/archive/useArchive';
+import { useSyncStatus } from '../../hooks/sync/useSync';
 import { useHouseholdSummary } from '../../hooks/useSession';
-import { useSyncStatus } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
 import { Banner, Button } from '../ui';
 import { ArchiveCard } from './ArchiveCard';

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { Card, Icon, Text } from '../ui';
-import type { IconName } from '../ui/Icon';
+import { Card, Icon, Text, type IconName } from '../ui';
 
 interface ArchiveCardProps {
   icon: IconName;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { showErrorToast } from '../../hooks/showErrorToast';
+import { showErrorToast } from '../../hooks/ui/showErrorToast';
 import { useServices } from '../../hooks/useServices';
 import type { ExportResult } from '../../types/archive';
 import { Button } from '../ui';
@@ -19,7 +19,7 @@ const TITLE = 'Your zip is ready';
 
 export function ExportReport({ result, onRetry, onClose }: ExportReportProps): ReactElement {
   const { archiveFiles } = useServices();
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: () => archiveFiles.shareZipFile(result.uri),
     onError: showErrorToast,
   });
@@ -37,8 +37,8 @@ export function ExportReport({ result, onRetry, onClose }: ExportReportProps): R
         <Button
           label="Save or share"
           icon="share-outline"
-          onPress={() => sharing.mutate()}
-          isLoading={sharing.isPending}
+          onPress={() => shareMutation.mutate()}
+          isLoading={shareMutation.isPending}
         />
       </ArchiveCard>
       <NameList

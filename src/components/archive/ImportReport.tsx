@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { selectCookbookScope } from '../../stores/cookbookScopeStore';
 import type { ImportOmission, ImportResult } from '../../types/archive';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';
+import { openCookbook } from '../cookbook/openCookbook';
 import { Button } from '../ui';
 import { ArchiveCard } from './ArchiveCard';
 import { ArchiveLayout } from './ArchiveLayout';
@@ -64,7 +63,7 @@ export function ImportReport({ result, onClose }: ImportReportProps): ReactEleme
             : 'Everything in this file was skipped.'
         }
       >
-        <Button label="Open my cookbook" onPress={openPersonalCookbook} />
+        <Button label="Open my cookbook" onPress={() => openCookbook(null)} />
         {omissions.some(({ reason }) => reason === 'quota') && (
           <Button label="See Pro" variant="secondary" onPress={() => openPaywall('recipeLimit')} />
         )}
@@ -78,9 +77,4 @@ export function ImportReport({ result, onClose }: ImportReportProps): ReactEleme
       ))}
     </ArchiveLayout>
   );
-}
-
-function openPersonalCookbook(): void {
-  selectCookbookScope(null);
-  router.dismissTo('/');
 }

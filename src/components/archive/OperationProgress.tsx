@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
+import { useScreenWakeLock } from '../../hooks/ui/useScreenWakeLock';
 import type { ArchiveProgress } from '../../types/archive';
 import { Button, ProgressBar, Text } from '../ui';
 import { ArchiveCard } from './ArchiveCard';

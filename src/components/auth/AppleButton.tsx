@@ -5,7 +5,7 @@ import {
 } from 'expo-apple-authentication';
 import type { ReactElement } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { useIsAppleSignInAvailable, useSignInWithApple } from '../../hooks/useSignIn';
+import { useIsAppleSignInAvailable, useSignInWithApple } from '../../hooks/account/useSignIn';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { radius } from '../../theme';
 import { FieldError } from '../ui';
@@ -16,9 +16,7 @@ export function AppleButton(): ReactElement | null {
   const isDark = useColorScheme() === 'dark';
   const { mutate: signIn, isPending, error } = useSignInWithApple();
 
-  if (!isAvailable) {
-    return null;
-  }
+  if (!isAvailable) return null;
   return (
     <>
       <AppleAuthenticationButton

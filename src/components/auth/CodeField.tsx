@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, type TextInputChangeEvent } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 import {

@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { useCountdown } from '../../hooks/useCountdown';
-import { useRequestSignInCode, useSignInWithCode } from '../../hooks/useSignIn';
+import { useState, type ReactElement } from 'react';
+import { useCountdown } from '../../hooks/account/useCountdown';
+import { useRequestSignInCode, useSignInWithCode } from '../../hooks/account/useSignIn';
+import { useBackHandler } from '../../hooks/ui/useBackHandler';
 import { isRejection } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { LIMITS } from '../../utils/limits';

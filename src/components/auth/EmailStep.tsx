@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useRequestSignInCode } from '../../hooks/useSignIn';
+import { useRequestSignInCode } from '../../hooks/account/useSignIn';
 import { emailSchema } from '../../schemas/account';
 import { useSessionStore } from '../../stores/sessionStore';
 import { spacing } from '../../theme';

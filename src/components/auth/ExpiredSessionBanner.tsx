@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
 import { useSessionManager } from '../../hooks/useSession';
 import { Banner } from '../ui';
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useUpdateUser } from '../../hooks/useAccount';
+import { useUpdateUser } from '../../hooks/account/useAccount';
 import { useCurrentUser } from '../../hooks/useSession';
 import { profileSchema } from '../../schemas/account';
 import { hasErrorReason } from '../../services/api/apiError';

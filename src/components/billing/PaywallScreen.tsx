@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getBillingErrorMessage, useOffer } from '../../hooks/useBilling';
-import { useTier } from '../../hooks/useEntitlements';
-import { useTierStatus } from '../../hooks/useTierStatus';
+import { getBillingErrorMessage, useOffer, type Offer } from '../../hooks/billing/useBilling';
+import { useTier } from '../../hooks/billing/useEntitlements';
+import { useTierStatus } from '../../hooks/billing/useTierStatus';
 import { BillingError } from '../../services/device/billing';
 import { spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
+import { navigateBack } from '../../utils/navigation';
 import type { PaywallReason } from '../../utils/paywall';
 import { LegalLinks } from '../legal/LegalLinks';
-import { Badge, Banner, Header, QueryContent, Screen, Text } from '../ui';
+import { Badge, Banner, Button, Header, QueryContent, Screen, Text } from '../ui';
 import { BenefitList } from './BenefitList';
 import { PurchaseOptions } from './PurchaseOptions';
 import { TypeInsteadButton } from './TypeInsteadButton';
@@ -20,12 +21,34 @@ const MESSAGES_BY_REASON: Record<PaywallReason, string> = {
   household: 'Hosting a household is part of Pro.',
 };
 
+const CONFIRMATIONS_BY_TIER = {
+  trial: 'There is nothing to pay or cancel. The trial ends by itself.',
+  pro: 'To change or cancel your subscription, open the subscription settings of your store account.',
+};
+
 export function PaywallScreen({ reason }: { reason?: PaywallReason }): ReactElement {
   const tier = useTier();
+  const [initialTier] = useState(tier);
   const { name, detail } = useTierStatus();
   const offerQuery = useOffer();
   const { error } = offerQuery;
   const isUnavailable = error instanceof BillingError && error.reason === 'unavailable';
+
+  function renderOffer(offer: Offer): ReactElement {
+    if (tier === 'free' || (tier === 'trial' && initialTier === 'trial')) {
+      return <PurchaseOptions offer={offer} />;
+    }
+    return (
+      <>
+        <Banner
+          icon="checkmark-circle-outline"
+          title="You have all of this"
+          message={CONFIRMATIONS_BY_TIER[tier]}
+        />
+        <Button label="Done" onPress={navigateBack} />
+      </>
+    );
+  }
 
   return (
     <Screen header={<Header backVariant="close" />} contentStyle={styles.content}>
@@ -49,17 +72,7 @@ export function PaywallScreen({ reason }: { reason?: PaywallReason }): ReactElem
         />
       ) : (
         <QueryContent query={offerQuery} formatError={getBillingErrorMessage}>
-          {(offer) =>
-            tier === 'pro' ? (
-              <Banner
-                icon="checkmark-circle-outline"
-                title="You have all of this"
-                message="To change or cancel your subscription, open the subscription settings of your store account."
-              />
-            ) : (
-              <PurchaseOptions offer={offer} />
-            )
-          }
+          {renderOffer}
         </QueryContent>
       )}
       <LegalLinks />

@@ -6,8 +6,8 @@ import {
   useRestorePurchases,
   useStartTrial,
   type Offer,
-} from '../../hooks/useBilling';
-import { useIsPaid } from '../../hooks/useEntitlements';
+} from '../../hooks/billing/useBilling';
+import { useIsPaid } from '../../hooks/billing/useEntitlements';
 import type { Product } from '../../services/device/billing';
 import { spacing } from '../../theme';
 import { TRIAL_DAY_COUNT } from '../../utils/entitlements';

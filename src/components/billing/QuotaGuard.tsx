@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useReachedLimit } from '../../hooks/useEntitlements';
+import { useReachedLimit } from '../../hooks/billing/useEntitlements';
 import type { QuotaAction } from '../../utils/entitlements';
 import { PaywallScreen } from './PaywallScreen';
 
@@ -19,8 +19,6 @@ export function QuotaGuard({ action, children }: QuotaGuardProps): ReactNode {
     setWasAllowed(true);
   }
 
-  if (wasAllowed) {
-    return children;
-  }
+  if (wasAllowed) return children;
   return reachedLimit && <PaywallScreen reason={reachedLimit} />;
 }

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useHasElapsed } from '../../hooks/useHasElapsed';
-import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
+import { useHasElapsed } from '../../hooks/ui/useHasElapsed';
+import { useScreenWakeLock } from '../../hooks/ui/useScreenWakeLock';
 import { updateCookingProgress, useCookingProgress } from '../../stores/cookingProgressStore';
 import { DOUBLE_TAP_INTERVAL_MS, spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';

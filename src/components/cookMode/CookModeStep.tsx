@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useScrollVisibility } from '../../hooks/useScrollVisibility';
-import { useStepTimer } from '../../hooks/useTimers';
+import { useStepTimer } from '../../hooks/timers/useTimers';
+import { useScrollVisibility } from '../../hooks/ui/useScrollVisibility';
 import { findStepIngredients } from '../../parser';
 import { getTimerId, isTimedStep, type TimedStep } from '../../services/timers/timer';
 import { useCookingProgress } from '../../stores/cookingProgressStore';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCookbookHouseholdId } from '../../hooks/useCookbookHouseholdId';
-import { useRecipeSummaries, useRecipeTags } from '../../hooks/useRecipes';
-import { useRetrySync } from '../../hooks/useSync';
+import { useCookbookHouseholdId } from '../../hooks/recipe/useCookbookHouseholdId';
+import { useRecipeSummaries, useRecipeTags } from '../../hooks/recipe/useRecipes';
+import { useRetrySync } from '../../hooks/sync/useSync';
 import { selectCookbookScope } from '../../stores/cookbookScopeStore';
 import { spacing } from '../../theme';
 import { openRecipe } from '../../utils/navigation';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useIsPaid, useReachedLimit } from '../../hooks/useEntitlements';
-import { useQuotaUsage } from '../../hooks/useRecipes';
-import { useSyncStatus } from '../../hooks/useSync';
+import { useIsPaid, useQuotaUsage, useReachedLimit } from '../../hooks/billing/useEntitlements';
+import { useSyncStatus } from '../../hooks/sync/useSync';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { usePhotoSource } from '../../hooks/usePhotoSource';
+import { usePhotoSource } from '../../hooks/recipe/usePhotoSource';
 import type { Recipe, RecipeSummary } from '../../types/recipe';
 import { RecipePicture, type RecipePictureProps } from './RecipePicture';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useDraftSnapshot } from '../../hooks/useDrafts';
-import { usePreferredLanguage } from '../../hooks/usePreferredLanguage';
-import { useSpeechSetup } from '../../hooks/useSpeechSetup';
+import { useDraftSnapshot } from '../../hooks/dictation/useDrafts';
+import { usePreferredLanguage } from '../../hooks/dictation/usePreferredLanguage';
+import { useSpeechSetup } from '../../hooks/dictation/useSpeechSetup';
 import { createBlankDraft } from '../../services/drafts/draft';
 import { ErrorState, Header, Screen, Skeleton, SkeletonGroup } from '../ui';
 import { DictationRecorder } from './DictationRecorder';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Dictation } from '../../hooks/useDictation';
+import type { Dictation } from '../../hooks/dictation/useDictation';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { IconButton, Text, type IconName } from '../ui';
 import { RecordButton } from './RecordButton';

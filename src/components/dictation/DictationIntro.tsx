@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsPaid } from '../../hooks/useEntitlements';
-import { useQuotaUsage } from '../../hooks/useRecipes';
+import { useIsPaid, useQuotaUsage } from '../../hooks/billing/useEntitlements';
 import { spacing } from '../../theme';
+import { getRemainingDictationCount } from '../../utils/entitlements';
 import { formatCount } from '../../utils/formatCount';
-import { LIMITS } from '../../utils/limits';
 import { ListGroup, ListRow, Text } from '../ui';
 
 export function DictationIntro(): ReactElement {
@@ -39,11 +38,7 @@ export function DictationIntro(): ReactElement {
         </Text>
         {!isPaid && usage && (
           <Text variant="bodySmall" color="secondary" align="center">
-            {formatCount(
-              Math.max(0, LIMITS.freeDictationCount - usage.dictationCount),
-              'free dictation'
-            )}{' '}
-            left
+            {formatCount(getRemainingDictationCount(usage.dictationCount), 'free dictation')} left
           </Text>
         )}
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Dictation } from '../../hooks/useDictation';
+import type { Dictation } from '../../hooks/dictation/useDictation';
 import type { RecognitionFailure } from '../../types/speech';
 import { LIMITS } from '../../utils/limits';
 import { Banner } from '../ui';

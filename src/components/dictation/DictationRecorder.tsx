@@ -1,9 +1,9 @@
 import { router, useNavigation } from 'expo-router';
 import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useDictation } from '../../hooks/useDictation';
-import { useDraftActions } from '../../hooks/useDrafts';
-import type { SpeechSetup } from '../../hooks/useSpeechSetup';
+import { useDictation } from '../../hooks/dictation/useDictation';
+import { useDraftActions } from '../../hooks/dictation/useDrafts';
+import type { SpeechSetup } from '../../hooks/dictation/useSpeechSetup';
 import { extendDraft } from '../../services/drafts/draft';
 import { spacing } from '../../theme';
 import type { Draft } from '../../types/draft';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Dictation } from '../../hooks/useDictation';
+import type { Dictation } from '../../hooks/dictation/useDictation';
 import { createThemedStyles, MAX_FONT_SCALE, spacing, textStyles } from '../../theme';
 import { Icon, Text } from '../ui';
 import { AutoScrollView } from './AutoScrollView';

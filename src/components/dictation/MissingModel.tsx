@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useLanguageDownload } from '../../hooks/useSpeechSetup';
+import { useLanguageDownload } from '../../hooks/dictation/useSpeechSetup';
 import { getLanguageName } from '../../utils/languageNames';
 import { Banner, Button, FieldError, Text } from '../ui';
 import { LanguageList, type LanguageListProps } from './LanguageList';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftActions, useDraftSummaries } from '../../hooks/useDrafts';
+import { useDraftActions, useDraftSummaries } from '../../hooks/dictation/useDrafts';
 import { createThemedStyles, spacing } from '../../theme';
 import type { DraftSummary } from '../../types/draft';
 import { Button, Icon, IconButton, ListGroup, Text, Touchable } from '../ui';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftActions } from '../../hooks/useDrafts';
-import { useCreateRecipe } from '../../hooks/useRecipeMutations';
-import type { RowActions } from '../../hooks/useRecipeRows';
+import { useDraftActions } from '../../hooks/dictation/useDrafts';
+import { useCreateRecipe } from '../../hooks/recipe/useRecipeMutations';
+import type { RowActions } from '../../hooks/recipeForm/useRecipeRows';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import type { RecipeCard, RecipeFormValues } from '../../schemas/recipeForm';
 import { getDraftFormValues, isBlankDraft } from '../../services/drafts/draft';

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { useDraftActions } from '../../hooks/useDrafts';
+import { useDraftActions } from '../../hooks/dictation/useDrafts';
+import { useDiscardConfirmation } from '../../hooks/ui/useDiscardConfirmation';
 import { detectLanguage } from '../../parser';
 import { pasteFormSchema } from '../../schemas/pasteForm';
 import { createBlankDraft } from '../../services/drafts/draft';
@@ -35,9 +35,11 @@ export function PasteScreen({ householdId, fallbackLanguage }: PasteScreenProps)
 
   async function pasteFromClipboard(): Promise<void> {
     const text = await getStringAsync().catch(() => '');
-    if (text.trim() === '')
+    if (text.trim() === '') {
       setError('text', { message: 'There’s nothing to paste. Copy a recipe first.' });
-    else setValue('text', text, { shouldDirty: true, shouldValidate: true });
+    } else {
+      setValue('text', text, { shouldDirty: true, shouldValidate: true });
+    }
   }
 
   const submitText = handleSubmit(async ({ text }) => {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, View } from 'react-native';
-import type { RowActions } from '../../hooks/useRecipeRows';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+import type { RowActions } from '../../hooks/recipeForm/useRecipeRows';
 import { parseTranscript, type Span } from '../../parser';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { Draft } from '../../types/draft';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import type { RowActions } from '../../hooks/useRecipeRows';
+import type { RowActions } from '../../hooks/recipeForm/useRecipeRows';
 import { spacing } from '../../theme';
 import type { RowSection } from '../../utils/recipeRows';
 import { showToast } from '../../utils/toast';

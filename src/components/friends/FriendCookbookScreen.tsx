@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFriendRecipes } from '../../hooks/useFriendRecipes';
-import { useFriend } from '../../hooks/useFriends';
+import { useFriendRecipes } from '../../hooks/friends/useFriendRecipes';
+import { useFriend } from '../../hooks/friends/useFriends';
 import { hasErrorReason, isRejection } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { RecipeGrid, RecipeGridSkeleton } from '../cookbook/RecipeGrid';

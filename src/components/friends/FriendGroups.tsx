@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { FriendList } from '../../hooks/useFriends';
+import type { FriendList } from '../../hooks/friends/useFriends';
 import { ProfileRow } from '../account/ProfileRow';
 import { EmptyState, ListGroup } from '../ui';
 import { IncomingRequestRow, OutgoingRequestRow } from './FriendRequestRows';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useFriendRecipe } from '../../hooks/useFriendRecipes';
-import { useFriend } from '../../hooks/useFriends';
+import { useFriendRecipe } from '../../hooks/friends/useFriendRecipes';
+import { useFriend } from '../../hooks/friends/useFriends';
 import { isRejection } from '../../services/api/apiError';
 import { RecipeBody } from '../recipe/RecipeBody';
 import { EmptyState, Header, QueryContent, Screen } from '../ui';

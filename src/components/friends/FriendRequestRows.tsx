@@ -4,7 +4,7 @@ import {
   useAcceptFriendRequest,
   useCancelFriendRequest,
   useDeclineFriendRequest,
-} from '../../hooks/useFriends';
+} from '../../hooks/friends/useFriends';
 import { spacing } from '../../theme';
 import type { ApiSchemas } from '../../types/api';
 import { ProfileRow } from '../account/ProfileRow';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type FriendList, useSendFriendRequest } from '../../hooks/useFriends';
+import { useSendFriendRequest, type FriendList } from '../../hooks/friends/useFriends';
 import { useSession } from '../../hooks/useSession';
 import type { ApiSchemas } from '../../types/api';
 import { showToast } from '../../utils/toast';

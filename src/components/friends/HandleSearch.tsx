@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type FriendList, useSearchHandle } from '../../hooks/useFriends';
+import { useSearchHandle, type FriendList } from '../../hooks/friends/useFriends';
 import { useCurrentUser } from '../../hooks/useSession';
 import { handleSchema } from '../../schemas/account';
 import { getErrorMessage } from '../../services/api/errorMessages';

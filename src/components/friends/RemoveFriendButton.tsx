@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useRemoveFriend } from '../../hooks/useFriends';
+import { useRemoveFriend } from '../../hooks/friends/useFriends';
 import { useServices } from '../../hooks/useServices';
 import type { ApiSchemas } from '../../types/api';
 import { navigateBack } from '../../utils/navigation';

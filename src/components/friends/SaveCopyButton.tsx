@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { showErrorToast } from '../../hooks/showErrorToast';
-import { useReachedLimit } from '../../hooks/useEntitlements';
-import { usePersonalCopyId } from '../../hooks/useFriendRecipes';
-import { useCopyRecipe } from '../../hooks/useRecipeMutations';
+import { useReachedLimit } from '../../hooks/billing/useEntitlements';
+import { usePersonalCopyId } from '../../hooks/friends/useFriendRecipes';
+import { useCopyRecipe } from '../../hooks/recipe/useRecipeMutations';
+import { showErrorToast } from '../../hooks/ui/showErrorToast';
 import type { Recipe } from '../../types/recipe';
 import { openRecipe } from '../../utils/navigation';
 import { openPaywall } from '../../utils/paywall';

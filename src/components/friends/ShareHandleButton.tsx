@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useShareText } from '../../hooks/ui/useShareText';
 import { useCurrentUser } from '../../hooks/useSession';
-import { useShareText } from '../../hooks/useShareText';
 import { IconButton } from '../ui';
 
 export function ShareHandleButton(): ReactElement {

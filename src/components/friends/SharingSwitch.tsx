@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { showErrorToast } from '../../hooks/showErrorToast';
-import { useUpdateUser } from '../../hooks/useAccount';
+import { useUpdateUser } from '../../hooks/account/useAccount';
+import { showErrorToast } from '../../hooks/ui/showErrorToast';
 import { useCurrentUser } from '../../hooks/useSession';
 import { ListGroup, SwitchRow } from '../ui';
 

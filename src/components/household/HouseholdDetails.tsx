@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRenameHousehold, type Household } from '../../hooks/useHousehold';
-import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
+import { useRenameHousehold, type Household } from '../../hooks/household/useHousehold';
+import { useHouseholdOwnerActions } from '../../hooks/household/useHouseholdOwnerActions';
 import { useSession } from '../../hooks/useSession';
 import { householdNameSchema } from '../../schemas/account';
 import { EditableNameRow } from '../account/EditableNameRow';

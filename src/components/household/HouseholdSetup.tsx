@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsPaid } from '../../hooks/useEntitlements';
-import { useCreateHousehold, useJoinHousehold } from '../../hooks/useHousehold';
+import { useIsPaid } from '../../hooks/billing/useEntitlements';
+import { useCreateHousehold, useJoinHousehold } from '../../hooks/household/useHousehold';
 import { householdNameSchema, inviteCodeSchema } from '../../schemas/account';
 import { spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';

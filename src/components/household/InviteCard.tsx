@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { showErrorToast } from '../../hooks/showErrorToast';
-import type { Household } from '../../hooks/useHousehold';
-import { useShareText } from '../../hooks/useShareText';
+import type { Household } from '../../hooks/household/useHousehold';
+import { showErrorToast } from '../../hooks/ui/showErrorToast';
+import { useShareText } from '../../hooks/ui/useShareText';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { showErrorToast } from '../../hooks/showErrorToast';
-import { useTier } from '../../hooks/useEntitlements';
-import { type LeaveOptions, useLeaveHousehold } from '../../hooks/useHousehold';
+import { useTier } from '../../hooks/billing/useEntitlements';
+import { useLeaveHousehold, type LeaveOptions } from '../../hooks/household/useHousehold';
+import { showErrorToast } from '../../hooks/ui/showErrorToast';
 import { spacing } from '../../theme';
 import { getRemainingRecipeCount } from '../../utils/entitlements';
 import { formatCount } from '../../utils/formatCount';

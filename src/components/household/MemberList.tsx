@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Household, HouseholdMember } from '../../hooks/useHousehold';
-import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
+import type { Household, HouseholdMember } from '../../hooks/household/useHousehold';
+import { useHouseholdOwnerActions } from '../../hooks/household/useHouseholdOwnerActions';
 import { useSession } from '../../hooks/useSession';
 import { LIMITS } from '../../utils/limits';
 import { ProfileRow } from '../account/ProfileRow';

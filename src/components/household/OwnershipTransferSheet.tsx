@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Household } from '../../hooks/useHousehold';
-import { useHouseholdOwnerActions } from '../../hooks/useHouseholdOwnerActions';
+import type { Household } from '../../hooks/household/useHousehold';
+import { useHouseholdOwnerActions } from '../../hooks/household/useHouseholdOwnerActions';
 import { ActionSheet, type SheetAction } from '../ui';
 
 interface OwnershipTransferSheetProps {

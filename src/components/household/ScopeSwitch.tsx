@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import { SegmentedControl } from '../ui';
 
-interface ScopeSwitchProps {
+export interface ScopeSwitchProps {
   /** The accessible name of the group. */
   label: string;
   personalLabel: string;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFriendList } from '../../hooks/useFriends';
+import { useIncomingRequestCount } from '../../hooks/friends/useFriends';
 import { formatCount } from '../../utils/formatCount';
 import { Badge, ListRow } from '../ui';
 
 export function FriendsRow(): ReactElement {
-  const requestCount = useFriendList().data?.incoming.length ?? 0;
+  const requestCount = useIncomingRequestCount();
   return (
     <ListRow
       label="Friends"

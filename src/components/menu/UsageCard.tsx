@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTier } from '../../hooks/useEntitlements';
-import { useQuotaUsage } from '../../hooks/useRecipes';
-import { useTierStatus } from '../../hooks/useTierStatus';
+import { useQuotaUsage, useTier } from '../../hooks/billing/useEntitlements';
+import { useTierStatus } from '../../hooks/billing/useTierStatus';
 import { spacing } from '../../theme';
-import type { QuotaUsage } from '../../utils/entitlements';
+import { getRemainingDictationCount, type QuotaUsage } from '../../utils/entitlements';
 import { LIMITS } from '../../utils/limits';
 import { openPaywall } from '../../utils/paywall';
 import { Badge, Button, Card, ProgressBar, Text } from '../ui';
@@ -37,7 +36,7 @@ export function UsageCard(): ReactElement {
 
 function QuotaMeters({ recipeCount, dictationCount }: QuotaUsage): ReactElement {
   const { freeRecipeCount, freeDictationCount } = LIMITS;
-  const remainingDictationCount = Math.max(0, freeDictationCount - dictationCount);
+  const remainingDictationCount = getRemainingDictationCount(dictationCount);
   return (
     <>
       <QuotaMeter

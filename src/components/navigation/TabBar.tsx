@@ -1,8 +1,10 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCookbookHouseholdId } from '../../hooks/useCookbookHouseholdId';
+import { useIncomingRequestCount } from '../../hooks/friends/useFriends';
+import { useCookbookHouseholdId } from '../../hooks/recipe/useCookbookHouseholdId';
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { openRecipeCreation } from '../../utils/navigation';
 import { Icon, Touchable } from '../ui';
 import { TabBarItem, type Tab } from './TabBarItem';
@@ -21,8 +23,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
   const cookbookHouseholdId = useCookbookHouseholdId();
+  const requestCount = useIncomingRequestCount();
   const selectedRouteName = state.routes[state.index]?.name;
   const visibleHouseholdId = selectedRouteName === 'index' ? cookbookHouseholdId : null;
+  const menuBadgeLabel = requestCount > 0 ? formatCount(requestCount, 'friend request') : undefined;
 
   function renderTab(tab: Tab): ReactElement | null {
     const route = state.routes.find(({ name }) => name === tab.routeName);
@@ -32,6 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         key={route.key}
         tab={tab}
         isSelected={route.name === selectedRouteName}
+        badgeLabel={route.name === 'menu' ? menuBadgeLabel : undefined}
         onPress={() => {
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           navigation.navigate(route.name);

@@ -12,10 +12,17 @@ export interface Tab {
 interface TabBarItemProps {
   tab: Tab;
   isSelected: boolean;
+  /** Shown as a dot on the icon, and read by screen readers. */
+  badgeLabel?: string;
   onPress: () => void;
 }
 
-export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): ReactElement {
+export function TabBarItem({
+  tab,
+  isSelected,
+  badgeLabel,
+  onPress,
+}: TabBarItemProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'ink' : 'secondary';
   return (
@@ -23,11 +30,13 @@ export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): React
       role="tab"
       aria-label={tab.label}
       aria-selected={isSelected}
+      aria-valuetext={badgeLabel}
       onPress={onPress}
       style={styles.item}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={isSelected ? tab.icon : `${tab.icon}-outline`} color={color} />
+        {badgeLabel !== undefined && <View style={styles.badge} />}
       </View>
       <Text
         variant="caption"
@@ -52,6 +61,15 @@ const useStyles = createThemedStyles((colors) =>
       height: 30,
       borderRadius: radius.pill,
       backgroundColor: colors.surface,
+    },
+    badge: {
+      position: 'absolute',
+      top: 0,
+      right: 6,
+      width: 10,
+      height: 10,
+      borderRadius: radius.pill,
+      backgroundColor: colors.accent,
     },
     selectedIndicator: { backgroundColor: colors.highlight },
   })

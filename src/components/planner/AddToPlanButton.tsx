@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { useCanEditPlan, useWeekSelection } from '../../hooks/usePlan';
-import { useHouseholdSummary } from '../../hooks/useSession';
+import { useCanEditPlan, useWeekSelection } from '../../hooks/planner/usePlan';
+import { usePlanActions } from '../../hooks/planner/usePlanActions';
 import type { Recipe } from '../../types/recipe';
 import { openPaywall } from '../../utils/paywall';
-import { RecipeActionButton } from '../recipe/RecipeActionButton';
-import { SegmentedControl, Sheet } from '../ui';
+import { ScopeSwitch } from '../household/ScopeSwitch';
+import { ActionBarButton, Sheet } from '../ui';
 import { DayChooser } from './DayChooser';
-import { usePlanActions } from './usePlanActions';
 
 export function AddToPlanButton({ recipe }: { recipe: Recipe }): ReactElement {
-  const household = useHouseholdSummary();
   const isEditable = useCanEditPlan();
   const { week, selectStartDate, selectScope } = useWeekSelection();
   const { addEntry } = usePlanActions(week.householdId);
@@ -17,24 +15,19 @@ export function AddToPlanButton({ recipe }: { recipe: Recipe }): ReactElement {
 
   return (
     <>
-      <RecipeActionButton
+      <ActionBarButton
         icon="calendar-outline"
         label="Plan"
         aria-label="Add to plan"
         onPress={() => (isEditable ? setIsSheetOpen(true) : openPaywall('planner'))}
       />
       <Sheet title="Add to plan" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        {household && (
-          <SegmentedControl
-            label="Plan to add to"
-            options={[
-              { label: 'My plan', value: null },
-              { label: 'Household', value: household.id },
-            ]}
-            value={week.householdId}
-            onChange={selectScope}
-          />
-        )}
+        <ScopeSwitch
+          label="Plan to add to"
+          personalLabel="My plan"
+          householdId={week.householdId}
+          onChange={selectScope}
+        />
         <DayChooser
           week={week}
           onChangeStartDate={selectStartDate}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToday, useWeekEntries } from '../../hooks/usePlan';
+import { useToday, useWeekEntries } from '../../hooks/planner/usePlan';
 import { spacing, useIsLargeText } from '../../theme';
 import type { CalendarDate, PlanDay, PlanWeek } from '../../types/plan';
 import { formatDate } from '../../utils/calendarDates';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import type { PlanDay } from '../../types/plan';
+import { RecipeThumbnail } from '../cookbook/RecipeThumbnail';
 import { Icon, Touchable } from '../ui';
 import { DayLabel, describeDay } from './DayLabel';
-import { DishPicture } from './DishPicture';
 import { useDropTarget } from './dropTargets';
 import { useDropHighlight } from './useDropHighlight';
 
@@ -57,7 +57,7 @@ export function DayColumn({
           <View style={styles.pictureGrid}>
             {isEmpty && isEditable && <Icon name="add" size={20} color="secondary" />}
             {day.entries.map(({ id, recipe }) => (
-              <DishPicture key={id} recipe={recipe} style={[styles.picture, pictureSize]} />
+              <RecipeThumbnail key={id} recipe={recipe} style={[styles.picture, pictureSize]} />
             ))}
           </View>
         </View>

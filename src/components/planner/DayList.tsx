@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { useToday } from '../../hooks/usePlan';
+import { useToday } from '../../hooks/planner/usePlan';
 import { spacing } from '../../theme';
 import type { PlanDay } from '../../types/plan';
 import { DayRow } from './DayRow';
@@ -23,21 +23,21 @@ export function DayList({ ref, days, header, isEditable, onAddDish }: DayListPro
   const today = useToday();
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
-  const rowOffsets = useRef(new Map<number, number>());
+  const rowOffsetsRef = useRef(new Map<number, number>());
 
   useImperativeHandle(ref, () => ({
     scrollToDay: (dayIndex) =>
-      scrollViewRef.current?.scrollTo({ y: rowOffsets.current.get(dayIndex) }),
+      scrollViewRef.current?.scrollTo({ y: rowOffsetsRef.current.get(dayIndex) }),
   }));
 
   /** On its first layout, today's row scrolls into view, unless that would hide `header`. */
   function handleRowLayout(dayIndex: number, { y, height }: LayoutRectangle): void {
-    if (!rowOffsets.current.has(dayIndex) && days[dayIndex]?.date === today && !header) {
+    if (!rowOffsetsRef.current.has(dayIndex) && days[dayIndex]?.date === today && !header) {
       viewportRef.current?.measure((_left, _top, _width, viewportHeight) => {
         if (y + height > viewportHeight) scrollViewRef.current?.scrollTo({ y, animated: false });
       });
     }
-    rowOffsets.current.set(dayIndex, y);
+    rowOffsetsRef.current.set(dayIndex, y);
   }
 
   return (

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, radius, spacing, useIsLargeText } from '../../theme';
 import type { RecipeSummary } from '../../types/recipe';
+import { RecipeThumbnail } from '../cookbook/RecipeThumbnail';
 import { Text, Touchable } from '../ui';
-import { DishPicture } from './DishPicture';
 
 interface DishCardProps {
   recipe: RecipeSummary;
@@ -26,7 +26,7 @@ export function DishCard({
   return (
     <View style={styles.card}>
       <Touchable accessibilityHint={caption} style={styles.button} {...buttonProps}>
-        {!isLargeText && <DishPicture recipe={recipe} style={styles.picture} />}
+        {!isLargeText && <RecipeThumbnail recipe={recipe} style={styles.picture} />}
         <View style={styles.text}>
           <Text numberOfLines={3} style={styles.title}>
             {recipe.title}

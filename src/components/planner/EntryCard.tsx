@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { usePlanActions } from '../../hooks/planner/usePlanActions';
 import type { CalendarDate, PlanEntryWithRecipe } from '../../types/plan';
 import { openRecipe } from '../../utils/navigation';
 import { IconButton } from '../ui';
@@ -9,7 +10,6 @@ import { DragSource } from './DragSource';
 import { isDragActive, useDragStore } from './dragState';
 import { EntryOptions } from './EntryOptions';
 import { SwipeToRemove } from './SwipeToRemove';
-import { usePlanActions } from './usePlanActions';
 
 interface EntryCardProps {
   entry: PlanEntryWithRecipe;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { usePlanActions } from '../../hooks/planner/usePlanActions';
 import type { PlanEntryWithRecipe } from '../../types/plan';
 import { getWeekStart } from '../../utils/calendarDates';
 import { ListGroup, ListRow, Sheet } from '../ui';
 import { DayChooser } from './DayChooser';
-import { usePlanActions } from './usePlanActions';
 
 interface EntryOptionsProps {
   entry: PlanEntryWithRecipe;

@@ -1,15 +1,15 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePlannableRecipes } from '../../hooks/usePlan';
+import { usePlannableRecipes } from '../../hooks/planner/usePlan';
+import { usePlanActions } from '../../hooks/planner/usePlanActions';
 import { spacing } from '../../theme';
 import type { CalendarDate, PlanEntry } from '../../types/plan';
 import type { RecipeSummary } from '../../types/recipe';
 import { openRecipeCreation } from '../../utils/navigation';
-import { Button, ErrorState, SearchField, Text } from '../ui';
+import { Button, QueryFallback, SearchField, Text } from '../ui';
 import { DishListSkeleton } from './DishListSkeleton';
 import { PickerRow } from './PickerRow';
-import { usePlanActions } from './usePlanActions';
 
 interface PickerListProps {
   householdId: string | null;
@@ -29,12 +29,10 @@ export function PickerList({
   const [query, setQuery] = useState('');
   const [limit, setLimit] = useState(PAGE_SIZE);
   const trimmedQuery = query.trim();
-  const recipes = usePlannableRecipes(householdId, trimmedQuery, limit);
+  const recipesQuery = usePlannableRecipes(householdId, trimmedQuery, limit);
   const { addEntry } = usePlanActions(householdId);
 
   function renderEmptyState(): ReactElement {
-    if (recipes.isError) return <ErrorState onRetry={recipes.refetch} />;
-    if (recipes.isPending || recipes.isPlaceholderData) return <DishListSkeleton />;
     if (trimmedQuery !== '') {
       return (
         <Text color="secondary" align="center">
@@ -62,7 +60,7 @@ export function PickerList({
         <SearchField label="Find a recipe" value={query} onChangeText={setQuery} />
       </View>
       <BottomSheetFlatList
-        data={recipes.data ?? []}
+        data={recipesQuery.data ?? []}
         keyExtractor={(recipe: RecipeSummary) => recipe.id}
         renderItem={({ item: recipe }: { item: RecipeSummary }) => (
           <PickerRow
@@ -72,8 +70,12 @@ export function PickerList({
             onAdd={(date) => addEntry(recipe, date)}
           />
         )}
-        ListEmptyComponent={renderEmptyState()}
-        onEndReached={() => recipes.data?.length === limit && setLimit(limit + PAGE_SIZE)}
+        ListEmptyComponent={
+          <QueryFallback query={recipesQuery} skeleton={<DishListSkeleton />}>
+            {renderEmptyState()}
+          </QueryFallback>
+        }
+        onEndReached={() => recipesQuery.data?.length === limit && setLimit(limit + PAGE_SIZE)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         // Android would detach a dragged row that the resizing sheet clips, and cancel its gesture.

@@ -1,5 +1,6 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import type { CalendarDate, PlanEntry } from '../../types/plan';
@@ -20,21 +21,13 @@ interface PickerRowProps {
   onAdd: (date: CalendarDate) => void;
 }
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 export function PickerRow({ recipe, selectedDate, entries, onAdd }: PickerRowProps): ReactElement {
   const household = useHouseholdSummary();
   const cookbookName = household && (recipe.householdId === null ? 'My cookbook' : 'Household');
   const detail = entries.length > 0 ? describePlannedDays(entries) : formatTotalTime(recipe);
-  const lastPressTime = useRef(-Infinity);
-
-  function handlePress(): void {
-    const isDoubleTap = performance.now() - lastPressTime.current < DOUBLE_TAP_INTERVAL_MS;
-    lastPressTime.current = performance.now();
-    if (!isDoubleTap && !isDragActive()) {
-      onAdd(selectedDate);
-    }
-  }
+  const handlePress = useDoubleTapGuard(() => {
+    if (!isDragActive()) onAdd(selectedDate);
+  });
 
   return (
     <DragSource recipe={recipe} onDrop={onAdd}>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAddWeekToShoppingList } from '../../hooks/useAddToShoppingList';
+import { usePlanActions } from '../../hooks/planner/usePlanActions';
+import { useAddWeekToShoppingList } from '../../hooks/shopping/useAddToShoppingList';
+import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 import { spacing, useIsLargeText } from '../../theme';
 import type { PlanEntry, PlanWeek } from '../../types/plan';
 import { openPaywall } from '../../utils/paywall';
-import { RecipeActionButton } from '../recipe/RecipeActionButton';
-import { Button } from '../ui';
-import { usePlanActions } from './usePlanActions';
+import { ActionBarButton, Button } from '../ui';
 
 interface PlannerActionBarProps {
   week: PlanWeek;
@@ -25,22 +25,25 @@ export function PlannerActionBar({
   const { shuffleWeek } = usePlanActions(householdId);
   const addWeekToShoppingList = useAddWeekToShoppingList();
   const recipeIds = entries.map((entry) => entry.recipeId);
+  const handleShopPress = useDoubleTapGuard(() =>
+    addWeekToShoppingList({ householdId, weekStart: startDate, recipeIds })
+  );
 
   return (
     <View style={styles.bar}>
       {isEditable && (
-        <RecipeActionButton
+        <ActionBarButton
           icon="shuffle"
           label="Shuffle"
           aria-label="Shuffle"
           onPress={() => shuffleWeek(startDate)}
         />
       )}
-      <RecipeActionButton
+      <ActionBarButton
         icon="basket-outline"
         label="Shop"
         aria-label="Add week to shopping list"
-        onPress={() => addWeekToShoppingList({ householdId, weekStart: startDate, recipeIds })}
+        onPress={handleShopPress}
       />
       {isEditable ? (
         <Button

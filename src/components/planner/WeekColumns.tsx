@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useToday } from '../../hooks/usePlan';
+import { useToday } from '../../hooks/planner/usePlan';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { CalendarDate, PlanDay } from '../../types/plan';
 import { COLUMN_MARGIN, DayColumn } from './DayColumn';

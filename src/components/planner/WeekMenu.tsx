@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { usePlanActions } from '../../hooks/planner/usePlanActions';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import type { PlanEntryWithRecipe, PlanWeek } from '../../types/plan';
 import { formatWeekRange } from '../../utils/calendarDates';
-import { ActionSheet, IconButton, type SheetAction } from '../ui';
-import { usePlanActions } from './usePlanActions';
+import { MenuButton, type SheetAction } from '../ui';
 
 interface WeekMenuProps {
   week: PlanWeek;
@@ -15,7 +15,6 @@ export function WeekMenu({ week, entries }: WeekMenuProps): ReactElement {
   const household = useHouseholdSummary();
   const { clearWeek } = usePlanActions(week.householdId);
   const { shareEntries } = usePlanActions(household?.id ?? null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isPersonal = week.householdId === null;
 
   const shareAction: SheetAction = {
@@ -37,18 +36,10 @@ export function WeekMenu({ week, entries }: WeekMenuProps): ReactElement {
   };
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="Week actions"
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <ActionSheet
-        title={formatWeekRange(week.startDate)}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        actions={isPersonal ? [shareAction, clearAction] : [clearAction]}
-      />
-    </>
+    <MenuButton
+      label="Week actions"
+      sheetTitle={formatWeekRange(week.startDate)}
+      actions={isPersonal ? [shareAction, clearAction] : [clearAction]}
+    />
   );
 }

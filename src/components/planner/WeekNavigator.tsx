@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useToday } from '../../hooks/usePlan';
+import { useToday } from '../../hooks/planner/usePlan';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import type { CalendarDate } from '../../types/plan';
 import {

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useToday, useWeekEntries, useWeekSelection } from '../../hooks/usePlan';
-import { useNotices } from '../../hooks/useSync';
+import { useToday, useWeekEntries, useWeekSelection } from '../../hooks/planner/usePlan';
+import { useNotices } from '../../hooks/sync/useSync';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
 import { getDefaultDayIndex, groupEntriesByDay } from '../../utils/planDays';
 import { NoticeBanner } from '../sync/NoticeBanner';
@@ -18,6 +18,9 @@ import { WeekColumns } from './WeekColumns';
 import { WeekMenu } from './WeekMenu';
 import { WeekNavigator } from './WeekNavigator';
 
+/** A day's index, unlike its date, stays valid when the week changes. Null closes the picker. */
+type PickerTarget = number | 'nextEmptyDay' | null;
+
 export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactElement {
   const today = useToday();
   const { week, selectStartDate, selectScope } = useWeekSelection();
@@ -26,14 +29,15 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
   const dayListRef = useRef<DayListHandle>(null);
   const listAreaRef = useRef<View>(null);
   const [listTop, setListTop] = useState(0);
-  // An index, unlike a date, stays valid when the week changes. Null closes the picker.
-  const [pickerDayIndex, setPickerDayIndex] = useState<number | null>(null);
+  const [pickerTarget, setPickerTarget] = useState<PickerTarget>(null);
   const days = groupEntriesByDay(week.startDate, entries);
+  const pickerDayIndex =
+    pickerTarget === 'nextEmptyDay' ? getDefaultDayIndex(days, today) : pickerTarget;
   const pickerDay = isEditable && pickerDayIndex !== null ? days[pickerDayIndex] : undefined;
 
   function handleColumnPress(dayIndex: number): void {
     if (pickerDay || (isEditable && days[dayIndex]?.entries.length === 0)) {
-      setPickerDayIndex(dayIndex);
+      setPickerTarget(dayIndex);
     }
     dayListRef.current?.scrollToDay(dayIndex);
   }
@@ -66,7 +70,7 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
             week={week}
             entries={entries}
             isEditable={isEditable}
-            onAddDishes={() => setPickerDayIndex(getDefaultDayIndex(days, today))}
+            onAddDishes={() => setPickerTarget('nextEmptyDay')}
           />
         </View>
       }
@@ -102,7 +106,7 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
             days={days}
             header={renderListHeader()}
             isEditable={isEditable}
-            onAddDish={setPickerDayIndex}
+            onAddDish={setPickerTarget}
           />
         )}
       </View>
@@ -112,7 +116,7 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
           selectedDate={pickerDay.date}
           weekEntries={entries}
           top={listTop}
-          onClose={() => setPickerDayIndex(null)}
+          onClose={() => setPickerTarget(null)}
         />
       )}
       <DragPreview />

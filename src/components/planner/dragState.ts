@@ -1,9 +1,9 @@
-import * as Haptics from 'expo-haptics';
 import { Keyboard } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { create } from 'zustand';
 import type { CalendarDate, PlanDay, PlanEntry } from '../../types/plan';
 import type { RecipeSummary } from '../../types/recipe';
+import { playHaptic } from '../../utils/haptics';
 import { isDayFull } from '../../utils/planDays';
 import { findDayAtPoint, type Point } from './dropTargets';
 
@@ -35,7 +35,7 @@ export function startDrag(drag: Drag): void {
   if (!isDragActive()) {
     useDragStore.setState({ drag });
     Keyboard.dismiss();
-    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+    playHaptic('mediumImpact');
   }
 }
 
@@ -44,16 +44,14 @@ export function updateDrag(sourceId: string, point: Point): void {
   const day = findDayAtPoint(point);
   if (drag?.sourceId === sourceId && day?.date !== targetDay?.date) {
     useDragStore.setState({ targetDay: day });
-    void Haptics.selectionAsync();
+    playHaptic('selection');
   }
 }
 
 /** Returns the date under the pointer, or null if there is none or it is the entry's own date. */
 export function endDrag(sourceId: string): CalendarDate | null {
   const { drag, targetDay } = useDragStore.getState();
-  if (drag?.sourceId !== sourceId) {
-    return null;
-  }
+  if (drag?.sourceId !== sourceId) return null;
   // The drag stays active for one more frame, so that its release does not count as a press.
   requestAnimationFrame(() => useDragStore.setState(useDragStore.getInitialState()));
   return targetDay === null || targetDay.date === drag.entry?.date ? null : targetDay.date;

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { showErrorToast } from '../../hooks/showErrorToast';
+import { useRecipeActions } from '../../hooks/recipe/useRecipeActions';
+import { showErrorToast } from '../../hooks/ui/showErrorToast';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import type { Recipe } from '../../types/recipe';
 import { IconButton, MenuButton, type SheetAction } from '../ui';
-import { useRecipeActions } from './useRecipeActions';
 
 export function RecipeHeaderActions({ recipe }: { recipe: Recipe }): ReactElement {
   const household = useHouseholdSummary();

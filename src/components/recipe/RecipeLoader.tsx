@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRecipe } from '../../hooks/useRecipes';
+import { useRecipe } from '../../hooks/recipe/useRecipes';
 import type { LocalRecipe } from '../../types/recipe';
 import { Button, EmptyState, Header, QueryFallback, Screen, Skeleton, SkeletonGroup } from '../ui';
 

@@ -1,7 +1,7 @@
 import type { ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoSource } from '../../hooks/usePhotoSource';
+import { usePhotoSource } from '../../hooks/recipe/usePhotoSource';
 import { useHouseholdSummary } from '../../hooks/useSession';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';

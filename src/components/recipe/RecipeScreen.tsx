@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useScreenWakeLock } from '../../hooks/useScreenWakeLock';
+import { useScreenWakeLock } from '../../hooks/ui/useScreenWakeLock';
 import { updateCookingProgress, useCookingProgress } from '../../stores/cookingProgressStore';
 import type { LocalRecipe } from '../../types/recipe';
 import { RecipeSyncBanner } from '../sync/RecipeSyncBanner';

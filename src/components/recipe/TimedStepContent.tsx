@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRemainingSeconds, useStepTimer, useTimerStatus } from '../../hooks/useTimers';
+import { useRemainingSeconds, useStepTimer, useTimerStatus } from '../../hooks/timers/useTimers';
 import type { TimedStep } from '../../services/timers/timer';
 import type { Timer } from '../../types/cooking';
 import type { Recipe } from '../../types/recipe';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import type { RowActions } from '../../hooks/useRecipeRows';
+import type { RowActions } from '../../hooks/recipeForm/useRecipeRows';
 import {
   formatIngredientRow,
   formatRowAmount,

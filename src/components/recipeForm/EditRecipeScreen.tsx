@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { usePhotoSource } from '../../hooks/usePhotoSource';
-import { useUpdateRecipe } from '../../hooks/useRecipeMutations';
-import { useRecipe } from '../../hooks/useRecipes';
+import { usePhotoSource } from '../../hooks/recipe/usePhotoSource';
+import { useUpdateRecipe } from '../../hooks/recipe/useRecipeMutations';
+import { useRecipe } from '../../hooks/recipe/useRecipes';
 import { createFormValues } from '../../schemas/recipeForm';
 import type { LocalRecipe } from '../../types/recipe';
 import { navigateBack } from '../../utils/navigation';

@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactElement } from 'react';
-import type { RecipeRows } from '../../hooks/useRecipeRows';
+import type { RecipeRows } from '../../hooks/recipeForm/useRecipeRows';
 import { CollapsedRow } from './CollapsedRow';
 import { RowEditor, type RowEditorProps } from './RowEditor';
 
@@ -17,8 +17,9 @@ export function EditableRow({
   ...editorProps
 }: EditableRowProps): ReactElement {
   const activeRow = useContext(ActiveRowContext);
-  if (activeRow?.rowId === rowId)
+  if (activeRow?.rowId === rowId) {
     return <RowEditor {...editorProps} focusedField={activeRow.field} />;
+  }
 
   const { position, rowCount, language, actions } = editorProps;
   return (

@@ -2,7 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { PhotoPickerControls } from '../../hooks/usePhotoPicker';
+import type { PhotoPickerControls } from '../../hooks/recipeForm/usePhotoPicker';
 import { useSession } from '../../hooks/useSession';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
 import { createThemedStyles, MAX_FONT_SCALE, radius, useColors } from '../../theme';

@@ -11,10 +11,10 @@ import {
 } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { useListScroller } from '../../hooks/useListScroller';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useRecipeRows, type RowActions } from '../../hooks/useRecipeRows';
+import { useListScroller } from '../../hooks/recipeForm/useListScroller';
+import { usePhotoPicker } from '../../hooks/recipeForm/usePhotoPicker';
+import { useRecipeRows, type RowActions } from '../../hooks/recipeForm/useRecipeRows';
+import { useDiscardConfirmation } from '../../hooks/ui/useDiscardConfirmation';
 import { useSession } from '../../hooks/useSession';
 import { createRecipeCard, type RecipeCard, type RecipeFormValues } from '../../schemas/recipeForm';
 import { createRecipeFormSchema } from '../../schemas/recipeFormValidation';

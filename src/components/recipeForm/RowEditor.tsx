@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MeasurableView } from '../../hooks/useListScroller';
-import type { RowActions, RowField } from '../../hooks/useRecipeRows';
+import type { MeasurableView } from '../../hooks/recipeForm/useListScroller';
+import type { RowActions, RowField } from '../../hooks/recipeForm/useRecipeRows';
 import { spacing } from '../../theme';
 import type { RowPosition } from '../../utils/recipeRows';
 import { Button, IconButton } from '../ui';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { RowField } from '../../hooks/useRecipeRows';
+import type { RowField } from '../../hooks/recipeForm/useRecipeRows';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
 import {
   formatIngredientRow,

@@ -4,8 +4,8 @@ import DraggableFlatList, {
   type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
-import type { ListScroller } from '../../hooks/useListScroller';
-import type { RecipeRows } from '../../hooks/useRecipeRows';
+import type { ListScroller } from '../../hooks/recipeForm/useListScroller';
+import type { RecipeRows } from '../../hooks/recipeForm/useRecipeRows';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { playHaptic } from '../../utils/haptics';
 import { getDragPositions, type RowPosition, type RowSection } from '../../utils/recipeRows';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { useRecipeTags } from '../../hooks/useRecipes';
+import { useRecipeTags } from '../../hooks/recipe/useRecipes';
 import { mergeTags, TAG_SEPARATOR_PATTERN, type RecipeFormValues } from '../../schemas/recipeForm';
 import { getTagsError } from '../../schemas/recipeFormValidation';
 import { spacing } from '../../theme';

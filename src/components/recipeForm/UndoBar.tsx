@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RowRemoval } from '../../hooks/useRecipeRows';
+import type { RowRemoval } from '../../hooks/recipeForm/useRecipeRows';
 import { getRowText } from '../../schemas/recipeFormRows';
 import { spacing } from '../../theme';
 import { Button, Text } from '../ui';

@@ -1,5 +1,5 @@
 import type { FieldErrors, FieldPath } from 'react-hook-form';
-import type { RowField } from '../../hooks/useRecipeRows';
+import type { RowField } from '../../hooks/recipeForm/useRecipeRows';
 import type { RecipeFormValues } from '../../schemas/recipeForm';
 import { LIMITS } from '../../utils/limits';
 import type { RowPosition } from '../../utils/recipeRows';

@@ -8,6 +8,7 @@ import { SearchResultRow } from './SearchResultRow';
 
 const GROUP_TITLES: Record<SearchField, string> = {
   title: 'In the title',
+  tag: 'In the tags',
   ingredient: 'In the ingredients',
   transcript: 'In the transcript',
 };

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useRecipeSearch } from '../../hooks/useRecipes';
+import { useRecipeSearch } from '../../hooks/recipe/useRecipes';
 import { EmptyState, QueryFallback, Skeleton, SkeletonGroup } from '../ui';
 import { SearchResultList } from './SearchResultList';
 

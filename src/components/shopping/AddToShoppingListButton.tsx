@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Recipe } from '../../types/recipe';
-import { RecipeActionButton } from '../recipe/RecipeActionButton';
-import { Sheet } from '../ui';
+import { ActionBarButton, Sheet } from '../ui';
 import { IngredientSelection } from './IngredientSelection';
 
 interface AddToShoppingListButtonProps {
@@ -22,7 +21,7 @@ export function AddToShoppingListButton({
 
   return (
     <>
-      <RecipeActionButton
+      <ActionBarButton
         icon="basket-outline"
         label="Shop"
         aria-label="Add to shopping list"

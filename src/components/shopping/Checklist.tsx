@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useShoppingActions } from '../../hooks/useShoppingActions';
-import { useShoppingRows } from '../../hooks/useShoppingRows';
+import { useShoppingActions } from '../../hooks/shopping/useShoppingActions';
+import { useShoppingRows } from '../../hooks/shopping/useShoppingRows';
 import { groupRowsByAisle } from '../../services/shopping/aisles';
 import { spacing } from '../../theme';
 import type { ShoppingSection } from '../../types/shopping';
-import { ErrorState, ListGroup } from '../ui';
+import { ListGroup, QueryFallback } from '../ui';
 import { ChecklistRow } from './ChecklistRow';
 import { ChecklistSkeleton, EmptyChecklist } from './EmptyChecklist';
 import { RowDetailsSheet } from './RowDetailsSheet';
@@ -17,7 +17,8 @@ interface ChecklistProps {
 
 /** The rows of one list by aisle. A checked row keeps its position, so a second tap reverts it. */
 export function Checklist({ householdId, header }: ChecklistProps): ReactElement {
-  const { data: rows = [], isPending, isError, refetch } = useShoppingRows(householdId);
+  const rowsQuery = useShoppingRows(householdId);
+  const rows = rowsQuery.data ?? [];
   const { saveItems, setRowChecked, removeWithUndo } = useShoppingActions(householdId);
   const [selectedRowKey, setSelectedRowKey] = useState<string | null>(null);
   const selectedRow = rows.find(({ key }) => key === selectedRowKey);
@@ -39,11 +40,6 @@ export function Checklist({ householdId, header }: ChecklistProps): ReactElement
     );
   }
 
-  function renderEmptyState(): ReactElement {
-    if (isError) return <ErrorState onRetry={refetch} />;
-    return isPending ? <ChecklistSkeleton /> : <EmptyChecklist />;
-  }
-
   return (
     <>
       <FlatList
@@ -51,7 +47,11 @@ export function Checklist({ householdId, header }: ChecklistProps): ReactElement
         keyExtractor={(section) => section.title}
         renderItem={renderSection}
         ListHeaderComponent={header}
-        ListEmptyComponent={renderEmptyState()}
+        ListEmptyComponent={
+          <QueryFallback query={rowsQuery} skeleton={<ChecklistSkeleton />}>
+            <EmptyChecklist />
+          </QueryFallback>
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

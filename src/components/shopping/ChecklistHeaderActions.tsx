@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { showErrorToast } from '../../hooks/showErrorToast';
-import { useServices } from '../../hooks/useServices';
+import { useShoppingActions } from '../../hooks/shopping/useShoppingActions';
+import { useShoppingRows } from '../../hooks/shopping/useShoppingRows';
+import { useShareText } from '../../hooks/ui/useShareText';
 import { useHouseholdSummary } from '../../hooks/useSession';
-import { useShoppingActions } from '../../hooks/useShoppingActions';
-import { useShoppingRows } from '../../hooks/useShoppingRows';
 import { formatShoppingText } from '../../services/shopping/shoppingText';
-import { ActionSheet, IconButton, type SheetAction } from '../ui';
+import { MenuButton, type SheetAction } from '../ui';
 import { RecipeRemovalSheet } from './RecipeRemovalSheet';
 
 export function ChecklistHeaderActions({
@@ -13,19 +12,13 @@ export function ChecklistHeaderActions({
 }: {
   householdId: string | null;
 }): ReactElement {
-  const { shareSheet } = useServices();
+  const shareText = useShareText();
   const household = useHouseholdSummary();
   const { data: rows = [] } = useShoppingRows(householdId);
   const { clearListWithUndo, copyToHousehold, removeWithUndo } = useShoppingActions(householdId);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRecipeSheetOpen, setIsRecipeSheetOpen] = useState(false);
   const items = rows.flatMap((row) => row.items);
   const uncheckedItems = items.filter((item) => !item.isChecked);
-
-  function shareList(): void {
-    const text = formatShoppingText(rows);
-    shareSheet.shareText({ title: 'Shopping list', text }).catch(showErrorToast);
-  }
 
   const actions: SheetAction[] = [
     {
@@ -33,7 +26,7 @@ export function ChecklistHeaderActions({
       description: 'Sends what’s left to buy',
       icon: 'share-outline',
       isDisabled: uncheckedItems.length === 0,
-      onPress: shareList,
+      onPress: () => shareText({ title: 'Shopping list', text: formatShoppingText(rows) }),
     },
   ];
   if (household !== null && householdId === null) {
@@ -60,17 +53,11 @@ export function ChecklistHeaderActions({
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
+      <MenuButton
         label="Share and more"
-        isDisabled={rows.length === 0}
-        onPress={() => setIsMenuOpen(true)}
-      />
-      <ActionSheet
-        title="Shopping list"
+        sheetTitle="Shopping list"
         actions={actions}
-        isOpen={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
+        isDisabled={rows.length === 0}
       />
       <RecipeRemovalSheet
         items={items}

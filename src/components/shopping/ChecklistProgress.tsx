@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShoppingActions } from '../../hooks/useShoppingActions';
-import { useShoppingRows } from '../../hooks/useShoppingRows';
+import { useShoppingActions } from '../../hooks/shopping/useShoppingActions';
+import { useShoppingRows } from '../../hooks/shopping/useShoppingRows';
 import { spacing } from '../../theme';
 import { Button, ProgressBar, Text } from '../ui';
 

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAddRecipeToShoppingList } from '../../hooks/useAddToShoppingList';
-import { useHouseholdSummary } from '../../hooks/useSession';
-import { useShoppingHouseholdId } from '../../hooks/useShoppingRows';
-import { formatIngredientLine } from '../../parser';
+import { useAddRecipeToShoppingList } from '../../hooks/shopping/useAddToShoppingList';
+import { useShoppingHouseholdId } from '../../hooks/shopping/useShoppingRows';
+import { formatAmount } from '../../parser';
 import { listPurchasableIngredients } from '../../services/shopping/recipeItems';
 import { spacing } from '../../theme';
 import type { Ingredient, Recipe } from '../../types/recipe';
@@ -13,7 +12,7 @@ import { IngredientCard } from '../recipe/IngredientCard';
 import { IngredientText } from '../recipe/IngredientText';
 import { ScaleStepper } from '../recipe/ScaleControl';
 import { Button, Checkbox, Text } from '../ui';
-import { ShoppingScopeControl } from './ShoppingScopeControl';
+import { ShoppingScopeSwitch } from './ShoppingScopeSwitch';
 
 interface IngredientSelectionProps {
   recipe: Recipe;
@@ -27,7 +26,6 @@ export function IngredientSelection({
   initialScale,
   onDone,
 }: IngredientSelectionProps): ReactElement {
-  const household = useHouseholdSummary();
   const addRecipeToShoppingList = useAddRecipeToShoppingList();
   const [householdId, setHouseholdId] = useState(useShoppingHouseholdId());
   const [scale, setScale] = useState(initialScale);
@@ -48,7 +46,7 @@ export function IngredientSelection({
   function renderIngredient(ingredient: Ingredient): ReactElement {
     return (
       <Checkbox
-        label={formatIngredientLine(ingredient, recipe.language)}
+        label={formatAccessibleName(ingredient, recipe.language)}
         isChecked={ingredientIds.includes(ingredient.id)}
         onChange={(isSelected) => setIngredientSelected(ingredient.id, isSelected)}
       >
@@ -60,9 +58,7 @@ export function IngredientSelection({
   // The button precedes the ingredients so that a long recipe needs no scrolling.
   return (
     <>
-      {household && (
-        <ShoppingScopeControl household={household} value={householdId} onChange={setHouseholdId} />
-      )}
+      <ShoppingScopeSwitch householdId={householdId} onChange={setHouseholdId} />
       <View style={styles.controls}>
         <ScaleStepper recipe={recipe} scale={scale} onScaleChange={setScale} />
         <Button
@@ -81,6 +77,15 @@ export function IngredientSelection({
       />
     </>
   );
+}
+
+/** Rounds the quantity as the visible row does. */
+function formatAccessibleName(
+  { quantity, unit, name, note }: Ingredient,
+  language: string
+): string {
+  const amountAndName = `${formatAmount(quantity, unit, language)} ${name}`.trim();
+  return note ? `${amountAndName}, ${note}` : amountAndName;
 }
 
 const styles = StyleSheet.create({

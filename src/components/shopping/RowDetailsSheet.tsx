@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useRecipe } from '../../hooks/useRecipes';
+import { useRecipe } from '../../hooks/recipe/useRecipes';
 import { formatAmount } from '../../parser';
 import type { ShoppingItem, ShoppingRow } from '../../types/shopping';
 import { openRecipe } from '../../utils/navigation';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useRetrySync, useSyncStatus } from '../../hooks/useSync';
+import { useRetrySync, useSyncStatus } from '../../hooks/sync/useSync';
 import { ErrorState } from '../ui';
 
 interface InitialSyncGuardProps {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useDismissNotice, useNotices } from '../../hooks/useSync';
+import { useDismissNotice, useNotices } from '../../hooks/sync/useSync';
+import { showOutcomeToast } from '../../hooks/ui/showOutcomeToast';
 import { getReasonMessage } from '../../services/api/errorMessages';
 import type { Notice } from '../../types/sync';
 import { Banner } from '../ui';
-import { showOutcomeToast } from './showOutcomeToast';
 import { SupersededVersionSheet } from './SupersededVersionSheet';
 
 /** Shows one notice at a time, newest first. */

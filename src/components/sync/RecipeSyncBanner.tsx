@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useNotices } from '../../hooks/useSync';
+import { useNotices } from '../../hooks/sync/useSync';
 import { getReasonMessage } from '../../services/api/errorMessages';
 import type { LocalRecipe } from '../../types/recipe';
 import { Banner } from '../ui';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { useDiscardRejectedRecipe, useKeepRejectedRecipe } from '../../hooks/useSync';
+import { useDiscardRejectedRecipe, useKeepRejectedRecipe } from '../../hooks/sync/useSync';
+import { showOutcomeToast } from '../../hooks/ui/showOutcomeToast';
+import { useConfirmedAction } from '../../hooks/ui/useConfirmedAction';
 import { getReasonMessage } from '../../services/api/errorMessages';
 import type { LocalRecipe, Recipe } from '../../types/recipe';
 import { openPaywall } from '../../utils/paywall';
 import { Banner, type BannerAction } from '../ui';
-import { showOutcomeToast } from './showOutcomeToast';
 import { useRetryAction } from './useRetryAction';
 
 interface RejectedRecipeBannerProps {

@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRecipe } from '../../hooks/useRecipes';
-import { useRestoreNotice } from '../../hooks/useSync';
+import { useRecipe } from '../../hooks/recipe/useRecipes';
+import { useRestoreNotice } from '../../hooks/sync/useSync';
+import { showOutcomeToast } from '../../hooks/ui/showOutcomeToast';
 import { formatRecipeText } from '../../parser';
 import type { Recipe } from '../../types/recipe';
 import type { RestorableNotice } from '../../types/sync';
 import { Banner, Button, Card, HighlightedText, Sheet, Text } from '../ui';
-import { showOutcomeToast } from './showOutcomeToast';
 
 interface SupersededVersionSheetProps {
   notice: RestorableNotice;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useSyncStatus } from '../../hooks/useSync';
+import { useSyncStatus } from '../../hooks/sync/useSync';
 import { IconButton } from '../ui';
 import { summarizeSyncStatus } from './syncSummary';
 

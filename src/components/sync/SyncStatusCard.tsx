@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSyncStatus } from '../../hooks/useSync';
+import { useSyncStatus } from '../../hooks/sync/useSync';
 import { spacing } from '../../theme';
 import { Card, Icon, Text } from '../ui';
 import { summarizeSyncStatus } from './syncSummary';

@@ -1,4 +1,4 @@
-import { useRetrySync } from '../../hooks/useSync';
+import { useRetrySync } from '../../hooks/sync/useSync';
 import type { BannerAction } from '../ui';
 
 export function useRetryAction(): BannerAction {

@@ -1,14 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { useIsInForeground } from '../../hooks/useIsInForeground';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { usePersistedStore } from '../../hooks/usePersistedStore';
+import { useNotificationPermission } from '../../hooks/timers/useNotificationPermission';
 import {
   useNotificationTaps,
   useTimerAlarm,
   useTimerClock,
   useTimerNotifications,
-} from '../../hooks/useTimerEffects';
-import { useTimers } from '../../hooks/useTimers';
+} from '../../hooks/timers/useTimerEffects';
+import { useTimers } from '../../hooks/timers/useTimers';
+import { useIsInForeground } from '../../hooks/ui/useIsInForeground';
+import { usePersistedStore } from '../../hooks/usePersistedStore';
 import { getTimerStatus, isAlarmDue } from '../../services/timers/timer';
 import { removeExpiredProgress, useCookingProgressStore } from '../../stores/cookingProgressStore';
 import { useTimerClockStore, useTimerStore } from '../../stores/timerStore';
@@ -28,9 +28,7 @@ export function CookingHost(): ReactElement | null {
   }, [isInForeground, isProgressLoaded]);
 
   // Before the timers are loaded, the effects would remove their notifications.
-  if (!areTimersLoaded) {
-    return null;
-  }
+  if (!areTimersLoaded) return null;
   return (
     <>
       <TimerEffects />

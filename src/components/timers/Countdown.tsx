@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRemainingSeconds } from '../../hooks/useTimers';
+import { useRemainingSeconds } from '../../hooks/timers/useTimers';
 import type { ColorName } from '../../theme';
 import type { Timer } from '../../types/cooking';
 import { formatCountdown } from '../../utils/durations';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTimerGroups } from '../../hooks/useTimers';
+import { useTimerGroups } from '../../hooks/timers/useTimers';
 import { spacing } from '../../theme';
 import { AboveSheetsPortal, Card } from '../ui';
 import { TimerBarRow } from './TimerBarRow';
@@ -10,9 +10,7 @@ import { TimerBarRow } from './TimerBarRow';
 export function FinishedTimerOverlay(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const [timer] = useTimerGroups().finishedTimers;
-  if (!timer) {
-    return null;
-  }
+  if (!timer) return null;
   return (
     <AboveSheetsPortal>
       <Card hasPadding={false} style={[styles.overlay, { top: insets.top + spacing.xs }]}>

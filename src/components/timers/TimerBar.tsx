@@ -1,20 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTimerGroups, useTimers } from '../../hooks/useTimers';
+import { usePermissionWarning } from '../../hooks/timers/usePermissionWarning';
+import { useTimerGroups, useTimers } from '../../hooks/timers/useTimers';
 import { sortTimersByEnd } from '../../services/timers/timer';
 import { createThemedStyles, MAX_FONT_SCALE, spacing } from '../../theme';
 import { Card, Icon, Text } from '../ui';
 import { TimerBarRow } from './TimerBarRow';
-import { usePermissionWarning } from './usePermissionWarning';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.26;
 
 /** Shows the timer that ends next. */
 export function TimerBar(): ReactElement | null {
   const [nextTimer, ...otherTimers] = sortTimersByEnd(useTimers());
-  if (!nextTimer) {
-    return null;
-  }
+  if (!nextTimer) return null;
   return (
     <BarFrame>
       <TimerBarRow key={nextTimer.id} timer={nextTimer} hiddenCount={otherTimers.length} />
@@ -35,9 +33,7 @@ export function ExpandedTimerBar({
   ];
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
-  if (timers.length === 0) {
-    return null;
-  }
+  if (timers.length === 0) return null;
   return (
     <BarFrame>
       <ScrollView

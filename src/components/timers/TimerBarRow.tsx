@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRemainingSeconds, useTimerStatus } from '../../hooks/useTimers';
+import { useRemainingSeconds, useTimerStatus } from '../../hooks/timers/useTimers';
 import { removeTimer } from '../../stores/timerStore';
 import { createThemedStyles, MAX_FONT_SCALE, spacing } from '../../theme';
 import type { Timer } from '../../types/cooking';

@@ -1,7 +1,7 @@
 import { isTomorrow } from 'date-fns/isTomorrow';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRemainingSeconds, useTimerStatus } from '../../hooks/useTimers';
+import { useRemainingSeconds, useTimerStatus } from '../../hooks/timers/useTimers';
 import { extendTimer } from '../../services/timers/timer';
 import { addTimer, removeTimer, updateTimer } from '../../stores/timerStore';
 import { createThemedStyles, spacing, type ColorName } from '../../theme';
@@ -32,9 +32,7 @@ function formatEndTime(endsAt: number): string {
 }
 
 function formatStatus(timer: Timer, status: TimerStatus, remainingSeconds: number): string {
-  if (status !== 'finished') {
-    return status === 'paused' ? 'Paused' : formatEndTime(timer.endsAt);
-  }
+  if (status !== 'finished') return status === 'paused' ? 'Paused' : formatEndTime(timer.endsAt);
   const overdueMinutes = Math.floor(-remainingSeconds / 60);
   return overdueMinutes > 0
     ? `Time was up ${formatDuration(overdueMinutes * 60)} ago`

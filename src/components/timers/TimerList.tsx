@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTimerGroups } from '../../hooks/useTimers';
+import { useTimerGroups } from '../../hooks/timers/useTimers';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { Timer } from '../../types/cooking';
 import { openRecipe } from '../../utils/navigation';

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useOpenNotificationSettings } from '../../hooks/useNotificationPermission';
+import { useOpenNotificationSettings } from '../../hooks/timers/useNotificationPermission';
+import { usePermissionWarning } from '../../hooks/timers/usePermissionWarning';
 import { Banner } from '../ui';
-import { usePermissionWarning } from './usePermissionWarning';
 
 export function TimerPermissionBanner(): ReactElement | null {
   const warning = usePermissionWarning();
   const { mutate: openSettings } = useOpenNotificationSettings();
-  if (!warning) {
-    return null;
-  }
+  if (!warning) return null;
   return (
     <Banner
       tone="warning"

@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useBackHandler } from '../../hooks/useBackHandler';
+import { useBackHandler } from '../../hooks/ui/useBackHandler';
 import { createThemedStyles, radius } from '../../theme';
 import { useSheetRegistration } from './SheetProvider';
 

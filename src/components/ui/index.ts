@@ -1,3 +1,4 @@
+export { ActionBarButton } from './ActionBarButton';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AddButton } from './AddButton';
 export { Avatar } from './Avatar';

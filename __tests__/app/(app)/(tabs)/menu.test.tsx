@@ -43,6 +43,16 @@ it('counts a friend request as soon as it arrives', async () => {
   expect(screen.getByText('1 request')).toBeOnTheScreen();
 });
 
+it('marks the Menu tab while a friend request is pending', async () => {
+  const friendList = buildFriendList({ incoming: [buildProfile('Robin')] });
+
+  await renderApp({ prepare: ({ api }) => api.stub('get', '/friends', friendList) });
+
+  expect(screen.getByRole('tab', { name: 'Menu' })).toHaveAccessibilityValue({
+    text: '1 friend request',
+  });
+});
+
 it.each([
   ['Get Pro', '/paywall'],
   ['Shopping list', '/shopping'],

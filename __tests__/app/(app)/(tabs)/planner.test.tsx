@@ -153,6 +153,24 @@ describe('without gestures', () => {
     expect(listDishes('Wednesday')).toEqual(['Soup']);
   });
 
+  it('advances to the next empty day after each dish if no day was chosen', async () => {
+    await renderPlanner();
+    await pressButton('Add dishes');
+
+    await pressButton('Add Soup to Wednesday');
+
+    expect(screen.getByRole('heading', { name: 'Add to Thursday' })).toBeOnTheScreen();
+  });
+
+  it('reports one addition to the shopping list on a double tap', async () => {
+    await renderPlanner();
+
+    await pressButton('Add week to shopping list');
+    await pressButton('Add week to shopping list');
+
+    expect(screen.getByText('Added to your shopping list')).toBeOnTheScreen();
+  });
+
   it('rejects a seventh dish with the reason', async () => {
     await renderPlanner({}, buildFullDay({ recipeId: soup.id }));
     await pressButton('Add dishes');
