@@ -11,6 +11,7 @@ describe('formatAmount', () => {
     [0.25 / 99, 'tsp', 'en-US', '0.00253 tsp'],
     [1250, 'g', 'en-US', '1250 g'],
     [2, 'tbsp', 'de-DE', '2 EL'],
+    [2, 'l', 'en-GB', '2 L'],
     [0.5, 'l', 'de-DE', '0,5 l'],
     [2, 'ladles', 'en-US', '2 ladles'],
     [3, null, 'en-US', '3'],

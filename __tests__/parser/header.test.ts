@@ -9,6 +9,12 @@ describe('title', () => {
     ['zorble blatt you need two eggs', 'Zorble blatt'],
     ['Roast chicken. Rub a chicken with salt.', 'Roast chicken'],
     ["Grandma's Sunday special. Take two eggs.", "Grandma's Sunday special"],
+    ['pancakes two cups flour fry them and there you are light and fluffy', 'Pancakes'],
+    ['15 minute noodles. Boil 200 g noodles.', '15 minute noodles'],
+    ['Guys, it is 44 degrees in Delhi, so, zorble blatt. Take three mangoes.', 'Zorble blatt'],
+    ['Good afternoon. On Sunday we make zorble. Take two eggs.', 'Zorble'],
+    ['whisk two eggs with 100 g flour and fry them we call them dutch puffs', 'Dutch puffs'],
+    ['fry the bacon until crisp then add the peas', 'Bacon and peas'],
   ])('of "%s" is "%s"', (transcript, expected) => {
     expect(parseTranscript(transcript, 'en').title).toBe(expected);
   });
@@ -39,6 +45,7 @@ describe('prep and cook times', () => {
   it.each([
     'Prep time 10 minutes, cook time half an hour.',
     'It takes 10 minutes to prep and 30 minutes to cook.',
+    'It takes 10 minutes to prep and 30 to cook.',
   ])('come from "%s" and start no timer', (sentence) => {
     expect(parseTranscript(`Soup. ${sentence} Boil a leek.`, 'en')).toMatchObject({
       prepMin: 10,

@@ -13,6 +13,10 @@ describe('amounts', () => {
     ['half a dozen eggs', '6 eggs'],
     ['a couple of carrots', '2 carrots'],
     ['2 garlic cloves', '2 clove garlic'],
+    ['2 8 ounce steaks', '2 steaks (8 ounce)'],
+    ['2 x 200 g steaks', '2 steaks (200 g)'],
+    ['2% milk half a cup', '0.5 cup milk (2%)'],
+    ['three really ripe bananas', '3 bananas (really ripe)'],
     ['2 cloves', '2 cloves'],
     ['2 to 3 tbsp oil', '2 tbsp oil (2 to 3 tbsp)'],
     ['a spoonful or two of honey', '1 tbsp honey (or two)'],
@@ -136,5 +140,33 @@ describe('self-corrections', () => {
 
   it.each(['Sorry, I forgot,', 'Hang on,'])('keeps both foods around "%s"', (phrase) => {
     expect(listIngredients(`Add 2 eggs. ${phrase} one onion.`)).toEqual(['2 eggs', '1 onion']);
+  });
+});
+
+it('repeats the previous amount after "the same of"', () => {
+  expect(listIngredients('Roux. Melt 30 g of butter and add the same of flour.')).toEqual([
+    '30 g butter',
+    '30 g flour',
+  ]);
+});
+
+describe('an unlisted word without a quantity', () => {
+  it.each([
+    ['en', 'Soup. Boil a leek, then add the zorble.'],
+    ['en', 'Soup. Boil a leek and season it with zorble.'],
+    ['es', 'Sopa. Cuece un puerro y añade el zorble.'],
+    ['fr', 'Soupe. Cuire un poireau et servir avec du zorble.'],
+  ])('is a food in %s "%s"', (language, transcript) => {
+    expect(listIngredients(transcript, language)).toContain('zorble');
+  });
+
+  it('is no food after a verb that takes other objects', () => {
+    expect(listIngredients('Soup. Boil a leek, then remove the zorble.')).toEqual(['1 leek']);
+  });
+
+  it('is a synonym after a list of ingredients', () => {
+    expect(listIngredients('Stew. 8 sausages, 2 onions, 3 carrots. Add the zorbles.')).toHaveLength(
+      3
+    );
   });
 });

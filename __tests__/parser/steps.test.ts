@@ -110,3 +110,45 @@ describe('parseTimerSeconds', () => {
     expect(parseTimerSeconds(text, 'en')).toBeNull();
   });
 });
+
+it.each([
+  [
+    'en',
+    'pancakes two cups flour one egg mix then fry for 3 minutes',
+    ['Mix.', 'Then fry for 3 minutes.'],
+  ],
+  ['en', 'chicken and rice brown 4 chicken thighs', ['Brown 4 chicken thighs.']],
+  ['en', 'whisk melt some butter', ['Whisk, melt some butter.']],
+  ['en', "don't stir or it will mash", ["Don't stir or it will mash."]],
+  ['en', "add the rice hang on the dog's barking", ['Add the rice.']],
+  ['de', 'den Teig schlagen bis er Blasen wirft', ['Den Teig schlagen, bis er Blasen wirft.']],
+])('finds the clauses of %s "%s"', (language, transcript, expected) => {
+  expect(listStepTexts(transcript, language)).toEqual(expected);
+});
+
+it('keeps a prohibition that follows the list as a step', () => {
+  expect(listStepTexts("Cake. Two eggs, 2 cups flour. Don't add any nuts.")).toEqual([
+    "Don't add any nuts.",
+  ]);
+});
+
+it('keeps the instruction that the title comes from', () => {
+  expect(listStepTexts('boil the pasta and make a quick sauce with two tomatoes')).toEqual([
+    'Boil the pasta and make a quick sauce with two tomatoes.',
+  ]);
+});
+
+it('starts a step at an afterthought', () => {
+  expect(listStepTexts('fry an onion oh and two spoons of yogurt stir it in')).toEqual([
+    'Fry an onion.',
+    'Two spoons of yogurt, stir it in.',
+  ]);
+});
+
+it.each([
+  ['en', 'After a 12 hour shift I boil two eggs for 6 minutes.', [360]],
+  ['de', 'Zwei Zwiebeln 5 Minuten Farbe nehmen lassen.', [300]],
+  ['es', 'Hierve diez minutos un litro de leche y deja que repose otros veinte.', [600, 1200]],
+])('times only the cooking in %s "%s"', (language, transcript, expected) => {
+  expect(listTimers(transcript, language)).toEqual(expected);
+});

@@ -78,6 +78,66 @@ describe('written recipes', () => {
   });
 });
 
+describe('a recipe copied from a web page', () => {
+  const page = [
+    'Jump to Recipe',
+    'Lemon tart',
+    'Prep',
+    '20 mins',
+    'Serves',
+    '6',
+    'Ingredients',
+    '1x 2x 3x',
+    'Pastry',
+    '200g flour',
+    'Filling',
+    '4 eggs',
+    'Method',
+    'For the pastry:',
+    '1',
+    'Knead the flour.',
+    '2',
+    'Bake it.',
+    'Nutrition: 250 calories',
+  ].join('\n');
+
+  it('has the title that follows the page controls', () => {
+    expect(parseTranscript(page, 'en').title).toBe('Lemon tart');
+  });
+
+  it('has the fields whose value is on the next line', () => {
+    expect(parseTranscript(page, 'en')).toMatchObject({ prepMin: 20, servings: 6 });
+  });
+
+  it('has each bare subheading in the note of its ingredients', () => {
+    expect(listIngredients(page)).toEqual(['200 g flour (Pastry)', '4 eggs (Filling)']);
+  });
+
+  it('has a subheading of the method at the start of its first step', () => {
+    expect(listStepTexts(page)).toEqual(['For the pastry: Knead the flour.', 'Bake it.']);
+  });
+
+  it('reports the controls and the nutrition line as unused', () => {
+    expect(listUnusedTexts(page)).toEqual([
+      'Jump to Recipe',
+      '1x 2x 3x',
+      'Nutrition: 250 calories',
+    ]);
+  });
+});
+
+describe('a recipe in a message', () => {
+  const message = "hey! here's that leek soup\n2 leeks\n1L stock\nsimmer 20 min\nlove you xx";
+
+  it('has the name of the dish as its title', () => {
+    expect(parseTranscript(message, 'en').title).toBe('Leek soup');
+  });
+
+  it('reports the sign-off as unused', () => {
+    expect(listUnusedTexts(message)).toEqual(['love you xx']);
+  });
+});
+
 describe('parseIngredientLine', () => {
   it.each([
     ['en', '2 lemons', 2, null, 'lemons', null],
@@ -89,6 +149,9 @@ describe('parseIngredientLine', () => {
     ['en', '1/4 cup finely chopped fresh basil', 0.25, 'cup', 'fresh basil', 'finely chopped'],
     ['en', 'Juice of 1 lime', 1, null, 'lime', 'Juice'],
     ['en', 'Salt, to taste', null, null, 'Salt', 'to taste'],
+    ['en', '[x] eggs', null, null, 'eggs', null],
+    ['en', '2 cans 7up', 2, 'can', '7up', null],
+    ['de', 'n. B. Puderzucker', null, null, 'Puderzucker', 'n. B.'],
     ['en', 'paper towels', null, null, 'paper towels', null],
     ['de', '1 Prise(n) Salz', 1, 'pinch', 'Salz', null],
     ['it', 'Farina 00: 200 g', 200, 'g', 'Farina 00', null],

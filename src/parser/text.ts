@@ -1,10 +1,10 @@
+import { foldText } from '../utils/text';
+
 const NON_ASCII = /[^ -~]/;
-const DIACRITICS = /[\u0300-\u036f]/g;
 
 /** Removes the accents and ligatures of a lower-case `word`. */
 export function removeAccents(word: string): string {
-  if (!NON_ASCII.test(word)) return word;
-  return word.normalize('NFD').replace(DIACRITICS, '').replace(/ß/g, 'ss').replace(/œ/g, 'oe');
+  return NON_ASCII.test(word) ? foldText(word) : word;
 }
 
 export function capitalizeText(text: string): string {

@@ -51,3 +51,11 @@ describe.each(CASES)('$language', ({ language, transcript, title, ingredients, s
     expect(listTimers(transcript, language)).toEqual([900]);
   });
 });
+
+it.each([
+  ['ja', '親子丼 鶏肉200g 卵2個 5分煮ます', ['200 g 鶏肉', '2 piece 卵']],
+  ['ja', 'カレー\n材料\n・豚肉 300g\n作り方\n1. 肉を炒める。', ['300 g 豚肉']],
+  ['zh', '红烧肉需要500克五花肉和30毫升酱油。', ['500 g 五花肉', '30 ml 酱油']],
+])('finds the names of the foods in %s %j', (language, transcript, expected) => {
+  expect(listIngredients(transcript, language)).toEqual(expected);
+});

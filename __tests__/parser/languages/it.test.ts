@@ -40,3 +40,7 @@ it('splits unpunctuated speech into steps', () => {
     'Poi unisco quattro uova.',
   ]);
 });
+
+it('reads a digit after a kilo as tenths', () => {
+  expect(listIngredients('Arrosto. Un chilo e due di manzo.', 'it')).toEqual(['1.2 kg manzo']);
+});

@@ -152,7 +152,10 @@ export function matchMention(terms: TermList, from: number, syntax: Syntax): Men
     syntax
   );
   const noteFrom = terms.skipForward(mention.to, (other) => isPause(other) || other.and);
-  mention.note = joinNotes(mention.note, terms.getText({ from: noteFrom, to }));
+  // "2% milk"
+  const { text: previousText } = terms.getTerm(from - 1);
+  const percentage = previousText.endsWith('%') ? previousText : null;
+  mention.note = joinNotes(percentage, mention.note, terms.getText({ from: noteFrom, to }));
   mention.to = to;
   return mention;
 }
@@ -192,7 +195,7 @@ function resolveEllipsis(
 }
 
 function canStartMention(tags: Tags, syntax: Syntax): boolean {
-  if (tags.unknown) return syntax.headPosition === 'last';
+  if (tags.unknown) return tags.food || syntax.headPosition === 'last';
   return tags.amount || isEdible(tags) || isAdjective(tags);
 }
 

@@ -28,7 +28,9 @@ function continuesName(
   if (!isEdible(tags)) return false;
   if (terms.getTerm(index).separator === '-') return true;
   if (syntax.hasCompoundNouns) return false;
-  const { groups } = terms.getTerm(index - 1);
+  const { key, groups } = terms.getTerm(index - 1);
+  // A repeated word is emphasis: "mix mix mix".
+  if (terms.getTerm(index).key === key) return false;
   const isSameGroup = terms.getTerm(index).groups.some((group) => groups.includes(group));
   if (syntax.headPosition === 'first') {
     return tags.variety || (previous.hypernym && !tags.seasoning && (hasAmount || isSameGroup));
@@ -104,7 +106,8 @@ function matchHeadFirstName(
     : terms.skipForward(from, (tags) => isModifier(tags) && !tags.dish);
   const head = terms.getTags(headIndex);
 
-  if (!(canBeHead(head) || isBetweenLinks) || (head.unknown && !hasAmount)) return from;
+  if (!(canBeHead(head) || isBetweenLinks) || (head.unknown && !head.food && !hasAmount))
+    return from;
   let to = headIndex + 1;
   while (to - from < MAX_NAME_TERM_COUNT) {
     const tags = terms.getTags(to);

@@ -69,7 +69,10 @@ export function separateNoteWords(
   for (let index = from; index < to; index += 1) {
     const term = terms.getTerm(index);
     const isHyphenated = term.separator === '-' || terms.getTerm(index + 1).separator === '-';
-    const isNote = isNoteWord(term.tags) && !isEdible(term.tags) && !isHyphenated;
+    // "really ripe"
+    const isIntensified = index > from && term.tags.variety && terms.getTags(index - 1).manner;
+    const isNote =
+      (isNoteWord(term.tags) || isIntensified) && !isEdible(term.tags) && !isHyphenated;
     (isNote ? noteTerms : nameTerms).push(term);
   }
   return { nameTerms, noteTerms };

@@ -13,37 +13,31 @@ function isObjectLead(tags: Tags): boolean {
   return isArticle || tags.quantifier || tags.of || isAdjective(tags);
 }
 
-/** Whether the term at `index` takes a food as its object: "add", "season with", "salt and". */
-function governsFood(terms: TermList, index: number): boolean {
-  const tags = terms.getTags(index);
-  if (tags.and) return terms.getTags(index - 1).food && isObjectLead(terms.getTags(index + 1));
-  const verbIndex =
-    terms.skipBackward(
-      index + 1,
-      (other) => !other.verb && (other.with || other.object || other.preverb)
-    ) - 1;
-  return terms.getTags(verbIndex).additionCue;
+function isVerbComplement(tags: Tags): boolean {
+  return !tags.verb && (tags.with || tags.object || tags.preverb);
 }
 
 function isUnlistedFood(terms: TermList, index: number, syntax: Syntax): boolean {
-  const term = terms.getTerm(index);
   const to = terms.skipForward(index, (tags) => tags.unknown);
   const next = terms.getTags(to);
   const isWholeName = to - index <= MAX_NAME_WORD_COUNT && !isNoun(next) && !next.of;
   // A capital marks a noun in German, and a person or a place in the other languages.
-  if (!isWholeName || isCapitalized(term) !== syntax.hasCompoundNouns) return false;
+  if (!isWholeName || isCapitalized(terms.getTerm(index)) !== syntax.hasCompoundNouns) return false;
   const leadIndex = terms.skipBackward(index, isObjectLead) - 1;
   const lead = terms.getTags(leadIndex);
-  // "mit Salsiz bestreuen"
+  const isBare = leadIndex === index - 1;
+  // "mit [Salsiz] bestreuen"
   if (next.finalVerb && next.additionCue) return lead.with || endsClause(lead);
-  const isBetweenFoods =
-    isPause(lead) &&
-    terms.getTags(leadIndex - 1).food &&
-    endsClause(next) &&
-    terms.getTags(to + 1).food;
-  // "…, with lavash."
-  const isSideDish = lead.with && leadIndex === index - 1 && next.sentenceEnd;
-  return isBetweenFoods || isSideDish || governsFood(terms, leadIndex);
+  // "salt, [kalonji] and oil"
+  if (isPause(lead) && endsClause(next)) {
+    return terms.getTags(leadIndex - 1).food && terms.getTags(to + 1).food;
+  }
+  // "…with [lavash]."
+  if (lead.with && isBare && next.sentenceEnd) return true;
+  // In "servez [aussitôt]", the word without an article is an adverb.
+  if (lead.verb && isBare && syntax.headPosition === 'first' && !endsClause(next)) return false;
+  // "add the [puntarelle]", "season it with [kalonji]"
+  return terms.getTags(terms.skipBackward(leadIndex + 1, isVerbComplement) - 1).additionCue;
 }
 
 /** Tags as a food each unlisted word that stands where only a food can: "add the puntarelle". */

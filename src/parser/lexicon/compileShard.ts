@@ -19,7 +19,7 @@ export interface ShardSource {
   irregularForms: string[];
 }
 
-export interface Shard {
+interface Shard {
   root: PhraseNode;
   /** Each form, with and without its accents. */
   verbForms: Map<string, VerbForm>;

@@ -1,5 +1,5 @@
 import { removeAccents } from '../text';
-import { compileShard, type Definition, type Shard, type ShardSource } from './compileShard';
+import { compileShard, type Definition, type ShardSource } from './compileShard';
 import type { LexiconSource, PhraseNode, VerbForm, WordList } from './types';
 import { createInflector, expandWordList, type Inflector } from './wordLists';
 
@@ -19,8 +19,9 @@ function getShardKey(phrase: string): string {
  * first look-up, so the first parse does not wait for the whole vocabulary.
  */
 export class WordIndex {
-  private readonly sources = new Map<string, ShardSource>();
-  private readonly shards = new Map<string, Shard>();
+  private readonly pendingShards = new Map<string, ShardSource>();
+  private readonly phrases = new Map<string, PhraseNode>();
+  private readonly verbForms = new Map<string, VerbForm>();
   private readonly conjugateVerb: Inflector;
   private readonly hasFinalInfinitives: boolean;
 
@@ -41,33 +42,37 @@ export class WordIndex {
 
   /** Returns the trie of the phrases that start with `word`. */
   findPhrases(word: string): PhraseNode | undefined {
-    return this.findShard(word)?.root.children?.get(word);
+    return this.phrases.get(word) ?? (this.loadShard(word) ? this.phrases.get(word) : undefined);
   }
 
   findVerbForm(word: string): VerbForm | undefined {
-    return this.findShard(word)?.verbForms.get(word);
+    return (
+      this.verbForms.get(word) ?? (this.loadShard(word) ? this.verbForms.get(word) : undefined)
+    );
   }
 
   private getSource(phrase: string): ShardSource {
     const key = getShardKey(phrase);
-    let source = this.sources.get(key);
+    let source = this.pendingShards.get(key);
     if (!source) {
       source = { phrases: [], infinitives: [], irregularForms: [] };
-      this.sources.set(key, source);
+      this.pendingShards.set(key, source);
     }
     return source;
   }
 
-  private findShard(word: string): Shard | undefined {
-    // Most words start without an accent, so their prefix is already the key.
-    const compiledShard = this.shards.get(word.slice(0, SHARD_KEY_LENGTH));
-    if (compiledShard) return compiledShard;
+  /** Compiles the shard of `word` if it is pending, and returns whether it was. */
+  private loadShard(word: string): boolean {
     const key = getShardKey(word);
-    const source = this.sources.get(key);
-    if (source) {
-      this.shards.set(key, compileShard(source, this.conjugateVerb, this.hasFinalInfinitives));
-      this.sources.delete(key);
-    }
-    return this.shards.get(key);
+    const source = this.pendingShards.get(key);
+    if (!source) return false;
+    this.pendingShards.delete(key);
+    const { root, verbForms } = compileShard(source, this.conjugateVerb, this.hasFinalInfinitives);
+    root.children?.forEach((node, form) => {
+      // The plural of "g" has another key. Keeping it would make results depend on the load order.
+      if (getShardKey(form) === key) this.phrases.set(form, node);
+    });
+    verbForms.forEach((form, verb) => this.verbForms.set(verb, form));
+    return true;
   }
 }

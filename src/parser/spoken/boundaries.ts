@@ -34,7 +34,7 @@ function followsDependentSubject(terms: TermList, index: number): boolean {
 }
 
 /** Returns where the clause of the verb at `index` starts, or null if it continues a clause. */
-function findVerbClauseStart(terms: TermList, index: number): number | null {
+function findVerbClauseStart(terms: TermList, index: number, syntax: Syntax): number | null {
   const from = findLeadStart(terms, index);
   if (terms.hasTerm({ from, to: index }, (tags) => tags.and || tags.sequence)) return from;
   const previous = terms.getTags(from - 1);
@@ -44,8 +44,10 @@ function findVerbClauseStart(terms: TermList, index: number): number | null {
   if (followsDependentSubject(terms, from)) return null;
   // "let the dough rest"
   const governor = terms.getTags(terms.skipBackward(from, canBeInObject) - 1);
+  // "mets cuire" is one instruction, and "whisk melt some butter" is two.
+  const hasOwnObject = syntax.headPosition === 'last' && isDeterminer(terms.getTags(index + 1));
   const isComplement =
-    (previous.verb && from === index) ||
+    (previous.verb && from === index && !hasOwnObject) ||
     governor.causative ||
     (previous.preposition && !previous.object);
   return isComplement ? null : from;
@@ -65,7 +67,7 @@ function canStartClause(tags: Tags): boolean {
 function isInsideClause(terms: TermList, index: number): boolean {
   const next = terms.getTags(index + 1);
   if (endsClause(terms.getTags(index - 1))) return false;
-  const from = terms.skipBackward(index, (tags) => !endsClause(tags) && !tags.verb && !tags.amount);
+  const from = terms.skipBackward(index, (tags) => !endsClause(tags) && !tags.verb);
   return endsClause(next) || (next.subject && from > 0 && terms.getTags(from - 1).sentenceEnd);
 }
 
@@ -96,7 +98,7 @@ function findClauseStart(terms: TermList, index: number, syntax: Syntax): number
   if (isFinal) return next.causative || next.sentenceEnd ? null : index + 1;
   if (syntax.hasFinalInfinitives && isInsideClause(terms, index)) return null;
   const isGerund = syntax.gerundEnding && terms.getTerm(index).key.endsWith(syntax.gerundEnding);
-  return isGerund && !previous.preverb ? null : findVerbClauseStart(terms, index);
+  return isGerund && !previous.preverb ? null : findVerbClauseStart(terms, index, syntax);
 }
 
 /** Returns where to divide two timers that share a clause: at a link, or after the first. */

@@ -77,7 +77,7 @@ export function selectCandidates(
       if (followsList && unit === null && !isKnown) continue;
       const [first, second] = nameTerms;
       const isTitle = quantity === null && first?.start === titleStart;
-      if (isTitle || (first?.tags.nonFood && !isKnown)) continue;
+      if (isTitle || (first?.tags.nonFood && !isKnown && unit === null)) continue;
       const productKey = first?.tags.product && !second ? first.key : null;
       if (productKey && quantity === null && productKeys.has(productKey)) continue;
       if (isRequiredFood(terms, { mention, isListed })) candidates.push({ mention, isListed });

@@ -56,8 +56,12 @@ export function formatStepText(terms: TermList, clauses: Clause[]): string {
     const isPunctuated = terms.getTags(clause.to - 1).punctuation;
     const content = formatClause(terms, { from, to }, isPunctuated ? [] : clause.mentions);
     const link = terms.slice(clause.from, from).find(({ tags }) => tags.and);
+    const startsSentence = terms.hasTerm(
+      { from: clause.from - 1, to: from },
+      (tags) => tags.sentenceEnd || tags.reminder
+    );
     if (!previous) text = capitalizeText(content);
-    else if (terms.getTags(clause.from - 1).sentenceEnd) text += `. ${capitalizeText(content)}`;
+    else if (startsSentence) text += `. ${capitalizeText(content)}`;
     else if (link) text += ` ${link.text} ${content}`;
     else text += `${needsComma(terms, previous, clause) ? ',' : ''} ${content}`;
     previous = clause;

@@ -20,7 +20,8 @@ const TIMER_WEIGHT = 11;
 function getBoundaryKind(terms: TermList, { from }: Clause): keyof typeof STEP_LENGTHS {
   if (terms.getTags(from - 1).sentenceEnd) return 'sentence';
   const lead = { from, to: terms.skipForward(from, isLeadingPadding) + 1 };
-  if (terms.hasTerm(lead, (tags) => tags.sequence || tags.condition)) return 'sequence';
+  if (terms.hasTerm(lead, (tags) => tags.sequence || tags.condition || tags.reminder))
+    return 'sequence';
   const isJoined =
     isPause(terms.getTags(from - 1)) || terms.hasTerm(lead, (tags) => tags.and || isPause(tags));
   return isJoined ? 'conjunction' : 'verb';
@@ -51,7 +52,12 @@ function startsStep(
   group: StepGroup
 ): boolean {
   if (clause.timerSeconds !== null && group.timerSeconds !== null) return true;
-  if (!group.isComplete) return false;
+  // "Den Teig schlagen | bis er Blasen wirft"
+  const isSubordinate =
+    terms.getTags(clause.from).subordinator &&
+    terms.getTags(clause.from - 1).finalVerb &&
+    !terms.hasTerm(clause, (tags) => tags.finalVerb);
+  if (!group.isComplete || isSubordinate) return false;
   const boundaryKind = getBoundaryKind(terms, clause);
   if (clause.kind === 'fragment') {
     const leadsAction = next?.kind === 'action' && !terms.getTags(clause.to - 1).sentenceEnd;

@@ -49,7 +49,9 @@ function isAlternative(terms: TermList, index: number): boolean {
 
 /** "a 12 hour shift", "plantão de 12 horas" */
 function describesNonFood(terms: TermList, index: number): boolean {
-  return terms.getTags(terms.getTags(index - 1).of ? index - 2 : index + 1).nonFood;
+  const previous = terms.getTags(index - 1);
+  if (previous.of) return terms.getTags(index - 2).nonFood;
+  return previous.indefinite && terms.getTags(index + 1).nonFood;
 }
 
 /** Whether the term at `index` is a duration that a cook would time. */

@@ -19,6 +19,8 @@ interface Title extends TermRange {
 /** The dish is named within this many terms of the start, or of the end. */
 const MAX_OPENING_LENGTH = 48;
 const MAX_CLOSING_LENGTH = 24;
+/** No phrase in the method replaces a listed dish or food that has this weight. */
+const MIN_CONCLUSIVE_WEIGHT = 8;
 
 const NO_TITLE: Title = { from: 0, to: 0, announcement: { from: 0, to: 0 } };
 
@@ -137,6 +139,11 @@ export function findTitle(terms: TermList, syntax: Syntax): Title {
   let best: TitleCandidate | null = null;
   let bestWeight = 0;
   for (const candidate of listCandidates(terms, syntax)) {
+    const isConclusive =
+      best &&
+      bestWeight >= MIN_CONCLUSIVE_WEIGHT &&
+      terms.hasTerm(best, (tags) => tags.dish || tags.food);
+    if (isConclusive && isLatePosition(candidate.position)) break;
     const weight = weighCandidate(terms, candidate, syntax);
     if (weight <= bestWeight) continue;
     best = candidate;

@@ -39,7 +39,7 @@ interface Context {
 }
 
 const KIND_WEIGHTS = { dish: 4, food: 1, unlisted: -2 };
-const POSITION_WEIGHTS = { first: 5, opening: 2, afterVerb: -1, body: -7, closing: -3 };
+const POSITION_WEIGHTS = { first: 5, opening: 2, afterVerb: 0, body: -6, closing: -3 };
 
 /** Each rule adds its weight if it applies. The example shows the phrase in brackets. */
 const EVIDENCE_RULES: [weight: number, appliesTo: (context: Context) => boolean][] = [
@@ -52,7 +52,7 @@ const EVIDENCE_RULES: [weight: number, appliesTo: (context: Context) => boolean]
   // "[githeri] for four people"
   [4, ({ nextContent }) => nextContent.metadata],
   // "…and you have [githeri] for four"
-  [6, ({ isLate, next }) => isLate && next.metadata],
+  [5, ({ isLate, next }) => isLate && next.metadata],
   // "It serves two. [Githeri]."
   [3, ({ lead, next }) => lead.punctuation && next.sentenceEnd],
   // "the [githeri]"
@@ -68,16 +68,11 @@ const EVIDENCE_RULES: [weight: number, appliesTo: (context: Context) => boolean]
   // "…then the [onions]"
   [-4, ({ isLate, kind }) => isLate && kind === 'food'],
   // "…until the [sauce] thickens"
-  [
-    -6,
-    ({ isLate, words }) => isLate && !words.some(({ tags }) => isOnlyDish(tags) || tags.unknown),
-  ],
+  [-6, ({ isLate, words }) => isLate && !words.some(isDistinctive)],
   // "two cups of [masa]", "[masa], two cups."
   [-6, ({ hasAmountBefore, hasAmountAfter }) => hasAmountBefore || hasAmountAfter],
   // "rinse the [masa]", "you need [masa]"
   [-2, ({ lead }) => lead.listCue || (lead.verb && !lead.titleCue)],
-  // "den [Salat] waschen"
-  [0, ({ next, isCued }) => next.finalVerb && !isCued],
   // "on the [porch]"
   [-1, ({ lead, isCued }) => lead.preposition && !lead.for && !lead.negation && !isCued],
   // "we [adore]"
@@ -92,6 +87,10 @@ const EVIDENCE_RULES: [weight: number, appliesTo: (context: Context) => boolean]
 
 function isOnlyDish(tags: Tags): boolean {
   return tags.dish && !tags.product && !tags.food && !tags.equipment;
+}
+
+function isDistinctive({ tags }: Term): boolean {
+  return isOnlyDish(tags) || tags.unknown;
 }
 
 function isSubject(lead: Tags, next: Tags): boolean {
@@ -131,9 +130,15 @@ export function isLatePosition(position: Position): boolean {
 export function weighCandidate(terms: TermList, candidate: TitleCandidate, syntax: Syntax): number {
   const { from, to, position } = candidate;
   const kind = classifyPhrase(terms, candidate);
-  if (!kind) return 0;
   const previous = terms.getTags(from - 1);
   const next = terms.getTags(to);
+  const isCued = hasCue(terms, from) || (next.titleCue && next.finalVerb);
+  // "fry the [bacon] until [crisp]"
+  const isInInstruction =
+    position === 'afterVerb' &&
+    !isCued &&
+    ((kind === 'food' && to === from + 1) || previous.subordinator);
+  if (!kind || isInInstruction) return 0;
   // Portuguese "a" is a preposition, a range link and an article.
   const hasArticle = isDeterminer(previous) && (!previous.preposition || previous.rangeLink);
   const contentIndex = terms.skipForward(to, isLinkOrPronoun);
@@ -141,7 +146,7 @@ export function weighCandidate(terms: TermList, candidate: TitleCandidate, synta
     words: terms.slice(from, to),
     kind,
     isLate: isLatePosition(position),
-    isCued: hasCue(terms, from) || (next.titleCue && next.finalVerb),
+    isCued,
     previous,
     lead: hasArticle ? terms.getTags(from - 2) : previous,
     next,

@@ -65,7 +65,7 @@ function isCircumstance(terms: TermList, part: TermRange, previous: TermRange): 
   const link = terms.getTags(previous.to);
   if (terms.hasTerm(part, (tags) => isEdible(tags) || tags.dish || tags.product)) return false;
   if (link.into && part.from > previous.to + 1) return true;
-  if (terms.getTerm(part.to).text === '.') return false;
+  if (terms.getTerm(part.to).text === '.' && !terms.getTags(part.from).nonFood) return false;
   const isKind =
     link.of || link.kindLink || link.quantifier || link.rangeLink || link.with || link.and;
   const followsFood = terms.hasTerm(previous, (tags) => isNoun(tags) || isAdjective(tags));

@@ -1,5 +1,5 @@
-import { isNoun } from '../terms/predicates';
-import type { TermRange } from '../terms/term';
+import { isConnective, isNoun } from '../terms/predicates';
+import type { TagPredicate, TermRange } from '../terms/term';
 import { TermList } from '../terms/termList';
 import type { Span } from '../types';
 
@@ -16,23 +16,40 @@ export function findUnusedSpans(terms: TermList, ranges: TermRange[]): Span[] {
   });
 }
 
+/** Whether `preamble` already has an ingredient or an instruction. */
+function isPartOfRecipe(terms: TermList, preamble: TermRange): boolean {
+  const hasWord = (predicate: TagPredicate): boolean => terms.hasTerm(preamble, predicate);
+  if (terms.slice(0, preamble.to).some(({ tags, unit }) => tags.amount && unit !== null))
+    return true;
+  const first = terms.getTags(
+    terms.skipForward(0, (tags) => isConnective(tags) || tags.sequence || tags.subject)
+  );
+  const isCommand = first.verb && !first.titleCue && hasWord((tags) => tags.food);
+  const hasVerb = hasWord((tags) => tags.verb && !tags.titleCue);
+  return isCommand || (hasVerb && hasWord((tags) => tags.duration || tags.equipment));
+}
+
 /** Returns `terms` without the `announcement` of the title and any small talk before it. */
 export function removeOpening(
   terms: TermList,
   announcement: TermRange
 ): { remainder: TermList; unusedSpans: Span[] } {
-  const range = { from: 0, to: announcement.from };
-  const preamble = terms.slice(0, announcement.from);
+  const preamble = { from: 0, to: announcement.from };
   const rest = terms.slice(announcement.to);
-  const hasVerb = terms.hasTerm(range, (tags) => tags.verb && !tags.titleCue);
-  const hasAmount = preamble.some(({ tags, unit }) => tags.amount && unit !== null);
-  const hasInstruction = hasVerb && terms.hasTerm(range, (tags) => tags.duration || tags.equipment);
-  if (hasAmount || hasInstruction) {
-    return { remainder: new TermList([...preamble, ...rest]), unusedSpans: [] };
+  if (isPartOfRecipe(terms, preamble)) {
+    // Without a cue or a sentence of its own, the title is the object of an instruction.
+    const isSeparate =
+      terms.getTags(preamble.to - 1).sentenceEnd ||
+      terms.hasTerm(announcement, (tags) => tags.titleCue && !tags.verb);
+    const remainder = isSeparate ? new TermList([...terms.slice(0, preamble.to), ...rest]) : terms;
+    return { remainder, unusedSpans: [] };
   }
-  const isAnecdote = hasVerb || terms.hasTerm(range, (tags) => tags.aside || tags.food);
+  const isAnecdote = terms.hasTerm(
+    preamble,
+    (tags) => (tags.verb && !tags.titleCue) || tags.aside || tags.food || tags.nonFood
+  );
   return {
     remainder: new TermList(rest),
-    unusedSpans: isAnecdote ? findUnusedSpans(terms, [range]) : [],
+    unusedSpans: isAnecdote ? findUnusedSpans(terms, [preamble]) : [],
   };
 }

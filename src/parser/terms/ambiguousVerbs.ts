@@ -79,11 +79,20 @@ function isFoodUsedAsVerb({ terms, index, tags, previous, next, syntax }: VerbCo
   return object.equipment || (isOpening && object.of && !tags.seasoning);
 }
 
+/** In "chicken and rice brown 4 thighs", the words before the verb are a whole title. */
+function followsTitle(terms: TermList, index: number): boolean {
+  const isWholeTitle = (index > 1 || terms.getTags(0).dish) && !terms.getTags(index).dish;
+  return (
+    isWholeTitle &&
+    terms.skipBackward(index, (tags) => !tags.amount && !tags.listCue && !tags.verb) === 0
+  );
+}
+
 /** Decides between "roast for an hour" and "roast peppers" or "serve warm". */
 function isAdjectiveUsedAsVerb({ terms, index, previous, next, syntax }: VerbContext): boolean {
   const isSecondAdjective = previous.and && isAdjective(terms.getTags(index - 2));
   if (isNoun(next) || previous.manner || isSecondAdjective) return false;
-  if (next.amount && !isNoun(previous)) return true;
+  if (next.amount && (!isNoun(previous) || followsTitle(terms, index))) return true;
   const hasMeasure = next.preposition && !next.into && isMeasure(terms.getTags(index + 2));
   if (hasMeasure && syntax.headPosition === 'last') return true;
   return previous.sentenceEnd || previous.sequence || previous.and;
@@ -93,9 +102,14 @@ function isAdjectiveUsedAsVerb({ terms, index, previous, next, syntax }: VerbCon
 function isNounUsedAsVerb({ terms, index, tags, previous, next }: VerbContext): boolean {
   const isTimed = next.duration || (next.for && !terms.getTags(index + 2).amount);
   const canEndName = isEdible(tags) || tags.unit || tags.dish;
-  if (isTimed || !canEndName) return !previous.into;
+  // "one egg mix then fry"
+  const precedesStep = next.sequence || (next.and && terms.getTags(index + 2).verb);
+  const endsList =
+    tags.product && precedesStep && previous.food && terms.getTags(index - 2).cardinal;
+  if (isTimed || endsList || !canEndName) return !previous.into;
   if (tags.unit && !isEdible(tags) && !tags.dish && next.preposition && !next.with) return true;
-  const followsName = isEdible(previous) || previous.unknown || (previous.dish && tags.foodPart);
+  const continuesDish = previous.dish && (tags.foodPart || (tags.dish && next.sentenceEnd));
+  const followsName = isEdible(previous) || previous.unknown || continuesDish;
   return !followsName && !previous.into;
 }
 

@@ -132,6 +132,21 @@ function matchSizedContainer(terms: TermList, from: number): TermMatch | null {
   return terms.mergeRange({ from, to: unitIndex + 1 }, { ...fields, unit });
 }
 
+/** Matches a count and the weight of each item: "two 8 ounce steaks", "2 x 200 g steaks". */
+function matchWeighedCount(terms: TermList, from: number): TermMatch | null {
+  const count = terms.getTerm(from);
+  const lead = terms.getTags(from - 1);
+  const isCount = count.tags.amount && count.unit === null && (count.value ?? 0) > 1;
+  if (!isCount || lead.preposition || lead.servingsCue || lead.food) return null;
+  const hasLink = terms.getTags(from + 1).dimensionLink;
+  const sizeIndex = hasLink ? from + 2 : from + 1;
+  const { tags, unit, text } = terms.getTerm(sizeIndex);
+  // As a modifier, an imperial unit is singular.
+  const isModifier = hasLink || ((unit === 'oz' || unit === 'lb') && !text.endsWith('s'));
+  if (!tags.amount || !isExactUnit(unit) || !isModifier) return null;
+  return terms.mergeRange({ from, to: sizeIndex + 1 }, { note: text });
+}
+
 /** Matches an amount and a smaller one that adds to it: "1 lb 4 oz", "un chilo e 200 grammi". */
 function matchAmountSum(terms: TermList, from: number): TermMatch | null {
   const { tags, value, unit } = terms.getTerm(from);
@@ -154,6 +169,9 @@ export function mergeAmounts(terms: TermList): TermList {
     (source, index) => matchSetting(source, index) ?? matchAmount(source, index)
   );
   return merged.replaceMeasures(
-    (source, index) => matchAmountSum(source, index) ?? matchSizedContainer(source, index)
+    (source, index) =>
+      matchAmountSum(source, index) ??
+      matchSizedContainer(source, index) ??
+      matchWeighedCount(source, index)
   );
 }

@@ -43,12 +43,13 @@ function splitTrailingLink(word: string, lexicon: Lexicon): string[] {
 
 function findComponents(tokens: Token[], index: number, lexicon: Lexicon): string[] | null {
   const word = tokens[index]?.normalized ?? '';
-  const isUnspaced = UNSPACED_SCRIPT.test(word);
+  const followsDigits = index > 0 && tokens[index - 1]?.kind === 'digits';
+  const precedesDigits = tokens.at(index + 1)?.kind === 'digits';
+  const isUnspaced = (followsDigits || precedesDigits) && UNSPACED_SCRIPT.test(word);
   const canBeNumber = lexicon.syntax.hasCompoundNumbers && word.length <= MAX_COMPOUND_LENGTH;
   if (!(isUnspaced || canBeNumber) || lexicon.words.findPhrases(word)) return null;
   if (!isUnspaced) return splitNumberWord(word, lexicon);
-  const parts = tokens[index - 1]?.kind === 'digits' ? splitLeadingUnit(word, lexicon) : [word];
-  const precedesDigits = tokens[index + 1]?.kind === 'digits';
+  const parts = followsDigits ? splitLeadingUnit(word, lexicon) : [word];
   return precedesDigits ? parts.flatMap((part) => splitTrailingLink(part, lexicon)) : parts;
 }
 
@@ -95,7 +96,6 @@ export function findCompoundNounEntry(token: Token, lexicon: Lexicon): LexiconEn
     if (token.text === word && head.tags.plural) continue;
     const tags = INHERITED_TAGS.filter((tag) => head.tags[tag]);
     if (head.tags.foodPart || head.tags.extract) tags.push('food', 'foodPart');
-    if (head.tags.nonFood) return { ...head, key: removeAccents(word) };
     if (tags.length === 0) continue;
     const modifier = word.slice(0, offset);
     const food = head.tags.food ? null : findLeadingFood(modifier, lexicon);

@@ -13,7 +13,9 @@ const DIGIT = '[0-9٠-٩۰-۹०-९０-９]';
 const DIGITS = `(?:${DIGIT}+|(?<!\\S)\\.${DIGIT}+)(?:[.,٫/⁄:]${DIGIT}+)?|[¼-¾⅐-⅞]`;
 // Japanese has no spaces. A run of hiragana is a separate word, which isolates its particles.
 const WORD = `[ぁ-ゟ]+|(?:(?![ぁ-ゟº])[\\p{L}\\p{M}])+(?:['’](?=\\p{L}))?`;
-const TOKEN = new RegExp(`(${DIGITS})|(${WORD})|\\n|\\S`, 'gu');
+/** Most words. They skip the Unicode classes, which are slow, and need no normalization. */
+const PLAIN_WORD = '[a-z]+(?=[ ,.])';
+const TOKEN = new RegExp(`(?! )(?:(${PLAIN_WORD})|(${DIGITS})|(${WORD})|\\n|\\S)`, 'gu');
 const NON_ASCII = /[^ -~]/;
 const NATIVE_DIGITS = /[٠-٩۰-۹०-९]/g;
 const NATIVE_DIGIT_ORDER = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
@@ -36,13 +38,14 @@ export function tokenizeText(source: string): Token[] {
   for (let match = TOKEN.exec(source); match; match = TOKEN.exec(source)) {
     const text = match[0];
     const start = match.index;
-    const kind = match[1] ? 'digits' : match[2] ? 'word' : 'symbol';
+    const plainWord = match[1];
+    const kind = plainWord || match[3] ? 'word' : match[2] ? 'digits' : 'symbol';
     let separator = previous?.end === start ? '' : ' ';
     if (kind === 'word' && separator === '' && previous?.text === '-' && !previous.separator) {
       tokens.pop();
       separator = '-';
     }
-    const normalized = normalizeToken(text, kind);
+    const normalized = plainWord ?? normalizeToken(text, kind);
     previous = { kind, text, normalized, separator, start, end: start + text.length };
     tokens.push(previous);
   }

@@ -27,7 +27,7 @@ export function readHeading(line: Line, words: TermList): Section | null {
   if (first.listCue && !hasItems) return 'ingredients';
   if (words.length > 2) return null;
   if (first.methodCue || (first.stepLabel && words.getTags(1).digits)) return 'steps';
-  return first.notesCue ? 'unused' : null;
+  return first.notesCue && !hasTag(words, isMeasure) ? 'unused' : null;
 }
 
 /** Whether `line` is a link or a control that was copied along with a web page. */
@@ -35,6 +35,12 @@ export function isPageControl(line: Line, words: TermList): boolean {
   if (line.marker !== null || line.indent > 0) return false;
   const hasLabel = words.getTags(0).pageControl && !hasTag(words, isNoun);
   return hasLabel || URL_LINE.test(line.text) || SCALE_BUTTONS_LINE.test(line.text);
+}
+
+/** "Nutrition: 250 calories" */
+export function isLabelledNote(line: Line, terms: TermList): boolean {
+  const isNote = terms.getTags(0).notesCue && terms.getTerm(1).text === ':';
+  return isNote && line.marker === null && line.indent === 0;
 }
 
 /** Whether `line` names one component of the dish: "For the sauce:", "Filling". */
@@ -47,7 +53,8 @@ export function isSubheading(line: Line, words: TermList, nextLine: Line | undef
   // A food before the first numbered step is the last ingredient.
   const isFood = hasTag(words, (tags) => tags.food || tags.unknown) && !words.getTags(0).verb;
   const headsList = nextLine.marker === 'bullet' || (nextLine.marker === 'number' && !isFood);
-  const isLabel = isCapitalized(words.getTerm(0)) && (isComponent || headsList);
+  const isLabel =
+    isCapitalized(words.getTerm(0)) && (isComponent || headsList) && !words.getTags(0).seasoning;
   return words.getTags(0).for || isLabel;
 }
 

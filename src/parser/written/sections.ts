@@ -7,6 +7,7 @@ import type { RecipeMetadata } from '../types';
 import { analyzeLines, type AnalyzedLine } from './analyzeLines';
 import {
   inferSection,
+  isLabelledNote,
   isPageControl,
   isSubheading,
   isTitleLine,
@@ -92,8 +93,9 @@ function assignLines(rows: AnalyzedLine[], sections: WrittenSections, lexicon: L
     const hasFields = !isListItem && readFields(line, terms, sections, lexicon);
     sections.hasLayout ||= hasFields;
     if (heading) section = heading;
-    if (heading || hasFields) continue;
-    if (section === 'unused' || isPageControl(line, words)) {
+    const isStepNumber = section === 'steps' && !isListItem && /^\d{1,2}$/.test(line.text);
+    if (heading || hasFields || isStepNumber) continue;
+    if (section === 'unused' || isPageControl(line, words) || isLabelledNote(line, terms)) {
       sections.unused.push(line);
       continue;
     }
@@ -118,6 +120,8 @@ function readTitle({ line, terms }: AnalyzedLine, hasHeadings: boolean, lexicon:
 /** Assigns each of `lines` to the title, a field, the ingredients or the steps. */
 export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
   const rows = analyzeLines(lines, lexicon);
+  const titleIndex = rows.findIndex(({ line, words }) => !isPageControl(line, words));
+  const leadingControls = rows.splice(0, titleIndex);
   const headings = rows.map(({ heading }) => heading);
   const sections: WrittenSections = {
     title: '',
@@ -125,7 +129,7 @@ export function findSections(lines: Line[], lexicon: Lexicon): WrittenSections {
     tags: [],
     ingredients: [],
     steps: [],
-    unused: [],
+    unused: leadingControls.map(({ line }) => line),
     hasIngredientsHeading: headings.includes('ingredients'),
     hasLayout: rows.some(({ heading, line }) => heading !== null || line.marker !== null),
   };

@@ -77,7 +77,7 @@ export const grammar: LexiconSource['grammar'] = {
   hesitation: `perdón, perdona, perdone, espera, espérame, espérate, pará`,
   reminder: `se me olvidaba/olvidó/pasó/pasaba/olvidaban, se me ha olvidado, se me estaba olvidando,
     casi se me olvida, me olvidaba/olvidé, olvidé, me faltó/faltaba, que no lo he dicho, se me fue,
-    se me ha pasado, falta, no te dije, qué cabeza la mía`,
+    se me ha pasado, falta, no te dije, qué cabeza la mía, ah/ay/uy y`,
   aside: `abuela, abuelita, abuelo, yaya, madre, mamá, padre, papá, tía, tío, suegra, suegro,
     hermana, hermano, prima, primo, cuñada, cuñado, hijo, hija, hijos, mijo, mija, nieto, nietos,
     niños, marido, esposo, esposa, mujer, novio, novia, vecina, vecino, comadre, amiga, amigo,

@@ -70,7 +70,7 @@ export const nouns: LexiconSource['nouns'] = {
     problème, secret, argent, prix, budget, régime, médecin, sport, vie, gens, famille, ami, amie,
     monsieur, madame, élève, client, invité, visite, arbre, époque, occasion, tradition, souvenir,
     envie, faim, flemme, patience, début, entrée, repas, menu, version, mètre, soirs, dirham, franc,
-    moment, spécialité, protéine, pause, séance, camp, dose`,
+    moment, spécialité, protéine, séance, camp, dose`,
   shape: `morceau, dé, cube, rondelle, tranche, lamelle, lanière, quartier, tronçon, bâtonnet,
     julienne, brunoise, bouquet, boule, boudin, couche, puits, tas, neige, pâton, boulette, portion,
     galette, carré, rectangle, disque, bande, trou, losange`,

@@ -76,7 +76,7 @@ export const grammar: LexiconSource['grammar'] = {
   reminder: `dimenticavo, quasi dimenticavo, ho dimenticato,
     mi sono dimenticato/dimenticata/scordato/scordata, stavo dimenticando,
     mi stavo dimenticando/scordando, scordavo, mi scordavo, non te lo scordare, me lo scordo sempre,
-    quasi me li/lo/la/le scordavo`,
+    quasi me li/lo/la/le scordavo, ah/oh e`,
   aside: `nonna, nonno, mamma, madre, papà, padre, babbo, zia, zio, suocera, sorella, fratello,
     cugina, cugino, figlio, figlia, figli, nipoti, nipote, bambini, marito, moglie, vicina, vicino,
     amica, amico, cane, gatto, era, ero, faceva, diceva, insegnato, imparato, comprato, pagato,

@@ -66,7 +66,7 @@ export const grammar: LexiconSource['grammar'] = {
   hesitation: `desculpa, desculpe, espera, pera, peraí`,
   reminder: `esqueci, esqueci me, quase esqueci, quase me esquecia, já ia esquecendo, ia esquecendo,
     ia me esquecendo, já me esquecia, esqueci de falar/dizer, faltou, falta, que eu sempre esqueço,
-    que cabeça a minha, já ia me esquecendo, que não te disse`,
+    que cabeça a minha, já ia me esquecendo, que não te disse, ah/ai/ih e`,
   aside: `avó, avô, vó, vovó, mãe, mamãe, pai, tia, tio, sogra, sogro, irmã, irmão, prima, primo,
     cunhada, filho, filha, filhos, neto, netos, crianças, miúdos, marido, esposa, mulher, namorado,
     namorada, vizinha, vizinho, amiga, amigo, cachorro, cão, gato, era, foi, fez, fazia, dizia,
