@@ -1,15 +1,18 @@
 """An SMTP server that prints each sign-in code, and keeps the last one of each address."""
 
 import re
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from hashlib import sha256
 from pathlib import Path
+from ssl import SSLContext
 from threading import Event
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.environment import Environment
+from dev.processes import TIMEOUT_SECONDS
 
 CODE_PATTERN = re.compile(rb"code is (\d+)")
 
@@ -38,12 +41,35 @@ class Mailbox:
         return self._directory / sha256(email.encode()).hexdigest()
 
 
+@contextmanager
+def run_smtp_server(
+    handler: object,
+    port: int,
+    *,
+    ssl_context: SSLContext | None = None,
+    tls_context: SSLContext | None = None,
+) -> Iterator[None]:
+    """Serve `handler` on loopback. `ssl_context` enables implicit TLS, `tls_context` STARTTLS."""
+    server = Controller(
+        handler,
+        "127.0.0.1",
+        port,
+        ready_timeout=TIMEOUT_SECONDS,
+        ssl_context=ssl_context,
+        tls_context=tls_context,
+    )
+    server.start()
+    try:
+        yield
+    finally:
+        server.stop()
+
+
 def main() -> None:
     environment = Environment()
     mailbox = Mailbox(environment.instance_directory)
-    Controller(mailbox, hostname="127.0.0.1", port=environment.smtp_port).start()
-    print("Sign-in codes will appear here.", flush=True)
-    with suppress(KeyboardInterrupt):
+    with suppress(KeyboardInterrupt), run_smtp_server(mailbox, environment.smtp_port):
+        print("Sign-in codes will appear here.", flush=True)
         Event().wait()
 
 

@@ -15,7 +15,7 @@ from tellspoon.recipes.models import Recipe, RecipeSource
 from tellspoon.scopes import Caller, Scope
 from tellspoon.users.models import Tier, User
 
-# While Undo is on offer, each of the user's devices can sync a recipe that was waiting for room.
+# Between a deletion and its Undo, each device can resend a recipe that the quota had rejected.
 UNDO_EXCESS_COUNT = 5
 
 
@@ -112,7 +112,7 @@ def charge_restoration_quota(user: User, scope: Scope) -> None:
 def charge_undo_quota(user: User, scope: Scope, deleted_at: datetime) -> None:
     """Apply the free tier's limit to the Undo of a deletion. Requires the lock of `user`.
 
-    Undo is free, at any recipe count, unless the quota has admitted another recipe since
+    Undo is exempt, at any recipe count, unless the quota has admitted another recipe since
     `deleted_at`. Even then it may exceed the limit, but only by `UNDO_EXCESS_COUNT`.
     """
     is_replaced = user.quota_charged_at is not None and user.quota_charged_at >= deleted_at

@@ -10,10 +10,11 @@ from tellspoon.redis_client import REDIS_TIMEOUT_SECONDS
 
 TASK_MODULES = ["tellspoon.auth.tasks", "tellspoon.photos.tasks", "tellspoon.recipes.tasks"]
 
-SCHEDULE = {
+SCHEDULES = {
     "tellspoon.auth.tasks.delete_expired_credentials": crontab(minute="*/10"),
     "tellspoon.recipes.tasks.purge_deleted_recipes": crontab(hour=3, minute=0),
     "tellspoon.photos.tasks.purge_unattached_photos": crontab(hour=3, minute=30),
+    "tellspoon.photos.tasks.purge_orphaned_files": crontab(hour=4, minute=0),
 }
 
 
@@ -31,16 +32,18 @@ def init_celery(app: Flask, settings: Settings) -> None:
 
     celery = Celery(app.name, task_cls=AppTask, broker=settings.redis_url, include=TASK_MODULES)
     celery.conf.update(
-        beat_schedule={name: {"task": name, "schedule": when} for name, when in SCHEDULE.items()},
+        beat_schedule={
+            name: {"task": name, "schedule": schedule} for name, schedule in SCHEDULES.items()
+        },
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
-            # A request that publishes a task fails at once while Redis is down.
+            # A request that publishes a task fails immediately while Redis is down.
             "max_retries": 0,
         },
         task_publish_retry=False,
-        # A worker reconnects for as long as it takes.
+        # A worker retries its broker connection indefinitely.
         broker_connection_max_retries=None,
         task_ignore_result=True,
     )

@@ -4,7 +4,7 @@ from pydantic_core import to_json
 
 
 class JsonProvider(DefaultJSONProvider):
-    """Encodes responses with Pydantic's faster encoder, and refuses excessively nested input."""
+    """Encodes responses with Pydantic's faster encoder, and rejects excessively nested input."""
 
     def response(self, *args: object, **kwargs: object) -> Response:
         return Response(to_json(self._prepare_response_obj(args, kwargs)), mimetype=self.mimetype)

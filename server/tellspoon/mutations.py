@@ -1,4 +1,4 @@
-"""What the writes that a device queues and replays have in common."""
+"""Idempotency of the writes that a device queues and replays."""
 
 from uuid import UUID
 

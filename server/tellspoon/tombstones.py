@@ -1,4 +1,4 @@
-"""Tombstones, which carry removals through the change feed."""
+"""Tombstones, which represent removals in the change feed."""
 
 from collections.abc import Collection, Sequence
 from uuid import UUID
@@ -37,7 +37,7 @@ def find_removed_ids(model: type[SyncedRecord], scope: Scope, ids: Collection[UU
 
 
 def clear_tombstones(model: type[SyncedRecord], scope: Scope, ids: Collection[UUID]) -> None:
-    """Call this for revived records, so that the feed never has a record and its tombstone."""
+    """Call this for restored records, so that the feed never has a record and its tombstone."""
     session.execute(delete(Tombstone).where(_match_tombstones(model, scope, ids)))
 
 

@@ -6,9 +6,9 @@ def run_concurrently(function, arguments):
     """Call `function` with each argument, in threads that start together. Return the results."""
     barrier = Barrier(len(arguments))
 
-    def run(argument):
+    def call_function(argument):
         barrier.wait()
         return function(argument)
 
     with ThreadPoolExecutor(len(arguments)) as executor:
-        return list(executor.map(run, arguments))
+        return list(executor.map(call_function, arguments))

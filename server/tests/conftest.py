@@ -1,25 +1,25 @@
 """Fixtures. A run has its own database, Redis key prefix and photo directory."""
 
-from contextlib import contextmanager
+from functools import partial
 from threading import Thread
 from uuid import uuid4
 
 import pytest
-from aiosmtpd.controller import Controller
 from redis import Redis
 from werkzeug.serving import make_server
 
 from dev.databases import create_database, drop_database, replace_database_name, upgrade_database
 from dev.environment import Environment
+from dev.mail_sink import run_smtp_server
 from dev.processes import find_free_port
 from tellspoon.app import create_app
 from tellspoon.auth.apple import AppleClient
 from tellspoon.clock import get_current_time
 from tellspoon.config import Settings
-from tellspoon.database import Base, session, transaction
+from tellspoon.database import Base
 from tests.apple_server import CREDENTIALS, AppleServer
 from tests.device import Device
-from tests.factories import Factory
+from tests.factories import Factory, open_app_session
 from tests.smtp_inbox import SmtpInbox
 
 
@@ -59,14 +59,8 @@ def app(settings, database_url):
 
 @pytest.fixture(scope="session")
 def open_session(app):
-    """Run a block in its own app context and transaction: `with open_session() as session`."""
-
-    @contextmanager
-    def open_session():
-        with app.app_context(), transaction():
-            yield session
-
-    return open_session
+    """`open_app_session` for the app under test: `with open_session() as session`."""
+    return partial(open_app_session, app)
 
 
 @pytest.fixture(autouse=True)
@@ -81,8 +75,8 @@ def _reset_state(settings, open_session):
 
 
 @pytest.fixture
-def factory(open_session):
-    return Factory(open_session)
+def factory(app):
+    return Factory(app)
 
 
 @pytest.fixture
@@ -116,12 +110,10 @@ def eager_tasks(app, monkeypatch):
 def inbox(settings, eager_tasks, monkeypatch):
     """The messages of a local SMTP server, through which the app sends its mail."""
     inbox = SmtpInbox()
-    controller = Controller(inbox, hostname="127.0.0.1", port=find_free_port())
-    monkeypatch.setattr(settings, "smtp_port", controller.port)
+    monkeypatch.setattr(settings, "smtp_port", find_free_port())
     monkeypatch.setattr(settings, "smtp_security", "none")
-    controller.start()
-    yield inbox
-    controller.stop()
+    with run_smtp_server(inbox, settings.smtp_port):
+        yield inbox
 
 
 @pytest.fixture
@@ -140,6 +132,17 @@ def apple_server(app, eager_tasks, monkeypatch):
 def advance_time(time_machine):
     """Return a function that moves the clock forward by a timedelta until the test ends."""
     return lambda duration: time_machine.move_to(get_current_time() + duration)
+
+
+@pytest.fixture
+def run_task_later(advance_time, eager_tasks):
+    """Return a function that advances the clock by `delay`, then runs a Celery `task`."""
+
+    def run_task_later(task, delay):
+        advance_time(delay)
+        task.delay().get()
+
+    return run_task_later
 
 
 @pytest.fixture

@@ -33,7 +33,7 @@ def build_recipe(**fields):
         "householdId": None,
         "source": "manual",
         "copiedFromId": None,
-        "createdAt": "2026-12-24T18:00:00Z",
+        "createdAt": "2020-12-24T18:00:00Z",
     } | fields
 
 
@@ -66,7 +66,7 @@ def build_shopping_item(**fields):
         "weekStart": None,
         "isCleared": False,
         "isEdited": False,
-        "createdAt": "2026-12-24T18:00:00Z",
+        "createdAt": "2020-12-24T18:00:00Z",
     } | fields
 
 

@@ -1,14 +1,17 @@
 """Creates committed rows with valid defaults. Keyword arguments override columns."""
 
 import secrets
+from contextlib import contextmanager
 from datetime import date, timedelta
 from io import BytesIO
 from uuid import uuid4
 
 from tellspoon.auth.sessions import create_session
 from tellspoon.clock import get_current_time
+from tellspoon.database import session, transaction
 from tellspoon.friends.models import Friendship, FriendshipStatus
 from tellspoon.households.models import Household, HouseholdMember
+from tellspoon.households.service import INVITE_CODE_ALPHABET
 from tellspoon.photos.service import create_photo
 from tellspoon.plans.models import PlanEntry
 from tellspoon.recipes.models import Recipe, RecipeSource
@@ -18,9 +21,16 @@ from tellspoon.users.models import Tier, User
 from tests.images import create_image
 
 
+@contextmanager
+def open_app_session(app):
+    """Run a block in its own context and transaction of `app`."""
+    with app.app_context(), transaction():
+        yield session
+
+
 class Factory:
-    def __init__(self, open_session):
-        self._open_session = open_session
+    def __init__(self, app):
+        self._app = app
 
     def create_user(self, **columns):
         handle = columns.get("handle") or f"cook_{secrets.token_hex(4)}"
@@ -36,7 +46,7 @@ class Factory:
         return self.create_paid_user(tier_expires_at=expires_at, **columns)
 
     def create_token(self, user):
-        with self._open_session():
+        with open_app_session(self._app):
             return create_session(user.id)
 
     def create_friendship(self, requester, addressee, status=FriendshipStatus.ACCEPTED):
@@ -45,7 +55,7 @@ class Factory:
         )
 
     def create_household(self, owner, *members, **columns):
-        invite_code = "".join(secrets.choice("ACDEFHJKMNPRTWXY") for _ in range(8))
+        invite_code = "".join(secrets.choice(INVITE_CODE_ALPHABET) for _ in range(8))
         defaults = {"name": "Home", "owner_id": owner.id, "invite_code": invite_code}
         household = self._insert(Household(**defaults | columns))
         for user in (owner, *members):
@@ -57,7 +67,7 @@ class Factory:
 
     def create_photo(self, owner):
         """Store a photo with its files, and return its key."""
-        with self._open_session():
+        with open_app_session(self._app):
             return create_photo(owner.id, BytesIO(create_image()))
 
     def create_recipe(self, owner, household=None, **columns):
@@ -90,7 +100,7 @@ class Factory:
         return self._insert_synced(ShoppingItem(**defaults | columns), owner, household)
 
     def _insert(self, row):
-        with self._open_session() as session:
+        with open_app_session(self._app):
             session.add(row)
         return row
 
@@ -98,7 +108,7 @@ class Factory:
         record.id = record.id or uuid4()
         record.owner_id = owner.id
         record.household_id = household.id if household else None
-        with self._open_session() as session:
+        with open_app_session(self._app):
             record.revision = advance_revision(Scope.from_ids(owner.id, record.household_id))
             session.add(record)
         return record

@@ -13,10 +13,5 @@ def post_photo(client, content):
     return client.post("/photos", data={"photo": (BytesIO(content), "photo.jpg")})
 
 
-def upload_photo(client):
-    """Upload a small JPEG and return its key."""
-    return post_photo(client, create_image()).json["photoKey"]
-
-
 def find_photo_files(settings, photo_key):
     return list(settings.photo_directory.rglob(f"{photo_key}*"))

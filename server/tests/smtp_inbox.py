@@ -3,7 +3,7 @@ from email import message_from_bytes, policy
 
 
 class SmtpInbox:
-    """An aiosmtpd handler that records messages, after refusing the first `failure_count`."""
+    """An aiosmtpd handler that records messages, after rejecting the first `failure_count`."""
 
     def __init__(self):
         self.messages = []

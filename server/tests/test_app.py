@@ -1,6 +1,7 @@
 import json
 import subprocess
 import sys
+from unittest.mock import Mock
 
 import pytest
 
@@ -38,7 +39,7 @@ def test_wrong_method_lists_the_allowed_ones(client):
         pytest.param(b" " * (1024 * 1024 + 1), (413, "too_large"), id="over 1 MB"),
     ],
 )
-def test_unusable_body_is_refused(device, body, expected):
+def test_invalid_body_is_rejected(device, body, expected):
     response = device.client.put(
         f"/recipes/{generate_id()}", data=body, content_type="application/json"
     )
@@ -46,16 +47,22 @@ def test_unusable_body_is_refused(device, body, expected):
     assert get_error(response) == expected
 
 
-def test_unhandled_exception_rolls_back_and_reveals_nothing(app, device, monkeypatch):
-    def raise_error(*_):
-        raise RuntimeError("internal detail")
-
+@pytest.fixture
+def failed_save_response(app, device, monkeypatch):
+    """The response to a save that raises an unhandled exception after its writes."""
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
-    monkeypatch.setattr(recipe_service, "load_recipe", raise_error)
+    monkeypatch.setattr(recipe_service, "load_recipe", Mock(side_effect=RuntimeError("detail")))
+    return device.create_recipe()
 
-    response = device.create_recipe()
 
-    assert response.json == {"reason": "server_error", "message": "Internal Server Error"}
+def test_response_omits_the_message_of_an_unhandled_exception(failed_save_response):
+    assert failed_save_response.json == {
+        "reason": "server_error",
+        "message": "Internal Server Error",
+    }
+
+
+def test_unhandled_exception_rolls_back_the_request(device, failed_save_response):
     assert device.pull_page()["recipes"] == []
 
 

@@ -11,7 +11,7 @@ def test_every_scheduled_task_is_registered(app):
     assert scheduled_names <= set(celery.tasks)
 
 
-def test_task_headers_that_celery_logs_hold_no_arguments(app):
+def test_task_headers_that_celery_logs_contain_no_arguments(app):
     revoke_apple_token.delay("secret-token")
 
     with (

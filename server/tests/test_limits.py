@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_snake
 from tellspoon import limits
 
 APP_LIMITS_PATH = Path(__file__).parents[2] / "src/utils/limits.ts"
+SERVER_ONLY_NAMES = {"JSON_BODY_BYTES"}
 
 
 def test_limits_equal_those_of_the_app():
@@ -14,9 +15,10 @@ def test_limits_equal_those_of_the_app():
         to_snake(name).upper(): math.prod(int(factor) for factor in product.split("*"))
         for name, product in re.findall(r"(\w+): ([\d_ *]+),", APP_LIMITS_PATH.read_text())
     }
-    shared_names = app_limits.keys() & vars(limits).keys()
-
-    assert "TITLE_LENGTH" in shared_names
-    assert {name: getattr(limits, name) for name in shared_names} == {
-        name: app_limits[name] for name in shared_names
+    server_limits = {
+        name: value
+        for name, value in vars(limits).items()
+        if name.isupper() and name not in SERVER_ONLY_NAMES
     }
+
+    assert app_limits == server_limits

@@ -2,8 +2,8 @@ import ssl
 
 import pytest
 import trustme
-from aiosmtpd.controller import Controller
 
+from dev.mail_sink import run_smtp_server
 from dev.processes import find_free_port
 from tellspoon.mail import send_mail
 from tests.smtp_inbox import SmtpInbox
@@ -19,11 +19,9 @@ def encrypted_inbox(settings, monkeypatch, security):
     CERTIFICATE_AUTHORITY.issue_cert(settings.smtp_host).configure_cert(context)
     option_name = "ssl_context" if security == "tls" else "tls_context"
     inbox = SmtpInbox()
-    controller = Controller(inbox, "127.0.0.1", find_free_port(), **{option_name: context})
-    monkeypatch.setattr(settings, "smtp_port", controller.port)
-    controller.start()
-    yield inbox
-    controller.stop()
+    monkeypatch.setattr(settings, "smtp_port", find_free_port())
+    with run_smtp_server(inbox, settings.smtp_port, **{option_name: context}):
+        yield inbox
 
 
 @pytest.fixture
@@ -45,11 +43,11 @@ def test_mail_is_sent_to_a_trusted_server(encrypted_inbox, send_encrypted_mail, 
     assert encrypted_inbox.get_last_code() == "123456"
 
 
-def test_untrusted_certificate_is_refused(encrypted_inbox, send_encrypted_mail):
+def test_untrusted_certificate_is_rejected(encrypted_inbox, send_encrypted_mail):
     with pytest.raises(ssl.SSLCertVerificationError):
         send_encrypted_mail()
 
 
-def test_server_without_tls_is_refused(inbox, send_encrypted_mail):
+def test_server_without_tls_is_rejected(inbox, send_encrypted_mail):
     with pytest.raises(OSError, match=r"STARTTLS|SSL"):
         send_encrypted_mail()

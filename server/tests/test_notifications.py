@@ -43,7 +43,7 @@ def users(factory):
         ("member", "POST /household/leave", None, HOUSEHOLD),
         ("owner", "DELETE /household/members/{member.id}", None, HOUSEHOLD),
         ("owner", "DELETE /household", None, HOUSEHOLD),
-        pytest.param("owner", "DELETE /me", None, set(), id="refused request"),
+        pytest.param("owner", "DELETE /me", None, set(), id="rejected request"),
     ],
 )
 def test_operation_notifies_exactly_the_affected_users(

@@ -36,7 +36,7 @@ def issue_code(email: str) -> str:
 
 def redeem_code(email: str, code: str) -> None:
     """Consume the code of `email`, or count a failed attempt and raise ApiError."""
-    # One statement checks and counts the attempt, so concurrent guesses cannot pass the limit.
+    # One statement checks and counts the attempt, so concurrent attempts cannot exceed the limit.
     stored = session.execute(
         update(SignInCode)
         .where(

@@ -1,7 +1,7 @@
-"""Carries the outcome of a mail task back to the request that waits for it.
+"""Passes the outcome of a mail task to the request that waits for it.
 
-Celery's Redis result backend does not fit a gevent server: each waiting request would leave a
-polling greenlet behind.
+Celery's Redis result backend is unsuitable for a gevent server: each waiting request would leak a
+polling greenlet.
 """
 
 from time import monotonic
@@ -9,7 +9,7 @@ from time import monotonic
 from tellspoon.config import get_settings
 from tellspoon.redis_client import get_redis
 
-# The app abandons a request after 10 seconds.
+# Shorter than the app's request timeout of 10 seconds.
 DELIVERY_TIMEOUT_SECONDS = 7
 # Shorter than the Redis client's socket timeout.
 BLOCKING_READ_SECONDS = 1

@@ -24,7 +24,7 @@ NONCE_LIFETIME = timedelta(minutes=10)
 
 
 def request_code(email: str) -> None:
-    """Return once the SMTP server has accepted the mail, so that nobody waits for a lost code."""
+    """Return once the SMTP server has accepted the mail, or raise ApiError if delivery fails."""
     try:
         is_delivered = wait_for_delivery(tasks.send_sign_in_code.delay(email).id)
     except (BrokerError, RedisError) as error:

@@ -17,7 +17,7 @@ from tellspoon.recipes.schemas import RecipePage
 
 blueprint = APIBlueprint("friends", __name__, url_prefix="/friends")
 
-# A search and a request both reveal whose a handle is, so they share one budget.
+# A search and a request both resolve a handle to a user, so they share one rate limit.
 limit_handle_lookups = limiter.shared_limit(
     "20 per minute; 200 per day", scope="handle-lookups", key_func=get_user_key
 )

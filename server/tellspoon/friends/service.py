@@ -69,7 +69,7 @@ def send_request(user_id: UUID, handle: str) -> None:
         friendship.status = FriendshipStatus.PENDING
         friendship.is_withdrawn = False
     else:
-        # Each has asked the other.
+        # The requests are mutual.
         friendship.status = FriendshipStatus.ACCEPTED
     notify_users([user_id, addressee_id])
 

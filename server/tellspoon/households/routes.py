@@ -12,7 +12,7 @@ from tellspoon.households.schemas import (
     HouseholdResponse,
     MembershipResponse,
 )
-from tellspoon.households.service import describe_household
+from tellspoon.households.service import build_household_response
 from tellspoon.rate_limits import get_user_key, limiter
 from tellspoon.scopes import load_caller
 
@@ -25,7 +25,7 @@ blueprint = APIBlueprint("households", __name__, url_prefix="/household")
 def get_household() -> MembershipResponse:
     """Return the caller's household, or null."""
     household = load_caller(get_current_user_id()).household
-    return MembershipResponse(household=describe_household(household) if household else None)
+    return MembershipResponse(household=build_household_response(household) if household else None)
 
 
 @blueprint.post("")
@@ -34,7 +34,7 @@ def get_household() -> MembershipResponse:
 @blueprint.output(HouseholdResponse, status_code=201)
 def create_household(body: HouseholdNameRequest) -> HouseholdResponse:
     """Create a household. Requires a paid tier."""
-    return describe_household(service.create_household(get_current_user_id(), body.name))
+    return build_household_response(service.create_household(get_current_user_id(), body.name))
 
 
 @blueprint.patch("")
@@ -43,7 +43,7 @@ def create_household(body: HouseholdNameRequest) -> HouseholdResponse:
 @blueprint.output(HouseholdResponse)
 def rename_household(body: HouseholdNameRequest) -> HouseholdResponse:
     """Rename the household that the caller owns."""
-    return describe_household(service.rename_household(get_current_user_id(), body.name))
+    return build_household_response(service.rename_household(get_current_user_id(), body.name))
 
 
 @blueprint.delete("")
@@ -63,7 +63,7 @@ def delete_household() -> str:
 @limiter.limit(lambda: get_settings().join_client_rate_limit)
 def join_household(body: HouseholdJoinRequest) -> HouseholdResponse:
     """Join a household by its invite code."""
-    return describe_household(service.join_household(get_current_user_id(), body.invite_code))
+    return build_household_response(service.join_household(get_current_user_id(), body.invite_code))
 
 
 @blueprint.post("/leave")
@@ -80,7 +80,7 @@ def leave_household() -> str:
 @blueprint.output(HouseholdResponse)
 def regenerate_invite_code() -> HouseholdResponse:
     """Replace the invite code of the household that the caller owns."""
-    return describe_household(service.regenerate_invite_code(get_current_user_id()))
+    return build_household_response(service.regenerate_invite_code(get_current_user_id()))
 
 
 @blueprint.put("/owner")
@@ -89,7 +89,7 @@ def regenerate_invite_code() -> HouseholdResponse:
 @blueprint.output(HouseholdResponse)
 def transfer_household(body: HouseholdOwnerRequest) -> HouseholdResponse:
     """Make another member the owner. The caller stays a member."""
-    return describe_household(service.transfer_household(get_current_user_id(), body.user_id))
+    return build_household_response(service.transfer_household(get_current_user_id(), body.user_id))
 
 
 @blueprint.delete("/members/<uuid:user_id>")
@@ -97,4 +97,4 @@ def transfer_household(body: HouseholdOwnerRequest) -> HouseholdResponse:
 @blueprint.output(HouseholdResponse)
 def remove_household_member(user_id: UUID) -> HouseholdResponse:
     """Remove a member from the household that the caller owns, and replace its invite code."""
-    return describe_household(service.remove_member(get_current_user_id(), user_id))
+    return build_household_response(service.remove_member(get_current_user_id(), user_id))

@@ -14,11 +14,11 @@ from tellspoon.recipes.ownership import lock_user_records, return_household_reci
 from tellspoon.scopes import Caller, load_caller, lock_caller, lock_scopes, notify_household
 from tellspoon.users.models import User
 
-# Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.
+# Omits the ambiguous characters 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.
 INVITE_CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
 
 
-def describe_household(household: Household) -> HouseholdResponse:
+def build_household_response(household: Household) -> HouseholdResponse:
     rows = session.execute(
         select(User, HouseholdMember.joined_at)
         .join(HouseholdMember)

@@ -69,6 +69,6 @@ def get_photo_thumbnail(photo_key: UUID) -> Response:
 
 def _send_photo(key: UUID, variant: Variant) -> Response:
     response = send_file(service.get_readable_photo_path(get_current_user_id(), key, variant))
-    # Every reuse revalidates, so a cached photo is refused as soon as sharing ends.
+    # Every reuse revalidates, so a cached photo becomes unreadable as soon as sharing ends.
     response.headers["Cache-Control"] = "private, no-cache"
     return response

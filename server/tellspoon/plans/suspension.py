@@ -1,4 +1,4 @@
-"""Removes the plan entries of a deleted recipe, and brings them back if it is restored.
+"""Removes the plan entries of a deleted recipe, and restores them with the recipe.
 
 A device cannot do this itself: it does not see other members' personal plans, and its user may
 have no right to edit a plan.
@@ -44,7 +44,7 @@ def suspend_entries(recipe_id: UUID) -> None:
 
 
 def restore_entries(recipe: Recipe) -> None:
-    """Restore each suspended entry whose day has room and whose plan can still hold `recipe`."""
+    """Restore each suspended entry that is within the day limit, if its plan can read `recipe`."""
     member_ids = select(HouseholdMember.user_id).filter_by(household_id=recipe.household_id)
     rows = session.execute(
         select(SuspendedPlanEntry, _LIVE_DAY_ENTRY_COUNT + _RANK_IN_DAY).where(

@@ -1,4 +1,4 @@
-"""Decides between concurrent changes of a recipe, and keeps the losing version."""
+"""Resolves concurrent changes of a recipe, and keeps the losing version."""
 
 from datetime import datetime, timedelta
 

@@ -78,7 +78,7 @@ class Step(RecipeRow):
 
 
 class RecipeConflict(Base):
-    """The outcome of a mutation that met a concurrent change, kept for replays."""
+    """The outcome of a mutation that conflicted with a concurrent change, kept for replays."""
 
     __tablename__ = "recipe_conflicts"
 

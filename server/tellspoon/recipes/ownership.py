@@ -45,7 +45,7 @@ def return_household_recipes(household_id: UUID) -> None:
 
 
 def purge_user_records(user_id: UUID) -> None:
-    """Remove a user's records and photos from other scopes. Their own scope goes by cascade."""
+    """Remove a user's records and photos from other scopes. Their own are deleted by cascade."""
     delete_records(
         PlanEntry,
         PlanEntry.scope_id != user_id,

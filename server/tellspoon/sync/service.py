@@ -48,7 +48,7 @@ def load_changes(user_id: UUID, scope_id: UUID, cursor: int) -> ChangePage:
     scopes = [scope for scope in (caller.user, caller.household) if scope is not None]
     revision = next(scope.revision for scope in scopes if scope.id == scope_id)
     if cursor > revision:
-        # The database was restored from a backup, so the device starts over.
+        # The database was restored from a backup, so the device pulls every record again.
         cursor = 0
     page = _limit_to_page(_RevisionRange(scope_id, cursor + 1, revision))
     return ChangePage(

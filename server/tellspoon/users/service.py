@@ -10,7 +10,7 @@ from tellspoon.database import run_after_commit, session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.friends.service import notify_friends
 from tellspoon.households.service import release_household
-from tellspoon.photos.storage import delete_owner_directory
+from tellspoon.photos.storage import delete_owner_directory, mark_owner_deleted
 from tellspoon.recipes.ownership import lock_user_records, purge_user_records
 from tellspoon.scopes import lock_caller, notify_caller
 from tellspoon.users.models import User
@@ -33,7 +33,7 @@ def update_user(user_id: UUID, changes: UserUpdateRequest) -> User:
 
 
 def delete_user(user_id: UUID) -> None:
-    """Erase an account at once. Only tombstones remain, in the households that had its records."""
+    """Delete an account. Only tombstones remain, in the households that had its records."""
     caller = lock_user_records(user_id)
     notify_caller(caller)
     notify_friends(user_id)
@@ -42,6 +42,8 @@ def delete_user(user_id: UUID) -> None:
     session.execute(delete(SignInCode).filter_by(email=caller.user.email))
     # Foreign keys cascade to sessions, friendships, subscriptions, photos and personal records.
     session.execute(delete(User).filter_by(id=user_id))
+    # Lets `purge_orphaned_files` delete the photos if this process is killed after the commit.
+    mark_owner_deleted(user_id)
 
     if caller.user.apple_refresh_token:
         run_after_commit(partial(revoke_apple_authorization, caller.user.apple_refresh_token))

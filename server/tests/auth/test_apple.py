@@ -87,7 +87,7 @@ def test_identity_without_a_verified_address_gets_its_own_account(client, factor
 
 
 @pytest.mark.parametrize("options", INVALID_TOKEN_OPTIONS.values(), ids=list(INVALID_TOKEN_OPTIONS))
-def test_invalid_token_is_refused(client, options):
+def test_invalid_token_is_rejected(client, options):
     assert get_error(sign_in_with_apple(client, **options)) == (400, "invalid_apple_token")
 
 
@@ -125,7 +125,7 @@ def test_sign_in_is_unavailable_when_not_configured(app, client, monkeypatch):
     assert get_error(sign_in_with_apple(client)) == (503, "sign_in_unavailable")
 
 
-def test_incomplete_configuration_is_refused(settings):
+def test_incomplete_configuration_is_rejected(settings):
     with pytest.raises(ValueError, match="APPLE_PRIVATE_KEY"):
         create_apple_client(settings.model_copy(update={"apple_client_id": "app.tellspoon"}))
 

@@ -58,7 +58,7 @@ def test_address_ignores_case_and_surrounding_spaces(client, factory, inbox):
 @pytest.mark.parametrize(
     "email", ["", "cook", "cook@", "a@example.com\r\nBcc: b@example.com", "a@example.com, b@b.com"]
 )
-def test_malformed_address_is_refused_by_field(client, email):
+def test_malformed_address_is_rejected_by_field(client, email):
     response = post_code_request(client, email)
 
     assert get_error(response) == (422, "invalid_request")
@@ -103,7 +103,7 @@ def test_code_allows_five_attempts(client, code, failure_count, expected_status)
     assert post_code(client, code).status_code == expected_status
 
 
-def test_concurrent_guesses_never_get_a_sixth_attempt(app, code):
+def test_concurrent_attempts_never_exceed_five(app, code):
     clients = [app.test_client() for _ in range(10)]
 
     responses = run_concurrently(lambda client: post_code(client, get_wrong_code(code)), clients)

@@ -13,13 +13,13 @@ from tests.responses import get_error
 @pytest.mark.parametrize(
     "header", ["", "Bearer", "Bearer a.b.c", "Bearer é", "Bearer a=b", "Basic YTpi"]
 )
-def test_malformed_authorization_is_refused(client, header):
+def test_malformed_authorization_is_rejected(client, header):
     response = client.get("/me", headers={"Authorization": header})
 
     assert get_error(response) == (401, "unauthorized")
 
 
-def test_token_without_the_servers_signature_is_refused(client, factory):
+def test_token_without_the_servers_signature_is_rejected(client, factory):
     token = factory.create_token(factory.create_user())
     claims = jwt.decode(token, options={"verify_signature": False})
     forged_token = jwt.encode(claims, jwt.Key.load(uuid4().hex, "HS256"))
@@ -65,14 +65,13 @@ def test_use_extends_a_session(factory, sign_in, advance_time):
     ],
 )
 def test_job_deletes_only_expired_credentials(
-    client, factory, inbox, open_session, advance_time, age, expected_counts
+    client, factory, inbox, open_session, run_task_later, age, expected_counts
 ):
     client.post("/auth/code", json={"email": "cook@example.com"})
     client.post("/auth/apple/nonce")
     factory.create_token(factory.create_user())
-    advance_time(age)
 
-    delete_expired_credentials.delay()
+    run_task_later(delete_expired_credentials, age)
 
     with open_session() as session:
         row_counts = [

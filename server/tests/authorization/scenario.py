@@ -5,7 +5,6 @@ from functools import cached_property
 from uuid import uuid4
 
 from tellspoon.friends.models import FriendshipStatus
-from tests.images import upload_photo
 
 # Appears in every recipe and shopping item of the owner.
 PRIVATE_TEXT = "Saffron"
@@ -53,7 +52,7 @@ class Scenario:
         return _build_removal(item) | {"upserted": [], "checked": []}
 
     def _create_recipe(self, household):
-        photo_key = upload_photo(self._sign_in(self.owner))
+        photo_key = self._factory.create_photo(self.owner)
         return self._factory.create_recipe(
             self.owner, household, title=PRIVATE_TEXT, photo_key=photo_key
         )

@@ -4,7 +4,7 @@ from tests.authorization.matrix import HOUSEHOLD, ROWS
 from tests.authorization.scenario import PRIVATE_TEXT, Role, Scenario
 
 ALLOWED_CASES = [(row, role) for row in ROWS for role in Role if role in row.allowed_roles]
-REFUSED_CASES = [(row, role) for row in ROWS for role in Role if role not in row.allowed_roles]
+REJECTED_CASES = [(row, role) for row in ROWS for role in Role if role not in row.allowed_roles]
 
 
 def get_case_id(value):
@@ -32,8 +32,8 @@ def test_allowed_role_is_served(response, row):
     assert response.status_code == row.allowed_status
 
 
-@pytest.mark.parametrize(("row", "role"), REFUSED_CASES, ids=get_case_id)
-def test_other_role_is_refused_without_content(response, role):
+@pytest.mark.parametrize(("row", "role"), REJECTED_CASES, ids=get_case_id)
+def test_other_role_is_rejected_without_content(response, role):
     assert response.status_code in ({401} if role == Role.ANONYMOUS else {403, 404, 409})
     assert PRIVATE_TEXT not in response.text
 

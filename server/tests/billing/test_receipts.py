@@ -56,7 +56,7 @@ def test_restoring_an_expired_subscription_keeps_an_active_one(subscriber):
     assert post_receipt(subscriber, days=-90, subscription_id="older").json["tier"] == "pro"
 
 
-def test_receipt_that_the_verifier_rejects_is_refused(subscriber):
+def test_receipt_that_the_verifier_rejects_is_rejected(subscriber):
     response = subscriber.post("/billing/receipts", json={"receipt": "pro"})
 
     assert get_error(response) == (400, "invalid_receipt")

@@ -1,16 +1,14 @@
 """The production processes, on their own PostgreSQL, Redis and SMTP servers."""
 
-from contextlib import contextmanager
-
 import pytest
-from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Sink
 from flask import Flask
 
 from dev.databases import upgrade_database
 from dev.environment import CLIENT_RATE_LIMIT
+from dev.mail_sink import run_smtp_server
 from dev.processes import find_free_port, run_api_process, run_celery_process
-from tellspoon.database import init_database, session, transaction
+from tellspoon.database import init_database
 from tests.factories import Factory
 from tests.faults.outbox import Outbox
 from tests.faults.servers import run_postgres, run_redis
@@ -32,10 +30,9 @@ def redis():
 
 @pytest.fixture(scope="module")
 def smtp_port():
-    controller = Controller(Sink(), "127.0.0.1", find_free_port())
-    controller.start()
-    yield controller.port
-    controller.stop()
+    port = find_free_port()
+    with run_smtp_server(Sink(), port):
+        yield port
 
 
 @pytest.fixture(scope="module")
@@ -60,17 +57,11 @@ def api(api_settings):
 @pytest.fixture
 def outbox(api, api_settings):
     """The outbox of a new paid user."""
-    # A second `create_app` would take the rate limiter and Celery over from the `app` fixture.
+    # A second `create_app` would rebind the rate limiter and Celery of the `app` fixture.
     app = Flask(__name__)
     app.extensions["settings"] = api_settings
     init_database(app, api_settings)
-
-    @contextmanager
-    def open_session():
-        with app.app_context(), transaction():
-            yield session
-
-    factory = Factory(open_session)
+    factory = Factory(app)
     user = factory.create_paid_user()
     yield Outbox(api.url, user, factory.create_token(user))
     app.extensions["database"].dispose()

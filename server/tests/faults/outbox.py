@@ -2,6 +2,7 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from functools import partial
 from threading import Event
 
 import requests
@@ -51,10 +52,7 @@ class Outbox:
 
     def _write_until(self, is_stopped):
         while not is_stopped.is_set():
-            self._save_dictation(generate_id(), build_envelope())
-
-    def _save_dictation(self, recipe_id, envelope):
-        wait_until(lambda: self._attempt_save(recipe_id, envelope))
+            wait_until(partial(self._attempt_save, generate_id(), build_envelope()))
 
     def _attempt_save(self, recipe_id, envelope):
         try:

@@ -1,4 +1,5 @@
 import time
+from contextlib import closing
 from http.client import HTTPConnection
 from signal import SIGCONT, SIGSTOP
 
@@ -6,11 +7,8 @@ import pytest
 import requests
 import socketio
 
-from dev.processes import wait_until
+from dev.processes import TIMEOUT_SECONDS, wait_until
 from tests.device import generate_id
-
-# The app abandons a request after this time.
-APP_TIMEOUT_SECONDS = 10
 
 
 def assert_each_acknowledged_write_is_stored_once(outbox):
@@ -23,10 +21,10 @@ def assert_each_acknowledged_write_is_stored_once(outbox):
 
 def request_code(api):
     body = {"email": f"{generate_id()}@example.com"}
-    return requests.post(f"{api.url}/auth/code", json=body, timeout=APP_TIMEOUT_SECONDS)
+    return requests.post(f"{api.url}/auth/code", json=body, timeout=TIMEOUT_SECONDS)
 
 
-def test_killed_workers_lose_and_double_no_write(api, outbox):
+def test_each_write_is_stored_once_after_workers_are_killed(api, outbox):
     with outbox.write_continuously():
         for worker in api.list_workers():
             worker.kill()
@@ -34,7 +32,7 @@ def test_killed_workers_lose_and_double_no_write(api, outbox):
     assert_each_acknowledged_write_is_stored_once(outbox)
 
 
-def test_postgres_crash_loses_and_doubles_no_write(postgres, outbox):
+def test_each_write_is_stored_once_after_a_postgres_crash(postgres, outbox):
     with outbox.write_continuously(), postgres.simulate_outage():
         wait_until(lambda: 503 in outbox.failure_statuses)
 
@@ -50,7 +48,7 @@ def test_first_request_after_a_postgres_restart_succeeds(postgres, outbox):
     assert outbox.send_dictation().status_code == 200
 
 
-def test_socket_is_refused_while_postgres_is_down_so_that_the_app_retries(
+def test_socket_is_rejected_while_postgres_is_down_so_that_the_app_retries(
     api, postgres, outbox, listener
 ):
     with postgres.simulate_outage(), pytest.raises(socketio.exceptions.ConnectionError):
@@ -59,7 +57,7 @@ def test_socket_is_refused_while_postgres_is_down_so_that_the_app_retries(
     assert listener.connection_errors == [{"message": "server_error"}]
 
 
-def test_redis_crash_fails_no_write(redis, outbox):
+def test_writes_succeed_during_a_redis_crash(redis, outbox):
     with outbox.write_continuously(), redis.simulate_outage():
         outbox.wait_for_acknowledgements()
 
@@ -99,7 +97,7 @@ def test_sign_in_fails_with_its_reason_while_redis_is_down(api, redis):
     assert (response.status_code, response.json()["reason"]) == (503, "sign_in_unavailable")
 
 
-def test_sign_in_works_again_after_a_redis_restart(api, redis):
+def test_sign_in_recovers_after_a_redis_restart(api, redis):
     with redis.simulate_outage():
         request_code(api)
 
@@ -107,12 +105,12 @@ def test_sign_in_works_again_after_a_redis_restart(api, redis):
     assert request_code(api).status_code == 204
 
 
-def test_idle_connection_outlasts_the_default_keep_alive_of_two_seconds(api):
-    connection = HTTPConnection(api.url.removeprefix("http://"))
-    connection.request("GET", "/health")
-    connection.getresponse().read()
+def test_idle_connection_stays_open_beyond_the_default_keep_alive_of_two_seconds(api):
+    with closing(HTTPConnection(api.url.removeprefix("http://"))) as connection:
+        connection.request("GET", "/health")
+        connection.getresponse().read()
 
-    time.sleep(3)
-    connection.request("GET", "/health")
+        time.sleep(3)
+        connection.request("GET", "/health")
 
-    assert connection.getresponse().status == 204
+        assert connection.getresponse().status == 204

@@ -16,7 +16,7 @@ def friend(factory, owner):
     return friend
 
 
-def test_cookbook_holds_only_live_personal_recipes(factory, owner, friend, sign_in):
+def test_cookbook_contains_only_live_personal_recipes(factory, owner, friend, sign_in):
     factory.create_recipe(owner, title="Personal")
     factory.create_recipe(owner, title="Deleted", deleted_at=get_current_time())
     factory.create_recipe(owner, factory.create_household(owner), title="Household")
@@ -34,7 +34,7 @@ def test_cookbook_omits_transcripts(factory, owner, friend, sign_in):
     assert page["recipes"][0]["transcript"] is None
 
 
-def test_pages_hold_every_recipe_once_newest_first(factory, owner, friend, sign_in):
+def test_pages_contain_every_recipe_once_newest_first(factory, owner, friend, sign_in):
     recipes = factory.create_recipes(owner, 70)
     client = sign_in(friend)
 

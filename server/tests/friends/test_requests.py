@@ -52,7 +52,7 @@ def test_search_matches_whole_handles_only(ada, ben, sign_in, handle):
     assert sign_in(ada).get(f"/friends/search?handle={handle}").json["user"] is None
 
 
-def test_21st_search_in_a_minute_is_refused(rate_limited_user, sign_in):
+def test_21st_search_in_a_minute_is_rejected(rate_limited_user, sign_in):
     response = sign_in(rate_limited_user).get("/friends/search?handle=nobody")
 
     assert get_error(response) == (429, "rate_limited")
@@ -94,7 +94,7 @@ def test_request_needs_the_senders_profile(ben, factory, send_request):
         (FriendshipStatus.ACCEPTED, "already_friends"),
     ],
 )
-def test_second_request_is_refused(ada, ben, factory, send_request, status, expected_reason):
+def test_second_request_is_rejected(ada, ben, factory, send_request, status, expected_reason):
     factory.create_friendship(ada, ben, status)
 
     assert get_error(send_request(ada, ben.handle)) == (409, expected_reason)
@@ -115,7 +115,7 @@ def test_requester_cannot_accept_their_own_request(ada, ben, sign_in, send_reque
     assert sign_in(ada).post(f"/friends/requests/{ben.id}/accept").status_code == 404
 
 
-def test_crossing_requests_become_a_friendship(ada, ben, send_request, get_handles):
+def test_mutual_requests_become_a_friendship(ada, ben, send_request, get_handles):
     run_concurrently(lambda pair: send_request(*pair), [(ada, ben.handle), (ben, ada.handle)])
 
     assert get_handles(ada) == {"friends": ["ben_cook"]}
@@ -138,7 +138,7 @@ def test_declining_is_invisible_to_the_requester(ada, ben, sign_in, send_request
     assert get_handles(ben) == {}
 
 
-def test_cancelling_and_resending_does_not_lift_a_block(
+def test_cancelling_and_resending_keeps_the_requester_blocked(
     ada, ben, factory, sign_in, send_request, get_handles
 ):
     factory.create_friendship(ada, ben, FriendshipStatus.DECLINED)
@@ -150,7 +150,9 @@ def test_cancelling_and_resending_does_not_lift_a_block(
     assert get_handles(ben) == {}
 
 
-def test_decliners_request_crosses_the_one_still_open(ada, ben, factory, send_request, get_handles):
+def test_request_to_a_declined_requester_creates_a_friendship(
+    ada, ben, factory, send_request, get_handles
+):
     factory.create_friendship(ada, ben, FriendshipStatus.DECLINED)
 
     send_request(ben, ada.handle)
@@ -158,7 +160,7 @@ def test_decliners_request_crosses_the_one_still_open(ada, ben, factory, send_re
     assert get_handles(ada) == {"friends": ["ben_cook"]}
 
 
-def test_decliners_request_needs_acceptance_once_the_first_was_cancelled(
+def test_request_to_a_declined_requester_is_pending_if_they_cancelled_theirs(
     ada, ben, factory, sign_in, send_request, get_handles
 ):
     factory.create_friendship(ada, ben, FriendshipStatus.DECLINED)
@@ -177,7 +179,7 @@ def test_removing_a_friend_ends_the_friendship_for_both(ada, ben, factory, sign_
     assert (get_handles(ada), get_handles(ben)) == ({}, {})
 
 
-def test_request_that_races_the_addressees_deletion_leaves_nothing(ada, ben, sign_in, get_handles):
+def test_request_that_races_the_addressees_deletion_is_not_listed(ada, ben, sign_in, get_handles):
     ada_client, ben_client = sign_in(ada), sign_in(ben)
     requests = [
         lambda: ada_client.post("/friends/requests", json={"handle": ben.handle}),

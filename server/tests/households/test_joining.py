@@ -31,7 +31,7 @@ def test_paid_user_creates_a_household_as_its_owner(factory, sign_in, tier):
     assert (household["name"], get_roles(household)) == ("Maple Street", [("ada", "owner")])
 
 
-def test_invite_code_has_eight_characters_and_no_look_alikes(owner, sign_in):
+def test_invite_code_has_eight_characters_and_no_ambiguous_ones(owner, sign_in):
     assert re.fullmatch("[^0O1IL2Z5S8B]{8}", post_household(sign_in(owner)).json["inviteCode"])
 
 
@@ -41,7 +41,7 @@ def test_unpaid_user_cannot_create_a_household(factory, sign_in, create_user):
 
 
 @pytest.mark.parametrize("name", [" ", "a" * 61, "a\x00"])
-def test_invalid_name_is_refused_by_field(owner, sign_in, name):
+def test_invalid_name_is_rejected_by_field(owner, sign_in, name):
     assert list(post_household(sign_in(owner), name).json["fields"]) == ["name"]
 
 
@@ -52,7 +52,7 @@ def test_free_user_joins_with_the_code_as_typed(factory, household, sign_in, inv
     assert get_roles(response.json) == [("owner", "owner"), ("member", "member"), ("ada", "member")]
 
 
-def test_unknown_code_is_refused(factory, household, sign_in):
+def test_unknown_code_is_rejected(factory, household, sign_in):
     response = post_join(sign_in(factory.create_user()), "XXXXXXXX")
 
     assert get_error(response) == (404, "invalid_invite_code")
@@ -76,6 +76,11 @@ def test_household_of_a_lapsed_owner_accepts_no_joins(factory, member, sign_in):
     response = post_join(sign_in(factory.create_user()), household.invite_code)
 
     assert get_error(response) == (409, "owner_lapsed")
+
+
+def test_members_see_that_a_lapsed_owner_blocks_joins(factory, member, sign_in):
+    factory.create_household(factory.create_lapsed_user(), member)
+
     assert sign_in(member).get("/household").json["household"]["acceptsJoins"] is False
 
 

@@ -49,7 +49,7 @@ def test_moved_entry_syncs(paid_device, entry):
     assert (moved["date"], moved["position"]) == ("2027-02-11", 3)
 
 
-def test_removed_entry_is_not_revived_by_a_move_or_an_addition(paid_device, recipe, entry):
+def test_removed_entry_is_not_restored_by_a_move_or_an_addition(paid_device, recipe, entry):
     paid_device.change_plan(removedIds=[entry.id])
 
     response = paid_device.change_plan(
@@ -152,7 +152,7 @@ def test_recipe_deletion_leaves_no_concurrently_added_entry(
         ("position", 2**31),
     ],
 )
-def test_invalid_entry_is_refused_by_field(paid_device, recipe, field, value):
+def test_invalid_entry_is_rejected_by_field(paid_device, recipe, field, value):
     response = paid_device.change_plan(added=[build_plan_entry(recipe, **{field: value})])
 
     assert list(response.json["fields"]) == [f"added.0.{field}"]

@@ -45,13 +45,13 @@ def test_lapsed_owner_edits_neither_plan(factory, create_device):
     assert get_error(add_entry(device, recipe, household)) == (403, "not_paid")
 
 
-def test_household_plan_refuses_a_personal_recipe(factory, device, shared_household):
+def test_household_plan_rejects_a_personal_recipe(factory, device, shared_household):
     response = add_entry(device, factory.create_recipe(device.user), shared_household)
 
     assert get_error(response) == (403, "not_shared")
 
 
-def test_personal_plan_refuses_a_recipe_of_a_friend(factory, paid_device):
+def test_personal_plan_rejects_a_recipe_of_a_friend(factory, paid_device):
     friend = factory.create_user(share_cookbook=True)
     factory.create_friendship(friend, paid_device.user)
 

@@ -52,7 +52,7 @@ def test_update_time_after_the_sending_time_is_clamped_to_now(device, recipe):
     assert datetime.fromisoformat(response.json["recipe"]["updatedAt"]) <= get_current_time()
 
 
-def test_identical_concurrent_edits_raise_no_notice(device, recipe):
+def test_identical_concurrent_edits_report_no_conflict(device, recipe):
     device.edit_recipe(recipe, title="Same")
 
     assert get_outcome(device.edit_recipe(recipe, title="Same")) == ("Same", False, None)
@@ -79,13 +79,13 @@ def test_deletion_beats_a_concurrent_edit_only_if_later(device, recipe, age, exp
     assert get_outcome(response) == expected
 
 
-def test_two_deletions_raise_no_notice(device, recipe):
+def test_two_deletions_report_no_conflict(device, recipe):
     device.delete_recipe(recipe)
 
     assert get_outcome(device.delete_recipe(recipe)) == (None, False, None)
 
 
-def test_restoration_based_on_the_deletion_raises_no_notice(device, recipe):
+def test_restoration_based_on_the_deletion_reports_no_conflict(device, recipe):
     base = device.delete_recipe(recipe).json["lastMutationId"]
 
     response = device.save_recipe(recipe.id, build_envelope(base), title="Restored")
@@ -93,7 +93,7 @@ def test_restoration_based_on_the_deletion_raises_no_notice(device, recipe):
     assert get_outcome(response) == ("Restored", False, None)
 
 
-def test_creation_with_the_id_of_a_deleted_recipe_raises_no_notice(device, recipe):
+def test_creation_with_the_id_of_a_deleted_recipe_reports_no_conflict(device, recipe):
     device.delete_recipe(recipe)
 
     response = device.save_recipe(recipe.id, build_envelope(), title="Imported")
@@ -114,7 +114,7 @@ def test_repeated_household_copy_keeps_the_edits_made_since_the_first(
     assert get_outcome(response) == ("Edited", False, None)
 
 
-def test_replay_repeats_the_notice(device, recipe):
+def test_replay_reports_the_conflict_again(device, recipe):
     device.edit_recipe(recipe, title="Theirs")
     envelope = build_envelope(recipe.last_mutation_id)
     lost_response = device.save_recipe(recipe.id, envelope, title="Mine")

@@ -14,15 +14,6 @@ def recipe(factory, device):
     return factory.create_recipe(device.user)
 
 
-@pytest.fixture
-def purge_after(advance_time, eager_tasks):
-    def purge_after(day_count):
-        advance_time(timedelta(days=day_count))
-        tasks.purge_deleted_recipes.delay().get()
-
-    return purge_after
-
-
 def test_deleted_recipe_becomes_a_tombstone(device, recipe):
     device.delete_recipe(recipe)
 
@@ -95,12 +86,12 @@ def test_edit_after_the_undo_of_an_unseen_version_reports_that_version(device, r
 
 
 def test_purge_erases_the_content_and_keeps_the_tombstone(
-    device, recipe, purge_after, open_session
+    device, recipe, run_task_later, open_session
 ):
     device.edit_recipe(recipe)
     device.delete_recipe(recipe)
 
-    purge_after(31)
+    run_task_later(tasks.purge_deleted_recipes, timedelta(days=31))
 
     with open_session() as session:
         row = session.get_one(Recipe, recipe.id)
@@ -110,13 +101,13 @@ def test_purge_erases_the_content_and_keeps_the_tombstone(
     assert get_ids(device.pull_page()["tombstones"]) == {str(recipe.id)}
 
 
-def test_purge_continues_past_one_batch(factory, device, purge_after, open_session, monkeypatch):
+def test_purge_continues_past_one_batch(factory, device, run_task_later, open_session, monkeypatch):
     monkeypatch.setattr(tasks, "PURGE_BATCH_SIZE", 2)
     live_recipe, *deleted_recipes = factory.create_recipes(device.user, 6)
     for recipe in deleted_recipes:
         device.delete_recipe(recipe)
 
-    purge_after(31)
+    run_task_later(tasks.purge_deleted_recipes, timedelta(days=31))
 
     with open_session() as session:
         assert session.scalars(select(Recipe.id).where(Recipe.title != "")).all() == [
@@ -125,17 +116,19 @@ def test_purge_continues_past_one_batch(factory, device, purge_after, open_sessi
 
 
 @pytest.mark.parametrize(("day_count", "expected_status"), [(29, 200), (31, 404)])
-def test_undo_works_until_the_purge(device, recipe, purge_after, day_count, expected_status):
+def test_undo_succeeds_until_the_purge(device, recipe, run_task_later, day_count, expected_status):
     deletion = device.delete_recipe(recipe)
 
-    purge_after(day_count)
+    run_task_later(tasks.purge_deleted_recipes, timedelta(days=day_count))
 
     assert device.undo_deletion(recipe, deletion).status_code == expected_status
 
 
-def test_edit_from_before_the_deletion_does_not_revive_a_purged_recipe(device, recipe, purge_after):
+def test_edit_from_before_the_deletion_does_not_restore_a_purged_recipe(
+    device, recipe, run_task_later
+):
     device.delete_recipe(recipe)
-    purge_after(31)
+    run_task_later(tasks.purge_deleted_recipes, timedelta(days=31))
     envelope = build_envelope(recipe.last_mutation_id, age=timedelta(days=40))
 
     result = device.save_recipe(recipe.id, envelope, title="Old edit").json
@@ -143,8 +136,8 @@ def test_edit_from_before_the_deletion_does_not_revive_a_purged_recipe(device, r
     assert (result["recipe"], result["superseded"]["title"]) == (None, "Old edit")
 
 
-def test_edit_from_after_the_deletion_restores_a_purged_recipe(device, recipe, purge_after):
+def test_edit_from_after_the_deletion_restores_a_purged_recipe(device, recipe, run_task_later):
     device.delete_recipe(recipe)
-    purge_after(31)
+    run_task_later(tasks.purge_deleted_recipes, timedelta(days=31))
 
     assert device.edit_recipe(recipe, title="New edit").json["recipe"]["title"] == "New edit"

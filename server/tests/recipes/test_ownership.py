@@ -26,7 +26,7 @@ def test_household_deletion_syncs_recipes_to_a_former_member_above_the_quota(
     assert {recipe["householdId"] for recipe in returned_recipes} == {None}
 
 
-def test_pending_edit_applies_without_a_notice_after_the_recipe_returns(
+def test_pending_edit_applies_without_a_conflict_after_the_recipe_returns(
     factory, device, paid_device, shared_household
 ):
     recipe = factory.create_recipe(device.user, shared_household)
@@ -83,7 +83,7 @@ def test_account_deletion_leaves_tombstones_in_a_former_household(factory, devic
     assert get_ids(tombstones) == {str(record.id) for record in records}
 
 
-def test_pending_edit_does_not_revive_the_recipe_of_a_deleted_account(
+def test_pending_edit_does_not_restore_the_recipe_of_a_deleted_account(
     factory, device, paid_device, shared_household
 ):
     recipe = factory.create_recipe(device.user, shared_household)

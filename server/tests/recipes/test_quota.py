@@ -58,7 +58,7 @@ def test_concurrent_dictations_in_two_scopes_never_exceed_20(factory, create_dev
     assert Counter(response.status_code for response in responses) == {200: 1, 403: 5}
 
 
-def test_rejected_mutation_applies_once_there_is_room(device, full_cookbook):
+def test_rejected_mutation_applies_once_quota_is_available(device, full_cookbook):
     recipe_id, envelope = generate_id(), build_envelope()
     device.save_recipe(recipe_id, envelope, source="dictated")
     device.delete_recipe(full_cookbook[0])
@@ -87,7 +87,7 @@ def test_household_recipes_do_not_count(factory, device, shared_household):
 
 
 @pytest.mark.parametrize(("source", "expected_reason"), [("dictated", "quota"), ("manual", None)])
-def test_dictation_limit_refuses_only_dictations(factory, create_device, source, expected_reason):
+def test_dictation_limit_rejects_only_dictations(factory, create_device, source, expected_reason):
     device = create_device(factory.create_user(dictation_count=20))
 
     assert device.create_recipe(source=source).json.get("reason") == expected_reason
@@ -135,7 +135,7 @@ def test_restoration_checks_the_quota(device, full_cookbook):
     assert get_error(device.edit_recipe(full_cookbook[0])) == (403, "quota")
 
 
-def test_undo_works_although_another_recipe_was_added_meanwhile(device, full_cookbook):
+def test_undo_succeeds_although_another_recipe_was_added_meanwhile(device, full_cookbook):
     deletion = device.delete_recipe(full_cookbook[0])
     device.create_recipe()
 
@@ -144,7 +144,7 @@ def test_undo_works_although_another_recipe_was_added_meanwhile(device, full_coo
     assert len(device.pull_page()["recipes"]) == 21
 
 
-def test_undo_works_for_a_lapsed_user_far_above_the_limit(factory, create_device):
+def test_undo_succeeds_for_a_lapsed_user_far_above_the_limit(factory, create_device):
     device = create_device(factory.create_lapsed_user())
     device.create_recipe()
     recipe, *_ = factory.create_recipes(device.user, 33)
@@ -154,7 +154,7 @@ def test_undo_works_for_a_lapsed_user_far_above_the_limit(factory, create_device
     assert len(device.pull_page()["recipes"]) == 34
 
 
-def test_queued_undo_works_after_the_cookbook_grew_and_the_tier_lapsed(
+def test_queued_undo_succeeds_after_the_cookbook_grew_and_the_tier_lapsed(
     factory, create_device, advance_time
 ):
     expires_at = get_current_time() + timedelta(days=14)
@@ -178,7 +178,7 @@ def test_undoing_the_deletions_of_replaced_recipes_stops_at_25(device, full_cook
     assert len(device.pull_page()["recipes"]) == 25
 
 
-def test_deleting_a_recipe_to_undo_an_older_deletion_does_not_pass_25(device, full_cookbook):
+def test_deleting_a_recipe_to_undo_an_older_deletion_does_not_exceed_25(device, full_cookbook):
     older_deletion, *deletions = replace_recipes(device, full_cookbook[:6])
     for recipe, deletion in deletions:
         device.undo_deletion(recipe, deletion)

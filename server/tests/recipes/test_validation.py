@@ -33,7 +33,7 @@ from tests.responses import get_error
         ({"steps": [build_step(timerSeconds=86_401)]}, "steps.0.timerSeconds"),
     ],
 )
-def test_invalid_content_is_refused_by_field(device, fields, expected_path):
+def test_invalid_content_is_rejected_by_field(device, fields, expected_path):
     response = device.create_recipe(**fields)
 
     assert get_error(response) == (422, "invalid_request")
@@ -43,7 +43,7 @@ def test_invalid_content_is_refused_by_field(device, fields, expected_path):
 @pytest.mark.parametrize(
     "updated_at", ["2027-01-08T10:00:00", "0001-01-01T00:00:00+14:00", "9999-12-31T23:59:59Z"]
 )
-def test_naive_or_out_of_range_time_is_refused(device, updated_at):
+def test_naive_or_out_of_range_time_is_rejected(device, updated_at):
     response = device.save_recipe(generate_id(), build_envelope() | {"updatedAt": updated_at})
 
     assert list(response.json["fields"]) == ["updatedAt"]

@@ -19,7 +19,9 @@ def test_free_user_adds_an_item_that_syncs(device):
     assert device.pull_page()["shoppingItems"] == expected
 
 
-def test_two_members_adding_the_same_items_double_nothing(device, paid_device, shared_household):
+def test_two_members_adding_the_same_items_create_no_duplicates(
+    device, paid_device, shared_household
+):
     items = [build_shopping_item(), build_shopping_item(name="salt", quantity=None, unit=None)]
 
     run_concurrently(
@@ -38,7 +40,7 @@ def test_two_members_adding_the_same_items_double_nothing(device, paid_device, s
     ("quantity", "unit", "expected_is_checked"),
     [(500, "g", True), (250, "g", True), (750, "g", False), (1, "kg", False)],
 )
-def test_upsert_unchecks_an_item_only_if_more_may_be_needed(
+def test_upsert_unchecks_an_item_only_if_its_quantity_increases_or_its_unit_changes(
     factory, device, quantity, unit, expected_is_checked
 ):
     item = factory.create_shopping_item(device.user, quantity=500, unit="g", is_checked=True)
@@ -69,7 +71,7 @@ def test_upsert_keeps_an_item_without_a_quantity_checked(factory, device):
     assert response.json["items"][0]["isChecked"] is True
 
 
-def test_upsert_revives_a_removed_item_unchecked(factory, device):
+def test_upsert_restores_a_removed_item_unchecked(factory, device):
     item = factory.create_shopping_item(device.user, is_checked=True)
     device.change_shopping_list(removedIds=[item.id])
 
@@ -117,7 +119,7 @@ def test_members_checking_different_items_do_not_overwrite_each_other(
     assert [item["isChecked"] for item in items] == [True, True]
 
 
-def test_replay_does_not_revive_a_removed_item(device):
+def test_replay_does_not_restore_a_removed_item(device):
     item = build_shopping_item()
     addition = {"mutationId": generate_id(), "upserted": [item]}
     device.change_shopping_list(**addition)
@@ -135,7 +137,7 @@ def test_same_id_in_another_scope_is_another_item(factory, device, paid_device):
     assert paid_device.pull_page()["shoppingItems"][0]["name"] == "limes"
 
 
-def test_list_of_another_household_is_refused(factory, device, paid_device):
+def test_list_of_another_household_is_rejected(factory, device, paid_device):
     household = factory.create_household(paid_device.user)
 
     response = device.change_shopping_list(household, upserted=[build_shopping_item()])
@@ -143,7 +145,7 @@ def test_list_of_another_household_is_refused(factory, device, paid_device):
     assert get_error(response) == (403, "not_shared")
 
 
-def test_duplicate_ids_are_refused_by_field(device):
+def test_duplicate_ids_are_rejected_by_field(device):
     response = device.change_shopping_list(upserted=[build_shopping_item()] * 2)
 
     assert list(response.json["fields"]) == ["upserted"]

@@ -31,7 +31,7 @@ def test_recipe_reaches_a_second_device(device, create_device):
     assert create_device(device.user).pull_page()["recipes"] == [recipe]
 
 
-def test_page_holds_only_the_changes_after_the_cursor(factory, device):
+def test_page_contains_only_the_changes_after_the_cursor(factory, device):
     edited_recipe, _ = factory.create_recipes(device.user, 2)
     cursor = device.pull_page()["cursor"]
 
@@ -49,7 +49,7 @@ def test_page_without_changes_is_empty_and_keeps_the_cursor(factory, device):
     assert (get_records(page), page["cursor"], page["hasMore"]) == ([], cursor, False)
 
 
-def test_pages_hold_each_record_of_every_type_once(factory, device):
+def test_pages_contain_each_record_of_every_type_once(factory, device):
     recipes = factory.create_recipes(device.user, 3)
     entries = [factory.create_plan_entry(device.user, recipes[1]) for _ in range(2)]
     items = [factory.create_shopping_item(device.user) for _ in range(3)]
@@ -93,7 +93,7 @@ def test_pulling_during_concurrent_writes_misses_no_record(paid_device, create_d
     )
 
 
-def test_cursor_beyond_the_revision_starts_over(factory, device):
+def test_cursor_beyond_the_revision_resets_to_zero(factory, device):
     recipe = factory.create_recipe(device.user)
 
     assert get_ids(device.pull_page(cursor=10**30)["recipes"]) == {str(recipe.id)}
@@ -127,7 +127,7 @@ def test_former_member_loses_the_household_scope(device, shared_household):
     assert get_error(device.get_changes(shared_household)) == (403, "not_shared")
 
 
-def test_feed_of_a_friend_is_refused_even_with_sharing_on(factory, device):
+def test_feed_of_a_friend_is_rejected_even_with_sharing_on(factory, device):
     friend = factory.create_user(share_cookbook=True)
     factory.create_friendship(friend, device.user)
 
@@ -135,5 +135,5 @@ def test_feed_of_a_friend_is_refused_even_with_sharing_on(factory, device):
 
 
 @pytest.mark.parametrize("cursor", [-1, "abc"])
-def test_invalid_cursor_is_refused_by_field(device, cursor):
+def test_invalid_cursor_is_rejected_by_field(device, cursor):
     assert list(device.get_changes(cursor=cursor).json["fields"]) == ["cursor"]

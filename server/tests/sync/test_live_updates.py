@@ -97,7 +97,7 @@ def test_personal_change_reaches_only_the_devices_of_that_user(
     assert member_listener.drain_events() == []
 
 
-def test_change_of_a_user_without_sessions_reaches_nobody(factory, device, connect_socket):
+def test_change_of_a_user_without_sessions_sends_no_event(factory, device, connect_socket):
     listener = connect_socket(device)
 
     factory.create_recipe(factory.create_user())
@@ -114,7 +114,7 @@ def test_rejected_mutation_sends_no_event(factory, paid_device, connect_socket):
     assert listener.drain_events() == []
 
 
-def test_removed_member_is_told_of_the_removal_and_of_nothing_later(
+def test_removed_member_receives_no_event_after_that_of_the_removal(
     device, paid_device, shared_household, connect_socket
 ):
     listener = connect_socket(device)
@@ -144,7 +144,7 @@ def test_revoked_session_cannot_connect(device, connect_socket):
 
 
 @pytest.mark.parametrize("auth", [None, "token", {"token": 1}, {"token": "x"}, {"token": "\ud83e"}])
-def test_connection_without_a_valid_token_is_refused(worker_urls, auth):
+def test_connection_without_a_valid_token_is_rejected(worker_urls, auth):
     listener = Listener()
 
     with pytest.raises(socketio.exceptions.ConnectionError):

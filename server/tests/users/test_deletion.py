@@ -1,9 +1,7 @@
-from uuid import uuid4
-
 import pytest
 
 from tellspoon.database import Base
-from tests.images import find_photo_files, upload_photo
+from tests.images import find_photo_files
 from tests.responses import get_error
 
 
@@ -23,12 +21,14 @@ def household(factory, owner, member):
 
 
 @pytest.fixture
-def create_records(factory, sign_in):
+def create_records(factory):
     """Return a function that gives a user a record of each synced type in one scope."""
 
     def create_records(user, household=None):
-        recipe = factory.create_recipe(user, household, transcript="A private story")
-        attach_photo(sign_in(user), recipe)
+        photo_key = factory.create_photo(user)
+        recipe = factory.create_recipe(
+            user, household, transcript="A private story", photo_key=photo_key
+        )
         plan_entry = factory.create_plan_entry(user, recipe, household)
         return [recipe, plan_entry, factory.create_shopping_item(user, household)]
 
@@ -45,15 +45,6 @@ def load_all_rows(open_session):
     return load_all_rows
 
 
-def attach_photo(client, recipe):
-    body = {"mutationId": uuid4(), "photoKey": upload_photo(client)}
-    assert client.put(f"/recipes/{recipe.id}/photo", json=body).status_code == 200
-
-
-def pull_changes(client, household, cursor=0):
-    return client.get(f"/changes?scopeId={household.id}&cursor={cursor}").json
-
-
 def test_deleting_the_only_user_leaves_no_row(
     factory, owner, sign_in, create_records, load_all_rows, inbox
 ):
@@ -67,7 +58,7 @@ def test_deleting_the_only_user_leaves_no_row(
     assert load_all_rows() == []
 
 
-def test_deleting_a_member_leaves_no_trace_of_them(
+def test_deleting_a_member_leaves_none_of_their_data(
     factory, household, owner, member, sign_in, create_records, load_all_rows
 ):
     factory.create_friendship(owner, member)
@@ -81,30 +72,34 @@ def test_deleting_a_member_leaves_no_trace_of_them(
 
 
 @pytest.mark.parametrize("has_left", [False, True], ids=["member", "former member"])
-def test_household_receives_tombstones(household, owner, member, sign_in, create_records, has_left):
+def test_household_receives_tombstones(
+    household, owner, member, sign_in, create_device, create_records, has_left
+):
     records = create_records(member, household)
     if has_left:
         sign_in(member).post("/household/leave")
-    cursor = pull_changes(sign_in(owner), household)["cursor"]
+    cursor = create_device(owner).pull_page(household)["cursor"]
 
     sign_in(member).delete("/me")
 
-    tombstones = pull_changes(sign_in(owner), household, cursor)["tombstones"]
+    tombstones = create_device(owner).pull_page(household, cursor)["tombstones"]
     assert {row["id"] for row in tombstones} == {str(record.id) for record in records}
 
 
-def test_photo_is_removed_from_another_members_recipe(factory, household, owner, member, sign_in):
-    attach_photo(sign_in(member), factory.create_recipe(owner, household))
-    cursor = pull_changes(sign_in(owner), household)["cursor"]
+def test_photo_is_removed_from_another_members_recipe(
+    factory, household, owner, member, sign_in, create_device
+):
+    factory.create_recipe(owner, household, photo_key=factory.create_photo(member))
+    cursor = create_device(owner).pull_page(household)["cursor"]
 
     sign_in(member).delete("/me")
 
-    recipes = pull_changes(sign_in(owner), household, cursor)["recipes"]
+    recipes = create_device(owner).pull_page(household, cursor)["recipes"]
     assert [recipe["photoKey"] for recipe in recipes] == [None]
 
 
-def test_only_the_users_photo_files_are_deleted(owner, member, sign_in, settings):
-    deleted_key, kept_key = upload_photo(sign_in(member)), upload_photo(sign_in(owner))
+def test_only_the_users_photo_files_are_deleted(factory, owner, member, sign_in, settings):
+    deleted_key, kept_key = factory.create_photo(member), factory.create_photo(owner)
 
     sign_in(member).delete("/me")
 
@@ -120,9 +115,9 @@ def test_every_session_is_revoked(member, sign_in):
     assert tablet.get("/friends").status_code == 401
 
 
-def test_owner_of_a_household_with_members_must_transfer_first(household, owner, sign_in):
+def test_owner_of_a_household_with_members_must_transfer_first(factory, household, owner, sign_in):
     client = sign_in(owner)
-    photo_key = upload_photo(client)
+    photo_key = factory.create_photo(owner)
 
     assert get_error(client.delete("/me")) == (409, "owner_must_transfer")
     assert client.get(f"/photos/{photo_key}", buffered=True).status_code == 200

@@ -35,14 +35,14 @@ def test_omitted_and_null_fields_keep_their_values(user_client):
         ("displayName", "a\x00"),
     ],
 )
-def test_invalid_value_is_refused_by_field(user_client, field, value):
+def test_invalid_value_is_rejected_by_field(user_client, field, value):
     response = user_client.patch("/me", json={field: value})
 
     assert get_error(response) == (422, "invalid_request")
     assert list(response.json["fields"]) == [field]
 
 
-def test_handle_of_another_user_is_refused_in_any_case(factory, user_client):
+def test_handle_of_another_user_is_rejected_in_any_case(factory, user_client):
     factory.create_user(handle="ben")
 
     assert get_error(user_client.patch("/me", json={"handle": "BEN"})) == (409, "handle_taken")

@@ -1,11 +1,9 @@
-from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
 from tellspoon.clock import get_current_time
-from tellspoon.photos.tasks import purge_unattached_photos
-from tests.images import find_photo_files, upload_photo
+from tests.images import find_photo_files
 from tests.responses import get_error
 
 
@@ -15,8 +13,8 @@ def owner(factory):
 
 
 @pytest.fixture
-def photo_key(owner, sign_in):
-    return upload_photo(sign_in(owner))
+def photo_key(factory, owner):
+    return factory.create_photo(owner)
 
 
 @pytest.fixture
@@ -47,7 +45,7 @@ def test_photo_of_a_deleted_recipe_is_not_shared(factory, owner, friend_client, 
     assert friend_client.get(f"/photos/{photo_key}").status_code == 403
 
 
-def test_cached_photo_is_refused_once_sharing_ends(
+def test_cached_photo_is_rejected_once_sharing_ends(
     factory, owner, friend_client, photo_key, sign_in
 ):
     factory.create_recipe(owner, photo_key=photo_key)
@@ -58,25 +56,3 @@ def test_cached_photo_is_refused_once_sharing_ends(
     headers = {"If-None-Match": cached.headers["ETag"]}
     assert cached.headers["Cache-Control"] == "private, no-cache"
     assert friend_client.get(f"/photos/{photo_key}", headers=headers).status_code == 403
-
-
-@pytest.mark.parametrize(("days", "expected_file_count"), [(29, 2), (30, 0)])
-def test_job_purges_an_unattached_photo_after_30_days(
-    photo_key, settings, eager_tasks, advance_time, days, expected_file_count
-):
-    advance_time(timedelta(days=days))
-
-    purge_unattached_photos.delay()
-
-    assert len(find_photo_files(settings, photo_key)) == expected_file_count
-
-
-def test_job_keeps_an_attached_photo(
-    factory, owner, photo_key, settings, eager_tasks, advance_time
-):
-    factory.create_recipe(owner, photo_key=photo_key)
-    advance_time(timedelta(days=60))
-
-    purge_unattached_photos.delay()
-
-    assert len(find_photo_files(settings, photo_key)) == 2
