@@ -5,7 +5,6 @@ export interface TestLoginOptions {
   handle: string;
   displayName?: string;
   tier?: User['tier'];
-  dictationCount?: number;
   /** Sample recipes are added until the personal cookbook has this many. */
   recipeCount?: number;
 }

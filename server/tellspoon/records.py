@@ -8,8 +8,9 @@ from sqlalchemy import ColumnElement, delete, select, update
 
 from tellspoon import access
 from tellspoon.database import session
+from tellspoon.revisions import assign_revisions
 from tellspoon.schemas import IdentifiedSchema
-from tellspoon.scopes import Caller, Scope, assign_revisions, get_record_keys
+from tellspoon.scopes import Caller, Scope, get_record_keys
 from tellspoon.sync.models import SyncedRecord
 from tellspoon.tombstones import write_tombstones
 

@@ -1,42 +1,27 @@
-"""Locks, revisions and change notifications of scopes.
+"""Scopes and their locks.
 
 A scope is a user's personal data or a household's shared data, and has that user's or household's
 id. Its row lock serializes writes, so revisions commit in order and limit checks do not race.
 To exclude deadlocks, a transaction locks once: households before users, each in id order.
 """
 
-import itertools
-from collections import Counter
-from collections.abc import Collection, Iterable, Iterator, Sequence
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
-from functools import partial
-from typing import Self, TypeVar
+from typing import Self
 from uuid import UUID
 
-from flask import current_app
 from sqlalchemy import (
-    ARRAY,
-    Integer,
     Result,
     SelectBase,
-    Uuid,
     bindparam,
-    func,
     select,
     union,
-    update,
 )
 
-from tellspoon.auth.models import AuthSession
-from tellspoon.clock import get_current_time
-from tellspoon.database import run_after_commit, session
+from tellspoon.database import session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.households.models import Household, HouseholdMember
 from tellspoon.users.models import User
-
-CHANGE_EVENT = "changed"
-
-T = TypeVar("T")
 
 # Statements that most requests run are built once, because building costs as much as running.
 _SELECT_CALLER = (
@@ -46,7 +31,7 @@ _SELECT_CALLER = (
     .where(User.id == bindparam("user_id"))
     .execution_options(populate_existing=True)
 )
-_SELECT_USER_AND_MEMBER_IDS = union(
+SELECT_USER_AND_MEMBER_IDS = union(
     select(User.id).where(User.id.in_(bindparam("user_ids"))),
     select(HouseholdMember.user_id).where(
         HouseholdMember.household_id.in_(bindparam("household_ids"))
@@ -54,28 +39,10 @@ _SELECT_USER_AND_MEMBER_IDS = union(
 )
 _LOCK_USERS = (
     select(User.id)
-    .where(User.id.in_(_SELECT_USER_AND_MEMBER_IDS))
+    .where(User.id.in_(SELECT_USER_AND_MEMBER_IDS))
     .order_by(User.id)
     .with_for_update(key_share=True)
 )
-_SELECT_LIVE_SESSION_IDS = select(AuthSession.id).where(
-    AuthSession.user_id.in_(_SELECT_USER_AND_MEMBER_IDS), AuthSession.expires_at > bindparam("now")
-)
-_REVISION_COUNTS = (
-    func.unnest(
-        bindparam("scope_ids", type_=ARRAY(Uuid)), bindparam("counts", type_=ARRAY(Integer))
-    )
-    .table_valued("scope_id", "revision_count")
-    .render_derived()
-)
-_ADVANCE_REVISIONS = {
-    model: update(model)
-    .where(model.id == _REVISION_COUNTS.c.scope_id)
-    .values(revision=model.revision + _REVISION_COUNTS.c.revision_count)
-    .returning(model.id, model.revision)
-    .execution_options(dml_strategy="core_only")
-    for model in (User, Household)
-}
 
 
 @dataclass(frozen=True)
@@ -152,69 +119,3 @@ def get_record_keys(rows: Result[UUID, UUID, UUID | None]) -> list[RecordKey]:
         RecordKey(Scope.from_ids(owner_id, household_id), record_id)
         for record_id, owner_id, household_id in rows
     ]
-
-
-def allocate_revisions(scopes: Sequence[Scope]) -> list[int]:
-    """Return the next revision of each of `scopes`, which may repeat. Notifies their users."""
-    user_counts = Counter(scope.id for scope in scopes if not scope.is_household)
-    household_counts = Counter(scope.id for scope in scopes if scope.is_household)
-    _notify_sessions(user_ids=list(user_counts), household_ids=list(household_counts))
-    ranges = _reserve_ranges(User, user_counts) | _reserve_ranges(Household, household_counts)
-    return [next(ranges[scope.id]) for scope in scopes]
-
-
-def advance_revision(scope: Scope) -> int:
-    return allocate_revisions([scope])[0]
-
-
-def assign_revisions(scope: Scope, records: Collection[T]) -> Iterator[tuple[T, int]]:
-    """Pair each of `records` with its own next revision of `scope`."""
-    return zip(records, allocate_revisions([scope] * len(records)), strict=True)
-
-
-def _reserve_ranges(
-    model: type[User | Household], counts: Counter[UUID]
-) -> dict[UUID, Iterator[int]]:
-    """Add its count to the revision of each scope id, and return the new revisions by id."""
-    if not counts:
-        return {}
-    parameters = {"scope_ids": list(counts), "counts": list(counts.values())}
-    return {
-        scope_id: itertools.count(last_revision - counts[scope_id] + 1)
-        for scope_id, last_revision in session.execute(_ADVANCE_REVISIONS[model], parameters)
-    }
-
-
-def notify_caller(caller: Caller) -> None:
-    """After commit, send the change event to `caller` and the rest of their household."""
-    if caller.household:
-        notify_household(caller.household.id)
-    else:
-        notify_users([caller.user.id])
-
-
-def notify_household(household_id: UUID) -> None:
-    """After commit, send the change event to those who are members at the time of this call."""
-    _notify_sessions(user_ids=[], household_ids=[household_id])
-
-
-def notify_users(user_ids: Iterable[UUID]) -> None:
-    """After commit, send the change event to the devices of `user_ids`."""
-    _notify_sessions(user_ids=list(user_ids), household_ids=[])
-
-
-def _notify_sessions(*, user_ids: list[UUID], household_ids: list[UUID]) -> None:
-    """Each socket is in the room of its session, so a revoked or expired one receives nothing."""
-    session_ids = session.scalars(
-        _SELECT_LIVE_SESSION_IDS,
-        {"user_ids": user_ids, "household_ids": household_ids, "now": get_current_time()},
-    )
-    # Socket.IO treats an empty list of rooms as a broadcast.
-    if rooms := [str(session_id) for session_id in session_ids]:
-        run_after_commit(partial(_emit_change_event, rooms))
-
-
-def _emit_change_event(rooms: list[str]) -> None:
-    """Publish in the background, so that an unresponsive Redis does not delay the response."""
-    socketio = current_app.extensions["socketio"]
-    socketio.start_background_task(socketio.emit, CHANGE_EVENT, to=rooms)

@@ -7,7 +7,8 @@ from sqlalchemy import ColumnElement, and_, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tellspoon.database import session
-from tellspoon.scopes import RecordKey, Scope, allocate_revisions
+from tellspoon.revisions import allocate_revisions
+from tellspoon.scopes import RecordKey, Scope
 from tellspoon.sync.models import SyncedRecord, Tombstone
 
 

@@ -15,7 +15,8 @@ from tellspoon.households.service import INVITE_CODE_ALPHABET
 from tellspoon.photos.service import create_photo
 from tellspoon.plans.models import PlanEntry
 from tellspoon.recipes.models import Recipe, RecipeSource
-from tellspoon.scopes import Scope, advance_revision
+from tellspoon.revisions import advance_revision
+from tellspoon.scopes import Scope
 from tellspoon.shopping.models import ShoppingItem
 from tellspoon.users.models import Tier, User
 from tests.images import create_image

@@ -8,7 +8,8 @@ from tellspoon.billing.models import Subscription
 from tellspoon.billing.verifier import InvalidReceiptError, ReceiptVerifier, VerifiedReceipt
 from tellspoon.database import commit, session
 from tellspoon.errors import ApiError, Reason
-from tellspoon.scopes import lock_caller, notify_caller
+from tellspoon.notifications import notify_caller
+from tellspoon.scopes import lock_caller
 from tellspoon.users.models import User
 
 

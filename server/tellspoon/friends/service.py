@@ -13,7 +13,8 @@ from tellspoon.database import session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.friends.models import Friendship, FriendshipStatus
 from tellspoon.friends.schemas import Friend, FriendList, HandleSearchResult
-from tellspoon.scopes import load_caller, lock_scopes, notify_users
+from tellspoon.notifications import notify_users
+from tellspoon.scopes import load_caller, lock_scopes
 from tellspoon.users.models import User
 from tellspoon.users.schemas import Profile
 

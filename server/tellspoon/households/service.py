@@ -9,9 +9,10 @@ from tellspoon.database import session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.households.models import Household, HouseholdMember
 from tellspoon.households.schemas import HouseholdMemberResponse, HouseholdResponse, HouseholdRole
+from tellspoon.notifications import notify_household
 from tellspoon.plans.service import remove_household_recipes_from_plan
 from tellspoon.recipes.ownership import lock_user_records, return_household_recipes
-from tellspoon.scopes import Caller, load_caller, lock_caller, lock_scopes, notify_household
+from tellspoon.scopes import Caller, load_caller, lock_caller, lock_scopes
 from tellspoon.users.models import User
 
 # Omits the ambiguous characters 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.

@@ -15,7 +15,8 @@ from tellspoon.households.models import HouseholdMember
 from tellspoon.plans.models import PlanEntry, SuspendedPlanEntry
 from tellspoon.recipes.models import Recipe
 from tellspoon.records import delete_records
-from tellspoon.scopes import Scope, allocate_revisions
+from tellspoon.revisions import allocate_revisions
+from tellspoon.scopes import Scope
 from tellspoon.sync.models import Tombstone
 
 _LIVE_DAY_ENTRY_COUNT = (

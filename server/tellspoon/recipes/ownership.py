@@ -10,7 +10,8 @@ from tellspoon.photos.models import Photo
 from tellspoon.plans.models import PlanEntry
 from tellspoon.recipes.models import Recipe
 from tellspoon.records import delete_records
-from tellspoon.scopes import Caller, allocate_revisions, get_record_keys, load_caller, lock_scopes
+from tellspoon.revisions import allocate_revisions
+from tellspoon.scopes import Caller, get_record_keys, load_caller, lock_scopes
 from tellspoon.shopping.models import ShoppingItem
 
 _SYNCED_MODELS = (PlanEntry, ShoppingItem, Recipe)

@@ -22,7 +22,8 @@ from tellspoon.recipes.schemas import (
     RecipePhotoMutation,
     SaveRecipeMutation,
 )
-from tellspoon.scopes import Caller, RecordKey, Scope, advance_revision, lock_caller
+from tellspoon.revisions import advance_revision
+from tellspoon.scopes import Caller, RecordKey, Scope, lock_caller
 from tellspoon.tombstones import clear_tombstones, find_removed_ids, write_tombstones
 
 _SELECT_OUTCOME = (

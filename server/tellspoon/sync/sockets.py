@@ -1,4 +1,4 @@
-"""Socket.IO connections, which only receive the change event of `tellspoon.scopes`."""
+"""Socket.IO connections, which only receive the change event of `tellspoon.notifications`."""
 
 from flask import Flask
 from flask_socketio import SocketIO, join_room

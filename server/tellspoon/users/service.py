@@ -10,9 +10,10 @@ from tellspoon.database import run_after_commit, session
 from tellspoon.errors import ApiError, Reason
 from tellspoon.friends.service import notify_friends
 from tellspoon.households.service import release_household
+from tellspoon.notifications import notify_caller
 from tellspoon.photos.storage import delete_owner_directory, mark_owner_deleted
 from tellspoon.recipes.ownership import lock_user_records, purge_user_records
-from tellspoon.scopes import lock_caller, notify_caller
+from tellspoon.scopes import lock_caller
 from tellspoon.users.models import User
 from tellspoon.users.schemas import UserUpdateRequest
 
