@@ -4,15 +4,29 @@ import { findUpperBound, splitNote } from './ingredientNotes';
 
 /** The largest relative error that rounding to a fraction may introduce. */
 const ROUNDING_TOLERANCE = 0.045;
+const MIN_FRACTION = 1 / 8;
+const MIN_WHOLE_METRIC_QUANTITY = 10;
 
-/** Rounds a non-metric result to eighths or thirds, the sizes of measuring cups and spoons. */
+/** Rounds to eighths or thirds, the sizes of measuring cups and spoons. */
+function roundToFraction(quantity: number): number {
+  const eighths = Math.round(quantity * 8) / 8;
+  const thirds = Math.round(quantity * 3) / 3;
+  return Math.abs(thirds - quantity) < Math.abs(eighths - quantity) ? thirds : eighths;
+}
+
 function scaleQuantity(quantity: number, unit: string | null, scale: number): number {
   const exactQuantity = quantity * scale;
-  const getError = (value: number): number => Math.abs(value / exactQuantity - 1);
-  const nearestEighth = Math.round(exactQuantity * 8) / 8;
-  const nearestThird = Math.round(exactQuantity * 3) / 3;
-  const fraction = getError(nearestThird) < getError(nearestEighth) ? nearestThird : nearestEighth;
-  return !isMetricUnit(unit) && getError(fraction) <= ROUNDING_TOLERANCE ? fraction : exactQuantity;
+  if (isMetricUnit(unit)) {
+    const isWhole = (unit === 'g' || unit === 'ml') && exactQuantity >= MIN_WHOLE_METRIC_QUANTITY;
+    return isWhole ? Math.round(exactQuantity) : exactQuantity;
+  }
+  const fraction = roundToFraction(exactQuantity);
+  // For a spoon, the absolute error is below one millilitre.
+  const isErrorNegligible =
+    unit === 'tsp' ||
+    unit === 'tbsp' ||
+    Math.abs(fraction / exactQuantity - 1) <= ROUNDING_TOLERANCE;
+  return exactQuantity >= MIN_FRACTION && isErrorNegligible ? fraction : exactQuantity;
 }
 
 function scaleIngredient(ingredient: Ingredient, scale: number, language: string): Ingredient {

@@ -3,10 +3,10 @@ import { saveSetting } from '../../../src/services/database/settingsRepository';
 import { shoppingRecordType } from '../../../src/services/shopping/shoppingRecordType';
 import { useShoppingScopeStore } from '../../../src/stores/shoppingScopeStore';
 import type { ShoppingItem } from '../../../src/types/shopping';
-import { buildShoppingItem } from '../../support/buildShoppingItem';
 import { buildHouseholdSummary, buildIngredient, buildRecipe } from '../../support/factories';
 import { pressButton, pressElement, typeText } from '../../support/interactions';
 import { flushAsyncWork, renderApp } from '../../support/renderApp';
+import { buildShoppingItem } from '../../support/shoppingFactories';
 import { seedRecords } from '../../support/testDatabase';
 
 const household = buildHouseholdSummary();

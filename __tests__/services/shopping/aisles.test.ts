@@ -1,6 +1,6 @@
 import { groupRowsByAisle } from '../../../src/services/shopping/aisles';
 import { mergeItems } from '../../../src/services/shopping/mergeItems';
-import { buildShoppingItem } from '../../support/buildShoppingItem';
+import { buildShoppingItem } from '../../support/shoppingFactories';
 
 function listAisleTitles(lines: string[], language: string) {
   const rows = mergeItems(lines.map((line) => buildShoppingItem(line, { language })));

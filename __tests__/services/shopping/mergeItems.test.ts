@@ -1,6 +1,6 @@
 import { mergeItems } from '../../../src/services/shopping/mergeItems';
 import { formatRowText } from '../../../src/services/shopping/shoppingText';
-import { buildShoppingItem } from '../../support/buildShoppingItem';
+import { buildShoppingItem } from '../../support/shoppingFactories';
 
 const SOUP = { recipeId: 'soup', recipeTitle: 'Soup' };
 const PIE = { recipeId: 'pie', recipeTitle: 'Pie' };

@@ -5,7 +5,7 @@ import { shoppingRecordType } from '../../../src/services/shopping/shoppingRecor
 import { applyServerCopy } from '../../../src/services/sync/localRecords';
 import { createId } from '../../../src/utils/ids';
 import { LIMITS } from '../../../src/utils/limits';
-import { buildShoppingItem } from '../../support/buildShoppingItem';
+import { buildShoppingItem } from '../../support/shoppingFactories';
 import { openTestDatabase, seedRecords } from '../../support/testDatabase';
 import { startTestSession } from '../../support/testSession';
 
