@@ -34,13 +34,13 @@ export function identifyFood(nameTerms: Term[], lexicon: Lexicon): FoodIdentity 
     const { tags, key, groups } = term;
     if (tags.preposition || tags.punctuation) continue;
     const isCore = (tags.food || tags.water) && !tags.extract;
-    getBaseForm(term, lexicon)
-      .split(' ')
-      .forEach((word, index) => {
-        identity.words.push(word);
-        const isCompoundPart = index > 0 && tags.foodPart && hasCompoundNouns;
-        if (isCore && !isCompoundPart) identity.coreWords.push(word);
-      });
+    const baseForm = getBaseForm(term, lexicon);
+    const words = baseForm.includes(' ') ? baseForm.split(' ') : [baseForm];
+    words.forEach((word, index) => {
+      identity.words.push(word);
+      const isCompoundPart = index > 0 && tags.foodPart && hasCompoundNouns;
+      if (isCore && !isCompoundPart) identity.coreWords.push(word);
+    });
     const isHead = headPosition === 'last' || identity.groups.length === 0;
     if (isHead && groups.length > 0) identity.groups = groups;
     if (tags.unknown) continue;

@@ -1,7 +1,7 @@
 import { hasQuantity, type Mention } from '../foods/mentions';
 import type { Tags } from '../lexicon/tags';
 import { isConnective, isMeasure, isNoun } from '../terms/predicates';
-import type { TagPredicate, TermRange } from '../terms/term';
+import type { TermRange } from '../terms/term';
 import type { TermList } from '../terms/termList';
 import { findTimerSeconds } from './timers';
 
@@ -65,23 +65,29 @@ export function createClause(terms: TermList, range: TermRange, mentions: Mentio
 export function classifyOpeningClause(terms: TermList, clause: Clause): ClauseKind {
   const { kind, mentions, timerSeconds } = clause;
   if (kind === 'aside' || kind === 'empty' || kind === 'list' || timerSeconds !== null) return kind;
-  const hasWord = (predicate: TagPredicate): boolean => terms.hasTerm(clause, predicate);
-  const isCued = hasWord((tags) => tags.listCue);
+  const isCued = terms.hasTerm(clause, (tags) => tags.listCue);
   const isLong = mentions.length >= MIN_LIST_LENGTH;
   if (isCued && isLong && mentions.some(hasQuantity)) return 'list';
-  const isCommand = !hasWord((tags) => tags.subject || tags.preverb || tags.titleCue);
-  const isCooking = mentions.length > 0 || hasWord((tags) => isCookingVerb(tags) || tags.product);
+  const isCommand = !terms.hasTerm(clause, (tags) => tags.subject || tags.preverb || tags.titleCue);
+  const isCooking =
+    mentions.length > 0 || terms.hasTerm(clause, (tags) => isCookingVerb(tags) || tags.product);
   if (kind === 'action' && (isCommand || isCooking)) return kind;
-  const hasUtensil = hasWord((tags) => tags.equipment && !tags.unit);
-  if (isCued || (isLong && !(hasUtensil && hasWord((tags) => tags.with)))) return 'list';
+  const hasUtensil = terms.hasTerm(clause, (tags) => tags.equipment && !tags.unit);
+  if (isCued || (isLong && !(hasUtensil && terms.hasTerm(clause, (tags) => tags.with))))
+    return 'list';
   if (hasUtensil) return kind;
-  const isHeading = hasWord((tags) => tags.for) && hasWord((tags) => tags.product || tags.hypernym);
+  const isHeading =
+    terms.hasTerm(clause, (tags) => tags.for) &&
+    terms.hasTerm(clause, (tags) => tags.product || tags.hypernym);
   // In "spiralize 2 courgettes", the word before the only food is a verb that the lexicon lacks.
   const lead = { from: clause.from, to: mentions[0]?.from ?? clause.from };
   const isBare = !terms.hasTerm(lead, (tags) => tags.unknown || tags.shape);
   if (isHeading || (isBare && mentions.some(({ isDefinite }) => !isDefinite))) return 'list';
   if (mentions.length > 0) return kind;
-  return hasWord((tags) => tags.unknown || tags.verb || isNoun(tags) || isMeasure(tags))
+  return terms.hasTerm(
+    clause,
+    (tags) => tags.unknown || tags.verb || isNoun(tags) || isMeasure(tags)
+  )
     ? 'aside'
     : 'empty';
 }

@@ -66,9 +66,8 @@ export function isTimer(terms: TermList, index: number): boolean {
 
 /** Returns the seconds of the first timer in `range`, which defaults to all of `terms`, or null. */
 export function findTimerSeconds(terms: TermList, range?: TermRange): number | null {
-  const from = range?.from ?? 0;
-  const timer = terms
-    .slice(from, range?.to)
-    .find(({ tags }, offset) => tags.duration && isTimer(terms, from + offset));
-  return timer?.value ?? null;
+  for (let index = range?.from ?? 0; index < (range?.to ?? terms.length); index += 1) {
+    if (isTimer(terms, index)) return terms.getTerm(index).value;
+  }
+  return null;
 }

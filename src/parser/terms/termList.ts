@@ -88,15 +88,17 @@ export class TermList {
 
   /** Tries `matchAt` at each number or unit, and returns the list with each match in place. */
   replaceMeasures(matchAt: (terms: TermList, index: number) => TermMatch | null): TermList {
-    const items: Term[] = [];
-    for (let index = 0; index < this.items.length;) {
+    const items = this.items.slice();
+    let length = 0;
+    for (let index = 0; index < this.items.length; length += 1) {
       const term = this.getTerm(index);
       const { tags, value } = term;
       const canMatch = value !== null || tags.unit || tags.clockTime || tags.decimalLink;
       const match = canMatch ? matchAt(this, index) : null;
-      items.push(match ? match.term : term);
+      items[length] = match ? match.term : term;
       index = match ? match.to : index + 1;
     }
+    items.length = length;
     return new TermList(items);
   }
 }
