@@ -43,7 +43,7 @@ export function hasPlanEntries(executor: SqlExecutor): Promise<boolean> {
 
 /**
  * Lists the recipes of the plan's own cookbook and then those of the other, newest first. For a
- * household's plan, it omits the personal recipes of which the household has a copy.
+ * household's plan, a household copy replaces its original, at the same position.
  */
 export function listPlannableRecipes(
   executor: SqlExecutor,
@@ -53,11 +53,15 @@ export function listPlannableRecipes(
   return queryJsonRows(
     executor,
     `SELECT ${LOCAL_RECIPE_JSON} AS data FROM recipes
-     WHERE id NOT IN (
+     LEFT JOIN recipes AS original
+       ON recipes.household_id = ?1 AND original.id = recipes.data ->> 'copiedFromId'
+     WHERE recipes.id NOT IN (
        SELECT data ->> 'copiedFromId' AS original_id FROM recipes
        WHERE household_id = ?1 AND original_id IS NOT NULL
      )
-     ORDER BY household_id IS ?1 DESC, created_at DESC, id DESC LIMIT ?2`,
+     ORDER BY (recipes.household_id IS ?1 AND original.id IS NULL) DESC,
+       coalesce(original.created_at, recipes.created_at) DESC, coalesce(original.id, recipes.id) DESC
+     LIMIT ?2`,
     [householdId, limit]
   );
 }

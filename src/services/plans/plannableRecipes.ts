@@ -5,7 +5,7 @@ import { searchRecipes } from '../search/recipeSearch';
 
 /**
  * Returns up to `limit` recipes of both cookbooks. An empty `query` matches all of them. For a
- * household's plan, a household copy replaces its original.
+ * household's plan, a household copy replaces its original, at the same position.
  */
 export async function searchPlannableRecipes(
   executor: SqlExecutor,
@@ -19,10 +19,14 @@ export async function searchPlannableRecipes(
   // Up to half of the matches can be originals, which are dropped.
   const groups = await searchRecipes(executor, query, limit * 2);
   const recipes = groups.flatMap(({ results }) => results.map(({ recipe }) => recipe));
-  const originalIds = new Set(
+  const copiesByOriginalId = new Map(
     recipes
       .filter((recipe) => householdId !== null && recipe.householdId === householdId)
-      .map((recipe) => recipe.copiedFromId)
+      .filter(({ copiedFromId }) => recipes.some(({ id }) => id === copiedFromId))
+      .map((copy) => [copy.copiedFromId, copy])
   );
-  return recipes.filter(({ id }) => !originalIds.has(id)).slice(0, limit);
+  return recipes
+    .filter((recipe) => copiesByOriginalId.get(recipe.copiedFromId) !== recipe)
+    .map((recipe) => copiesByOriginalId.get(recipe.id) ?? recipe)
+    .slice(0, limit);
 }
