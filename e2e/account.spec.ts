@@ -8,10 +8,8 @@ import { uploadRecipe } from './support/recipes';
 test('an owner transfers the household and deletes the account with its recipes', async ({
   openDevice,
 }) => {
-  const owner = await createAccount({ tier: 'pro' });
-  const member = await createAccount({ displayName: 'Ben' });
-  const household = await createHousehold(owner, member);
-  const recipeId = await uploadRecipe(owner, { householdId: household.id });
+  const { owner, member, householdId } = await createHousehold();
+  const recipeId = await uploadRecipe(owner, { householdId });
   const page = await openDevice(owner);
   await openMenuRow(page, 'Account');
   await page.getByRole('button', { name: 'Delete account' }).click();

@@ -5,7 +5,9 @@ import { buildIngredient, buildStep } from '../__tests__/support/factories';
 import { createAccount, type TestAccount } from './support/accounts';
 import { setNetworkMode, test } from './support/fixtures';
 import { openMenuRow } from './support/menu';
-import { fetchRecipeTitles, uploadRecipe } from './support/recipes';
+import { PHOTO_PATH } from './support/photos';
+import { fetchChanges, fetchRecipeTitles, uploadRecipe } from './support/recipes';
+import { deleteOpenRecipe } from './support/recipeScreen';
 
 async function openArchiveScreen(page: Page) {
   await openMenuRow(page, 'Account');
@@ -25,20 +27,15 @@ async function exportZip(page: Page) {
   return readFile(await (await download).path());
 }
 
-async function fetchChanges({ api, user }: TestAccount) {
-  const { data } = await api.GET('/changes', {
-    params: { query: { scopeId: user.id, cursor: 0 } },
-  });
-  return data;
-}
-
 async function waitForPhoto(account: TestAccount) {
   await expect
     .poll(async () => (await fetchChanges(account)).recipes.some(({ photoKey }) => photoKey))
     .toBe(true);
 }
 
-test('a cookbook moves whole to another account, and only once', async ({ openDevice }) => {
+test('an export is imported into another account with every field and photo', async ({
+  openDevice,
+}) => {
   const [sender, receiver] = [await createAccount(), await createAccount()];
   const ingredient = { quantity: 0.333333, unit: 'cup', name: 'lait', note: 'tiède' };
   const step = { text: 'Laisser reposer.', timerSeconds: 47 };
@@ -57,7 +54,7 @@ test('a cookbook moves whole to another account, and only once', async ({ openDe
   });
   const firstPage = await openDevice(sender);
   await openArchiveScreen(firstPage);
-  const photo = await readFile('e2e/fixtures/rotatedPhotoWithGps.jpg');
+  const photo = await readFile(PHOTO_PATH);
   await importZip(
     firstPage,
     buildZip({ 'Soup/recipe.json': buildRecipeNode(), 'Soup/full.jpg': photo })
@@ -71,11 +68,8 @@ test('a cookbook moves whole to another account, and only once', async ({ openDe
   const receiverPage = await openDevice(receiver);
   await openArchiveScreen(receiverPage);
   await importZip(receiverPage, zip);
-  await expect(receiverPage.getByText('Added 2 recipes and 1 photo')).toBeVisible();
-  await receiverPage.getByRole('button', { name: 'Done' }).click();
-  await importZip(receiverPage, zip);
 
-  await expect(receiverPage.getByText('Already here (2)')).toBeVisible();
+  await expect(receiverPage.getByText('Added 2 recipes and 1 photo')).toBeVisible();
   await waitForPhoto(receiver);
   expect(await fetchChanges(receiver)).toMatchObject({
     recipes: [{ ...fields, ingredients: [ingredient], steps: [step] }, { title: 'Tomato soup' }],
@@ -83,7 +77,19 @@ test('a cookbook moves whole to another account, and only once', async ({ openDe
   });
 });
 
-test('an export brings back a deleted recipe, offline too', async ({ openDevice }) => {
+test('a second import of a file reports its recipes as duplicates', async ({ openDevice }) => {
+  const page = await openDevice(await createAccount());
+  const zip = buildZip({ 'soup.json': buildRecipeNode() });
+  await openArchiveScreen(page);
+  await importZip(page, zip);
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await importZip(page, zip);
+
+  await expect(page.getByText('Already here (1)')).toBeVisible();
+});
+
+test('an offline import restores a deleted recipe', async ({ openDevice }) => {
   const account = await createAccount();
   await uploadRecipe(account, { title: 'Pancakes' });
   const archivePage = await openDevice(account);
@@ -92,8 +98,7 @@ test('an export brings back a deleted recipe, offline too', async ({ openDevice 
   await archivePage.getByRole('button', { name: 'Done' }).click();
   const recipePage = await openDevice(account);
   await recipePage.getByRole('button', { name: 'Pancakes' }).click();
-  await recipePage.getByRole('button', { name: 'More actions' }).click();
-  await recipePage.getByRole('button', { name: 'Delete recipe' }).click();
+  await deleteOpenRecipe(recipePage);
   await expect(archivePage.getByText('No recipes to export yet')).toBeVisible();
 
   await setNetworkMode(archivePage, 'offline');

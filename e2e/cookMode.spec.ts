@@ -1,21 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { buildStep } from '../__tests__/support/factories';
-import { setNetworkMode } from './support/fixtures';
-import { test } from './support/recipeFixture';
+import { setNetworkMode, test } from './support/fixtures';
+import { waitForStoredText } from './support/storage';
+import { sendTouchDrag } from './support/touch';
 
 /** Sends touch events, because a mouse drag neither scrolls nor competes with scrolling. */
 async function swipeScreen(page: Page, distanceX: number, distanceY: number) {
-  const session = await page.context().newCDPSession(page);
-  const moveCount = 10;
-  for (let index = 0; index <= moveCount; index++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [
-        { x: 195 + (distanceX * index) / moveCount, y: 600 + (distanceY * index) / moveCount },
-      ],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  const start = { x: 195, y: 600 };
+  await sendTouchDrag(page, start, { x: start.x + distanceX, y: start.y + distanceY });
 }
 
 test('a horizontal swipe changes the step', async ({ openRecipe }) => {
@@ -53,6 +45,7 @@ test('cook mode keeps the step, scale and checked ingredients across an offline 
   await page.getByRole('button', { name: 'Start cooking' }).click();
   await page.getByRole('button', { name: 'Next' }).click();
   await page.getByRole('checkbox').check();
+  await waitForStoredText(page, '"checkedIngredientIds":["');
 
   await page.reload();
 

@@ -1,21 +1,20 @@
 import { expect, type Page } from '@playwright/test';
-import { createAccount, createHandle } from './support/accounts';
+import { PANCAKE_TRANSCRIPT } from '../__tests__/support/draftFactories';
+import { createAccount, createHandle, fetchUser } from './support/accounts';
 import { API_URL } from './support/environment';
 import { setNetworkMode, test } from './support/fixtures';
+import { addPhoto, expectPhotoHeight } from './support/photos';
 import { getRecipeRows } from './support/recipeScreen';
-
-const TRANSCRIPT = 'Pancakes. Two cups flour, one egg. Mix, then fry for 3 minutes.';
-/** The preview copies its database to IndexedDB in the background, with no visible signal. */
-const DATABASE_FLUSH_MS = 2000;
+import { waitForStoredText } from './support/storage';
 
 async function recordTranscript(page: Page) {
   await page.evaluate(
     (transcript) => window.standIns.speechRecognizer.store.setState({ transcript }),
-    TRANSCRIPT
+    PANCAKE_TRANSCRIPT
   );
   await page.getByRole('button', { name: 'Dictate a recipe' }).last().click();
   await page.getByRole('button', { name: 'Start recording' }).click();
-  await expect(page.getByTestId('live-transcript')).toHaveText(TRANSCRIPT);
+  await expect(page.getByTestId('live-transcript')).toHaveText(PANCAKE_TRANSCRIPT);
 }
 
 async function dictateAndSave(page: Page) {
@@ -76,14 +75,14 @@ for (const networkMode of ['offline', 'unresponsive'] as const) {
     await setNetworkMode(page, 'online');
 
     await expect(secondPage.getByRole('button', { name: 'Pancakes' })).toBeVisible();
-    expect((await account.api.GET('/me')).data?.dictationCount).toBe(1);
+    expect((await fetchUser(account)).dictationCount).toBe(1);
   });
 }
 
 test('a draft survives a restart during recording', async ({ openDevice }) => {
   const page = await openDevice(await createAccount());
   await recordTranscript(page);
-  await page.waitForTimeout(DATABASE_FLUSH_MS);
+  await waitForStoredText(page, PANCAKE_TRANSCRIPT);
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Finish your recipe' }).click();
@@ -96,22 +95,15 @@ test('a typed draft and its photo survive a restart', async ({ openDevice }) => 
   const page = await openDevice(await createAccount());
   await page.getByRole('button', { name: 'Type a recipe' }).click();
   await page.getByLabel('Title').fill('Bread');
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add photo' }).click();
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles('e2e/fixtures/rotatedPhotoWithGps.jpg');
-  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
-  await page.waitForTimeout(DATABASE_FLUSH_MS);
+  await addPhoto(page, 'Choose from library');
+  await waitForStoredText(page, '"photoChange":{"fileName"');
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Finish your recipe' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('heading', { name: 'Bread' })).toBeVisible();
-  await expect(page.getByTestId('recipe-photo').locator('img').last()).toHaveJSProperty(
-    'naturalWidth',
-    1200
-  );
+  await expectPhotoHeight(page, 1600);
 });
 
 test('Dictate explains a denied microphone and offers Settings', async ({ openDevice }) => {

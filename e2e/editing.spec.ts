@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { createAccount } from './support/accounts';
+import { buildIngredient, buildStep } from '../__tests__/support/factories';
+import { createAccount, fetchUser } from './support/accounts';
 import { acceptNextDialog, setNetworkMode, test } from './support/fixtures';
 import { uploadRecipe } from './support/recipes';
 import { getRecipeRows, openRecipeEditor } from './support/recipeScreen';
@@ -22,14 +22,8 @@ async function createAccountWithRecipe(
   const account = await createAccount();
   await uploadRecipe(account, {
     title: 'Pancakes',
-    ingredients: ingredientNames.map((name) => ({
-      id: randomUUID(),
-      quantity: 1,
-      unit: 'cup',
-      name,
-      note: null,
-    })),
-    steps: stepTexts.map((text) => ({ id: randomUUID(), text, timerSeconds: null })),
+    ingredients: ingredientNames.map((name) => buildIngredient({ quantity: 1, unit: 'cup', name })),
+    steps: stepTexts.map((text) => buildStep({ text })),
   });
   return account;
 }
@@ -69,19 +63,26 @@ test('an offline edit of a quantity and a timer reaches a second device', async 
   await expect(secondPage.getByRole('button', { name: 'Start 5 min timer' })).toBeVisible();
 });
 
-test('dragging reorders a row, and turns a step into an ingredient', async ({ openDevice }) => {
-  const page = await openDevice(
-    await createAccountWithRecipe(['flour', 'milk'], ['Two eggs.', 'Fry.'])
-  );
+test('dragging reorders the ingredients', async ({ openDevice }) => {
+  const page = await openDevice(await createAccountWithRecipe(['flour', 'milk']));
   await openRecipeEditor(page, 'Pancakes');
 
   await dragRow(page, 1, 0);
   await expect(page.getByRole('button', { name: 'Ingredient 1: 1 cup milk' })).toBeVisible();
-  await dragRow(page, 2, 0);
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(getRecipeRows(page, 'Ingredients')).toHaveText([/milk/i, /flour/i]);
+});
+
+test('dragging a step into the ingredients converts it', async ({ openDevice }) => {
+  const page = await openDevice(await createAccountWithRecipe(['flour'], ['Two eggs.', 'Fry.']));
+  await openRecipeEditor(page, 'Pancakes');
+
+  await dragRow(page, 1, 0);
   await expect(page.getByRole('button', { name: 'Ingredient 1: 2 eggs' })).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect(getRecipeRows(page, 'Ingredients')).toHaveText([/eggs/i, /milk/i, /flour/i]);
+  await expect(getRecipeRows(page, 'Ingredients')).toHaveText([/eggs/i, /flour/i]);
   await expect(getRecipeRows(page, 'Steps')).toHaveText([/Fry/]);
 });
 
@@ -134,5 +135,5 @@ test('pasted text becomes a recipe that uses no dictation', async ({ openDevice 
   ]);
   await expect(page.getByRole('button', { name: 'Start 35 min timer' })).toBeVisible();
   expect((await (await saveResponse).json()).recipe.source).toBe('manual');
-  expect((await account.api.GET('/me')).data?.dictationCount).toBe(0);
+  expect((await fetchUser(account)).dictationCount).toBe(0);
 });

@@ -4,13 +4,12 @@ import { acceptNextDialog, setNetworkMode, test } from './support/fixtures';
 import { createHousehold } from './support/households';
 import { openMenuRow } from './support/menu';
 import { fetchRecipeTitles, uploadRecipe } from './support/recipes';
+import { saveTitle } from './support/recipeScreen';
 
 /** Creates a household whose free member, Ben, has added the recipe "Chili". */
 async function createHouseholdWithRecipe() {
-  const owner = await createAccount({ tier: 'pro' });
-  const member = await createAccount({ displayName: 'Ben' });
-  const household = await createHousehold(owner, member);
-  await uploadRecipe(member, { title: 'Chili', householdId: household.id });
+  const { owner, member, householdId } = await createHousehold();
+  await uploadRecipe(member, { title: 'Chili', householdId });
   return { owner, member };
 }
 
@@ -21,9 +20,7 @@ async function openHouseholdRecipe(page: Page) {
 
 async function renameOpenRecipe(page: Page, title: string) {
   await page.getByRole('button', { name: 'Edit' }).click();
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+  await saveTitle(page, title);
 }
 
 test('a free user cannot create a household but can join one with its code', async ({
@@ -74,7 +71,7 @@ test('an offline edit of another member’s recipe reaches them after reconnecti
   await expect(memberPage.getByRole('heading', { name: 'Smoky chili' })).toBeVisible();
 });
 
-test('a removed member’s phone drops the household', async ({ openDevice }) => {
+test('a removed member’s device drops the household', async ({ openDevice }) => {
   const { owner, member } = await createHouseholdWithRecipe();
   const ownerPage = await openDevice(owner);
   const memberPage = await openDevice(member);
@@ -92,7 +89,7 @@ test('a removed member’s phone drops the household', async ({ openDevice }) =>
   await expect(memberPage.getByRole('radio', { name: 'Household' })).toBeHidden();
 });
 
-test('a leaver keeps copies of their recipes, and the household keeps the originals', async ({
+test('a member who leaves keeps copies of their recipes, and the household keeps the originals', async ({
   openDevice,
 }) => {
   const { owner, member } = await createHouseholdWithRecipe();

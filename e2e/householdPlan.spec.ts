@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { createAccount } from './support/accounts';
 import { acceptNextDialog, setNetworkMode, test } from './support/fixtures';
 import { createHousehold } from './support/households';
 import {
@@ -12,11 +11,10 @@ import {
   swipeLeft,
   uploadWeek,
 } from './support/planner';
+import { fetchChanges } from './support/recipes';
 
-async function createPlannedHousehold(week: Parameters<typeof uploadWeek>[1]) {
-  const owner = await createAccount({ tier: 'pro' });
-  const member = await createAccount();
-  const { id: householdId } = await createHousehold(owner, member);
+async function createPlannedHousehold(week) {
+  const { owner, member, householdId } = await createHousehold();
   await uploadWeek(owner, week, householdId);
   return { owner, member, householdId };
 }
@@ -39,7 +37,7 @@ async function shareWeek(page: Page) {
   await expect(page.getByText('Shared with your household')).toBeInViewport();
 }
 
-test('a free member’s change appears live on the owner’s phone', async ({ openDevice }) => {
+test('a free member’s change appears live on the owner’s device', async ({ openDevice }) => {
   const { owner, member } = await createPlannedHousehold({ Monday: ['Soup'] });
   const ownerPage = await openPlanner(await openDevice(owner));
   const memberPage = await openPlanner(await openDevice(member));
@@ -63,9 +61,7 @@ test('a drag ends when another member removes the dragged dish', async ({ openDe
   await expectWeek(ownerPage, {});
 });
 
-test('when two members add at once, the one with the seventh dish is told why', async ({
-  openDevice,
-}) => {
+test('a concurrent seventh dish is rolled back with a notice', async ({ openDevice }) => {
   const titles = ['Soup', 'Pie', 'Stew', 'Tart', 'Salad'];
   const { owner, member, householdId } = await createPlannedHousehold({ Monday: titles });
   const expectedWeek = { Monday: [...titles, 'Soup'] };
@@ -85,7 +81,7 @@ test('when two members add at once, the one with the seventh dish is told why', 
   await expectWeek(ownerPage, expectedWeek);
 });
 
-test('an entry removed offline stays removed on both phones after a restart and a reconnect', async ({
+test('an entry removed offline stays removed on both devices after a restart and a reconnect', async ({
   openDevice,
 }) => {
   const { owner, member, householdId } = await createPlannedHousehold({ Monday: ['Soup', 'Pie'] });
@@ -128,13 +124,13 @@ test('Share to household merges the personal week once', async ({ openDevice }) 
   await expectWeek(memberPage, { Monday: ['Soup', 'Pie'], Friday: ['Stew'] });
 });
 
-test('a week shared from two offline phones is merged once', async ({ openDevice }) => {
+test('a week shared from two offline devices is merged once', async ({ openDevice }) => {
   const { owner, householdId } = await createPlannedHousehold({ Monday: ['Soup'] });
   await uploadWeek(owner, { Tuesday: ['Pie'] });
   const firstPage = await openPlanner(await openDevice(owner));
   const secondPage = await openPlanner(await openDevice(owner));
   await setNetworkMode(firstPage, 'offline');
-  // Only the second phone has this entry, so it shows when that phone has synced.
+  // Only the second device has this entry, so it shows when that device has synced.
   await uploadWeek(owner, { Friday: ['Stew'] });
   await selectPersonalPlan(firstPage);
   await selectPersonalPlan(secondPage);
@@ -150,6 +146,5 @@ test('a week shared from two offline phones is merged once', async ({ openDevice
   await expect
     .poll(() => fetchWeek(owner, householdId))
     .toEqual({ Monday: ['Soup'], Tuesday: ['Pie'], Friday: ['Stew'] });
-  const params = { query: { scopeId: householdId, cursor: 0 } };
-  expect((await owner.api.GET('/changes', { params })).data?.recipes).toHaveLength(3);
+  expect((await fetchChanges(owner, householdId)).recipes).toHaveLength(3);
 });

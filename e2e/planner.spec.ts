@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
-import { addHours } from 'date-fns';
-import { createAccount } from './support/accounts';
+import { addHours } from 'date-fns/addHours';
+import { createAccount, fetchUser } from './support/accounts';
 import { setNetworkMode, test } from './support/fixtures';
-import { openMenuRow } from './support/menu';
+import { startTrial } from './support/menu';
 import {
   expectWeek,
   fetchWeek,
@@ -13,10 +13,11 @@ import {
   uploadWeek,
 } from './support/planner';
 import { uploadRecipe } from './support/recipes';
+import { deleteOpenRecipe } from './support/recipeScreen';
 
 const EDITING_CONTROL_PATTERN = /Shuffle|Add.* dish|Move or remove|Week actions/;
 
-test('Shuffle redistributes the same 5 entries with unchanged day counts, until Undo', async ({
+test('Shuffle redistributes the same 5 entries with unchanged day counts', async ({
   openDevice,
 }) => {
   const account = await createAccount({ tier: 'pro' });
@@ -35,8 +36,18 @@ test('Shuffle redistributes the same 5 entries with unchanged day counts, until 
     ['Saturday', 2],
   ]);
   expect(await fetchWeek(account)).toEqual(shuffledWeek);
+});
+
+test('Undo reverts a Shuffle on the server', async ({ openDevice }) => {
+  const account = await createAccount({ tier: 'pro' });
+  const week = { Monday: ['A'], Saturday: ['B'] };
+  await uploadWeek(account, week);
+  const page = await openPlanner(await openDevice(account));
+  await page.getByRole('button', { name: 'Shuffle' }).click();
+  await expect.poll(() => fetchWeek(account)).not.toEqual(week);
 
   await page.getByRole('button', { name: 'Undo' }).click();
+
   await expect.poll(() => fetchWeek(account)).toEqual(week);
 });
 
@@ -45,18 +56,17 @@ test('the planner becomes read-only when a trial ends without a purchase', async
 }) => {
   const account = await createAccount();
   const page = await openDevice(account);
-  await openMenuRow(page, 'Get Pro');
-  await page.getByRole('button', { name: 'Start 14-day free trial' }).click();
-  await expect(page.getByText('Pro trial · 14 days left')).toBeVisible();
+  await startTrial(page);
   await uploadWeek(account, { Monday: ['Soup'] });
 
   await page.evaluate(() => window.standIns.billing.expireSubscription());
-  await page.goto('/planner');
+  await page.goto('/');
+  await openPlanner(page);
 
   await expect(page.getByText('has ended, so the planner is read-only')).toBeVisible();
   await expect(getDayRow(page, 'Monday')).toContainText('Soup');
   await expect(page.getByRole('button', { name: EDITING_CONTROL_PATTERN })).toHaveCount(0);
-  expect((await account.api.GET('/me')).data?.tier).toBe('free');
+  expect((await fetchUser(account)).tier).toBe('free');
 });
 
 test('an offline planner becomes read-only 14 days into a trial', async ({ openDevice }) => {
@@ -76,9 +86,8 @@ test('deleting a recipe removes its entries, and Undo brings them back', async (
   await uploadWeek(account, { Monday: ['Soup', 'Pie'] });
   const page = await openPlanner(await openDevice(account));
   await getDayRow(page, 'Monday').getByText('Soup').click();
-  await page.getByRole('button', { name: 'More actions' }).click();
 
-  await page.getByRole('button', { name: 'Delete recipe' }).click();
+  await deleteOpenRecipe(page);
   await expect.poll(() => fetchWeek(account)).toEqual({ Monday: ['Pie'] });
   await expectWeek(page, { Monday: ['Pie'] });
 
@@ -93,14 +102,13 @@ test('a dish planned for 10 February in Madrid is on that Wednesday in Lima', as
   const recipeId = await uploadRecipe(account, { title: 'Soup' });
   const madridPage = await openDevice(account, { timezoneId: 'Europe/Madrid' });
   const limaPage = await openDevice(account, { timezoneId: 'America/Lima' });
-  for (const page of [madridPage, limaPage]) {
-    await page.clock.setSystemTime('2027-02-09T23:30:00Z');
-  }
+  const deviceTime = new Date('2027-02-09T23:30:00Z');
+  await madridPage.clock.setSystemTime(deviceTime);
 
   await madridPage.goto(`/recipe/${recipeId}`);
   await madridPage.getByRole('button', { name: 'Add to plan' }).click();
   await madridPage.getByRole('button', { name: 'Today' }).click();
-  await openPlanner(limaPage);
+  await openPlanner(limaPage, deviceTime);
 
   await expect(getDayRow(limaPage, 'Wednesday 10 February')).toContainText('Soup');
   await expect(
@@ -115,10 +123,9 @@ test('the Sunday on which US clocks change is the last column of its week, once'
   const recipeId = await uploadRecipe(account);
   await uploadPlanEntries(account, null, [{ recipeId, date: '2027-03-14' }]);
   const page = await openDevice(account, { locale: 'en-US', timezoneId: 'America/New_York' });
-  await page.clock.setSystemTime('2027-03-14T23:30:00-04:00');
   const columns = page.getByRole('button', { name: /March, \d dish/ });
 
-  await openPlanner(page);
+  await openPlanner(page, new Date('2027-03-14T23:30:00-04:00'));
 
   await expect(columns).toHaveCount(7);
   await expect(columns.first()).toHaveAccessibleName('Monday 8 March, 0 dishes');

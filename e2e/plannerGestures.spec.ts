@@ -5,6 +5,7 @@ import {
   dragOver,
   expectWeek,
   fetchWeek,
+  FULL_DAY_TITLES,
   getDayColumn,
   getDayRow,
   openPlanner,
@@ -12,9 +13,7 @@ import {
   uploadWeek,
 } from './support/planner';
 
-const SIX_TITLES = ['A', 'B', 'C', 'D', 'E', 'F'];
-
-async function createPlannedAccount(week: Parameters<typeof uploadWeek>[1] = { Monday: ['Soup'] }) {
+async function createPlannedAccount(week = { Monday: ['Soup'] }) {
   const account = await createAccount({ tier: 'pro' });
   await uploadWeek(account, week);
   return account;
@@ -44,10 +43,10 @@ test('a recipe found in the picker is dragged onto a column and onto a row', asy
   await expect.poll(() => fetchWeek(account)).toEqual(expectedWeek);
 });
 
-test('on a small phone, a dish reaches a day whose row is scrolled away', async ({
+test('on a small phone, a dish reaches a day whose row is scrolled out of view', async ({
   openDevice,
 }) => {
-  const account = await createPlannedAccount({ Thursday: SIX_TITLES, Sunday: ['Soup'] });
+  const account = await createPlannedAccount({ Thursday: FULL_DAY_TITLES, Sunday: ['Soup'] });
   const page = await openPlanner(
     await openDevice(account, { viewport: { width: 320, height: 568 } })
   );
@@ -55,7 +54,7 @@ test('on a small phone, a dish reaches a day whose row is scrolled away', async 
   await dragOver(getSoupCard(page), getDayColumn(page, 'Monday'));
   await page.mouse.up();
 
-  await expectWeek(page, { Monday: ['Soup'], Thursday: SIX_TITLES });
+  await expectWeek(page, { Monday: ['Soup'], Thursday: FULL_DAY_TITLES });
 });
 
 test('the handle drags a dish without a long press', async ({ openDevice }) => {
@@ -80,8 +79,8 @@ test('a drop outside the days neither moves the dish nor opens it', async ({ ope
   await expect(page).toHaveURL('/planner');
 });
 
-test('a full day rejects a drop and says why', async ({ openDevice }) => {
-  const week = { Monday: ['Soup'], Friday: SIX_TITLES };
+test('a full day rejects a drop and shows the reason', async ({ openDevice }) => {
+  const week = { Monday: ['Soup'], Friday: FULL_DAY_TITLES };
   const page = await openPlanner(await openDevice(await createPlannedAccount(week)));
 
   await dragOver(getSoupCard(page), getDayColumn(page, 'Friday'));

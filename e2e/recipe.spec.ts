@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildIngredient } from '../__tests__/support/factories';
-import { test } from './support/recipeFixture';
-import { getRecipeRows } from './support/recipeScreen';
+import { test } from './support/fixtures';
+import { deleteOpenRecipe, getRecipeRows } from './support/recipeScreen';
 
 test('a deletion and its Undo both reach a second device', async ({ openDevice, openRecipe }) => {
   const { page, account } = await openRecipe();
@@ -9,8 +9,7 @@ test('a deletion and its Undo both reach a second device', async ({ openDevice, 
   const remoteCard = secondPage.getByRole('button', { name: 'Pancakes' });
   await expect(remoteCard).toBeVisible();
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Delete recipe' }).click();
+  await deleteOpenRecipe(page);
   await expect(remoteCard).toBeHidden();
 
   await page.getByRole('button', { name: 'Undo' }).click();

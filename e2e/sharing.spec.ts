@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { buildIngredient, buildStep } from '../__tests__/support/factories';
-import { test } from './support/recipeFixture';
+import { test } from './support/fixtures';
 
 const SAMPLES = [
   ['en-US', 'Pancakes', 'flour', 'sifted', 'eggs', 'Fry for 3 minutes.'],
@@ -13,10 +13,9 @@ const SAMPLES = [
 
 /** The preview's share sheet is an alert that contains the shared text. */
 async function shareRecipe(page: Page) {
-  let sharedText = '';
-  page.once('dialog', (dialog) => {
-    sharedText = dialog.message();
-    return dialog.dismiss();
+  const sharedText = page.waitForEvent('dialog').then(async (dialog) => {
+    await dialog.dismiss();
+    return dialog.message();
   });
   await page.getByRole('button', { name: 'Share as text' }).click();
   return sharedText;

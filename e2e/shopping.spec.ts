@@ -1,18 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import { buildIngredient } from '../__tests__/support/factories';
-import { addCalendarDays, getCalendarDate, getWeekStart } from '../src/utils/calendarDates';
+import { addCalendarDays } from '../src/utils/calendarDates';
 import { createAccount } from './support/accounts';
 import { setNetworkMode, test } from './support/fixtures';
 import { createHousehold } from './support/households';
 import { openMenuRow } from './support/menu';
-import { openPlanner, uploadPlanEntries } from './support/planner';
+import { openPlanner, uploadPlanEntries, WEEK_START } from './support/planner';
 import { uploadRecipe } from './support/recipes';
-
-async function createMembers() {
-  const [owner, member] = await Promise.all([createAccount({ tier: 'pro' }), createAccount()]);
-  const { id: householdId } = await createHousehold(owner, member);
-  return { owner, member, householdId };
-}
 
 async function openList(page: Page) {
   await openMenuRow(page, 'Shopping list');
@@ -50,7 +44,7 @@ async function reconnectDevices(pages: Page[]) {
 }
 
 test('two members who check different items offline keep both checks', async ({ openDevice }) => {
-  const { owner, member } = await createMembers();
+  const { owner, member } = await createHousehold();
   const ownerPage = await openList(await openDevice(owner));
   const memberPage = await openList(await openDevice(member));
   await addTypedItems(ownerPage, 'milk, 2 lemons, bread');
@@ -71,7 +65,7 @@ test('two members who check different items offline keep both checks', async ({ 
 test('a week that two members add offline, one after a Shuffle, is listed once', async ({
   openDevice,
 }) => {
-  const { owner, member, householdId } = await createMembers();
+  const { owner, member, householdId } = await createHousehold();
   const soupId = await uploadRecipe(owner, {
     householdId,
     title: 'Soup',
@@ -88,10 +82,9 @@ test('a week that two members add offline, one after a Shuffle, is listed once',
       buildIngredient({ quantity: 1, unit: 'kg', name: 'flour' }),
     ],
   });
-  const weekStart = getWeekStart(getCalendarDate(new Date()));
   const entries = [soupId, pieId, soupId].map((recipeId, index) => ({
     recipeId,
-    date: addCalendarDays(weekStart, index),
+    date: addCalendarDays(WEEK_START, index),
   }));
   await uploadPlanEntries(owner, householdId, entries);
   const memberPage = await openDevice(member);
@@ -121,10 +114,10 @@ test('a week that two members add offline, one after a Shuffle, is listed once',
 test('a week that one member has shopped for is not listed again for another', async ({
   openDevice,
 }) => {
-  const { owner, member, householdId } = await createMembers();
+  const { owner, member, householdId } = await createHousehold();
   const ingredients = [buildIngredient({ quantity: 2, name: 'leeks' })];
   const recipeId = await uploadRecipe(owner, { householdId, title: 'Soup', ingredients });
-  await uploadPlanEntries(owner, householdId, [{ recipeId, date: getCalendarDate(new Date()) }]);
+  await uploadPlanEntries(owner, householdId, [{ recipeId, date: WEEK_START }]);
   const memberPage = await openList(await openDevice(member));
   const ownerPage = await openDevice(owner);
   await openPlanner(ownerPage);
@@ -146,7 +139,7 @@ test('a week that one member has shopped for is not listed again for another', a
 test('Undo of "Clear checked" restores the items for the whole household', async ({
   openDevice,
 }) => {
-  const { owner, member } = await createMembers();
+  const { owner, member } = await createHousehold();
   const ownerPage = await openList(await openDevice(owner));
   const memberPage = await openList(await openDevice(member));
   await addTypedItems(ownerPage, 'milk (lactose free), bread');
@@ -165,7 +158,7 @@ test('a free user keeps their personal list on joining a household', async ({ op
   await addTypedItems(page, '2 leeks, 1 leek');
   await expectRows(page, { 'Leeks: 3': false });
 
-  await createHousehold(await createAccount({ tier: 'pro' }), account);
+  await createHousehold(account);
 
   await expect(page.getByRole('radio', { name: 'Household' })).toBeChecked();
   await expectRows(page, {});

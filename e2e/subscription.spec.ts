@@ -1,18 +1,12 @@
-import { expect, type Page } from '@playwright/test';
-import { createAccount, type TestAccount } from './support/accounts';
+import { expect } from '@playwright/test';
+import { createAccount, fetchUser, type TestAccount } from './support/accounts';
 import { setNetworkMode, test } from './support/fixtures';
-import { openMenuRow } from './support/menu';
+import { openMenuRow, startTrial } from './support/menu';
 import { uploadRecipe } from './support/recipes';
+import { deleteOpenRecipe } from './support/recipeScreen';
 
 async function fetchTier(account: TestAccount) {
-  const { data: user } = await account.api.GET('/me');
-  return user?.tier;
-}
-
-async function startTrial(page: Page) {
-  await openMenuRow(page, 'Get Pro');
-  await page.getByRole('button', { name: 'Start 14-day free trial' }).click();
-  await expect(page.getByText('Pro trial · 14 days left')).toBeVisible();
+  return (await fetchUser(account)).tier;
 }
 
 test('the microphone opens the paywall after 20 dictations, even with 5 recipes deleted', async ({
@@ -26,8 +20,7 @@ test('the microphone opens the paywall after 20 dictations, even with 5 recipes 
   const page = await openDevice(account);
   for (const title of titles.slice(-5)) {
     await page.getByRole('button', { name: title }).click();
-    await page.getByRole('button', { name: 'More actions' }).click();
-    await page.getByRole('button', { name: 'Delete recipe' }).click();
+    await deleteOpenRecipe(page);
   }
   await expect(page.getByText('15/20')).toBeVisible();
 
@@ -60,7 +53,9 @@ test('an expired trial becomes the free tier and is not offered again', async ({
   expect(await fetchTier(account)).toBe('free');
 });
 
-test('Restore recovers a subscription that was bought on another phone', async ({ openDevice }) => {
+test('Restore recovers a subscription that was bought on another device', async ({
+  openDevice,
+}) => {
   const account = await createAccount();
   const page = await openDevice(account);
   await page.evaluate(async () => {

@@ -1,15 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createAccount } from './support/accounts';
 import { API_URL } from './support/environment';
 import { setNetworkMode, test } from './support/fixtures';
 import { expectPhotoHeight, uploadRecipeWithPhoto } from './support/photos';
 import { fetchRecipeTitles, uploadRecipe } from './support/recipes';
-import { openRecipeEditor } from './support/recipeScreen';
-
-async function saveTitle(page: Page, title: string) {
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('button', { name: 'Save' }).click();
-}
+import { openRecipeEditor, saveTitle } from './support/recipeScreen';
 
 test('an offline edit that loses a conflict can be restored from its notice', async ({
   openDevice,
@@ -52,7 +47,7 @@ test('a photo from another device shows offline without having been opened', asy
   await expectPhotoHeight(page, 1600);
 });
 
-test('a recipe that exceeds the quota stays on the phone and syncs after an upgrade', async ({
+test('a recipe that exceeds the quota stays on the device and syncs after an upgrade', async ({
   openDevice,
 }) => {
   const account = await createAccount({ recipeCount: 19 });

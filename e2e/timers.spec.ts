@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { setNetworkMode } from './support/fixtures';
-import { test } from './support/recipeFixture';
+import { setNetworkMode, test } from './support/fixtures';
+import { waitForStoredText } from './support/storage';
 
 /** React Native Web derives `AppState` from the document's visibility. */
 async function moveToBackground(page: Page) {
@@ -14,7 +14,7 @@ function listDeliveredNotifications(page: Page) {
   return page.evaluate(() => window.standIns.notificationScheduler.listDeliveredNotifications());
 }
 
-/** Starts the three-minute timer on a fixed clock, and returns a function that sets its age. */
+/** Starts the 3-minute timer on a fixed clock. Returns a function that sets its elapsed time. */
 async function startTimer(page: Page) {
   const startTime = Date.now();
   await page.clock.setFixedTime(startTime);
@@ -23,6 +23,7 @@ async function startTimer(page: Page) {
   await expect
     .poll(() => page.evaluate(() => window.standIns.notificationScheduler.listNotificationIds()))
     .toHaveLength(1);
+  await waitForStoredText(page, '"durationMs":180000');
   return (seconds: number) => page.clock.setFixedTime(startTime + seconds * 1000);
 }
 
@@ -62,6 +63,7 @@ test('a paused timer stays paused and silent across a restart', async ({ openRec
   const setElapsedSeconds = await startTimer(page);
   await setElapsedSeconds(60);
   await page.getByRole('button', { name: 'Pause timer' }).click();
+  await waitForStoredText(page, '"pausedRemainingMs":120000');
 
   await setElapsedSeconds(600);
   await page.reload();

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import createClient, { type Client } from 'openapi-fetch';
 import { createTestSession, type TestLoginOptions, type TestSession } from '../../dev/testLogin';
+import { readData } from '../../src/services/api/client';
 import type { paths } from '../../src/types/apiSchema';
 import { API_URL } from './environment';
 
@@ -19,4 +20,8 @@ export async function createAccount(options: Partial<TestLoginOptions> = {}): Pr
   const session = await createTestSession(API_URL, { ...options, handle });
   const headers = { Authorization: `Bearer ${session.token}` };
   return { ...session, handle, api: createClient<paths>({ baseUrl: API_URL, headers }) };
+}
+
+export function fetchUser(account: TestAccount) {
+  return readData(account.api.GET('/me'));
 }

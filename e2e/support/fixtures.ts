@@ -7,14 +7,18 @@ import {
 } from '@playwright/test';
 import type { NetworkMode } from '../../dev/standIns/network';
 import { createTestSession } from '../../dev/testLogin';
-import type { TestAccount } from './accounts';
+import type { RecipeContent } from '../../src/types/recipe';
+import { createAccount, type TestAccount } from './accounts';
 import { API_URL, PREVIEW_URL } from './environment';
+import { uploadRecipe } from './recipes';
 
 const OWN_HOSTS = [API_URL, PREVIEW_URL].map((url) => new URL(url).host);
 
 interface Fixtures {
   /** Opens the app with storage of its own, signed in to `account` if one is given. */
   openDevice: (account?: TestAccount, options?: BrowserContextOptions) => Promise<Page>;
+  /** Creates an account with one recipe, and opens that recipe on a device. */
+  openRecipe: (content?: Partial<RecipeContent>) => Promise<{ page: Page; account: TestAccount }>;
 }
 
 /** A test also fails if the app throws an uncaught error or contacts another host. */
@@ -44,6 +48,16 @@ export const test = baseTest.extend<Fixtures>({
     expect(requestedUrls.filter(isThirdPartyUrl)).toEqual([]);
     expect(uncaughtErrors).toEqual([]);
   },
+
+  openRecipe: ({ openDevice }, provideFixture) =>
+    provideFixture(async ({ title = 'Pancakes', ...content } = {}) => {
+      const account = await createAccount();
+      await uploadRecipe(account, { title, ...content });
+      const page = await openDevice(account);
+      await page.getByRole('button', { name: title }).click();
+      await page.getByRole('heading', { name: title }).waitFor();
+      return { page, account };
+    }),
 });
 
 export async function setNetworkMode(page: Page, networkMode: NetworkMode): Promise<void> {

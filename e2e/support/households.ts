@@ -1,16 +1,13 @@
 import { readData } from '../../src/services/api/client';
-import type { ApiSchemas } from '../../src/types/api';
-import type { TestAccount } from './accounts';
+import { createAccount, type TestAccount } from './accounts';
 
-/** Creates the household "Maple Street". `owner` must have a paid tier. */
-export async function createHousehold(
-  owner: TestAccount,
-  ...members: TestAccount[]
-): Promise<ApiSchemas['HouseholdResponse']> {
-  let household = await readData(owner.api.POST('/household', { body: { name: 'Maple Street' } }));
-  const body = { inviteCode: household.inviteCode };
-  for (const member of members) {
-    household = await readData(member.api.POST('/household/join', { body }));
-  }
-  return household;
+/** Creates a household of a new paid owner and `member`, by default a new free user named Ben. */
+export async function createHousehold(member?: TestAccount) {
+  const owner = await createAccount({ tier: 'pro' });
+  member ??= await createAccount({ displayName: 'Ben' });
+  const { id, inviteCode } = await readData(
+    owner.api.POST('/household', { body: { name: 'Maple Street' } })
+  );
+  await readData(member.api.POST('/household/join', { body: { inviteCode } }));
+  return { owner, member, householdId: id };
 }

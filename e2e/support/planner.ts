@@ -1,15 +1,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { readData } from '../../src/services/api/client';
-import {
-  addCalendarDays,
-  formatDate,
-  getCalendarDate,
-  getWeekStart,
-} from '../../src/utils/calendarDates';
+import { addCalendarDays, formatDate } from '../../src/utils/calendarDates';
 import { createId } from '../../src/utils/ids';
 import type { TestAccount } from './accounts';
-import { uploadRecipe } from './recipes';
+import { fetchChanges, uploadRecipe } from './recipes';
 
+export const WEEK_START = '2026-01-05';
+export const FULL_DAY_TITLES = ['A', 'B', 'C', 'D', 'E', 'F'];
+export const LONG_PRESS_DURATION_MS = 600;
+
+/** Friday of `WEEK_START` in local time. It is in the past, so no new account's tier has expired. */
+const DEFAULT_DEVICE_TIME = new Date('2026-01-09T12:00');
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 /** Recipe titles by weekday. A day without dishes has no key. */
@@ -25,16 +26,15 @@ export async function uploadPlanEntries(
   await readData(account.api.POST('/plan-entries/batch', { body }));
 }
 
-/** Creates a recipe for each title, and plans it in the current week. */
+/** Creates a recipe for each title, and plans it in the week of `WEEK_START`. */
 export async function uploadWeek(
   account: TestAccount,
   week: WeekTitles,
   householdId: string | null = null
 ) {
-  const startDate = getWeekStart(getCalendarDate(new Date()));
   const entries = [];
   for (const [weekday, titles] of Object.entries(week)) {
-    const date = addCalendarDays(startDate, WEEKDAYS.indexOf(weekday));
+    const date = addCalendarDays(WEEK_START, WEEKDAYS.indexOf(weekday));
     for (const title of titles) {
       entries.push({ date, recipeId: await uploadRecipe(account, { title, householdId }) });
     }
@@ -43,9 +43,8 @@ export async function uploadWeek(
 }
 
 /** Returns the plan as the server has it. */
-export async function fetchWeek(account: TestAccount, scopeId = account.user.id) {
-  const params = { query: { scopeId, cursor: 0 } };
-  const { planEntries, recipes } = await readData(account.api.GET('/changes', { params }));
+export async function fetchWeek(account: TestAccount, scopeId?: string) {
+  const { planEntries, recipes } = await fetchChanges(account, scopeId);
   const week: WeekTitles = {};
   for (const { date, recipeId } of planEntries.sort(
     (first, second) => first.position - second.position
@@ -74,7 +73,9 @@ export function expectWeek(page: Page, expectedWeek: WeekTitles) {
   return expect.poll(() => readWeek(page)).toEqual(expectedWeek);
 }
 
-export async function openPlanner(page: Page) {
+/** Sets the device's clock, because the visible week and the scroll position depend on the date. */
+export async function openPlanner(page: Page, deviceTime = DEFAULT_DEVICE_TIME) {
+  await page.clock.setSystemTime(deviceTime);
   await page.getByRole('tab', { name: 'Planner' }).click();
   await expect(getDayRow(page, 'Monday')).toBeVisible();
   return page;
@@ -89,7 +90,11 @@ export function getDayRow(page: Page, dayName: string): Locator {
 }
 
 /** Presses `source`, waits `holdDurationMs`, and moves to `target` without releasing. */
-export async function dragOver(source: Locator, target: Locator, holdDurationMs = 600) {
+export async function dragOver(
+  source: Locator,
+  target: Locator,
+  holdDurationMs = LONG_PRESS_DURATION_MS
+) {
   const page = source.page();
   await source.hover();
   await page.mouse.down();

@@ -33,9 +33,11 @@ export async function uploadRecipe(
   return recipeId;
 }
 
-/** Returns the titles in the first page of the account's personal cookbook on the server. */
-export async function fetchRecipeTitles(account: TestAccount): Promise<string[]> {
-  const query = { scopeId: account.user.id, cursor: 0 };
-  const { recipes } = await readData(account.api.GET('/changes', { params: { query } }));
-  return recipes.map(({ title }) => title);
+/** Returns the first page of a scope's change feed. The default is the personal scope. */
+export function fetchChanges(account: TestAccount, scopeId = account.user.id) {
+  return readData(account.api.GET('/changes', { params: { query: { scopeId } } }));
+}
+
+export async function fetchRecipeTitles(account: TestAccount) {
+  return (await fetchChanges(account)).recipes.map(({ title }) => title);
 }

@@ -3,13 +3,13 @@ import { loadQuotaUsage } from '../../src/services/recipes/quotaUsage';
 import { loadSyncStatus } from '../../src/services/sync/syncStatus';
 import { createAccount } from '../support/accounts';
 import { createHousehold } from '../support/households';
-import { createCook, type CookAction, type History } from './simulatedCook';
 import { STABLE_CONNECTION, startDevice, type SimulatedDevice } from './simulatedDevice';
+import { createUser, type UserAction, type History } from './simulatedUser';
 
 const STEP_COUNT = 60;
 const HOUR_MS = 3_600_000;
 
-const ACTION_WEIGHTS: Record<CookAction, number> = {
+const ACTION_WEIGHTS: Record<UserAction, number> = {
   dictateRecipe: 2,
   editRecipe: 8,
   openForm: 3,
@@ -23,7 +23,7 @@ const stepArbitrary = fc.record({
   deviceIndex: fc.nat(2),
   action: fc.oneof(
     ...Object.entries(ACTION_WEIGHTS).map(([action, weight]) => ({
-      arbitrary: fc.constant(action as CookAction),
+      arbitrary: fc.constant(action as UserAction),
       weight,
     }))
   ),
@@ -44,9 +44,8 @@ const stepArbitrary = fc.record({
  * lets them all sync. Only the first `editorCount` devices write.
  */
 export async function runSimulation(seed: number, editorCount: number) {
-  const owner = await createAccount({ tier: 'pro' });
   const member = await createAccount({ tier: 'pro' });
-  const { id: householdId } = await createHousehold(owner, member);
+  const { owner, householdId } = await createHousehold(member);
   const devices = [
     await startDevice(owner.handle, 5 * HOUR_MS),
     await startDevice(owner.handle, 0),
@@ -54,19 +53,19 @@ export async function runSimulation(seed: number, editorCount: number) {
   ];
   const history: History = {
     savedTitles: [],
-    knowinglyReplacedTitles: [],
+    replacedTitles: [],
     dictationHandles: [],
   };
-  const cooks = devices
+  const users = devices
     .slice(0, editorCount)
-    .map((device) => createCook(device, householdId, history));
+    .map((device) => createUser(device, householdId, history));
 
-  await cooks[0].dictateRecipe(1);
+  await users[0].dictateRecipe(1);
   await syncDevices(devices);
   for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {
-    await cooks[step.deviceIndex]?.[step.action](step.choice);
+    await users[step.deviceIndex]?.[step.action](step.choice);
     if (step.connection) {
-      await devices[step.deviceIndex].syncOver(step.connection);
+      await devices[step.deviceIndex].syncWithConnection(step.connection);
     }
   }
   // The first round pushes every outbox, and the second pulls the result.
@@ -78,14 +77,14 @@ export async function runSimulation(seed: number, editorCount: number) {
 
 async function syncDevices(devices: SimulatedDevice[]) {
   for (const device of devices) {
-    await device.syncOver(STABLE_CONNECTION);
+    await device.syncWithConnection(STABLE_CONNECTION);
   }
 }
 
 /** Reads the final state of `device`, and the server's state through a new device, and closes both. */
 async function collectOutcome(device: SimulatedDevice) {
   const newDevice = await startDevice(device.handle, 0);
-  await newDevice.syncOver(STABLE_CONNECTION);
+  await newDevice.syncWithConnection(STABLE_CONNECTION);
   const { database } = device.getSession();
   const outcome = {
     handle: device.handle,

@@ -1,11 +1,11 @@
 import { createNodeSessionManager } from '../../dev/standIns/nodeSession';
 import { createTestSession } from '../../dev/testLogin';
 import { listNotices } from '../../src/services/database/noticeRepository';
-import { queryJsonRows } from '../../src/services/database/recordRepository';
+import { queryJsonRows } from '../../src/services/database/queries';
 import type { Recipe } from '../../src/types/recipe';
 import { API_URL } from '../support/environment';
 
-export interface Connection {
+interface Connection {
   /** The number of requests that reach the server before the connection drops. */
   requestLimit: number;
   losesLastResponse: boolean;
@@ -16,7 +16,7 @@ export interface Connection {
 export const STABLE_CONNECTION: Connection = { requestLimit: Infinity, losesLastResponse: false };
 const NO_CONNECTION: Connection = { requestLimit: 0, losesLastResponse: false };
 
-/** Starts a device that runs the app's sync code, and is offline except during `syncOver`. */
+/** Starts a device that runs the app's sync code, and is offline except during `syncWithConnection`. */
 export async function startDevice(handle: string, clockSkewMs: number) {
   let connection = NO_CONNECTION;
 
@@ -53,7 +53,7 @@ export async function startDevice(handle: string, clockSkewMs: number) {
       queryJsonRows<Recipe>(getSession().database, 'SELECT data FROM recipes ORDER BY row_id'),
     listNotices: () => listNotices(getSession().database),
 
-    async syncOver(nextConnection: Connection) {
+    async syncWithConnection(nextConnection: Connection) {
       // The sync that the last write started must fail first, or it would share the connection.
       await getSession().sync.syncRecords();
       connection = nextConnection;

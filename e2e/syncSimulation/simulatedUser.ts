@@ -9,17 +9,17 @@ import { restoreNotice } from '../../src/services/recipes/recipeRecovery';
 import type { Recipe } from '../../src/types/recipe';
 import type { SimulatedDevice } from './simulatedDevice';
 
-/** What the cooks did. A unique title identifies each saved version. */
+/** The users' writes. A unique title identifies each saved version. */
 export interface History {
   savedTitles: string[];
-  /** The versions that a cook had on screen when they edited, deleted or replaced them. */
-  knowinglyReplacedTitles: string[];
-  /** The cook's handle, once for each dictation. */
+  /** The versions that a user had on screen when they edited, deleted or replaced them. */
+  replacedTitles: string[];
+  /** The user's handle, once for each dictation. */
   dictationHandles: string[];
 }
 
-/** Returns the writes that a cook can make on `device`. `choice` selects the recipe or the scope. */
-export function createCook(device: SimulatedDevice, householdId: string, history: History) {
+/** Returns the writes that a user can make on `device`. `choice` selects the recipe or the scope. */
+export function createUser(device: SimulatedDevice, householdId: string, history: History) {
   let recipeInForm: Recipe | undefined;
   let lastDeletion: (RecipeDeletion & { title: string }) | undefined;
 
@@ -37,7 +37,7 @@ export function createCook(device: SimulatedDevice, householdId: string, history
   /** The form covers the screen, so every other write calls this first. */
   async function saveForm() {
     if (recipeInForm) {
-      history.knowinglyReplacedTitles.push(recipeInForm.title);
+      history.replacedTitles.push(recipeInForm.title);
       const update = { baseRecipe: recipeInForm, content: buildVersion() };
       recipeInForm = undefined;
       await updateRecipe(device.getSession(), update);
@@ -71,7 +71,7 @@ export function createCook(device: SimulatedDevice, householdId: string, history
       await saveForm();
       const recipe = await selectRecipe(choice);
       if (recipe) {
-        history.knowinglyReplacedTitles.push(recipe.title);
+        history.replacedTitles.push(recipe.title);
         lastDeletion = {
           ...(await deleteRecipe(device.getSession(), recipe)),
           title: recipe.title,
@@ -82,8 +82,8 @@ export function createCook(device: SimulatedDevice, householdId: string, history
     async undoDeletion() {
       await saveForm();
       if (lastDeletion) {
-        const { knowinglyReplacedTitles } = history;
-        knowinglyReplacedTitles.splice(knowinglyReplacedTitles.indexOf(lastDeletion.title), 1);
+        const { replacedTitles } = history;
+        replacedTitles.splice(replacedTitles.indexOf(lastDeletion.title), 1);
         await lastDeletion.undoDeletion();
         lastDeletion = undefined;
       }
@@ -95,7 +95,7 @@ export function createCook(device: SimulatedDevice, householdId: string, history
       if (notice) {
         const recipes = await device.listRecipes();
         const replacedRecipes = recipes.filter((recipe) => recipe.id === notice.recipe.id);
-        history.knowinglyReplacedTitles.push(...replacedRecipes.map((recipe) => recipe.title));
+        history.replacedTitles.push(...replacedRecipes.map((recipe) => recipe.title));
         const { sync } = device.getSession();
         await sync.commitChanges((transaction) => restoreNotice(transaction, notice));
       }
@@ -109,4 +109,4 @@ export function createCook(device: SimulatedDevice, householdId: string, history
   };
 }
 
-export type CookAction = keyof ReturnType<typeof createCook>;
+export type UserAction = keyof ReturnType<typeof createUser>;
