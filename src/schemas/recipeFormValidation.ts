@@ -95,7 +95,7 @@ function createIngredientRowSchema(language: string): z.ZodType<IngredientRow, I
 function getQuantityError(row: IngredientRow, language: string): string | null {
   if (row.quantityText === '' || row.quantityText === row.initial.quantityText) return null;
   const { quantity } = getRowIngredient(row, language);
-  if (!quantity) return 'Enter a quantity like 2, 1.5, 3/4 or 2-3.';
+  if (!quantity) return 'Enter a quantity like 2, 2-3, 1.5 or 3/4.';
   if (quantity > LIMITS.quantity) {
     return `Enter a quantity up to ${LIMITS.quantity.toLocaleString('en')}.`;
   }

@@ -10,3 +10,4 @@ export {
 export { createThemedStyles, useColors, useTints } from './useColors';
 export { useFontsReady } from './useFontsReady';
 export { useIsLargeText } from './useIsLargeText';
+export { useIsShortWindow } from './useIsShortWindow';

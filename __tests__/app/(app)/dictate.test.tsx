@@ -68,9 +68,18 @@ it('deletes the draft after a confirmed Discard', async () => {
   expect(await listDraftSummaries(database)).toEqual([]);
 });
 
-it('stays open if nothing was heard', async () => {
+it('keeps recording after a double tap on the record button', async () => {
   await renderDictate();
-  await recordWords(0);
+
+  await pressButton('Start recording');
+  await pressButton('Stop and review');
+
+  expect(screen.getByText('Listening')).toBeOnTheScreen();
+});
+
+it('stays open if nothing was heard', async () => {
+  await renderDictate({ transcript: '' });
+  await recordWords(5);
 
   await pressButton('Stop and review');
 
@@ -85,7 +94,7 @@ it('does not open Review if the user closes Dictate while the recognizer finishe
     const { stop } = startSession(options);
     return { stop: () => new Promise((resolve) => setTimeout(resolve, 1000)).then(stop) };
   });
-  await recordWords(3);
+  await recordWords(5);
 
   await pressButton('Stop and review');
   await pressButton('Close');

@@ -1,11 +1,14 @@
 import { render, screen } from '@testing-library/react-native';
 import { Screen, Text } from '../../../src/components/ui';
 
-it('sets the fraction of a mixed number in the system font', () => {
-  render(<Text>1½ cups</Text>);
+it.each([
+  ['½', '1½ cups'],
+  ['1 1/2', '1 1/2 cups'],
+])('sets "%s" of "%s" in the system font', (fraction, text) => {
+  render(<Text>{text}</Text>);
 
-  expect(screen.getByText('1½ cups')).toContainElement(screen.getByText('½'));
-  expect(screen.getByText('½')).toHaveStyle({ fontFamily: 'System' });
+  expect(screen.getByText(text)).toContainElement(screen.getByText(fraction));
+  expect(screen.getByText(fraction)).toHaveStyle({ fontFamily: 'System' });
 });
 
 it.each([

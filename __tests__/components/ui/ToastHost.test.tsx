@@ -1,13 +1,21 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { router, Stack } from 'expo-router';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ToastHost } from '../../../src/components/ui/ToastHost';
 import { showToast } from '../../../src/utils/toast';
-
-jest.useFakeTimers();
 
 const undoAction = { label: 'Undo', onPress: jest.fn() };
 
 async function renderToast(options) {
-  render(<ToastHost />);
+  renderRouter({
+    _layout: () => (
+      <>
+        <Stack />
+        <ToastHost />
+      </>
+    ),
+    index: () => null,
+    menu: () => null,
+  });
   await act(async () => showToast('Recipe deleted', options));
 }
 
@@ -37,6 +45,18 @@ it.each([
   await renderToast(options);
 
   act(() => jest.advanceTimersByTime(5000));
+
+  expect(screen.queryAllByText('Recipe deleted')).toHaveLength(expectedCount);
+});
+
+it.each([
+  ['keeps a new toast', 0, 1],
+  ['hides an old toast', 3000, 0],
+])('%s on navigation', async (_behavior, ageMs, expectedCount) => {
+  await renderToast({ action: undoAction });
+  act(() => jest.advanceTimersByTime(ageMs));
+
+  act(() => router.navigate('/menu'));
 
   expect(screen.queryAllByText('Recipe deleted')).toHaveLength(expectedCount);
 });

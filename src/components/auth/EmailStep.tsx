@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRequestSignInCode } from '../../hooks/account/useSignIn';
 import { emailSchema } from '../../schemas/account';
 import { useSessionStore } from '../../stores/sessionStore';
-import { spacing } from '../../theme';
+import { spacing, useIsShortWindow } from '../../theme';
 import { LegalLinks } from '../legal/LegalLinks';
 import { Screen, SingleFieldForm, Text, Wordmark } from '../ui';
 import { AppleButton } from './AppleButton';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
 import { WelcomeIllustration } from './WelcomeIllustration';
-
-/** In a shorter window the illustration would push the sign-in buttons off the screen. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
 
 interface EmailStepProps {
   defaultEmail: string;
@@ -19,7 +16,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps): ReactElement {
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const hasSessionExpired = useSessionStore((state) => state.status === 'expired');
   const { mutateAsync: requestCode } = useRequestSignInCode();
 
@@ -32,9 +29,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps): ReactEl
     <Screen contentStyle={styles.content}>
       <View style={styles.introduction}>
         <Wordmark height={64} />
-        {!hasSessionExpired && windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
-          <WelcomeIllustration />
-        )}
+        {!hasSessionExpired && !isShortWindow && <WelcomeIllustration />}
         <View style={styles.tagline}>
           <Text variant="title" align="center">
             Tell it a recipe.{'\n'}It writes the card.

@@ -4,7 +4,7 @@ import { getBillingErrorMessage, useOffer, type Offer } from '../../hooks/billin
 import { useTier } from '../../hooks/billing/useEntitlements';
 import { useTierStatus } from '../../hooks/billing/useTierStatus';
 import { BillingError } from '../../services/device/billing';
-import { spacing } from '../../theme';
+import { spacing, useIsShortWindow } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { navigateBack } from '../../utils/navigation';
 import type { PaywallReason } from '../../utils/paywall';
@@ -33,6 +33,8 @@ export function PaywallScreen({ reason }: { reason?: PaywallReason }): ReactElem
   const offerQuery = useOffer();
   const { error } = offerQuery;
   const isUnavailable = error instanceof BillingError && error.reason === 'unavailable';
+  const benefitList = (!error || isUnavailable) && <BenefitList />;
+  const isShortWindow = useIsShortWindow();
 
   function renderOffer(offer: Offer): ReactElement {
     if (tier === 'free' || (tier === 'trial' && initialTier === 'trial')) {
@@ -42,7 +44,7 @@ export function PaywallScreen({ reason }: { reason?: PaywallReason }): ReactElem
       <>
         <Banner
           icon="checkmark-circle-outline"
-          title="You have all of this"
+          title="You have everything in Pro"
           message={CONFIRMATIONS_BY_TIER[tier]}
         />
         <Button label="Done" onPress={navigateBack} />
@@ -64,7 +66,7 @@ export function PaywallScreen({ reason }: { reason?: PaywallReason }): ReactElem
         {detail && <Badge label={`${name} · ${detail}`} tone="warning" />}
       </View>
       {reason === 'dictationLimit' && <TypeInsteadButton />}
-      {(!error || isUnavailable) && <BenefitList />}
+      {!isShortWindow && benefitList}
       {isUnavailable ? (
         <Banner
           title={getBillingErrorMessage(error)}
@@ -75,6 +77,7 @@ export function PaywallScreen({ reason }: { reason?: PaywallReason }): ReactElem
           {renderOffer}
         </QueryContent>
       )}
+      {isShortWindow && benefitList}
       <LegalLinks />
     </Screen>
   );

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useHasElapsed } from '../../hooks/ui/useHasElapsed';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useScreenWakeLock } from '../../hooks/ui/useScreenWakeLock';
 import { updateCookingProgress, useCookingProgress } from '../../stores/cookingProgressStore';
-import { DOUBLE_TAP_INTERVAL_MS, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import type { Recipe } from '../../types/recipe';
 import { playHaptic } from '../../utils/haptics';
 import { navigateBack } from '../../utils/navigation';
-import { Button, EmptyState, Header, Screen } from '../ui';
+import { hideToast } from '../../utils/toast';
+import { Button, DoubleTapGuard, EmptyState, Header, Screen } from '../ui';
 import { CookModeHeader } from './CookModeHeader';
 import { CookModeStep } from './CookModeStep';
 import { resetProgressWithUndo } from './resetProgressWithUndo';
@@ -18,9 +18,9 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
   const { stepIndex } = progress;
   const step = recipe.steps[stepIndex];
   const isLastStep = stepIndex === recipe.steps.length - 1;
-  // Next has the position of "Start cooking", so a double tap on that would skip a step.
-  const isFooterEnabled = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
   useScreenWakeLock();
+  // The Undo of an earlier Finish would overwrite the new progress.
+  useEffect(() => hideToast(), []);
 
   function changeStep(indexOffset: number): void {
     const nextStep = recipe.steps[stepIndex + indexOffset];
@@ -50,8 +50,9 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
     );
   }
 
+  // Next has the position of "Start cooking", so a double tap on that would skip a step.
   const footer = (
-    <View style={[styles.footer, !isFooterEnabled && styles.disabledFooter]}>
+    <DoubleTapGuard style={styles.footer}>
       <Button
         label="Previous"
         variant="secondary"
@@ -64,7 +65,7 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
       ) : (
         <Button label="Next" onPress={() => changeStep(1)} style={styles.button} />
       )}
-    </View>
+    </DoubleTapGuard>
   );
 
   return (
@@ -82,6 +83,5 @@ export function CookModeScreen({ recipe }: { recipe: Recipe }): ReactElement {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: spacing.sm },
-  disabledFooter: { pointerEvents: 'none' },
   button: { flex: 1, minHeight: 64 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Dictation } from '../../hooks/dictation/useDictation';
 import { MAX_FONT_SCALE, spacing } from '../../theme';
-import { IconButton, Text, type IconName } from '../ui';
+import { DoubleTapGuard, IconButton, Text, type IconName } from '../ui';
 import { RecordButton } from './RecordButton';
 
 interface DictationControlsProps {
@@ -51,14 +51,16 @@ export function DictationControls({
   return (
     <View style={styles.controls}>
       <View style={styles.side}>{leftAction && <SideButton {...leftAction} />}</View>
-      <RecordButton
-        label={isRecording ? 'Stop and review' : startLabel}
-        size={Math.min(MAX_RECORD_BUTTON_SIZE, windowHeight / 8)}
-        isRecording={isRecording}
-        isDisabled={!isRecording && !canRecord}
-        volume={volume}
-        onPress={isRecording ? onReview : startRecording}
-      />
+      <DoubleTapGuard isActive={isRecording}>
+        <RecordButton
+          label={isRecording ? 'Stop and review' : startLabel}
+          size={Math.min(MAX_RECORD_BUTTON_SIZE, windowHeight / 8)}
+          isRecording={isRecording}
+          isDisabled={!isRecording && !canRecord}
+          volume={volume}
+          onPress={isRecording ? onReview : startRecording}
+        />
+      </DoubleTapGuard>
       <View style={styles.side}>
         <SideButton {...rightAction} />
       </View>

@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Dictation } from '../../hooks/dictation/useDictation';
-import { createThemedStyles, MAX_FONT_SCALE, spacing, textStyles } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  spacing,
+  textStyles,
+  useIsShortWindow,
+} from '../../theme';
 import { Icon, Text } from '../ui';
 import { AutoScrollView } from './AutoScrollView';
 
 export function LiveTranscriptPanel({ dictation }: { dictation: Dictation }): ReactElement {
   const styles = useStyles();
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { isRecording, text, interimOffset } = dictation;
   const statusColor = isRecording ? 'accent' : 'secondary';
 
@@ -19,9 +25,7 @@ export function LiveTranscriptPanel({ dictation }: { dictation: Dictation }): Re
           {isRecording ? 'Listening' : 'Paused'}
         </Text>
       </View>
-      <AutoScrollView
-        style={windowHeight < COMPACT_WINDOW_HEIGHT ? styles.twoLines : styles.fourLines}
-      >
+      <AutoScrollView style={isShortWindow ? styles.twoLines : styles.fourLines}>
         <Text testID="live-transcript">
           {text.slice(0, interimOffset)}
           <Text color="secondary">{text.slice(interimOffset)}</Text>
@@ -30,8 +34,6 @@ export function LiveTranscriptPanel({ dictation }: { dictation: Dictation }): Re
     </View>
   );
 }
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({

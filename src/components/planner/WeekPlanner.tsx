@@ -102,6 +102,8 @@ export function WeekPlanner({ isEditable }: { isEditable: boolean }): ReactEleme
           <DishListSkeleton style={styles.skeleton} />
         ) : (
           <DayList
+            // Remounting resets the scroll offset, which reveals the read-only banner.
+            key={String(isEditable)}
             ref={dayListRef}
             days={days}
             header={renderListHeader()}

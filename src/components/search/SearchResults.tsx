@@ -19,7 +19,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         <EmptyState
           drawing="search"
           title="What are you hungry for?"
-          message="Search by title, by ingredient, or by anything you said while dictating."
+          message="Search by title, ingredient or tag, or by anything you said while dictating."
         />
       );
     }

@@ -13,7 +13,7 @@ import {
 /** The upper bound of the system font scale for every `Text` in a subtree. */
 export const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE.default);
 
-const FRACTION_PATTERN = /([¼½¾])/;
+const FRACTION_PATTERN = /([¼½¾]|\d{1,3} \d\/\d+)/;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -43,7 +43,7 @@ export function Text({
   );
 }
 
-/** Sets ¼, ½ and ¾ in the system font: Shanti's are so large that "1½" looks like "11/2". */
+/** Sets fractions in the system font: in Shanti, both "1½" and "1 1/2" look like "11/2". */
 function styleFractions(node: ReactNode): ReactNode {
   if (Array.isArray(node)) return Children.map(node, styleFractions);
   if (typeof node !== 'string' || !FRACTION_PATTERN.test(node)) return node;

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createThemedStyles, MAX_FONT_SCALE, radius, spacing } from '../../theme';
-import type { ToastOptions } from '../../utils/toast';
+import { hideToast, type ToastOptions } from '../../utils/toast';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { MaxFontScaleContext, Text } from './Text';
@@ -14,12 +15,26 @@ const TOAST_CONFIG: ToastConfig = {
   error: (params) => <ToastContent icon="alert-circle" {...params} />,
 };
 
+/** A newer toast reports the action that navigated, so it stays on the next screen. */
+const STALE_TOAST_AGE_MS = 2000;
+
 /** Displays the toasts of `showToast`. Render it once, after the root layout's other children. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+  const shownAtRef = useRef(Infinity);
+
+  useEffect(() => {
+    if (Date.now() - shownAtRef.current > STALE_TOAST_AGE_MS) hideToast();
+  }, [pathname]);
+
   return (
     <MaxFontScaleContext value={MAX_FONT_SCALE.compact}>
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={insets.top + spacing.xs}
+        onShow={() => (shownAtRef.current = Date.now())}
+      />
     </MaxFontScaleContext>
   );
 }

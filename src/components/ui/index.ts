@@ -10,6 +10,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { EMPTY_STATE_DRAWINGS } from './emptyStateDrawings';
 export { ErrorState } from './ErrorState';

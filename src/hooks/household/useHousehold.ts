@@ -27,6 +27,8 @@ export interface LeaveOptions {
 /** Resolves to the user's household afterwards, or to null if they no longer have one. */
 type HouseholdMutation<Variables = void> = UseMutationResult<Household | null, Error, Variables>;
 
+export const HOUSEHOLD_MUTATION_KEY = ['household'];
+
 export function useHousehold(): UseQueryResult<Household | null> {
   return useApiQuery(
     ['household'],
@@ -108,6 +110,7 @@ function useHouseholdMutation<Variables>(
   const sessionManager = useSessionManager();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: HOUSEHOLD_MUTATION_KEY,
     mutationFn: (variables) => changeHousehold(session, variables),
     async onSuccess(household) {
       queryClient.setQueryData(getApiQueryKey('household'), household);

@@ -1,3 +1,5 @@
+import { ApiError } from '../../services/api/apiError';
+import { listDayEntries } from '../../services/database/planRepository';
 import {
   listRecipesToCopy,
   shareEntries,
@@ -8,6 +10,7 @@ import type { PlanChanges, PlanContext } from '../../services/plans/planChanges'
 import type { CalendarDate, PlanEntryWithRecipe } from '../../types/plan';
 import { formatDate } from '../../utils/calendarDates';
 import { playHaptic } from '../../utils/haptics';
+import { isDayFull } from '../../utils/planDays';
 import { showToast } from '../../utils/toast';
 import { showErrorToast } from '../ui/showErrorToast';
 import { useServices } from '../useServices';
@@ -54,6 +57,10 @@ export function usePlanActions(householdId: string | null): PlanActions {
 
   return {
     addEntry: withErrorToast(async (recipe, date) => {
+      // The transaction checks this too, but only after the user has confirmed a copy.
+      if (isDayFull(await listDayEntries(database, householdId, date))) {
+        throw new ApiError('day_full', `Date ${date} has reached its entry limit.`);
+      }
       if (await confirmCopies([recipe])) {
         showUndoToast(
           `Added to ${formatDate(date, 'weekday')}`,

@@ -3,6 +3,7 @@ import { saveSetting } from '../../../../src/services/database/settingsRepositor
 import { createRecipe, updateRecipe } from '../../../../src/services/recipes/recipeActions';
 import { selectCookbookScope } from '../../../../src/stores/cookbookScopeStore';
 import {
+  buildChangePage,
   buildHouseholdSummary,
   buildRecipe,
   buildRecipeContent,
@@ -109,6 +110,17 @@ describe('the household switch', () => {
 
     expect(screen.getByText('Chili')).toBeOnTheScreen();
     expect(screen.queryByText('Pancakes')).toBeNull();
+  });
+
+  it('is removed with a notice when the owner ends the membership', async () => {
+    const household = buildHouseholdSummary({ name: 'Flat 4' });
+    const { api, services } = await renderApp({ household });
+    api.stub('get', '/changes', buildChangePage({ household: null }));
+
+    services.changeSocket.emitChanged();
+    await flushAsyncWork();
+
+    expect(screen.getByText('You’re no longer in Flat 4')).toBeOnTheScreen();
   });
 
   it('falls back to the personal cookbook after the membership ends', async () => {

@@ -300,6 +300,18 @@ describe('in a household', () => {
     await pressButton(/Share to household/);
   }
 
+  it('rejects a private recipe for a full day without asking to copy it', async () => {
+    const fullMonday = buildFullDay({ recipeId: pie.id, householdId: household.id });
+    const { services } = await renderPlanner({ household }, fullMonday);
+    await pressButton('Add dishes');
+    await pressButton(/^Monday/);
+
+    await pressButton('Add Soup to Monday');
+
+    expect(screen.getByText('That day already has 6 dishes.')).toBeOnTheScreen();
+    expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  });
+
   it('names a shared dish that did not fit', async () => {
     const fullMonday = buildFullDay({ recipeId: pie.id, householdId: household.id });
     await renderPlanner({ household }, [mondaySoup, ...fullMonday]);

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { loadDraft, saveDraft } from '../../../../src/services/database/draftRepository';
 import { loadRecipe } from '../../../../src/services/database/recipeRepository';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../../src/theme';
 import { buildDraft } from '../../../support/draftFactories';
 import { buildHouseholdSummary, TEST_HOUSEHOLD_ID } from '../../../support/factories';
 import { pressButton, pressElement, typeText } from '../../../support/interactions';
@@ -125,7 +126,7 @@ it('keeps the user’s changes when "Say more" adds a step', async () => {
 
   await pressButton('Say more');
   await screen.findByText('Listening');
-  act(() => jest.advanceTimersByTime(200));
+  act(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
   await pressButton('Stop and review');
 
   expect(await screen.findByRole('button', { name: 'Step 3: Serve warm.' })).toBeOnTheScreen();

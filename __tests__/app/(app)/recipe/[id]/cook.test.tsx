@@ -139,6 +139,15 @@ it('returns to the last step when Finish is undone', async () => {
   expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
 });
 
+it('hides the Undo of Finish when cooking restarts', async () => {
+  await renderCookMode({ stepIndex: 2 });
+  await pressButton('Finish');
+
+  await pressButton('Start cooking');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('returns to the step when Start over is undone', async () => {
   await renderCookMode({ stepIndex: 2 });
   await pressButton('Start over');
