@@ -78,8 +78,9 @@ it('keeps recording after a double tap on the record button', async () => {
 });
 
 it('stays open if nothing was heard', async () => {
-  await renderDictate({ transcript: '' });
-  await recordWords(5);
+  await renderDictate({ wordIntervalMs: 60_000 });
+  await pressButton('Start recording');
+  act(() => jest.advanceTimersByTime(1000));
 
   await pressButton('Stop and review');
 
