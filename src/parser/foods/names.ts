@@ -33,8 +33,13 @@ function continuesName(
   if (terms.getTerm(index).key === key) return false;
   const isSameGroup = terms.getTerm(index).groups.some((group) => groups.includes(group));
   if (syntax.headPosition === 'first') {
-    return tags.variety || (previous.hypernym && !tags.seasoning && (hasAmount || isSameGroup));
+    return (
+      tags.variety ||
+      (previous.hypernym && !tags.seasoning && (isSameGroup || (hasAmount && !previous.plural)))
+    );
   }
+  // In "three avocados juice of two limes", the extract starts the next item.
+  if (tags.extract && terms.getTags(index + 1).of && terms.getTags(index + 2).amount) return false;
   if (tags.foodPart || tags.extract || previous.variety || (tags.hypernym && isSameGroup))
     return true;
   return (

@@ -44,6 +44,8 @@ const GRAMMAR_TAGS = {
   correction: false,
   /** A `correction` that can also introduce a forgotten food: sorry, wait. */
   hesitation: false,
+  /** Withdraws the earlier mention of the food after it: scratch. */
+  removalCue: false,
   /** Adds something out of order: I forgot. */
   reminder: false,
   /** Marks an anecdote: grandma, years, dollars. */

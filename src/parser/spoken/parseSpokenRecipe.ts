@@ -10,6 +10,7 @@ import { selectCandidates } from './candidates';
 import { findClauses } from './clauses';
 import { applyCorrections } from './corrections';
 import { removeFillers } from './fillers';
+import { applyFoodEdits } from './foodEdits';
 import { collectIngredients } from './ingredients';
 import { resolveListGaps } from './listGaps';
 import { extractMetadata } from './metadata';
@@ -20,8 +21,9 @@ import { findUnusedSpans, removeOpening } from './unusedText';
 /** Parses running text, with or without punctuation. */
 export function parseSpokenRecipe(text: string, lexicon: Lexicon): RecipeDraft {
   const { syntax } = lexicon;
-  const fluentTerms = applyCorrections(removeFillers(readTerms(text, lexicon)), lexicon);
-  const { metadata, terms } = extractMetadata(fluentTerms);
+  const fluentTerms = removeFillers(readTerms(text, lexicon));
+  const correctedTerms = applyCorrections(applyFoodEdits(fluentTerms), lexicon);
+  const { metadata, terms } = extractMetadata(correctedTerms);
   const title = findTitle(terms, syntax);
   const titleTerms = terms.slice(title.from, title.to);
   const { remainder, unusedSpans } = removeOpening(terms, title.announcement);

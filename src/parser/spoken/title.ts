@@ -16,7 +16,7 @@ interface Title extends TermRange {
   announcement: TermRange;
 }
 
-/** The dish is named within this many terms of the start, or of the end. */
+/** Without a naming cue, the dish is named within this many terms of the start, or of the end. */
 const MAX_OPENING_LENGTH = 48;
 const MAX_CLOSING_LENGTH = 24;
 /** No phrase in the method replaces a listed dish or food that has this weight. */
@@ -62,12 +62,17 @@ function isPersonName(terms: TermList, index: number, syntax: Syntax): boolean {
   return followsRelative && term.tags.unknown && isCapitalized(term);
 }
 
+function followsNamingCue(terms: TermList, index: number): boolean {
+  return terms.getTags(index - 1).namingCue || terms.getTags(index - 2).namingCue;
+}
+
 function listCandidates(terms: TermList, syntax: Syntax): TitleCandidate[] {
   const candidates: TitleCandidate[] = [];
   let position: Position = 'first';
   let phraseTo = 0;
   terms.items.forEach((term, index) => {
-    const isInScope = index >= phraseTo && (index < MAX_OPENING_LENGTH || position === 'closing');
+    const isNearEdge = index < MAX_OPENING_LENGTH || position === 'closing';
+    const isInScope = index >= phraseTo && (isNearEdge || followsNamingCue(terms, index));
     if (isInScope && isTitleWord(term.tags) && !isPersonName(terms, index, syntax)) {
       const { from, to } = findTitlePhrase(terms, index, syntax);
       candidates.push({ from, to, position });

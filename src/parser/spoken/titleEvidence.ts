@@ -1,6 +1,6 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isConnective, isDeterminer, isEdible } from '../terms/predicates';
+import { isConnective, isDeterminer, isEdible, isPause } from '../terms/predicates';
 import { isCapitalized, type Term, type TermRange } from '../terms/term';
 import type { TermList } from '../terms/termList';
 import { isTitleWord } from './titlePhrases';
@@ -38,45 +38,59 @@ interface Context {
   syntax: Syntax;
 }
 
-const KIND_WEIGHTS = { dish: 4, food: 1, unlisted: -2 };
-const POSITION_WEIGHTS = { first: 5, opening: 2, afterVerb: 0, body: -6, closing: -3 };
+const KIND_WEIGHTS = { dish: 3, food: 0, unlisted: -2 };
+const POSITION_WEIGHTS = { first: 3, opening: 1, afterVerb: 1, body: -7, closing: -2 };
 
 /** Each rule adds its weight if it applies. The example shows the phrase in brackets. */
 const EVIDENCE_RULES: [weight: number, appliesTo: (context: Context) => boolean][] = [
   // "we call them [singing hinnies]"
   [11, ({ lead, previous }) => lead.namingCue || previous.namingCue],
   // "today I'm making [githeri]"
-  [5, ({ isCued }) => isCued],
+  [4, ({ isCued }) => isCued],
   // "[githeri] is easy"
   [2, ({ nextContent }) => nextContent.titleCue],
   // "[githeri] for four people"
   [4, ({ nextContent }) => nextContent.metadata],
+  // "[githeri], you need maize", "[githeri] for the weekend"
+  [4, ({ nextContent }) => nextContent.listCue || nextContent.for],
+  // "…and that is [githeri]"
+  [2, ({ isLate, lead }) => isLate && lead.common && lead.titleCue],
   // "…and you have [githeri] for four"
-  [5, ({ isLate, next }) => isLate && next.metadata],
+  [4, ({ isLate, next }) => isLate && next.metadata],
   // "It serves two. [Githeri]."
   [3, ({ lead, next }) => lead.punctuation && next.sentenceEnd],
   // "the [githeri]"
-  [3, ({ previous }) => previous.definite],
+  [2, ({ previous }) => previous.definite],
   // "okay, [githeri]"
-  [3, ({ lead }) => lead.punctuation || lead.discourse],
+  [2, ({ lead }) => lead.punctuation || lead.discourse],
   // "[risotto]", unlike "[sauce]", which can also be an ingredient
-  [1, ({ words }) => words.some(({ tags }) => isOnlyDish(tags))],
+  [2, ({ words }) => words.some(({ tags }) => isOnlyDish(tags))],
   // "[sol kadhi]"
   [4, ({ words }) => words.length > 1],
   // "…and the [cuñapés] are ready"
-  [6, ({ isLate, previous, lead, next }) => isLate && previous.definite && isSubject(lead, next)],
+  [7, ({ isLate, previous, lead, next }) => isLate && previous.definite && isSubject(lead, next)],
   // "…then the [onions]"
-  [-4, ({ isLate, kind }) => isLate && kind === 'food'],
+  [-3, ({ isLate, kind }) => isLate && kind === 'food'],
   // "…until the [sauce] thickens"
-  [-6, ({ isLate, words }) => isLate && !words.some(isDistinctive)],
+  [-7, ({ isLate, words }) => isLate && !words.some(isDistinctive)],
   // "two cups of [masa]", "[masa], two cups."
-  [-6, ({ hasAmountBefore, hasAmountAfter }) => hasAmountBefore || hasAmountAfter],
+  [-8, ({ hasAmountBefore, hasAmountAfter }) => hasAmountBefore || hasAmountAfter],
+  // "a [small pumpkin]"
+  [-4, ({ previous, kind }) => previous.amount && kind !== 'dish'],
+  // "it is a [stew]"
+  [-2, ({ previous }) => previous.indefinite],
+  // "[Jonas], it is all in the fridge"
+  [-1, ({ kind, lead, next }) => kind === 'unlisted' && lead.punctuation && isPause(next)],
+  // "[stuck in traffic]"
+  [-4, ({ kind, words }) => kind === 'unlisted' && words.some(({ tags }) => tags.preposition)],
+  // "[Monday meal plan]"
+  [-5, ({ kind, words }) => kind === 'unlisted' && words.some(({ tags }) => tags.nonFood)],
   // "rinse the [masa]", "you need [masa]"
   [-2, ({ lead }) => lead.listCue || (lead.verb && !lead.titleCue)],
   // "on the [porch]"
-  [-1, ({ lead, isCued }) => lead.preposition && !lead.for && !lead.negation && !isCued],
+  [-2, ({ lead, isCued }) => lead.preposition && !lead.for && !lead.negation && !isCued],
   // "we [adore]"
-  [-5, ({ previous }) => previous.subject || (previous.preverb && !previous.definite)],
+  [-6, ({ previous }) => previous.subject || (previous.preverb && !previous.definite)],
   // "it is hot in [Delhi]"
   [-5, isProperName],
   // "[heuer]" is no German noun.

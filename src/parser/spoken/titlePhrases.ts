@@ -63,11 +63,11 @@ function findPhraseParts(terms: TermList, from: number, syntax: Syntax): TermRan
 /** Whether `part` says where, when or whence, rather than what the dish is: "in the hostel". */
 function isCircumstance(terms: TermList, part: TermRange, previous: TermRange): boolean {
   const link = terms.getTags(previous.to);
+  const isKind =
+    link.of || link.kindLink || link.quantifier || link.rangeLink || link.with || link.and;
   if (terms.hasTerm(part, (tags) => isEdible(tags) || tags.dish || tags.product)) return false;
   if (link.into && part.from > previous.to + 1) return true;
   if (terms.getTerm(part.to).text === '.' && !terms.getTags(part.from).nonFood) return false;
-  const isKind =
-    link.of || link.kindLink || link.quantifier || link.rangeLink || link.with || link.and;
   const followsFood = terms.hasTerm(previous, (tags) => isNoun(tags) || isAdjective(tags));
   const isSecondQualifier = !followsFood && terms.getTags(previous.from - 1).preposition;
   return !isKind || (isSecondQualifier && !isCapitalized(terms.getTerm(part.from)));

@@ -47,8 +47,9 @@ function findComponents(tokens: Token[], index: number, lexicon: Lexicon): strin
   const precedesDigits = tokens.at(index + 1)?.kind === 'digits';
   const isUnspaced = (followsDigits || precedesDigits) && UNSPACED_SCRIPT.test(word);
   const canBeNumber = lexicon.syntax.hasCompoundNumbers && word.length <= MAX_COMPOUND_LENGTH;
-  if (!(isUnspaced || canBeNumber) || lexicon.words.findPhrases(word)) return null;
-  if (!isUnspaced) return splitNumberWord(word, lexicon);
+  const numberWords = canBeNumber && splitNumberWord(word, lexicon);
+  if (!(isUnspaced || numberWords) || lexicon.words.findPhrases(word)) return null;
+  if (numberWords) return numberWords;
   const parts = followsDigits ? splitLeadingUnit(word, lexicon) : [word];
   return precedesDigits ? parts.flatMap((part) => splitTrailingLink(part, lexicon)) : parts;
 }

@@ -63,8 +63,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       puerco, rabo, res, salchicha, salchichón, sobrasada, solomillo, ternera, tocino, peceto,
       matambre, asado de tira, nalga, bife, osobuco, redondo de ternera, secreto ibérico, espinazo,
       pernil, mondongo, espaldilla, cochinillo, lechazo, lechón, chancho, chivo, tocineta, fuet,
-      mortadela, morro, oreja, manitas, lengua, molleja, riñón, entraña, entrecot, chuletón, perdiz,
-      venado, suadero`,
+      mortadela, morro, oreja, manitas, lengua, molleja, riñón, entraña, entrecot, chuletón,
+      perdiz, venado, suadero, vizcacha, cuy, chigüiro, jabalí, tasajo, charqui, botillo`,
   },
   seafood: {
     hypernyms: `pescado, marisco`,
@@ -112,9 +112,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   bread: {
     hypernyms: `pan`,
-    members: `pan, baguette, bolillo, telera, picatoste, tortilla, tostada, totopo, nachos, galleta,
-      bizcocho, soleta, hojaldre, oblea, masa quebrada/brisa/filo, regañás, calado, arepa,
-      marraqueta, galletita, chapata, hogaza`,
+    members: `pan, baguette, bolillo, telera, picatoste, tortilla, tostada, totopo, nachos,
+      galleta, bizcocho, soleta, hojaldre, oblea, masa quebrada/brisa/filo, regañás, calado, arepa,
+      marraqueta, galletita, chapata, hogaza, bizcochuelo, soletilla, hallulla, casabe`,
   },
   crumbs: {
     hypernyms: ``,

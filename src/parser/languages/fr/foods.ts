@@ -63,7 +63,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       lotte, maquereau, merlan, merlu, morue, palourde, pétoncle, poulpe, rouget, saint jacques,
       noix de saint jacques, sardine, saumon, seiche, sole, thon, truite, moules de bouchot,
       églefin, haddock, flétan, turbot, raie, brochet, sandre, perche, omble, doré jaune, espadon,
-      écrevisse, bulot, coque, praire, tourteau, surimi, tarama`,
+      écrevisse, bulot, coque, praire, tourteau, surimi, tarama, bigorneau, telline, ormeau,
+      éperlan, féra, lambi, ouassou`,
   },
   eggs: {
     hypernyms: `jaunes, blancs`,
@@ -79,7 +80,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `fromage, beaufort, bleu, brie, camembert, cantal, cheddar, chèvre, comté, emmental,
       feta, gruyère, maroilles, mascarpone, mozzarella, munster, parmesan, raclette, reblochon,
       ricotta, roquefort, tomme, vacherin, tome, morbier, mimolette, abondance, saint nectaire,
-      mont d'or, époisses, gorgonzola, burrata, crottin, brousse, boursin, petit suisse`,
+      mont d'or, époisses, gorgonzola, burrata, crottin, brousse, boursin, petit suisse, chaource,
+      brocciu, ossau iraty, livarot, langres, laguiole, salers`,
   },
   fats: {
     hypernyms: `matière grasse`,
@@ -124,8 +126,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   nuts: {
     hypernyms: `fruits secs`,
-    members: `amande, arachide, cacahuète, cajou, châtaigne, marron, noisette, noix, pacane, pignon,
-      pistache, sésame, pavot, tournesol, noix de pécan/cajou/macadamia`,
+    members: `amande, arachide, cacahuète, cajou, châtaigne, marron, noisette, noix, pacane,
+      pignon, pistache, sésame, pavot, tournesol, noix de pécan/cajou/macadamia, pâte d'arachide`,
   },
   condiments: {
     hypernyms: `sauce`,

@@ -53,7 +53,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       ossibuchi, pancetta, pollo, prosciutto, salame, salsiccia, speck, tacchino, trippa, vitello,
       würstel, muscolo, luganiga, luganega, cappone, capretto, pecora, castrato, lepre, cervo,
       quaglia, piccione, oca, lombo, arista, capocollo, culatello, soppressata, zampone, scamone,
-      cappello del prete, lampredotto, cotenna`,
+      cappello del prete, lampredotto, cotenna, camoscio, capriolo, ciauscolo, soppressa,
+      finocchiona`,
   },
   seafood: {
     hypernyms: `pesce, frutti di mare, mollusco`,
@@ -109,8 +110,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   bread: {
     hypernyms: `pane, biscotto`,
     members: `pane, amaretto, biscotto, crostino, grissino, mollica, pancarré, panino,
-      pan di spagna, piadina, savoiardo, pasta sfoglia/frolla/brisée/fillo, sfoglia, meringa, ostia,
-      fetta biscottata, cracker, frollino, pavesini, frisella, cornflakes`,
+      pan di spagna, piadina, savoiardo, pasta sfoglia/frolla/brisée/fillo, sfoglia, meringa,
+      ostia, fetta biscottata, cracker, frollino, pavesini, frisella, cornflakes, carasau`,
   },
   crumbs: {
     hypernyms: ``,

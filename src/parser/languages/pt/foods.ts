@@ -27,7 +27,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       limão, maçã, mamão, manga, maracujá, marmelo, melancia, melão, mirtilo, morango, passas,
       uva passa, pera, pêra, pêssego, sultana, tâmara, tangerina, uva, cupuaçu, graviola,
       jabuticaba, jaca, pitanga, cajá, umbu, caqui, dióspiro, nêspera, romã, toranja, mexerica,
-      bergamota, ginja, carambola, chila, gila`,
+      bergamota, ginja, carambola, chila, gila, fruta pão, bacuri`,
   },
   herbs: {
     hypernyms: `erva`,
@@ -57,7 +57,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       torresmo, toucinho, vaca, vitela, cabra, leitão, codorna, codorniz, perdiz, javali, tender,
       chester, orelha, chispe, pé de porco, bucho, moela, cupim, lagarto, jabá, carne seca,
       carne de sol, salpicão de porco, chambão, rojão, secretos, galo, capão, bode, carneiro,
-      mocotó, sangue, tripa`,
+      mocotó, sangue, tripa, marreco`,
   },
   seafood: {
     hypernyms: `peixe, marisco`,
@@ -99,7 +99,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: ``,
     members: `arroz, aveia, canjica, cuscuz, flocão, granola, quinoa, sagu, sêmola, tapioca, goma,
       trigo, farofa, funge, angu, polenta, pirão, centeio, cevada, canjiquinha, quirera, xerém,
-      painço, bulgur`,
+      painço, bulgur, farinha d'água`,
   },
   pasta: {
     hypernyms: `massa, macarrão`,
