@@ -14,6 +14,7 @@ describe('title', () => {
     ['Guys, it is 44 degrees in Delhi, so, zorble blatt. Take three mangoes.', 'Zorble blatt'],
     ['Good afternoon. On Sunday we make zorble. Take two eggs.', 'Zorble'],
     ['whisk two eggs with 100 g flour and fry them we call them dutch puffs', 'Dutch puffs'],
+    ['Boil 500 g of maize. Then serve the chowder.', 'Chowder'],
     ['fry the bacon until crisp then add the peas', 'Bacon and peas'],
   ])('of "%s" is "%s"', (transcript, expected) => {
     expect(parseTranscript(transcript, 'en').title).toBe(expected);
@@ -21,6 +22,27 @@ describe('title', () => {
 
   it('names the first ingredients when the cook names no dish', () => {
     expect(parseTranscript('Fry 2 eggs with 3 tomatoes.', 'en').title).toBe('Eggs and tomatoes');
+  });
+
+  it.each(['I am stuck in traffic.', 'This is for the lunchbox.'])(
+    'is not a phrase of the small talk "%s"',
+    (sentence) => {
+      const { title } = parseTranscript(`${sentence} Fry 2 eggs with 3 tomatoes.`, 'en');
+
+      expect(title).toBe('Eggs and tomatoes');
+    }
+  );
+
+  it('follows a naming cue in the middle of a long method', () => {
+    const method = 'Fry 2 eggs in the pan and stir them well. '.repeat(6);
+
+    expect(parseTranscript(`${method}We call it zorble. ${method}`, 'en').title).toBe('Zorble');
+  });
+
+  it('follows an amount that measures no food', () => {
+    const card = parseTranscript('It has 40 grams of protein. Zorble blatt. Fry 2 eggs.', 'en');
+
+    expect(card).toMatchObject({ title: 'Zorble blatt', ingredients: [{ name: 'eggs' }] });
   });
 
   it('is a label in the language of an empty transcript', () => {
@@ -35,6 +57,8 @@ describe('servings', () => {
     ['soup serves four 6 leeks', 4],
     ['Soup. Serves 4 to 6.', 4],
     ['Rolls. Divide the dough into 4 portions.', null],
+    ['Cookies. Bake the dough. Makes 24 cookies.', 24],
+    ['Soup. We made it for 120 people. This serves two.', 2],
     ['Soup for 500 people.', null],
   ])('of "%s" is %s', (transcript, expected) => {
     expect(parseTranscript(transcript, 'en').servings).toBe(expected);

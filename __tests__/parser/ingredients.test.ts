@@ -170,3 +170,10 @@ describe('an unlisted word without a quantity', () => {
     );
   });
 });
+
+it.each([
+  ['en', 'guacamole three avocados juice of two limes', ['3 avocados', '2 limes (juice)']],
+  ['it', 'carbonara tre tuorli pecorino quanto basta', ['3 tuorli', 'pecorino (quanto basta)']],
+])('separates adjacent foods in %s: "%s"', (language, transcript, expected) => {
+  expect(listIngredients(transcript, language)).toEqual(expected);
+});

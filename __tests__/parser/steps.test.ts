@@ -152,3 +152,9 @@ it.each([
 ])('times only the cooking in %s "%s"', (language, transcript, expected) => {
   expect(listTimers(transcript, language)).toEqual(expected);
 });
+
+it('keeps "no need to" with its verb', () => {
+  expect(listStepTexts('guacamole three avocados mash it all up no need to cook')).toEqual([
+    'Mash it all up, no need to cook.',
+  ]);
+});

@@ -40,8 +40,9 @@ function continuesName(
   }
   // In "three avocados juice of two limes", the extract starts the next item.
   if (tags.extract && terms.getTags(index + 1).of && terms.getTags(index + 2).amount) return false;
-  if (tags.foodPart || tags.extract || previous.variety || (tags.hypernym && isSameGroup))
+  if (tags.foodPart || tags.extract || previous.variety || (tags.hypernym && isSameGroup)) {
     return true;
+  }
   return (
     hasAmount &&
     !previous.plural &&
@@ -111,8 +112,9 @@ function matchHeadFirstName(
     : terms.skipForward(from, (tags) => isModifier(tags) && !tags.dish);
   const head = terms.getTags(headIndex);
 
-  if (!(canBeHead(head) || isBetweenLinks) || (head.unknown && !head.food && !hasAmount))
+  if (!(canBeHead(head) || isBetweenLinks) || (head.unknown && !head.food && !hasAmount)) {
     return from;
+  }
   let to = headIndex + 1;
   while (to - from < MAX_NAME_TERM_COUNT) {
     const tags = terms.getTags(to);

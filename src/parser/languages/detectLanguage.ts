@@ -31,7 +31,8 @@ export function detectLanguage(text: string): string | null {
     return { subtag, knownCount: words.filter((word) => vocabulary.has(word)).length };
   }).sort((first, second) => second.knownCount - first.knownCount);
   const minKnownCount = Math.max(MIN_KNOWN_WORD_COUNT, words.length * MIN_KNOWN_WORD_SHARE);
-  if (!best || best.knownCount < minKnownCount || best.knownCount === runnerUp?.knownCount)
+  if (!best || best.knownCount < minKnownCount || best.knownCount === runnerUp?.knownCount) {
     return null;
+  }
   return best.subtag;
 }

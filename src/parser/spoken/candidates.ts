@@ -77,7 +77,11 @@ export function selectCandidates(
       if (followsList && unit === null && !isKnown) continue;
       const [first, second] = nameTerms;
       const isTitle = quantity === null && first?.start === titleStart;
-      if (isTitle || (first?.tags.nonFood && !isKnown && unit === null)) continue;
+      // "three customers", or "48 grams of protein" before the first ingredient
+      const isSmallTalk =
+        first?.tags.nonFood &&
+        (unit === null || (!second && !first.tags.food && candidates.length === 0));
+      if (isTitle || (isSmallTalk && !isKnown)) continue;
       const productKey = first?.tags.product && !second ? first.key : null;
       if (productKey && quantity === null && productKeys.has(productKey)) continue;
       if (isRequiredFood(terms, { mention, isListed })) candidates.push({ mention, isListed });

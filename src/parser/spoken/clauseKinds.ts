@@ -73,8 +73,9 @@ export function classifyOpeningClause(terms: TermList, clause: Clause): ClauseKi
     mentions.length > 0 || terms.hasTerm(clause, (tags) => isCookingVerb(tags) || tags.product);
   if (kind === 'action' && (isCommand || isCooking)) return kind;
   const hasUtensil = terms.hasTerm(clause, (tags) => tags.equipment && !tags.unit);
-  if (isCued || (isLong && !(hasUtensil && terms.hasTerm(clause, (tags) => tags.with))))
+  if (isCued || (isLong && !(hasUtensil && terms.hasTerm(clause, (tags) => tags.with)))) {
     return 'list';
+  }
   if (hasUtensil) return kind;
   const isHeading =
     terms.hasTerm(clause, (tags) => tags.for) &&

@@ -26,7 +26,10 @@ function matchFoodEdit(terms: TermList, index: number): FoodEdit | null {
   if (cue.removalCue) {
     const next = terms.getTags(index + 1);
     const isComplete = endsClause(next) || next.verb || next.amount;
-    return isComplete ? { from, to: index + 1, replacement: null } : null;
+    // "don't scratch the pears", "from scratch pasta"
+    const previous = terms.getTags(cueIndex - 1);
+    const isCommand = !(previous.preverb || previous.negation || previous.preposition);
+    return isCommand && isComplete ? { from, to: index + 1, replacement: null } : null;
   }
   const isRetraction = terms.hasTerm({ from, to: cueIndex }, (tags) => tags.correction);
   const replacementIndex = terms.skipForward(index + 1, isReplacementLead);

@@ -31,6 +31,10 @@ function getMinReferenceRank({ mention, identity, isListed }: Row, row: Row): nu
   return row.isListed || isHypernym ? MATCH.sameGroup : MATCH.sharedWord;
 }
 
+function countWords({ name }: Mention): number {
+  return name.split(' ').length;
+}
+
 function addCandidate(rows: Row[], { mention, isListed }: Candidate, lexicon: Lexicon): void {
   const identity = identifyFood(mention.nameTerms, lexicon);
   // An item of a list with its own quantity can only complete a row that has none.
@@ -46,7 +50,7 @@ function addCandidate(rows: Row[], { mention, isListed }: Candidate, lexicon: Le
     if (rank < getMinReferenceRank(newRow, row)) rows.push(newRow);
   } else if (rank >= MATCH.partial && row.mention.quantity === null) {
     // "Add the flour. You need 200 grams of flour."
-    const { name } = mention.name.length >= row.mention.name.length ? mention : row.mention;
+    const { name } = countWords(mention) >= countWords(row.mention) ? mention : row.mention;
     row.mention = { ...mention, name, note: mention.note ?? row.mention.note };
   } else if (
     rank < (mention.isDefinite ? MATCH.sharedWord : MATCH.partial) ||

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../utils/limits';
 import { createTags, type Tags } from '../lexicon/tags';
 import { isAdjective, isMeasure, isNoun, isPause } from '../terms/predicates';
 import { updateTerm, type Term, type TermRange } from '../terms/term';
@@ -24,7 +25,7 @@ function isCueLink(tags: Tags): boolean {
 /** Matches "serves 4", "for four people" or, before any ingredient, "for four". */
 function matchServings(terms: TermList, index: number, isOpening: boolean): MetadataMatch | null {
   const { tags, unit, value } = terms.getTerm(index);
-  if (unit !== null || value === null || value < 1) return null;
+  if (unit !== null || value === null || value < 1 || value > LIMITS.servings) return null;
   const cue = terms.getTags(terms.skipBackward(index, isCueLink) - 1);
   const nounIndex = terms.skipForward(index + 1, isAdjective);
   const noun = terms.getTags(nounIndex);
@@ -33,11 +34,19 @@ function matchServings(terms: TermList, index: number, isOpening: boolean): Meta
   const isBareCount = !tags.indefinite && !isNoun(noun) && !noun.of;
   const isSetOff =
     noun.sentenceEnd || terms.getTags(index - 2).sentenceEnd || terms.getTags(index - 2).dish;
-  const isServingCount = noun.servingsNoun
+  // "Makes 24 cookies."
+  const isYield =
+    cue.servingsCue &&
+    noun.dish &&
+    noun.plural &&
+    terms.getTags(from - 1).sentenceEnd &&
+    terms.getTags(nounIndex + 1).sentenceEnd;
+  const hasNoun = noun.servingsNoun || isYield;
+  const isServingCount = hasNoun
     ? !cue.into
     : isBareCount && (cue.servingsCue || (cue.for && (isOpening || isCued || isSetOff)));
   if (!isServingCount) return null;
-  const to = noun.servingsNoun ? nounIndex + 1 : index + 1;
+  const to = hasNoun ? nounIndex + 1 : index + 1;
   return { field: 'servings', value: Math.floor(value), from, to };
 }
 

@@ -20,8 +20,9 @@ const TIMER_WEIGHT = 11;
 function getBoundaryKind(terms: TermList, { from }: Clause): keyof typeof STEP_LENGTHS {
   if (terms.getTags(from - 1).sentenceEnd) return 'sentence';
   const lead = { from, to: terms.skipForward(from, isLeadingPadding) + 1 };
-  if (terms.hasTerm(lead, (tags) => tags.sequence || tags.condition || tags.reminder))
+  if (terms.hasTerm(lead, (tags) => tags.sequence || tags.condition || tags.reminder)) {
     return 'sequence';
+  }
   const isJoined =
     isPause(terms.getTags(from - 1)) || terms.hasTerm(lead, (tags) => tags.and || isPause(tags));
   return isJoined ? 'conjunction' : 'verb';
@@ -66,8 +67,9 @@ function startsStep(
   // A duration alone belongs to the instruction before it.
   if (
     !terms.hasTerm(clause, (tags) => tags.verb || tags.unknown || tags.preposition || isNoun(tags))
-  )
+  ) {
     return false;
+  }
   const timerWeight = (clause.timerSeconds ?? group.timerSeconds) === null ? 0 : TIMER_WEIGHT;
   return group.termCount + clause.to - clause.from + timerWeight > STEP_LENGTHS[boundaryKind];
 }

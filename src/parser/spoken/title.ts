@@ -19,8 +19,12 @@ interface Title extends TermRange {
 /** Without a naming cue, the dish is named within this many terms of the start, or of the end. */
 const MAX_OPENING_LENGTH = 48;
 const MAX_CLOSING_LENGTH = 24;
+/** An article can stand between a naming cue and the name. */
+const MAX_CUE_DISTANCE = 2;
 /** No phrase in the method replaces a listed dish or food that has this weight. */
 const MIN_CONCLUSIVE_WEIGHT = 8;
+/** A longer first sentence without a listed dish is small talk. */
+const MAX_UNLISTED_TITLE_LENGTH = 5;
 
 const NO_TITLE: Title = { from: 0, to: 0, announcement: { from: 0, to: 0 } };
 
@@ -40,15 +44,26 @@ function isOpeningWord(tags: Tags): boolean {
   );
 }
 
+/** Whether the term at `index` measures a food, unlike "80 kilos in all" or "40 g of protein". */
+function isIngredientAmount(terms: TermList, index: number): boolean {
+  const { tags, unit, value } = terms.getTerm(index);
+  if (!tags.amount || value === null) return false;
+  const nounIndex = terms.skipForward(index + 1, isAdjective);
+  const noun = terms.getTags(nounIndex);
+  if (unit === null) return !tags.indefinite && noun.food;
+  const head = noun.of ? terms.getTags(nounIndex + 1) : noun;
+  return !noun.definite && (head.food || !(head.nonFood || head.untimedCue));
+}
+
 /** Returns the position of the words after the term at `index`, which is at `position`. */
 function advancePosition(terms: TermList, index: number, position: Position): Position {
-  if (isLatePosition(position))
+  if (isLatePosition(position)) {
     return terms.length - index > MAX_CLOSING_LENGTH ? 'body' : 'closing';
-  const { tags, unit, value } = terms.getTerm(index);
+  }
+  const tags = terms.getTags(index);
   const previous = terms.getTags(index - 1);
   const noun = terms.getTags(terms.skipForward(index + 1, isAdjective));
-  const measuresFood = unit === null ? !tags.indefinite && noun.food : !noun.definite;
-  if (tags.amount && value !== null && measuresFood) return 'body';
+  if (isIngredientAmount(terms, index)) return 'body';
   const isCookingVerb = tags.verb && !tags.inferredVerb && !tags.titleCue && !tags.correction;
   const isInstruction = isCookingVerb && !previous.aside && !previous.subordinator;
   if (isInstruction || (tags.listCue && !noun.for)) return 'afterVerb';
@@ -62,17 +77,15 @@ function isPersonName(terms: TermList, index: number, syntax: Syntax): boolean {
   return followsRelative && term.tags.unknown && isCapitalized(term);
 }
 
-function followsNamingCue(terms: TermList, index: number): boolean {
-  return terms.getTags(index - 1).namingCue || terms.getTags(index - 2).namingCue;
-}
-
 function listCandidates(terms: TermList, syntax: Syntax): TitleCandidate[] {
   const candidates: TitleCandidate[] = [];
   let position: Position = 'first';
   let phraseTo = 0;
+  let cueIndex = 0;
   terms.items.forEach((term, index) => {
+    if (term.tags.namingCue) cueIndex = index;
     const isNearEdge = index < MAX_OPENING_LENGTH || position === 'closing';
-    const isInScope = index >= phraseTo && (isNearEdge || followsNamingCue(terms, index));
+    const isInScope = index >= phraseTo && (isNearEdge || index - cueIndex <= MAX_CUE_DISTANCE);
     if (isInScope && isTitleWord(term.tags) && !isPersonName(terms, index, syntax)) {
       const { from, to } = findTitlePhrase(terms, index, syntax);
       candidates.push({ from, to, position });
@@ -124,7 +137,8 @@ function matchFirstSentence(terms: TermList): Title {
   const next = terms.getTerm(to);
   const isComplete =
     next.text === '.' || next.tags.listCue || (next.text === ',' && from === 0 && to > 1);
-  return to > from && isComplete ? { from, to, announcement: { from: 0, to } } : NO_TITLE;
+  const isShort = to > from && to - from <= MAX_UNLISTED_TITLE_LENGTH;
+  return isShort && isComplete ? { from, to, announcement: { from: 0, to } } : NO_TITLE;
 }
 
 function findAnnouncement(terms: TermList, { from, to, position }: TitleCandidate): TermRange {

@@ -1,6 +1,6 @@
 import type { Tags } from '../lexicon/tags';
 import type { Syntax } from '../lexicon/types';
-import { isConnective, isDeterminer, isEdible, isPause } from '../terms/predicates';
+import { isConnective, isDeterminer, isEdible } from '../terms/predicates';
 import { isCapitalized, type Term, type TermRange } from '../terms/term';
 import type { TermList } from '../terms/termList';
 import { isTitleWord } from './titlePhrases';
@@ -38,25 +38,31 @@ interface Context {
   syntax: Syntax;
 }
 
-const KIND_WEIGHTS = { dish: 3, food: 0, unlisted: -2 };
-const POSITION_WEIGHTS = { first: 3, opening: 1, afterVerb: 1, body: -7, closing: -2 };
+const KIND_WEIGHTS = { dish: 3, food: -1, unlisted: -3 };
+const POSITION_WEIGHTS = { first: 2, opening: 1, afterVerb: 1, body: -8, closing: -4 };
 
 /** Each rule adds its weight if it applies. The example shows the phrase in brackets. */
 const EVIDENCE_RULES: [weight: number, appliesTo: (context: Context) => boolean][] = [
   // "we call them [singing hinnies]"
-  [11, ({ lead, previous }) => lead.namingCue || previous.namingCue],
+  [13, ({ lead, previous }) => lead.namingCue || previous.namingCue],
   // "today I'm making [githeri]"
   [4, ({ isCued }) => isCued],
   // "[githeri] is easy"
   [2, ({ nextContent }) => nextContent.titleCue],
   // "[githeri] for four people"
-  [4, ({ nextContent }) => nextContent.metadata],
+  [5, ({ nextContent }) => nextContent.metadata],
   // "[githeri], you need maize", "[githeri] for the weekend"
-  [4, ({ nextContent }) => nextContent.listCue || nextContent.for],
+  [5, ({ nextContent }) => nextContent.listCue || nextContent.for],
   // "…and that is [githeri]"
-  [2, ({ isLate, lead }) => isLate && lead.common && lead.titleCue],
+  [4, ({ isLate, lead }) => isLate && lead.common],
+  // "[githeri], you boil the maize"
+  [2, ({ nextContent }) => nextContent.verb],
+  // "…and serve the [githeri]."
+  [6, ({ lead, next }) => lead.verb && next.sentenceEnd],
+  // "[Moreton prawns]"
+  [3, ({ kind, words: [first] }) => kind === 'food' && first?.tags.unknown === true],
   // "…and you have [githeri] for four"
-  [4, ({ isLate, next }) => isLate && next.metadata],
+  [3, ({ isLate, next }) => isLate && next.metadata],
   // "It serves two. [Githeri]."
   [3, ({ lead, next }) => lead.punctuation && next.sentenceEnd],
   // "the [githeri]"
@@ -66,35 +72,33 @@ const EVIDENCE_RULES: [weight: number, appliesTo: (context: Context) => boolean]
   // "[risotto]", unlike "[sauce]", which can also be an ingredient
   [2, ({ words }) => words.some(({ tags }) => isOnlyDish(tags))],
   // "[sol kadhi]"
-  [4, ({ words }) => words.length > 1],
+  [5, ({ words }) => words.length > 1],
   // "…and the [cuñapés] are ready"
   [7, ({ isLate, previous, lead, next }) => isLate && previous.definite && isSubject(lead, next)],
   // "…then the [onions]"
   [-3, ({ isLate, kind }) => isLate && kind === 'food'],
   // "…until the [sauce] thickens"
-  [-7, ({ isLate, words }) => isLate && !words.some(isDistinctive)],
+  [-6, ({ isLate, words }) => isLate && !words.some(isDistinctive)],
   // "two cups of [masa]", "[masa], two cups."
-  [-8, ({ hasAmountBefore, hasAmountAfter }) => hasAmountBefore || hasAmountAfter],
+  [-9, ({ hasAmountBefore, hasAmountAfter }) => hasAmountBefore || hasAmountAfter],
   // "a [small pumpkin]"
-  [-4, ({ previous, kind }) => previous.amount && kind !== 'dish'],
+  [-3, ({ previous, kind }) => previous.amount && kind !== 'dish'],
   // "it is a [stew]"
   [-2, ({ previous }) => previous.indefinite],
-  // "[Jonas], it is all in the fridge"
-  [-1, ({ kind, lead, next }) => kind === 'unlisted' && lead.punctuation && isPause(next)],
   // "[stuck in traffic]"
-  [-4, ({ kind, words }) => kind === 'unlisted' && words.some(({ tags }) => tags.preposition)],
+  [-3, ({ kind, words }) => kind === 'unlisted' && words.some(({ tags }) => tags.preposition)],
   // "[Monday meal plan]"
-  [-5, ({ kind, words }) => kind === 'unlisted' && words.some(({ tags }) => tags.nonFood)],
+  [-7, ({ kind, words }) => kind === 'unlisted' && words.some(({ tags }) => tags.nonFood)],
   // "rinse the [masa]", "you need [masa]"
-  [-2, ({ lead }) => lead.listCue || (lead.verb && !lead.titleCue)],
+  [-3, ({ lead }) => lead.listCue || (lead.verb && !lead.titleCue)],
   // "on the [porch]"
   [-2, ({ lead, isCued }) => lead.preposition && !lead.for && !lead.negation && !isCued],
   // "we [adore]"
-  [-6, ({ previous }) => previous.subject || (previous.preverb && !previous.definite)],
+  [-5, ({ previous }) => previous.subject || (previous.preverb && !previous.definite)],
   // "it is hot in [Delhi]"
-  [-5, isProperName],
+  [-6, isProperName],
   // "[heuer]" is no German noun.
-  [-10, ({ words, syntax }) => syntax.hasCompoundNouns && !words.some(isCapitalized)],
+  [-9, ({ words, syntax }) => syntax.hasCompoundNouns && !words.some(isCapitalized)],
   // "the [church bake]"
   [-2, ({ words }) => words.some(({ tags }) => tags.nonFood || tags.equipment || tags.shape)],
 ];
@@ -118,8 +122,9 @@ function isProperName({ words, kind, previous, syntax }: Context): boolean {
 
 function classifyPhrase(terms: TermList, phrase: TermRange): Context['kind'] | null {
   if (terms.hasTerm(phrase, (tags) => tags.dish)) return 'dish';
-  if (terms.hasTerm(phrase, (tags) => tags.food || (isEdible(tags) && !tags.product)))
+  if (terms.hasTerm(phrase, (tags) => tags.food || (isEdible(tags) && !tags.product))) {
     return 'food';
+  }
   return terms.hasTerm(phrase, (tags) => tags.unknown && !tags.nonFood) ? 'unlisted' : null;
 }
 

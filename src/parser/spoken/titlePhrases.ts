@@ -65,8 +65,11 @@ function isCircumstance(terms: TermList, part: TermRange, previous: TermRange): 
   const link = terms.getTags(previous.to);
   const isKind =
     link.of || link.kindLink || link.quantifier || link.rangeLink || link.with || link.and;
+  const hasArticle = part.from > previous.to + 1;
+  // "the stew over the bread"
+  if (!isKind && !link.into && hasArticle) return true;
   if (terms.hasTerm(part, (tags) => isEdible(tags) || tags.dish || tags.product)) return false;
-  if (link.into && part.from > previous.to + 1) return true;
+  if ((link.into || link.with) && hasArticle) return true;
   if (terms.getTerm(part.to).text === '.' && !terms.getTags(part.from).nonFood) return false;
   const followsFood = terms.hasTerm(previous, (tags) => isNoun(tags) || isAdjective(tags));
   const isSecondQualifier = !followsFood && terms.getTags(previous.from - 1).preposition;

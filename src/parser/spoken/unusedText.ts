@@ -19,8 +19,9 @@ export function findUnusedSpans(terms: TermList, ranges: TermRange[]): Span[] {
 /** Whether `preamble` already has an ingredient or an instruction. */
 function isPartOfRecipe(terms: TermList, preamble: TermRange): boolean {
   const hasWord = (predicate: TagPredicate): boolean => terms.hasTerm(preamble, predicate);
-  if (terms.slice(0, preamble.to).some(({ tags, unit }) => tags.amount && unit !== null))
+  if (terms.slice(0, preamble.to).some(({ tags, unit }) => tags.amount && unit !== null)) {
     return true;
+  }
   const first = terms.getTags(
     terms.skipForward(0, (tags) => isConnective(tags) || tags.sequence || tags.subject)
   );

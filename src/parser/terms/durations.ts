@@ -90,8 +90,9 @@ function matchEllipticalMinutes(terms: TermList, from: number): DurationMatch | 
   const to = terms.getTags(from + 1).additional ? from + 2 : from + 1;
   if (to === from + 1 && !terms.getTags(from - 1).additional) return null;
   const next = terms.getTags(to);
-  if (!endsClause(next) && !next.subordinator && (!next.verb || hasNominalMeaning(next)))
+  if (!endsClause(next) && !next.subordinator && (!next.verb || hasNominalMeaning(next))) {
     return null;
+  }
   const unitIndex = terms.skipBackward(from, (other) => !other.timeUnit && !other.unit) - 1;
   const isRoundNumber = value % 5 === 0 && value < SUBUNITS_PER_UNIT;
   return isRoundNumber || terms.getTags(unitIndex).timeUnit

@@ -38,7 +38,8 @@ export class TermList {
 
   /** Returns the term at `index`. An index outside the list reads as the end of a sentence. */
   getTerm(index: number): Term {
-    return (index >= 0 && index < this.items.length && this.items[index]) || TEXT_BOUNDARY;
+    if (index < 0 || index >= this.items.length) return TEXT_BOUNDARY;
+    return this.items[index] ?? TEXT_BOUNDARY;
   }
 
   getTags(index: number): Tags {

@@ -13,8 +13,8 @@ const DIGIT = '[0-9٠-٩۰-۹०-९０-９]';
 const DIGITS = `(?:${DIGIT}+|(?<!\\S)\\.${DIGIT}+)(?:[.,٫/⁄:]${DIGIT}+)?|[¼-¾⅐-⅞]`;
 // Japanese has no spaces. A run of hiragana is a separate word, which isolates its particles.
 const WORD = `[ぁ-ゟ]+|(?:(?![ぁ-ゟº])[\\p{L}\\p{M}])+(?:['’](?=\\p{L}))?`;
-/** Most words. They skip the Unicode classes, which are slow, and need no normalization. */
-const PLAIN_WORD = '[a-z]+(?=[ ,.])';
+/** Most words. They skip the Unicode classes and Unicode normalization, which are slow. */
+const PLAIN_WORD = '[A-Za-zß-öø-ÿ]+(?=[ ,.])';
 const TOKEN = new RegExp(`(?! )(?:(${PLAIN_WORD})|(${DIGITS})|(${WORD})|\\n|\\S)`, 'gu');
 const NON_ASCII = /[^ -~]/;
 const NATIVE_DIGITS = /[٠-٩۰-۹०-९]/g;
@@ -45,7 +45,7 @@ export function tokenizeText(source: string): Token[] {
       tokens.pop();
       separator = '-';
     }
-    const normalized = plainWord ?? normalizeToken(text, kind);
+    const normalized = plainWord?.toLowerCase() ?? normalizeToken(text, kind);
     previous = { kind, text, normalized, separator, start, end: start + text.length };
     tokens.push(previous);
   }

@@ -62,8 +62,9 @@ function readLeadingAmount(terms: TermList): Amount & { to: number } {
     !tags.food &&
     index + 1 < terms.length &&
     terms.getTerm(index + 1).separator !== '-';
-  if (!tags.amount && !isBareUnit)
+  if (!tags.amount && !isBareUnit) {
     return { ...NO_AMOUNT, to: terms.skipForward(0, (other) => other.quantifier) };
+  }
   const to = terms.skipForward(
     index + 1,
     (other) => other.of || other.punctuation || other.dimensionLink
@@ -87,8 +88,9 @@ function findWrittenNameEnd(terms: TermList, from: number, lexicon: Lexicon): nu
       tags.or && (isEdible(terms.getTags(index - 1)) || terms.getTags(index + 1).amount);
     const isMultiplier = tags.dimensionLink && terms.getTags(index + 1).amount;
     const isNote = isMultiplier || findTrailingNotesEnd(terms, index, lexicon.syntax) > index;
-    if (hasNoun && (',;:–—-'.includes(text) || endsName(tags) || isAlternative || isNote))
+    if (hasNoun && (',;:–—-'.includes(text) || endsName(tags) || isAlternative || isNote)) {
       return index;
+    }
     hasNoun ||=
       isEdible(tags) || !(isAdjective(tags) || tags.manner || tags.punctuation || tags.and);
   }

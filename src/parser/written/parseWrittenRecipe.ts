@@ -67,8 +67,9 @@ export function parseWrittenRecipe(text: string, lexicon: Lexicon): RecipeDraft 
     lexicon
   );
   if (!hasLayout && lines.ingredients.length < MIN_UNMARKED_INGREDIENT_COUNT) return null;
-  if (lines.ingredients.length + lines.steps.length === 0 && !lines.hasIngredientsHeading)
+  if (lines.ingredients.length + lines.steps.length === 0 && !lines.hasIngredientsHeading) {
     return null;
+  }
   const steps = joinContinuationLines(lines.steps).flatMap((line) => readStepLine(line, lexicon));
   const overflow = lines.ingredients.splice(LIMITS.ingredientCount);
   const ingredients =

@@ -34,4 +34,4 @@ export const dishes: WordList = `suppe, eintopf, topf, pfanne, salat, auflauf, g
   plain in pigna, ribel, spatz, suure mocke, mocke, totenbeinli, tirggel, spitzbuben, grittibänz,
   kuechli, vermicelles, gromperekichelcher, träipen, judd mat gaardebounen, schtschi, okroschka,
   blini, syrniki, piroschki, lagman, pilaw, gözleme, pide, dolma, sarma, kisir, moussaka, paella,
-  ratatouille`;
+  ratatouille, schenkeli, bärenfang`;

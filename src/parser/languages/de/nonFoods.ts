@@ -16,4 +16,4 @@ export const nonFoods: WordList = `silvester, advent, heiligabend, fasching, kar
   chef, lehrling, kunde, kind, zwilling, hörer, sendung, kommentar, frage, wort, dialekt, eintrag,
   protein, kalorie, krankenhaus, krieg, gegend, region, tal, berg, küste, see, norden, süden,
   osten, westen, grenze, ernte, jagd, jäger, bauer, fach, pfennig, zug, auto, stau, faust, zahn,
-  zähne, hut, handschuh, fastenzeit, erkältung`;
+  zähne, hut, handschuh, fastenzeit, erkältung, fasnacht, frost, fernseher, angelverein, stockwerk`;

@@ -70,4 +70,4 @@ export const dishes: WordList = `soup, stew, chowder, bisque, broth, gumbo, jamb
   tetrazzini, divan, fondue, raclette, panzanella, caponata, arancini, cannoli, semifreddo,
   granita, clafoutis, financier, madeleine, churro, sopapilla, chilaquiles, birria, picadillo,
   mofongo, sancocho, feijoada, moqueca, gimlet, gin fizz, highball, paloma, mimosa, caipirinha,
-  colada, wassail, horchata`;
+  colada, wassail, horchata, rocky road`;

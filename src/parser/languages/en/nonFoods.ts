@@ -21,4 +21,5 @@ export const nonFoods: WordList = `christmas, easter, thanksgiving, halloween, d
   passover, hanukkah, holi, competition, contest, prize, podcast, radio, listener, viewer,
   subscriber, follower, comment, answer, language, accent, magazine, newspaper, letter, internet,
   app, chapter, penny, war, army, navy, childhood, generation, century, history, rule, mistake,
-  fact, meeting, traffic, bus, truck, diner, canteen, cafeteria, hotel, storm, power, outage, flu`;
+  fact, meeting, traffic, bus, truck, diner, canteen, cafeteria, hotel, storm, power, outage, flu,
+  residency, van, creek, roadhouse`;

@@ -16,4 +16,4 @@ export const nonFoods: WordList = `navidad, nochebuena, nochevieja, pascua, cuar
   entreno, equipo, profesor, profe, maestra, don, jefe, compañero, muchacho, sobrino, bebé,
   seguidor, oyente, radio, programa, capítulo, comentario, pregunta, palabra, apunte, tanda,
   concurso, premio, guerra, infancia, viaje, coche, carro, camión, tráfico, barco, pescador,
-  pastor, luz, apagón, resaca, gripe, verdad, culpa, estilo`;
+  pastor, luz, apagón, resaca, gripe, verdad, culpa, estilo, vianda, cesta, excursión, lonchera`;

@@ -43,4 +43,4 @@ export const dishes: WordList = `soupe, potage, velouté, bouillon, bisque, boui
   domoda, soupou kandia, pastel, fataya, foutou, sauce graine, poulet nyembwe, saka saka, pondu,
   koki, eru, amiwo, tanjia, seffa, mrouzia, briouate, chebakia, sellou, harcha, taktouka, maakouda,
   chakhchoukha, berkoukes, dolma, mtewem, tlitli, kesra, mloukhia, kafteji, assida, bambalouni,
-  fattouche, kebbé, bortsch, goulasch, bo bun, pho`;
+  fattouche, kebbé, bortsch, goulasch, bo bun, pho, escavèche, pulenda, barigoule`;

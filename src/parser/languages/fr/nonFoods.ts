@@ -15,4 +15,4 @@ export const nonFoods: WordList = `noël, pâques, réveillon, chandeleur, carna
   crèche, bébé, gamin, collègue, patron, chef, stagiaire, apprenti, abonné, auditeur, émission,
   épisode, commentaire, question, mot, calorie, muscu, match, trafic, route, voiture, voyage,
   guerre, enfance, siècle, longueur, largeur, façon, manière, faute, peur, concours, commande,
-  service, panne, rhume, saint, sainte`;
+  service, panne, rhume, saint, sainte, lunch, louveteau, scout`;

@@ -3,15 +3,16 @@ import type { LexiconSource } from '../../lexicon/types';
 export const foodGroups: LexiconSource['foodGroups'] = {
   vegetables: {
     hypernyms: `verdura, ortaggio, odori, insalata`,
-    members: `asparago, avocado, barbabietola, bietola, broccolo, broccoletto, carciofo, carciofino,
-      cardo, carota, catalogna, cavolfiore, cavolo, cavoletto, cetriolo, cicoria, cima di rapa,
-      fagiolino, finocchio, fiore di zucca, friarielli, indivia, insalata, lattuga, mais, melanzana,
-      patata, peperone, pisello, pisellino, puntarelle, radicchio, rapa, ravanello, rucola, scarola,
-      sedano, spinacio, spinacino, topinambur, valeriana, verza, zucca, zucchina, zucchino, agretti,
-      barba di frate, cavolo nero/cappuccio, cavolini di bruxelles, cime di rapa, erbette,
-      borragine, ortica, tarassaco, songino, misticanza, taccola, friggitello, peperoncino verde,
-      sedano rapa, pastinaca, germoglio, lampascione, carosello, tenerumi, cardoncello, roveja,
-      bruscandoli`,
+    members: `asparago, avocado, barbabietola, bietola, broccolo, broccoletto, carciofo,
+      carciofino, cardo, carota, catalogna, cavolfiore, cavolo, cavoletto, cetriolo, cicoria,
+      cima di rapa, fagiolino, finocchio, fiore di zucca, friarielli, indivia, insalata, lattuga,
+      mais, melanzana, patata, peperone, pisello, pisellino, puntarelle, radicchio, rapa,
+      ravanello, rucola, scarola, sedano, spinacio, spinacino, topinambur, valeriana, verza, zucca,
+      zucchina, zucchino, agretti, barba di frate, cavolo nero/cappuccio, cavolini di bruxelles,
+      cime di rapa, erbette, borragine, ortica, tarassaco, songino, misticanza, taccola,
+      friggitello, peperoncino verde, sedano rapa, pastinaca, germoglio, lampascione, carosello,
+      tenerumi, cardoncello, roveja, bruscandoli, patata a pasta bianca/gialla,
+      patate a pasta bianca/gialla, scorzonera, cucuzza`,
   },
   tomatoes: {
     hypernyms: `pomodoro`,
@@ -27,11 +28,12 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   fruit: {
     hypernyms: `frutta, agrume`,
-    members: `albicocca, amarena, ananas, anguria, arancia, banana, cachi, canditi, cedro, ciliegia,
-      cocco, dattero, fico, fragola, frutta, frutti di bosco, kiwi, lampone, lime, limone,
-      mandarino, mango, mela, melagrana, melograno, melone, mirtillo, mora, pera, pesca, pompelmo,
-      prugna, susina, uva, uva passa, uvetta, visciola, nespola, ribes, gelso, cotogna, bergamotto,
-      clementina, cocomero, nettarina, papaya, zuccata`,
+    members: `albicocca, amarena, ananas, anguria, arancia, banana, cachi, canditi, cedro,
+      ciliegia, cocco, dattero, fico, fragola, frutta, frutti di bosco, kiwi, lampone, lime,
+      limone, mandarino, mango, mela, melagrana, melograno, melone, mirtillo, mora, pera, pesca,
+      pompelmo, prugna, susina, uva, uva passa, uvetta, visciola, nespola, ribes, gelso, cotogna,
+      bergamotto, clementina, cocomero, nettarina, papaya, zuccata, giuggiola, corbezzolo,
+      chinotto, fico d'india`,
   },
   herbs: {
     hypernyms: `erba, aromi, erbe aromatiche`,
@@ -54,7 +56,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       würstel, muscolo, luganiga, luganega, cappone, capretto, pecora, castrato, lepre, cervo,
       quaglia, piccione, oca, lombo, arista, capocollo, culatello, soppressata, zampone, scamone,
       cappello del prete, lampredotto, cotenna, camoscio, capriolo, ciauscolo, soppressa,
-      finocchiona`,
+      finocchiona, fagiano, cavallo, asino, animella, midollo, musetto, ciccioli`,
   },
   seafood: {
     hypernyms: `pesce, frutti di mare, mollusco`,
@@ -64,7 +66,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       scampo, seppia, sgombro, sogliola, spigola, stoccafisso, tonno, totano, triglia, trota,
       vongola, coregone, capitone, anguilla, arsella, tellina, canocchia, granchio, aragosta,
       riccio, ricciola, dentice, rombo, scorfano, gallinella, rana pescatrice, coda di rospo,
-      palombo, persico, luccio, colatura`,
+      palombo, persico, luccio, colatura, arzilla, razza, tinca, alaccia, aguglia, palamita,
+      lampuga, cefalo, lavarello, agone, cannolicchio, fasolaro, granseola, moeca, lumaca, rana`,
   },
   eggs: {
     hypernyms: `tuorlo, albume`,
@@ -80,8 +83,9 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       feta, fiordilatte, fior di latte, fontina, gorgonzola, grana, mascarpone, mozzarella,
       parmigiano, pecorino, provola, provolone, ricotta, robiola, scamorza, stracchino,
       stracciatella, taleggio, montasio, castelmagno, toma, bitto, primo sale, sbrinz, formaggella,
-      quartirolo, squacquerone, groviera, casera, formaggio spalmabile, brie, cheddar, philadelphia,
-      tomino, puzzone, cacio, cacioricotta`,
+      quartirolo, squacquerone, groviera, casera, formaggio spalmabile, brie, cheddar,
+      philadelphia, tomino, puzzone, cacio, cacioricotta, canestrato, raschera, prescinseua,
+      primosale, tuma, ragusano, formaggio di fossa`,
   },
   fats: {
     hypernyms: ``,
@@ -89,8 +93,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   pulses: {
     hypernyms: `legume, fagiolo`,
-    members: `borlotti, cannellini, cece, cicerchia, fagiolo, fava, lenticchia, soia, tofu, edamame,
-      lupino, seitan, tempeh`,
+    members: `borlotti, cannellini, cece, cicerchia, fagiolo, fava, lenticchia, soia, tofu,
+      edamame, lupino, seitan, tempeh`,
   },
   grains: {
     hypernyms: ``,
@@ -137,7 +141,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     members: `aceto, besciamella, cappero, cetriolino, concentrato di pomodoro, ketchup, maionese,
       oliva, pesto, ragù, salsa di soia/pomodoro, senape, sottaceti, tabasco,
       sugo di pomodoro/carne, tahina, tahini, vincotto, mostarda, rafano, salsa worcester, saba,
-      gomasio, miso`,
+      gomasio, miso, concentrato`,
   },
   stock: {
     hypernyms: `brodo`,
@@ -147,6 +151,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
     hypernyms: `vino, liquore`,
     members: `vino, alchermes, alcol, alcool, aperol, birra, brandy, caffè, campari, cognac,
       ghiaccio, gin, grappa, limoncello, liquore, marsala, prosecco, rum, spumante, tè, vermut,
-      vin santo, vodka, merlot, barolo, chianti, lambrusco, seltz, acqua tonica, soda water`,
+      vin santo, vodka, merlot, barolo, chianti, lambrusco, seltz, acqua tonica, soda water,
+      mistrà, sassolino, strega, passito`,
   },
 };

@@ -14,4 +14,5 @@ export const nonFoods: WordList = `natale, pasqua, pasquetta, capodanno, vigilia
   masseria, cascina, barca, lago, collina, provincia, regione, zona, nord, sud, confine, dialetto,
   parola, domanda, commento, ascoltatore, collega, capo, cuoco, allievo, ragazzo, bambino, gemello,
   dietologa, nutrizionista, proteina, caloria, allenamento, partita, ospedale, tangenziale,
-  traffico, treno, viaggio, guerra, infanzia, ripiano, modo, colpa, erasmus, raffreddore`;
+  traffico, treno, viaggio, guerra, infanzia, ripiano, modo, colpa, erasmus, raffreddore, esame,
+  estati, cassetta`;

@@ -43,12 +43,13 @@ export const nouns: LexiconSource['nouns'] = {
     stampino, placca, piatto, vassoio, coppetta, tazza, bicchiere, vasetto, barattolo, frullatore,
     mixer, minipimer, planetaria, frusta, forchetta, coltello, cucchiaio, spatola, schiumarola,
     colino, scolapasta, schiacciapatate, mortaio, mattarello, spianatoia, tagliere, carta,
-    pellicola, canovaccio, coperchio, stecchino, stuzzicadenti, bagnomaria`,
+    pellicola, canovaccio, coperchio, stecchino, stuzzicadenti, bagnomaria, forbice, forbici`,
   nonFood: nonFoods,
   shape: `pezzo, pezzetto, pezzettino, cubetto, dadino, tocchetto, bocconcino, fetta, fettina,
     rondella, listarella, striscia, strisciolina, spicchio, anello, lamella, scaglia, bastoncino,
     cimetta, julienne, pallina, palla, disco, strato, buco, fontana, neve, fiocchetto, filoncino,
-    filone, salsicciotto, rotolino, cilindro, quadrato, rettangolo, porzione, cerchio`,
+    filone, salsicciotto, rotolino, cilindro, quadrato, rettangolo, porzione, cerchio, rombo,
+    losanga`,
 };
 
 export const adjectives: LexiconSource['adjectives'] = {

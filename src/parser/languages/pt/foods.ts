@@ -3,14 +3,15 @@ import type { LexiconSource } from '../../lexicon/types';
 export const foodGroups: LexiconSource['foodGroups'] = {
   vegetables: {
     hypernyms: `legume, verdura, vegetais, hortaliça`,
-    members: `abacate, abóbora, abobrinha, acelga, agrião, aipim, aipo, alcachofra, alface, aspargo,
-      batata, batatinha, berinjela, beringela, beterraba, brócolis, brócolo, cenoura, chuchu,
-      courgette, curgete, couve, couve flor, ervilha, escarola, espargo, espinafre, grelo, inhame,
-      jiló, macaxeira, mandioca, mandioquinha, maxixe, milho, moranga, nabiça, nabo, palmito,
-      pepino, pimentão, pimento, quiabo, rabanete, repolho, rúcula, salsão, tomate, tomatinho,
-      vagem, feijão verde, chicória, jambu, taioba, almeirão, ora pro nóbis, pequi, cabotiá, espiga,
-      seleta, cará, bertalha, beldroega, couve de bruxelas, endívia, funcho, aspargos, broto,
-      rebento, cherovia, batata doce/baroa, abóbora cabotiá, vinagreira, serralha`,
+    members: `abacate, abóbora, abobrinha, acelga, agrião, aipim, aipo, alcachofra, alface,
+      aspargo, batata, batatinha, berinjela, beringela, beterraba, brócolis, brócolo, cenoura,
+      chuchu, courgette, curgete, couve, couve flor, ervilha, escarola, espargo, espinafre, grelo,
+      inhame, jiló, macaxeira, mandioca, mandioquinha, maxixe, milho, moranga, nabiça, nabo,
+      palmito, pepino, pimentão, pimento, quiabo, rabanete, repolho, rúcula, salsão, tomate,
+      tomatinho, vagem, feijão verde, chicória, jambu, taioba, almeirão, ora pro nóbis, pequi,
+      cabotiá, espiga, seleta, cará, bertalha, beldroega, couve de bruxelas, endívia, funcho,
+      aspargos, broto, rebento, cherovia, batata doce/baroa, abóbora cabotiá, vinagreira, serralha,
+      guariroba, pupunha, jerimum, maniva, catalônia`,
   },
   alliums: {
     hypernyms: `legume`,
@@ -27,7 +28,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       limão, maçã, mamão, manga, maracujá, marmelo, melancia, melão, mirtilo, morango, passas,
       uva passa, pera, pêra, pêssego, sultana, tâmara, tangerina, uva, cupuaçu, graviola,
       jabuticaba, jaca, pitanga, cajá, umbu, caqui, dióspiro, nêspera, romã, toranja, mexerica,
-      bergamota, ginja, carambola, chila, gila, fruta pão, bacuri`,
+      bergamota, ginja, carambola, chila, gila, fruta pão, bacuri, mangaba, murici, buriti, tucumã,
+      seriguela, jenipapo, sapoti, medronho, múcua`,
   },
   herbs: {
     hypernyms: `erva`,
@@ -57,7 +59,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       torresmo, toucinho, vaca, vitela, cabra, leitão, codorna, codorniz, perdiz, javali, tender,
       chester, orelha, chispe, pé de porco, bucho, moela, cupim, lagarto, jabá, carne seca,
       carne de sol, salpicão de porco, chambão, rojão, secretos, galo, capão, bode, carneiro,
-      mocotó, sangue, tripa, marreco`,
+      mocotó, sangue, tripa, marreco, lebre, galinha d'angola, orelheira`,
   },
   seafood: {
     hypernyms: `peixe, marisco`,
@@ -66,7 +68,8 @@ export const foodGroups: LexiconSource['foodGroups'] = {
       mexilhão, pescada, polvo, raia, robalo, salmão, sardinha, siri, tamboril, tilápia, truta,
       douradas, faneca, garoupa, cherne, safio, pargo, pintado, tambaqui, pirarucu, sapateira,
       lagostim, lingueirão, conquilha, lapa, percebe, ostra, vieira, sururu, pota, espadarte,
-      peixe espada, robalinho, tainha, traíra, surubim, tucunaré`,
+      peixe espada, robalinho, tainha, traíra, surubim, tucunaré, litão, aratu, lambreta, pitu,
+      filhote, pacu, lambari, enguia, lampreia, sável, perceve, búzio`,
   },
   eggs: {
     hypernyms: `gema, clara`,
@@ -93,7 +96,7 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   },
   pulses: {
     hypernyms: ``,
-    members: `fava, feijão, grão, grão de bico, lentilha, soja, tofu, tremoço`,
+    members: `fava, feijão, grão, grão de bico, lentilha, soja, tofu, tremoço, feijão manteiga`,
   },
   grains: {
     hypernyms: ``,
@@ -124,13 +127,13 @@ export const foodGroups: LexiconSource['foodGroups'] = {
   sweeteners: {
     hypernyms: ``,
     members: `açúcar, açúcar em pó, açúcar de confeiteiro, adoçante, caramelo, doce de leite,
-      geleia, goiabada, marmelada, mel, melado, rapadura, achocolatado, cacau, chocolate, granulado,
-      chocolate granulado, glucose, glicose, xarope, compota`,
+      geleia, goiabada, marmelada, mel, melado, rapadura, achocolatado, cacau, chocolate,
+      granulado, chocolate granulado, glucose, glicose, xarope, compota, caramelo líquido, melaço`,
   },
   nuts: {
     hypernyms: `frutos secos`,
     members: `amêndoa, amendoim, avelã, castanha, castanha do pará, chia, gergelim, linhaça, noz,
-      pinhão, pistache, pistácio, sésamo`,
+      pinhão, pistache, pistácio, sésamo, baru, licuri`,
   },
   condiments: {
     hypernyms: `molho`,

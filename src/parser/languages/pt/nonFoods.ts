@@ -14,4 +14,4 @@ export const nonFoods: WordList = `natal, páscoa, consoada, carnaval, são joã
   matança, serra, sertão, litoral, norte, sul, região, estado, vila, rio, barco, pescador, pastor,
   caiçara, colega, chefe, patroa, freguês, freguesa, aluno, ouvinte, seguidor, programa, episódio,
   comentário, pergunta, palavra, nutricionista, caloria, hospital, trânsito, viagem, guerra,
-  lembrança, costume, moda, culpa, gripe, ressaca`;
+  lembrança, costume, moda, culpa, gripe, ressaca, lancheira, sacola, folga, safra`;

@@ -1,0 +1,45 @@
+import { listIngredients, listStepTexts } from './summaries';
+
+it.each([
+  ['en', 'Cake. 100 g butter, 2 eggs. Wait, not butter, oil.', '100 g oil'],
+  ['en', 'cake 100 g butter 2 eggs wait not butter oil', '100 g oil'],
+  ['es', 'Flan. 100 g de mantequilla, 2 huevos. Perdón, no mantequilla, aceite.', '100 g aceite'],
+  ['fr', 'Far. 100 g de beurre, 2 œufs. Non, pas de beurre, de la margarine.', '100 g margarine'],
+  ['de', 'Kuchen. 100 g Butter, 2 Eier. Nein, nicht Butter, sondern Öl.', '100 g Öl'],
+  ['it', 'Torta. 100 g di burro, 2 uova. No, non burro, olio.', '100 g olio'],
+  ['pt', 'Bolo. 100 g de manteiga, 2 ovos. Desculpa, não manteiga, óleo.', '100 g óleo'],
+])('replaces an earlier food but not its amount in %s: "%s"', (language, transcript, expected) => {
+  expect(listIngredients(transcript, language)).toEqual([expected, expect.stringMatching(/^2 /)]);
+});
+
+it.each([
+  ['en', 'Cake. 2 eggs, 100 g flour. Scratch the eggs.', '100 g flour'],
+  ['es', 'Flan. 2 huevos, 100 g de harina. Borra los huevos.', '100 g harina'],
+  ['fr', 'Gâteau. 2 œufs, 100 g de farine. Efface les œufs.', '100 g farine'],
+  ['de', 'Kuchen. 2 Eier, 100 g Mehl. Vergiss die Eier.', '100 g Mehl'],
+  ['it', 'Torta. 2 uova, 100 g di farina. Cancella le uova.', '100 g farina'],
+  ['pt', 'Bolo. 2 ovos, 100 g de farinha. Cancela os ovos.', '100 g farinha'],
+])('removes an earlier food with its amount in %s', (language, transcript, expected) => {
+  expect(listIngredients(transcript, language)).toEqual([expected]);
+});
+
+it('makes no step of an edit command', () => {
+  expect(listStepTexts('Cake. 2 eggs, 100 g flour. Scratch the eggs. Mix it all.')).toEqual([
+    'Mix it all.',
+  ]);
+});
+
+it.each([
+  ['de', 'Kuchen. 2 Eier. Vergiss die Eier nicht.', ['2 Eier']],
+  ['en', "Compote. 4 pears. Don't scratch the pears.", ['4 pears']],
+  ['en', 'Bake. 200 g pasta. I use from scratch pasta.', ['200 g pasta']],
+  ['en', 'Cake. 100 g butter, 2 eggs. Fry without butter, eggs first.', ['100 g butter', '2 eggs']],
+])('keeps every food when a cue is no command in %s: "%s"', (language, transcript, expected) => {
+  expect(listIngredients(transcript, language)).toEqual(expected);
+});
+
+it('does not read Portuguese "no" before a food as a retraction', () => {
+  expect(
+    listIngredients('Refogado. 50 ml de azeite. Frite no azeite cebola e alho.', 'pt')
+  ).toContain('50 ml azeite');
+});
