@@ -40,6 +40,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       // TypeScript checks these, without parsing every dependency a second time.

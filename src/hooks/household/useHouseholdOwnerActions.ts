@@ -63,7 +63,7 @@ export function useHouseholdOwnerActions(household: Household): HouseholdOwnerAc
       runConfirmedAction({
         title: `Delete ${household.name}?`,
         message:
-          'Each recipe goes back to the person who added it. The shared plan and shopping list are deleted for everyone.',
+          'Each recipe goes back to the person who added it, even if they still have the original. The shared plan and shopping list are deleted for everyone.',
         confirmLabel: 'Delete household',
         isDestructive: true,
         onConfirm: () => deleteMutation.mutateAsync(),

@@ -85,8 +85,9 @@ function isNewUtterance(interim: RecognitionResult | null, result: RecognitionRe
 
 /** Detects a result that begins with the task's committed segments, and so replaces them. */
 function isCumulative({ segments, interim }: TranscriptState, result: RecognitionResult): boolean {
-  if (!result.mayBeCumulative || segments.length === 0 || (interim && !result.isFinal))
+  if (!result.mayBeCumulative || segments.length === 0 || (interim && !result.isFinal)) {
     return false;
+  }
 
   const committedWords = splitWords(segments.join(' '));
   const words = splitWords(result.text);
