@@ -11,20 +11,20 @@ const recipes = listCorpusPaths().flatMap((filePath) => readJsonLines<CorpusReci
 const accuracy = measureAccuracy(recipes);
 
 it.each([
-  ['ingredientF1', 0.98],
-  ['timerF1', 0.995],
-  ['titleAccuracy', 0.91],
-  ['exactCardShare', 0.76],
+  ['ingredientF1', 0.985],
+  ['timerF1', 0.996],
+  ['titleAccuracy', 0.95],
+  ['exactCardShare', 0.78],
 ] as const)('keeps %s on the corpus at %s or above', (metric, minimum) => {
   expect(accuracy[metric]).toBeGreaterThanOrEqual(minimum);
 });
 
 it.each([...new Set(recipes.map(getLanguageSubtag))])(
-  'keeps ingredient F1 in %s at 0.97 or above',
+  'keeps ingredient F1 in %s at 0.98 or above',
   (subtag) => {
     const group = recipes.filter((recipe) => getLanguageSubtag(recipe) === subtag);
 
-    expect(measureAccuracy(group).ingredientF1).toBeGreaterThanOrEqual(0.97);
+    expect(measureAccuracy(group).ingredientF1).toBeGreaterThanOrEqual(0.98);
   }
 );
 
