@@ -38,6 +38,43 @@ it.each([
   expect(listIngredients(transcript, language)).toEqual(expected);
 });
 
+it.each([
+  ['en', 'Cake. 2 eggs, 1 vanilla pod.', 'Scrap the vanilla pod and add the seeds.'],
+  ['en', 'Cake. 2 eggs, 100 g flour.', 'Never mind the eggs, they will cook later.'],
+  ['en', 'Compote. 4 pears, 50 g sugar.', "Don't actually scratch the pears."],
+  ['es', 'Salsa. 10 g de azúcar, 20 ml de vinagre.', 'El azúcar anula el vinagre.'],
+  ['fr', 'Galette. 2 œufs, 1 pâte feuilletée.', 'Rayez la pâte feuilletée et enfournez.'],
+  ['de', 'Suppe. 1 TL Salz, 1 TL Pfeffer.', 'Vergiss Salz und Pfeffer nicht.'],
+  ['de', 'Kuchen. 2 Eier, 1 TL Salz.', 'Vergiss die Eier und das Salz nicht.'],
+  ['en', 'Cake. 100 g butter, 2 eggs.', 'Wait, not the eggs, the butter goes in first.'],
+  ['en', 'Cake. 100 g butter, 2 eggs.', 'Wait, without butter, eggs stick to the pan.'],
+  ['es', 'Flan. 2 huevos, 200 g de harina.', 'No, no los huevos, la harina primero.'],
+  ['fr', 'Far. 100 g de beurre, 50 g de sucre.', 'Plutôt sans sucre, le beurre doit fondre.'],
+  ['de', 'Kuchen. 100 g Butter, 1 TL Salz.', 'Lieber ohne Salz, die Butter ist schon salzig.'],
+  ['it', 'Torta. 100 g di burro, 2 uova.', 'Meglio senza burro, le uova bastano.'],
+  ['pt', 'Bolo. 2 ovos, 200 g de farinha.', 'Espera, não os ovos, a farinha primeiro.'],
+])('changes no ingredient in %s of "%s" after the remark "%s"', (language, list, remark) => {
+  expect(listIngredients(`${list} ${remark}`, language)).toEqual(listIngredients(list, language));
+});
+
+it('replaces a food that is itself a replacement', () => {
+  expect(
+    listIngredients('Cake. 100 g butter. Wait, not butter, margarine. Sorry, not margarine, lard.')
+  ).toEqual(['100 g lard']);
+});
+
+it('replaces a food with another ingredient when the command ends its sentence', () => {
+  expect(listIngredients('Cake. 100 g butter, 2 tbsp oil. Wait, not butter, oil.')).toEqual([
+    '100 g oil',
+    '2 tbsp oil',
+  ]);
+});
+
+it('does not remove a listed food from the step that uses it', () => {
+  const stepTexts = listStepTexts('Cake. 2 eggs. Beat the eggs. Bake. Scratch the eggs.');
+  expect(stepTexts.join(' ')).toContain('Beat the eggs.');
+});
+
 it('does not read Portuguese "no" before a food as a retraction', () => {
   expect(
     listIngredients('Refogado. 50 ml de azeite. Frite no azeite cebola e alho.', 'pt')

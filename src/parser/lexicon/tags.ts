@@ -44,8 +44,10 @@ const GRAMMAR_TAGS = {
   correction: false,
   /** A `correction` that can also introduce a forgotten food: sorry, wait. */
   hesitation: false,
-  /** Withdraws the earlier mention of the food after it: scratch. */
+  /** Withdraws the earlier mention of the food after it: scratch. Never a cooking verb. */
   removalCue: false,
+  /** A `negation` that can precede a food and its replacement: "not", unlike "without". */
+  replacementCue: false,
   /** Adds something out of order: I forgot. */
   reminder: false,
   /** Marks an anecdote: grandma, years, dollars. */

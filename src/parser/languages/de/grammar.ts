@@ -82,6 +82,7 @@ export const grammar: LexiconSource['grammar'] = {
     besser gesagt, falsch, stimmt nicht, ach was, naa, nö`,
   hesitation: `entschuldige, entschuldigung, sorry, warte, wart, moment, stopp, doch`,
   removalCue: `vergiss, vergesst`,
+  replacementCue: `nicht, kein, keine, keinen, statt, anstatt, anstelle`,
   reminder: `vergessen, fast/ganz vergessen, hab/habe/hätt/hätte ich vergessen,
     hab/habe/hätt/hätte ich fast/ganz/noch/beinahe vergessen, ich hab/habe vergessen,
     bevor ich's vergesse, ach/ah/oh und, ach ja und`,

@@ -87,6 +87,7 @@ export const grammar: LexiconSource['grammar'] = {
     que sean, pará`,
   hesitation: `perdón, perdona, perdone, espera, espérame, espérate, pará`,
   removalCue: `borra, borrá, tacha, tachá, cancela, anula`,
+  replacementCue: `no, en vez/lugar`,
   reminder: `se me olvidaba/olvidó/pasó/pasaba/olvidaban, se me ha olvidado, se me estaba olvidando,
     casi se me olvida, me olvidaba/olvidé, olvidé, me faltó/faltaba, que no lo he dicho, se me fue,
     se me ha pasado, falta, no te dije, qué cabeza la mía, ah/ay/uy y`,

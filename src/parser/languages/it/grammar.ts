@@ -83,6 +83,7 @@ export const grammar: LexiconSource['grammar'] = {
     spetta`,
   hesitation: `scusa, scusate, aspetta, aspettate, spetta`,
   removalCue: `cancella, cancellate, annulla, lascia perdere`,
+  replacementCue: `non, niente, invece, al posto`,
   reminder: `dimenticavo, quasi dimenticavo, ho dimenticato,
     mi sono dimenticato/dimenticata/scordato/scordata, stavo dimenticando,
     mi stavo dimenticando/scordando, scordavo, mi scordavo, non te lo scordare, me lo scordo sempre,

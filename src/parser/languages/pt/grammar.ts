@@ -72,6 +72,7 @@ export const grammar: LexiconSource['grammar'] = {
     mentira, espera, pera, peraí, pera/espera aí, na verdade, errei, enganei me`,
   hesitation: `desculpa, desculpe, espera, pera, peraí`,
   removalCue: `cancela, cancele, anula, anule`,
+  replacementCue: `não, em vez, ao invés, no lugar`,
   reminder: `esqueci, esqueci me, quase esqueci, quase me esquecia, já ia esquecendo, ia esquecendo,
     ia me esquecendo, já me esquecia, esqueci de falar/dizer, faltou, falta, que eu sempre esqueço,
     que cabeça a minha, já ia me esquecendo, que não te disse, ah/ai/ih e`,
