@@ -7,4 +7,7 @@ config.watchFolders = ['app', 'assets', 'dev', 'node_modules', 'src'].map((direc
   path.resolve(__dirname, '..', directory)
 );
 
+// A --no-dev bundle inlines the API port, and Metro's cache key ignores environment variables.
+config.cacheVersion = `api-port-${process.env.EXPO_PUBLIC_API_PORT}`;
+
 module.exports = config;
